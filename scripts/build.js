@@ -1,0 +1,3 @@
+import { prepareAll } from './lib/prepare.js'
+
+await prepareAll()
