@@ -1,0 +1,16 @@
+import iconv from 'iconv-lite'
+import { chardet } from 'jschardet'
+
+const UNICODE_AND_CHINESE = ['UTF-8', 'UTF-8-SIG', 'UTF-16', 'UTF-16LE', 'UTF-16BE', 'GB18030']
+
+/** What English books are saved in. A list of Chinese names is read more surely without Windows-1252. */
+export const BOOK_ENCODINGS = [...UNICODE_AND_CHINESE, 'Windows-1252']
+
+/**
+ * Turns a file's bytes into text, without its byte-order mark.
+ * @returns {string | null} null when the bytes are text in none of the encodings
+ */
+export function decodeText (bytes, encodings = UNICODE_AND_CHINESE) {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: encodings, maxBytes: bytes.length + 1 })
+  return encoding && iconv.decode(bytes, encoding.replace(/-sig$/i, ''))
+}
