@@ -1,0 +1,18 @@
+import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
+import { test } from 'node:test'
+
+const items = JSON.parse(readFileSync(new URL('placement.json', import.meta.url), 'utf8'))
+
+test('the bank has three distinct items for each level from 0 to 12', () => {
+  assert.deepEqual(items.map(item => item.level), Array.from({ length: 39 }, (_, index) => Math.floor(index / 3)))
+  assert.equal(new Set(items.map(item => item.id)).size, 39)
+  assert.equal(new Set(items.map(item => item.passage)).size, 39)
+})
+
+test('each item has a passage, a question and one right answer among four options', () => {
+  for (const { id, passage, text, options, correctIndex } of items) {
+    assert.ok(passage && text && options[correctIndex], id)
+    assert.equal(new Set(options).size, 4, id)
+  }
+})
