@@ -1,0 +1,7 @@
+import { listProblems, problemsAmong } from '../problems.js'
+
+/** Echo reading: the class hears a line and says it back. */
+export const echo = {
+  blank: () => ({ lines: [''] }),
+  problems: slide => problemsAmong(listProblems(slide.lines, 1))
+}

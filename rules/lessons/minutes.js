@@ -1,0 +1,14 @@
+/** The minutes that a plan's stages take together. */
+export const stageMinutes = plan => plan.stages.reduce((sum, stage) => sum + stage.minutes, 0)
+
+/** The usual period: 40 minutes in primary school and 45 in secondary. */
+export const usualMinutes = grade => grade > 6 ? 45 : 40
+
+/** The stages stretched or shrunk, in proportion, to whole minutes that add up to the period. */
+export function fitStages (stages, minutes) {
+  const hasMinutes = stages.some(stage => stage.minutes > 0)
+  const weights = stages.map(stage => hasMinutes ? stage.minutes : 1)
+  const weightBefore = index => weights.slice(0, index).reduce((sum, weight) => sum + weight, 0)
+  const startOf = index => Math.round(minutes * weightBefore(index) / weightBefore(stages.length))
+  return stages.map((stage, index) => ({ ...stage, minutes: startOf(index + 1) - startOf(index) }))
+}
