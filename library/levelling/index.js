@@ -1,5 +1,5 @@
 import { interpolate } from './interpolate.js'
-import { profileOf } from './profile.js'
+import { FULL_LENGTH, profileOf } from './profile.js'
 
 export { wordLevel } from './wordLevel.js'
 
@@ -9,21 +9,35 @@ const GRADES_ABOVE = 5
 
 // Set by reasoning, not fitted: docs/levels.md says how. Never tune them against the CLEAR corpus, which is non-commercial.
 const WEIGHTS = { base: 2.3, wordLoad: 1.4, logSentenceLength: 1.6, bookishShare: 14 }
+const TRIMMED_SHARE = 1 / 5
 
 // The share of a text's level that shortness takes off, by its number of fresh words.
-const RELIEF_BY_LENGTH = [[1, 1], [10, 0.9], [40, 0.68], [100, 0.44], [200, 0.3], [400, 0.18], [800, 0.08], [2000, 0], [4000, 0]]
+const RELIEF_BY_LENGTH = [[1, 1], [10, 0.9], [60, 0.65], [100, 0.5], [200, 0.33], [400, 0.2], [800, 0.08], [FULL_LENGTH, 0]]
   .map(([words, relief]) => [Math.log(words), relief])
-// Shortness helps a beginner. It does nothing for the part of a text that is beyond zhongkao English.
-const RELIEF_UP_TO = 9
+// The scale counts length up to level 7. English harder than that is eased only in a very short book, where pictures explain it.
+const RELIEF_UP_TO = 7
 
 const toTenth = value => Math.round(value * 10) / 10
 
-function difficultyOf ({ wordLoad, sentenceLength, bookishShare, freshWords }) {
-  const language = WEIGHTS.base +
-    WEIGHTS.wordLoad * wordLoad +
-    WEIGHTS.logSentenceLength * Math.log(sentenceLength) +
-    WEIGHTS.bookishShare * bookishShare
-  return language - Math.min(language, RELIEF_UP_TO) * interpolate(RELIEF_BY_LENGTH, Math.log(freshWords || 1))
+const scoreOf = ({ wordLoad, logSentenceLength, bookishShare }) => WEIGHTS.base +
+  WEIGHTS.wordLoad * wordLoad +
+  WEIGHTS.logSentenceLength * logSentenceLength +
+  WEIGHTS.bookishShare * bookishShare
+
+/** The mean score without the hardest and easiest passages, so that a preface or a word list does not set a book's level. */
+function typicalScore (passages) {
+  const cut = Math.floor(passages.length * TRIMMED_SHARE)
+  const kept = passages.toSorted((a, b) => scoreOf(a) - scoreOf(b)).slice(cut, passages.length - cut)
+  const size = kept.reduce((sum, passage) => sum + passage.size, 0)
+  return kept.reduce((mean, passage) => mean + scoreOf(passage) * passage.size / size, 0)
+}
+
+function difficultyOf ({ passages, freshWords }) {
+  if (!passages.length) return 0
+  const language = typicalScore(passages)
+  const relief = interpolate(RELIEF_BY_LENGTH, Math.log(freshWords))
+  const beyond = Math.max(language - RELIEF_UP_TO, 0)
+  return (language - beyond) * (1 - relief) + beyond * (1 - relief ** 2)
 }
 
 /**

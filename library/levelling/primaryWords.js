@@ -21,7 +21,8 @@ const LATER = `
   door window floor wall table sofa kitchen bedroom bathroom clock umbrella balloon robot birthday gift
   coat shirt skirt dress shoe sock cap jacket sweater trousers pants shorts scarf glove clothes
   bike boat ship train plane taxi park garden river lake hill sky cloud rain snow wind grass leaf rainbow
-  sunny rainy windy cloudy snowy warm cool spring summer autumn winter afternoon evening
+  sunny rainy windy cloudy snowy warm cool spring summer autumn winter afternoon evening o'clock
+  computer phone TV
   tall fat thin sad tired cute fast slow clean dirty under draw dance read write walk climb wash drink hop clap
   football basketball Monday Tuesday Wednesday Thursday Friday Saturday Sunday China Chinese English`
 

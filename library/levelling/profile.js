@@ -1,92 +1,75 @@
-import { wordKey, wordsOf } from '@reading/rules/words'
-import { sentencesOf } from '../sentences.js'
-import { wordLevel } from './wordLevel.js'
+import { isName, readWords } from './readWords.js'
 
-const HARD_FROM = 9 // above this a word is beyond the zhongkao list
-const UNLISTED_LEVEL = 14
-const MEMORY = 100 // a word met within this many words is still fresh in the mind
+const HARD_ABOVE = 9 // beyond the zhongkao list
+const MEMORY = 100 // a word met within this many words is still in mind
 const REPEAT_COST = 0.5
-const LONGEST_SENTENCE = 60
-const LINES_PER_THOUGHT = 2
-const LONGEST_TRACKED = 5000 // past this many words, more length adds next to nothing
+const LONGEST_SENTENCE = 60 // anything longer is a list, or has lost its full stops
+const PASSAGE_WORDS = 200
 
-const NOT_VOCABULARY = /\d|([a-z])\1\1|^[b-hj-z]$/ // numbers, noises ("zzz") and lone letters
-const ABSTRACT_NOUN = /...(?:[ts]ions?|ments?|it(?:y|ies)|[ae]nc(?:es?|y|ies)|ness|isms?|tudes?)$/
-const BOOKISH_LINK = /^(?:of|which|whom|whose|by|upon|such|thus|nor|whether|though|although|however|therefore|within|among|whereas|hence|shall|thee|thou|thy)$/
-const PROSE_LINE = /\n[^\p{L}\n]*\p{Ll}/u
-const OPENS_SPEECH = /(?<=[,:;—\n]\s{0,9}["“‘'_]?|["“‘(])(?=\p{Lu})/u
+/** Past this many fresh words, length makes a text no harder. */
+export const FULL_LENGTH = 2000
 
-function describe (key) {
-  return { level: wordLevel(key), isVocabulary: !NOT_VOCABULARY.test(key), isBookish: ABSTRACT_NOUN.test(key) || BOOKISH_LINK.test(key), lastMet: -Infinity }
-}
-
-/** Each sentence as its words, with one shared record for all the uses of a word. */
-function readSentences (text) {
-  const byKey = new Map()
-  const bySpelling = new Map()
-  const spellingOf = spelled => {
-    if (!bySpelling.has(spelled)) {
-      const key = wordKey(spelled).replace(/'s$/, '')
-      if (!byKey.has(key)) byKey.set(key, { id: byKey.size, ...describe(key) })
-      const isLower = spelled[0] !== spelled[0].toUpperCase()
-      byKey.get(key).seenLower ||= isLower
-      bySpelling.set(spelled, { word: byKey.get(key), isTitled: !isLower && spelled !== spelled.toUpperCase(), isLower })
+/** Words that do not end a run of three already read, so that a refrain counts once. */
+function countFreshWords (sentences) {
+  const runs = new Set()
+  let [before, last] = [-1, -1]
+  for (const { words } of sentences) {
+    for (const { id } of words) {
+      if (runs.add(`${before} ${last} ${id}`).size === FULL_LENGTH) return FULL_LENGTH
+      before = last
+      last = id
     }
-    return bySpelling.get(spelled)
   }
-  return sentencesOf(text).map(sentence => {
-    const spellings = sentence.split(OPENS_SPEECH).flatMap(run => wordsOf(run).map((spelled, index) => {
-      const spelling = spellingOf(spelled)
-      if (index > 0 && spelling.isTitled) spelling.isName = true
-      return spelling
-    }))
-    const lines = PROSE_LINE.test(sentence) ? 1 : sentence.split('\n').length
-    return { spellings, thoughts: Math.ceil(lines / LINES_PER_THOUGHT) }
-  })
+  return runs.size
 }
 
-/** A capital in mid-sentence marks a name, and so does a capital on a word that no list knows. */
-const isName = ({ word, isLower, isName }) => !isLower && !word.seenLower && (isName || word.level === null)
+/** A name of several words is read as one. */
+const lengthOf = words => words.filter((word, index) => !(index > 0 && isName(word) && isName(words[index - 1]))).length
 
+function tallyPassages (sentences) {
+  const passages = []
+  const lastMet = new Map()
+  let position = 0
+  for (const { words, thoughts } of sentences) {
+    const vocabulary = words.filter(word => word.isVocabulary && !isName(word))
+    if (!vocabulary.length) continue // a speaker's name, a page number
+    if (!passages.length || passages.at(-1).size >= PASSAGE_WORDS) {
+      passages.push({ size: 0, load: 0, bookish: 0, logLength: 0, hard: 0, words: 0, thoughts: 0 })
+    }
+    const passage = passages.at(-1)
+    for (const word of vocabulary) {
+      const isRepeat = position - lastMet.get(word) <= MEMORY
+      lastMet.set(word, position++)
+      passage.load += (word.level - 1) * (isRepeat ? REPEAT_COST : 1)
+      passage.bookish += word.isBookish
+      passage.hard += word.level > HARD_ABOVE
+    }
+    passage.size += vocabulary.length
+    // Weighted by its words, so that headings and cries of one word do not hide the long sentences.
+    passage.logLength += vocabulary.length * Math.log(Math.min(Math.max(lengthOf(words) / thoughts, 1), LONGEST_SENTENCE))
+    passage.words += words.length
+    passage.thoughts += thoughts
+  }
+  return passages
+}
+
+/** What makes a text hard, measured in passages of about 200 words. */
 export function profileOf (text) {
-  const sum = { words: 0, vocabulary: 0, level: 0, hard: 0, bookish: 0, logLength: 0, thoughts: 0, fresh: 0, varied: 0 }
-  const phrases = new Set()
-  let [before, last] = [0, 0]
-  for (const { spellings, thoughts } of readSentences(text)) {
-    let length = 0
-    let inName = false
-    let vocabulary = 0
-    for (const spelling of spellings) {
-      const { word } = spelling
-      sum.words++
-      if (phrases.size < LONGEST_TRACKED) phrases.add(`${before} ${last} ${word.id}`)
-      before = last; last = word.id
-      const named = isName(spelling)
-      if (!(named && inName)) length++
-      inName = named
-      if (named || !word.isVocabulary) continue
-      const level = word.level ?? UNLISTED_LEVEL
-      const isRepeat = sum.words - word.lastMet <= MEMORY
-      word.lastMet = sum.words
-      vocabulary++
-      sum.level += (level - 1) * (isRepeat ? REPEAT_COST : 1)
-      sum.varied += !isRepeat
-      sum.hard += level > HARD_FROM
-      sum.bookish += word.isBookish
-    }
-    if (!vocabulary) continue
-    sum.vocabulary += vocabulary
-    sum.thoughts += thoughts
-    sum.logLength += vocabulary * Math.log(Math.min(length / thoughts, LONGEST_SENTENCE))
-  }
-  const perWord = total => total / (sum.vocabulary || 1)
+  const sentences = readWords(text)
+  const passages = tallyPassages(sentences)
+  const ratio = (top, bottom) => passages.length ? sumOf(passages, top) / sumOf(passages, bottom) : 0
   return {
-    wordCount: sum.words,
-    freshWords: phrases.size,
-    wordLoad: perWord(sum.level),
-    hardShare: perWord(sum.hard),
-    bookishShare: perWord(sum.bookish),
-    sentenceLength: Math.exp(perWord(sum.logLength)),
-    wordsPerSentence: sum.words / (sum.thoughts || 1)
+    wordCount: sentences.reduce((sum, { words }) => sum + words.length, 0),
+    freshWords: countFreshWords(sentences),
+    wordsPerSentence: ratio('words', 'thoughts'),
+    hardShare: ratio('hard', 'size'),
+    passages: passages.map(({ size, load, bookish, logLength }) => ({
+      size,
+      wordLoad: load / size,
+      bookishShare: bookish / size,
+      logSentenceLength: logLength / size
+    }))
   }
 }
+
+const sumOf = (items, field) => items.reduce((sum, item) => sum + item[field], 0)

@@ -10,6 +10,7 @@ import { PRIMARY_WORDS } from './primaryWords.js'
 const LEVEL_BY_PLACE = [[1, 1], [60, 1], [300, 4], [900, 7], [1600, 9], [3500, 12], [20000, 16], [60000, 16]]
   .map(([place, level]) => [Math.log(place), level])
 const UNRANKED = 50000
+const FEWEST_HEARINGS = 20
 const SPOKEN_SHARE = 2 / 3
 const INFLECTION = /(?<=(?:^|\/)[pdi3rts]:)[a-z]+/g
 
@@ -18,18 +19,29 @@ function readSpeech () {
   return new Map(entries.map(({ word, count }) => [word.toLowerCase(), { count, capitalised: /^[A-Z]/.test(word) }]))
 }
 
+const formsOf = entry => [...new Set(entry.exchange.match(INFLECTION))]
+
 /** A word's rank in print. A word that is spelled two ways is rare in one country only, so the better rank counts. */
 const printRank = ({ bnc, frq }) => Math.min(Number(bnc) || UNRANKED, Number(frq) || UNRANKED)
 
+/** Words that are heard often enough, but are too new or too informal to have a rank in print. */
+function spokenOnly (entries, speech) {
+  const ranked = entries.filter(entry => printRank(entry) < UNRANKED)
+  const listed = new Set(ranked.flatMap(entry => [entry.word.toLowerCase(), ...formsOf(entry)]))
+  return [...speech]
+    .filter(([word, { count }]) => count >= FEWEST_HEARINGS && word.length > 2 && !listed.has(word))
+    .map(([word]) => ({ word, tag: '', exchange: '', isSpokenOnly: true }))
+}
+
 function familiesOf (entries, speech) {
   const timesSaid = word => speech.get(word)?.count ?? 0
-  return entries.flatMap(entry => {
+  return [...entries, ...spokenOnly(entries, speech)].flatMap(entry => {
     const word = entry.word.toLowerCase()
     const tags = entry.tag.split(' ')
     const isTaught = tags.includes('zk') || tags.includes('gk') || PRIMARY_WORDS.has(word)
     const isName = !Number(entry.frq) && (speech.get(word)?.capitalised || word !== entry.word)
-    if (!isTaught && (isName || printRank(entry) === UNRANKED)) return []
-    const forms = [...new Set(entry.exchange.match(INFLECTION))]
+    if (!isTaught && (isName || (printRank(entry) === UNRANKED && !entry.isSpokenOnly))) return []
+    const forms = formsOf(entry)
     // The cap keeps "doe" from taking the count of "does".
     const said = forms.reduce((sum, form) => sum + Math.min(timesSaid(form), 3 * timesSaid(word)), timesSaid(word))
     return [{ word, forms, tags, said, printRank: printRank(entry) }]

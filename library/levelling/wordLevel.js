@@ -5,12 +5,16 @@ import { WORD_LEVELS_FILE } from './paths.js'
 const CONTRACTED = /(?:n't|'(?:s|d|ll|re|ve|m))$/
 const IRREGULAR_CONTRACTIONS = new Map([["can't", 'can'], ['cannot', 'can'], ["won't", 'will'], ["shan't", 'shall'], ["ain't", 'be']])
 
-// Other spellings of a listed word: speech ("goin", "whats"), plurals and the other side of the Atlantic.
-const RESPELLINGS = [[/in$/, 'ing'], [/s$/, ''], [/nt$/, ''], [/(?<=..)or/, 'our'], [/(?<=..)our/, 'or'], [/is(?=e|ing|ation)/, 'iz'], [/-/, '']]
+// Ways from an unlisted spelling to a listed one.
+const RESPELLINGS = [
+  [/in$/, 'ing'], [/(?:nt|re|ve|ll)$/, ''], [/-/, ''], // "goin", "youre", "to-day"
+  [/[sdrt]$/, ''], [/e(?:s|d|r|st)$/, ''], [/st$/, ''], // endings that the list lacks: "leaped", "learnt", "noblest"
+  [/(?<=..)our/, 'or'], [/(?<=[iyo])s(?=e|ing|ation|y)/, 'z'], [/re(?=s?$)/, 'er'] // British spellings
+]
 
 // A word built from a known one costs a little more than its root.
-const DERIVATIONS = [[/i(?:ly|ness)$/, 'y'], [/(?<=...)(?:ly|ness|ful|less)$/, ''], [/^un(?=....)/, '']]
-const DERIVATION_COST = 2
+const DERIVATIONS = [[/i(?:ly|ness)$/, 'y'], [/(?<=[bpt])ly$/, 'le'], [/(?<=...)(?:ly|ness|ful|less)$/, ''], [/^un(?=....)/, '']]
+const DERIVATION_COST = 1.5
 
 let levels
 

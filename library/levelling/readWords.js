@@ -1,0 +1,65 @@
+import { wordKey, wordsOf } from '@reading/rules/words'
+import { sentencesOf } from '../sentences.js'
+import { wordLevel } from './wordLevel.js'
+
+const NOT_VOCABULARY = /\d|([a-z])\1\1|^[b-hj-z]$/ // numbers, noises ("zzz") and lone letters
+const ABSTRACT_NOUN = /...(?:[ts]ions?|ments?|it(?:y|ies)|[ae]nc(?:es?|y|ies)|ness|isms?|tudes?)$/
+const BOOKISH_LINK = /^(?:of|which|whom|whose|by|upon|such|thus|nor|whether|though|although|however|therefore|within|among|whereas|hence|shall|thee|thou|thy)$/
+// Where a capital may open speech or a line of verse, and so is no sign of a name.
+const FRESH_START = /[:;—\n"“‘(]|\s'/
+const PROSE_LINE = /\n[^\p{L}\n]*\p{Ll}/u
+const LINES_PER_THOUGHT = 2
+
+/** A lookup that makes each value once. */
+function remembering (make) {
+  const made = new Map()
+  return key => made.get(key) ?? made.set(key, make(key, made.size)).get(key)
+}
+
+/** A short word on no list is mostly dialect or a slip ("tha", "yer"), and a long one a technical term. */
+const guessLevel = key => Math.min(1.5 * key.length, 16)
+
+function describeWord (key, id) {
+  const isBookish = ABSTRACT_NOUN.test(key) || BOOKISH_LINK.test(key)
+  const listedLevel = wordLevel(key)
+  return {
+    id,
+    level: listedLevel ?? guessLevel(key),
+    isVocabulary: !NOT_VOCABULARY.test(key),
+    isBookish,
+    seenLower: false,
+    mayBeName: listedLevel === null
+  }
+}
+
+function describeSpelling (spelled, word) {
+  const isLower = spelled[0] !== spelled[0].toUpperCase()
+  word.seenLower ||= isLower
+  return { word, isTitled: !isLower && spelled !== spelled.toUpperCase() }
+}
+
+/** Verse is taken in a couplet at a time, however far off its full stop is. */
+const thoughtsIn = sentence => PROSE_LINE.test(sentence) ? 1 : Math.ceil(sentence.split('\n').length / LINES_PER_THOUGHT)
+
+/** A name never has a small letter, and either has its capital in mid-sentence or is on no list. */
+export const isName = word => !word.seenLower && word.mayBeName
+
+/**
+ * A text's sentences, each as its words. All the uses of a word share one record.
+ * @returns {{ words: { id: number, level: number, isVocabulary: boolean, isBookish: boolean }[], thoughts: number }[]}
+ */
+export function readWords (text) {
+  const wordFor = remembering(describeWord)
+  const spellingFor = remembering(spelled => describeSpelling(spelled, wordFor(wordKey(spelled).replace(/'s$/, ''))))
+  return sentencesOf(text).map(sentence => {
+    const words = []
+    for (const run of sentence.split(FRESH_START)) {
+      wordsOf(run).forEach((spelled, index) => {
+        const { word, isTitled } = spellingFor(spelled)
+        word.mayBeName ||= isTitled && index > 0
+        words.push(word)
+      })
+    }
+    return { words, thoughts: thoughtsIn(sentence) }
+  })
+}
