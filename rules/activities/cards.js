@@ -29,3 +29,6 @@ export function cardActivity (answersOf, sparesOf = () => []) {
     }
   }
 }
+
+/** The letter that names the card or option at this place. */
+export const letterAt = index => String.fromCharCode(65 + index)

@@ -1,3 +1,5 @@
+import { mapTexts, textsIn } from './texts.js'
+
 // A prompt whose closing brackets were deleted runs to the end of its line, so it still stays off the class's screen.
 const PROMPT = /\[\[(.*?)(?:\]\]|$)/gm
 
@@ -12,19 +14,14 @@ export const splitPrompts = text => text.split(PROMPT)
   .map((piece, index) => ({ text: piece, isPrompt: index % 2 === 1 }))
   .filter(piece => piece.text || piece.isPrompt)
 
-/** The number of open prompts in a text, or anywhere inside a document. */
-export function countPrompts (value) {
-  if (typeof value === 'string') return value.match(PROMPT)?.length ?? 0
-  return Object.values(value ?? {}).reduce((sum, child) => sum + countPrompts(child), 0)
-}
+/** What each open prompt asks, in a text or anywhere inside a document. */
+export const promptsIn = value => textsIn(value).flatMap(text => [...text.matchAll(PROMPT)].map(match => match[1]))
+
+/** The number of open prompts in a text or a document. */
+export const countPrompts = value => promptsIn(value).length
 
 /** A text, slide or document as the class may see it. Texts without a prompt are left exactly as they are. */
-export function withoutPrompts (value) {
-  if (typeof value === 'string') return countPrompts(value) ? value.replace(PROMPT, '').trim() : value
-  if (Array.isArray(value)) return value.map(withoutPrompts)
-  if (value === null || typeof value !== 'object') return value
-  return Object.fromEntries(Object.entries(value).map(([key, child]) => [key, withoutPrompts(child)]))
-}
+export const withoutPrompts = value => mapTexts(value, text => countPrompts(text) ? text.replace(PROMPT, '').trim() : text)
 
 /** Whether a text holds nothing but spaces and prompts. */
 export const isUnwritten = text => withoutPrompts(text).trim() === ''

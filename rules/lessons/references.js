@@ -15,3 +15,14 @@ export function homeworkOf (courseware) {
   const { tasks, needsRead, minScore, recordPages } = slide
   return { tasks, needsRead, minScore, recordPages }
 }
+
+/** Page or slide numbers in short: 3, 4, 5 and 8 give "3–5, 8". */
+export function numberRuns (numbers) {
+  const present = new Set(numbers)
+  const rising = [...present].sort((a, b) => a - b)
+  const ends = rising.filter(number => !present.has(number + 1))
+  return rising.filter(number => !present.has(number - 1)).map((start, run) => start === ends[run] ? `${start}` : `${start}–${ends[run]}`).join(', ')
+}
+
+/** The pages of a range as readers count them: "3–5". */
+export const pageNumbers = ({ from, to }) => from === to ? `${from + 1}` : `${from + 1}–${to + 1}`
