@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto'
+import { startingAbility } from '@reading/rules/ability'
+import { transact } from '../../infrastructure/database/transact.js'
+import { abilityHistory, addAbilityEvent } from '../ability/history.js'
+import { errors } from './errors.js'
+
+const UNNAMED = { 'zh-Hans': '读者', en: 'Reader' }
+
+export const findUser = ({ db }, id) => db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()
+
+/** @param {string} address As `normalizeAddress` spells it. */
+export const findUserByAddress = ({ db }, address) => db.selectFrom('users').selectAll().where('address', '=', address).executeTakeFirst()
+
+export const updateUser = ({ db }, id, changes) => db.updateTable('users').set(changes).where('id', '=', id).execute()
+
+/**
+ * Makes an account from any columns of `users`. With a `role` it needs no onboarding, and its ability
+ * starts at its grade. `consentBy` is whoever confirmed a guardian's consent.
+ */
+export const createUser = (context, fields) => transact(context, async context => {
+  const createdAt = context.clock.now()
+  const user = await context.db.insertInto('users')
+    .values({ id: randomUUID(), displayName: '', locale: 'zh-Hans', ability: startingAbility(fields.grade), consentAt: fields.consentBy && createdAt, createdAt, ...fields })
+    .returningAll().executeTakeFirst()
+  if (user.role) await addAbilityEvent(context, user.id, { kind: 'start', value: user.ability })
+  return user
+})
+
+async function onboard (context, user, { role, guardianConsent }) {
+  const isChild = role === 'student' && user.grade !== null
+  if (isChild && !guardianConsent) throw errors.consentNeeded()
+  await updateUser(context, user.id, {
+    role,
+    displayName: user.displayName || `${UNNAMED[user.locale]} ${user.id.slice(0, 4)}`,
+    ...(guardianConsent && { consentBy: user.id, consentAt: context.clock.now() })
+  })
+  const history = await abilityHistory(context, user.id)
+  if (!history.length) await addAbilityEvent(context, user.id, { kind: 'start', value: startingAbility(user.grade) })
+}
+
+/** Changes a profile. The first change that names a role is onboarding, and the role is then fixed. */
+export const changeProfile = (context, userId, { role, guardianConsent, ...changes }) => transact(context, async context => {
+  if (Object.keys(changes).length) await updateUser(context, userId, changes)
+  const user = await findUser(context, userId)
+  if (!role || role === user.role) return user
+  if (user.role) throw errors.roleFixed()
+  await onboard(context, user, { role, guardianConsent })
+  return findUser(context, userId)
+})

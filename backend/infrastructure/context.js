@@ -1,0 +1,39 @@
+import { mkdirSync } from 'node:fs'
+import { join } from 'node:path'
+import { migrate } from './database/migrate.js'
+import { openDatabase } from './database/open.js'
+import { OperatorError } from './errors.js'
+import { createFileStore } from './files.js'
+import { loadSettings } from './settings.js'
+
+const systemClock = { now: () => new Date().toISOString() }
+
+async function claimDatabase ({ db }, kind) {
+  await db.insertInto('deployment').values({ name: 'kind', value: kind }).onConflict(conflict => conflict.doNothing()).execute()
+  const { value } = await db.selectFrom('deployment').select('value').where('name', '=', 'kind').executeTakeFirst()
+  if (value !== kind) {
+    const command = value === 'demo' ? 'npm start' : 'npm run serve'
+    throw new OperatorError(`This is a ${value} database, and a ${kind} server may not open it. Use \`${command}\`, or set another DATA_DIR or DATABASE_URL.`)
+  }
+}
+
+/**
+ * Opens and migrates the database, and returns what every function of a feature takes first.
+ * @param {object} [options]
+ * @param {'demo'|'real'} [options.kind] Given by a server, which marks the database. Commands leave it out.
+ * @param {{ email?: Function, phone?: Function }} [options.codeSenders] Each delivers `{ address, code, locale }`.
+ */
+export async function openContext (settings = loadSettings(), { kind, clock = systemClock, codeSenders = {}, inMemory, onQuery } = {}) {
+  const files = createFileStore(join(settings.dataDir, 'files'))
+  mkdirSync(files.root, { recursive: true })
+  const { db, dialect } = openDatabase(settings, { inMemory, onQuery })
+  const context = { db, dialect, files, settings, clock, codeSenders, isDemo: kind === 'demo', close: () => db.destroy() }
+  try {
+    await migrate(context)
+    if (kind) await claimDatabase(context, kind)
+  } catch (error) {
+    await context.close()
+    throw error
+  }
+  return context
+}

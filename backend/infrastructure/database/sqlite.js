@@ -1,0 +1,71 @@
+import Database from 'better-sqlite3'
+import { CompiledQuery, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely'
+import { toStored } from './values.js'
+
+const CACHED_STATEMENTS = 500
+const READERS = { boolean: Boolean, json: JSON.parse }
+
+const bind = value => typeof value === 'boolean' ? Number(value) : toStored(value)
+
+function prepare (database, sql) {
+  const statement = database.prepare(sql)
+  if (!statement.reader) return values => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) })
+
+  const typed = statement.columns().map(({ name, type }) => [name, READERS[type]]).filter(([, read]) => read)
+  return values => {
+    const rows = statement.all(values)
+    for (const [name, read] of typed) {
+      for (const row of rows) if (row[name] !== null) row[name] = read(row[name])
+    }
+    return { rows }
+  }
+}
+
+/**
+ * One connection, lent to one caller at a time in order of arrival, so a transaction holds nobody
+ * else's queries. Unlike Kysely's own driver it begins with the write lock and reuses statements.
+ */
+function createDriver (path) {
+  const database = new Database(path, { timeout: 15_000 })
+  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'cache_size = -65536']) database.pragma(pragma)
+
+  const statements = new Map()
+  const connection = {
+    async executeQuery ({ sql, parameters, query }) {
+      if (statements.size >= CACHED_STATEMENTS || query.kind === 'AlterTableNode') statements.clear()
+      if (!statements.has(sql)) statements.set(sql, prepare(database, sql))
+      return statements.get(sql)(parameters.map(bind))
+    }
+  }
+  const [begin, commit, rollback] = ['begin immediate', 'commit', 'rollback'].map(sql => CompiledQuery.raw(sql))
+  const queue = []
+
+  return {
+    async init () {},
+    acquireConnection: () => new Promise(resolve => {
+      if (queue.push(resolve) === 1) resolve(connection)
+    }),
+    async releaseConnection () {
+      queue.shift()
+      queue[0]?.(connection)
+    },
+    beginTransaction: () => connection.executeQuery(begin),
+    commitTransaction: () => connection.executeQuery(commit),
+    // A full disk has already rolled back, and a second rollback would hide that error.
+    rollbackTransaction: async () => database.inTransaction && connection.executeQuery(rollback),
+    destroy: async () => database.close()
+  }
+}
+
+export const sqlite = path => ({
+  name: 'sqlite',
+  kysely: {
+    createDriver: () => createDriver(path),
+    createAdapter: () => new SqliteAdapter(),
+    createIntrospector: db => new SqliteIntrospector(db),
+    createQueryCompiler: () => new SqliteQueryCompiler()
+  },
+  types: { sortedText: 'text', serial: 'integer' },
+  // A transaction already has the whole database to itself.
+  lock: async () => {}
+})

@@ -1,0 +1,25 @@
+import { storageFailureOf } from './database/failures.js'
+import { ApiError, OperatorError } from './errors.js'
+
+// PostgreSQL's codes for a refused login and an unknown database.
+const WRONG_DATABASE_URL = /^(28...|3D000)$/
+
+function explanationOf (error) {
+  if (error instanceof OperatorError || error instanceof ApiError) return error.message
+  if (error.syscall === 'listen') return `Cannot listen there. Set another PORT or HOST. (${error.message})`
+  if (error.syscall === 'mkdir') return `Cannot write to DATA_DIR. (${error.message})`
+  if (storageFailureOf(error) === 'diskFull') return 'The disk is full.'
+  if (storageFailureOf(error) === 'unavailable' || WRONG_DATABASE_URL.test(error.code)) return `Cannot use the database. (${error.message || error.code})`
+}
+
+/** Runs a command. A fault that the operator can mend is printed in plain words, and the process exits with 1. */
+export async function explainToOperator (command) {
+  try {
+    return await command()
+  } catch (error) {
+    const explanation = explanationOf(error)
+    if (!explanation) throw error
+    console.error(explanation)
+    process.exit(1)
+  }
+}

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto'
+import { existsSync } from 'node:fs'
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { dirname, join } from 'node:path'
+
+const KEY = /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/
+
+/** Files under `root`, each at a key such as `books/<id>/<name>`. */
+export function createFileStore (root) {
+  function pathOf (key) {
+    if (!KEY.test(key)) throw new Error(`Not a file key: ${key}`)
+    return join(root, key)
+  }
+
+  return {
+    root,
+    pathOf,
+    has: key => existsSync(pathOf(key)),
+    read: key => readFile(pathOf(key)),
+    list: async folder => existsSync(pathOf(folder)) ? (await readdir(pathOf(folder))).filter(name => KEY.test(name)) : [],
+
+    /** Removes a file, or a folder with all that is in it. */
+    remove: key => rm(pathOf(key), { recursive: true, force: true }),
+
+    /** The file is on disk when this resolves, and nobody ever sees half of it. */
+    async write (key, data) {
+      const path = pathOf(key)
+      const draft = join(dirname(path), `.${randomUUID()}`)
+      await mkdir(dirname(path), { recursive: true })
+      try {
+        await writeFile(draft, data, { flush: true })
+        await rename(draft, path)
+      } catch (error) {
+        await rm(draft, { force: true })
+        throw error
+      }
+    }
+  }
+}

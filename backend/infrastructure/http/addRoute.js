@@ -1,0 +1,84 @@
+import { ClientId } from '@reading/rules/fields'
+import { z } from 'zod'
+import { transact } from '../database/transact.js'
+import { commonErrors } from '../errors.js'
+import { findTokenOwner } from '../tokens.js'
+import { writeOnce } from '../writeOnce.js'
+import { FileResponse } from './schemas.js'
+import { localeOf } from './sendError.js'
+import { readUpload } from './uploads.js'
+
+const ErrorResponse = z.object({ code: z.string(), message: z.string(), field: z.string().optional() })
+
+function assertComplete ({ method, url, summary, permission, params, body, response, handler }) {
+  const missing = Object.entries({
+    summary,
+    permission: permission?.check,
+    'params schema': !url.includes(':') || params,
+    'body schema': ['GET', 'DELETE'].includes(method) || body,
+    'response schema': response,
+    handler
+  }).find(([, declared]) => !declared)
+  if (missing) throw new Error(`The route ${method} ${url} declares no ${missing[0]}.`)
+}
+
+const authenticate = context => async request => {
+  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1]
+  request.user = token && await findTokenOwner(context, token)
+  if (!request.user) throw commonErrors.unauthorized()
+}
+
+function idempotencyKeyOf ({ headers }) {
+  const { data, error } = ClientId.optional().safeParse(headers['idempotency-key'])
+  if (error) throw commonErrors.invalid({ field: 'Idempotency-Key', en: 'Idempotency-Key must be a UUID.', zh: 'Idempotency-Key 必须是 UUID。' })
+  return data
+}
+
+async function answer (context, route, request, reply) {
+  const { user, params, query, body, upload: file } = request
+  const input = { user, params, query, body, file, locale: localeOf(request), request, reply }
+  const authorize = async context => Object.assign(input, await route.permission.check(context, input))
+
+  if (route.prepare) {
+    await authorize(context)
+    Object.assign(input, await route.prepare(context, input))
+  }
+
+  async function handle (context) {
+    if (!route.prepare) await authorize(context)
+    const result = await route.handler(context, input)
+    // Parsing drops every field that the schema does not name, so a row's secrets cannot leak.
+    return route.response === FileResponse ? result : route.response.parse(result)
+  }
+
+  if (route.method === 'GET' || route.readOnly) return handle(context)
+  if (!user) return transact(context, handle)
+  const key = route.onceKey?.(input) ?? idempotencyKeyOf(request)
+  return writeOnce(context, { userId: user.id, key, action: `${route.method} ${request.url}` }, handle)
+}
+
+/** Serves one route of a feature; docs/backend.md lists what a route declares. */
+export function addRoute (app, context, route) {
+  assertComplete(route)
+  const { method, url, summary, feature, permission, params, query, body, upload, response } = route
+  app.route({
+    method,
+    url,
+    bodyLimit: route.bodyLimit,
+    ...(response === FileResponse && { compress: false }),
+    schema: {
+      summary,
+      tags: [feature],
+      'x-permission': permission.name,
+      security: permission.needsUser ? [{ bearer: [] }] : [],
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      ...(upload && { consumes: ['multipart/form-data'] }),
+      response: { 200: response, default: ErrorResponse }
+    },
+    onRequest: permission.needsUser ? [authenticate(context)] : [],
+    preValidation: upload ? [readUpload(upload)] : [],
+    handler: (request, reply) => answer(context, route, request, reply)
+  })
+}

@@ -1,0 +1,24 @@
+import { PAGE_SIZE } from '@reading/rules/limits'
+import { z } from 'zod'
+
+/** The `response` of a route that answers with bytes, through `sendStoredFile` or `reply`. */
+export const FileResponse = z.string().meta({ format: 'binary', description: 'A file' })
+
+/** The `response` of a route with nothing to say, whose handler returns nothing. */
+export const Empty = z.object({}).default({})
+
+/** A time in an answer. It comes from our own database, so it is described and not checked again. */
+export const StoredTime = z.string().meta({ format: 'date-time' })
+
+export const PageQuery = z.object({ page: z.coerce.number().int().min(1).max(1_000_000).default(1) })
+
+export const listOf = item => z.object({ items: z.array(item), page: z.int(), total: z.int() })
+
+/** Narrows an ordered query to one page. */
+export const onPage = (query, page, size = PAGE_SIZE) => query.limit(size).offset((page - 1) * size)
+
+/** How many rows a query has. */
+export const countOf = async query => (await query.clearSelect().clearOrderBy().select(eb => eb.fn.countAll().as('count')).executeTakeFirst()).count
+
+/** One page of an ordered query, as a list. */
+export const pageOf = async (query, page, size) => ({ items: await onPage(query, page, size).execute(), page, total: await countOf(query) })

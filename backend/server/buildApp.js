@@ -1,0 +1,63 @@
+import { join } from 'node:path'
+import compress from '@fastify/compress'
+import multipart from '@fastify/multipart'
+import fastifyStatic from '@fastify/static'
+import swagger from '@fastify/swagger'
+import Fastify from 'fastify'
+import { jsonSchemaTransform } from 'fastify-type-provider-zod'
+import { commonErrors } from '../infrastructure/errors.js'
+import { addRoute } from '../infrastructure/http/addRoute.js'
+import { sendError } from '../infrastructure/http/sendError.js'
+import { validatorCompiler } from '../infrastructure/http/validation.js'
+import { ROOT } from '../infrastructure/settings.js'
+import { addProtections } from './protections.js'
+import { addWebApp } from './webApp.js'
+
+async function addDescription (app) {
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Graded English reading', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } }
+    }
+  })
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger())
+}
+
+/** The whole HTTP application, not yet listening. */
+export async function buildApp (context, routes, { webRoot = join(ROOT, 'app/dist') } = {}) {
+  const app = Fastify({
+    logger: { level: 'warn', stream: process.stderr },
+    trustProxy: context.settings.trustedProxies ?? false,
+    routerOptions: { maxParamLength: 1000 },
+    frameworkErrors: sendError
+  })
+  app.decorateRequest('user', null)
+  app.decorateRequest('upload', null)
+  app.setValidatorCompiler(validatorCompiler)
+  app.setSerializerCompiler(() => JSON.stringify)
+  app.setErrorHandler(sendError)
+  app.setNotFoundHandler((request, reply) => sendError(commonErrors.notFound(), request, reply))
+
+  // Clients send the JSON header with no body too, as on DELETE.
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => parseJson(request, text || '{}', done))
+
+  app.addHook('onSend', (request, reply, payload, done) => {
+    reply.header('x-server-time', context.clock.now())
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store')
+    done()
+  })
+
+  await addProtections(app, context)
+  await app.register(compress, { globalDecompression: false })
+  await addDescription(app)
+  await addWebApp(app, webRoot)
+  await app.register(async api => {
+    await api.register(multipart)
+    await api.register(fastifyStatic, { root: context.files.root, serve: false })
+    for (const route of routes) addRoute(api, context, route)
+  })
+  return app
+}

@@ -1,0 +1,17 @@
+/** What one request or record may hold. Both the forms and the server read these. */
+export const LIMITS = {
+  bodyLength: 1000,
+  nameLength: 40,
+  searchLength: 200,
+  addressLength: 254,
+  passwordMinLength: 8,
+  passwordMaxLength: 200,
+  wordLength: 80,
+  definitionLength: 2000,
+  wordBooks: 100,
+  wordsPerWordBook: 5000,
+  sessionSeconds: 4 * 60 * 60,
+  audioSeconds: 200 * 60 * 60
+}
+
+export const PAGE_SIZE = 24
