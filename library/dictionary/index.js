@@ -1,14 +1,68 @@
-import Database from 'better-sqlite3'
 import { wordKey } from '@reading/rules/words'
-import { INDEX_FILE } from './paths.js'
+import { readApostrophe, readCompound, readDerived, readNumber, readRomanNumeral } from './builtWords.js'
+import { isFitWord } from './childSafety.js'
+import { readListedWord } from './listedWords.js'
+import { OWN_PHRASES, OWN_WORDS } from './ownWords.js'
+import { findRow } from './store.js'
 
-let select
+const MAX_WORD_LENGTH = 64
+const MAX_SENSES = 6
+// Old, dialect and accented spellings: to-day, nothin', walk'd, knoweth, café.
+const RESPELLINGS = [
+  key => key.replaceAll('-', ''),
+  key => key.replace(/in$/, 'ing'),
+  key => key.replace(/'d$/, 'ed'),
+  key => key.replace(/eth$/, 'es'),
+  key => key.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('æ', 'ae').replaceAll('œ', 'oe')
+]
 
-/** The entry for a word as it stands in a text, or null. */
-export function lookUp (word) {
-  select ??= new Database(INDEX_FILE, { readonly: true }).prepare('SELECT key AS word, base, phonetic, definition FROM words WHERE key = ?')
-  return select.get(wordKey(word)) ?? null
+function readRespelled (key, isWanted = () => true) {
+  for (const respell of RESPELLINGS) {
+    const modern = respell(key)
+    const word = modern !== key && isWanted(modern) && readListedWord(modern)
+    if (word) return { ...word, senses: word.senses.map(sense => ({ base: modern, ...sense })) }
+  }
+  return null
 }
 
-/** The entries for these words, under their keys. Unknown words are left out. */
-export const glossaryFor = words => Object.fromEntries([...new Set([...words].map(wordKey))].map(key => [key, lookUp(key)]).filter(([, entry]) => entry))
+function read (key) {
+  if (!isFitWord(key)) return null
+  if (OWN_WORDS.has(key)) return readListedWord(key)
+  // The first three outrank ECDICT, whose rows for "dad's", "xi" or "nothin" hold rare or technical senses.
+  return readApostrophe(key, read) ?? readRomanNumeral(key, read) ?? readRespelled(key, modern => OWN_WORDS.has(modern) && !findRow(key)?.rank) ??
+    readListedWord(key) ?? readRespelled(key) ?? readNumber(key, read) ?? readCompound(key, read) ?? readDerived(key, readListedWord)
+}
+
+function phrasesWith (key, senses) {
+  const verbs = new Set(senses.filter(sense => sense.partOfSpeech === 'verb').map(sense => sense.base ?? key))
+  const phrasesOf = (word, isVerb) => (OWN_PHRASES.get(word) ?? []).filter(phrase => Boolean(phrase.isVerb) === isVerb)
+  return [...phrasesOf(key, false), ...[...verbs].flatMap(verb => phrasesOf(verb, true))]
+}
+
+/**
+ * The entry for a word as it stands in a text, or null when we have no meaning fit for a child.
+ * `base`, `phonetic` and `definition` are the best guess without context; the rest is for `explainInContext`.
+ * @returns {{ word: string, base: string, phonetic: string, definition: string, senses: object[], phrases?: object[] } | null}
+ */
+export function lookUp (word) {
+  const key = wordKey(word.normalize().trim())
+  const found = key.length <= MAX_WORD_LENGTH && read(key)
+  if (!found) return null
+  const [best] = found.senses
+  const entry = { word: key, base: best.base ?? key, phonetic: best.phonetic ?? found.phonetic, definition: best.meaning }
+  // A sense repeats no base, pronunciation or meaning that the entry has, which keeps glossaries small.
+  const senses = found.senses.slice(0, MAX_SENSES).map(({ base = key, phonetic = found.phonetic, meaning, ...sense }) => ({
+    ...sense,
+    ...meaning !== entry.definition && { meaning },
+    ...base !== entry.base && { base },
+    ...phonetic && phonetic !== entry.phonetic && { phonetic }
+  }))
+  const phrases = phrasesWith(key, found.senses)
+  return { ...entry, senses, ...phrases.length && { phrases } }
+}
+
+/** The entries for these words, under their keys. Words without a meaning are left out. */
+export function glossaryFor (words) {
+  const keys = new Set(Array.from(words, wordKey))
+  return Object.fromEntries(Array.from(keys, key => [key, lookUp(key)]).filter(([, entry]) => entry))
+}

@@ -1,0 +1,52 @@
+// Reads our own word lists in own/. Their format is in docs/dictionary.md.
+import { readFileSync } from 'node:fs'
+import { PARTS_OF_SPEECH } from './translations.js'
+
+const SENSE = /^(?:(?<short>[a-z]+)|\((?<longForm>[^)]+)\)) (?<meaning>.+?)(?: <(?<before>\S+))?(?: >(?<after>\S+))?(?: \/(?<phonetic>\S+)\/)?$/
+
+function readList (name) {
+  const lines = readFileSync(new URL(`own/${name}.txt`, import.meta.url), 'utf8').split(/\r?\n/)
+  return lines.filter(line => line && !line.startsWith('#')).map(line => line.split(': '))
+}
+
+function readSense (text) {
+  if (text.startsWith('=')) return { formOf: text.slice(1) }
+  const { short, longForm, meaning, before, after, phonetic } = SENSE.exec(text)?.groups ?? {}
+  if (!longForm && !PARTS_OF_SPEECH.has(short)) throw new Error(`Cannot read the sense "${text}".`)
+  return {
+    partOfSpeech: PARTS_OF_SPEECH.get(short) ?? null,
+    meaning: short === 'name' && !meaning.includes('（') ? `${meaning}（人名）` : meaning,
+    ...longForm && { base: longForm, form: 'contraction' },
+    ...before && { before: before.split(',') },
+    ...after && { after: after.split(',') },
+    ...phonetic && { phonetic }
+  }
+}
+
+function readWords (lists) {
+  const words = new Map()
+  for (const [head, body] of lists.flatMap(readList)) {
+    const [spellings, phonetic] = head.split(/ \/|\/$/)
+    const senses = body.split(' | ').map(readSense)
+    for (const key of spellings.split(',')) {
+      if (words.has(key)) throw new Error(`"${key}" is listed twice.`)
+      words.set(key, { phonetic, senses })
+    }
+  }
+  return words
+}
+
+/** A set phrase is found from any of its words, a phrasal verb from its verb in any form. */
+function readPhrases () {
+  const byWord = new Map()
+  const add = (key, phrase) => byWord.set(key, [...byWord.get(key) ?? [], phrase])
+  for (const [phrase, meaning] of readList('setPhrases')) phrase.split(' ').forEach((key, at) => add(key, { phrase, meaning, at }))
+  for (const [phrase, meaning] of readList('phrasalVerbs')) add(phrase.split(' ')[0], { phrase, meaning, at: 0, isVerb: true })
+  return byWord
+}
+
+/** Word key → `{ phonetic, senses }`. A sense `{ formOf }` stands for the senses of that base word. */
+export const OWN_WORDS = readWords(['functionWords', 'contractions', 'commonWords', 'names'])
+
+/** Word key → the phrases it is in. `at` is its place in the phrase. */
+export const OWN_PHRASES = readPhrases()

@@ -1,0 +1,42 @@
+import { isAny } from './neighbours.js'
+
+const CUE_POINTS = 6
+
+const isPart = (...parts) => sense => parts.includes(sense.partOfSpeech)
+const isVerbIn = (...forms) => sense => sense.partOfSpeech === 'verb' && forms.includes(sense.form)
+const isPlainVerb = isVerbIn(undefined)
+const isFiniteVerb = isVerbIn(undefined, 'past', 'pastOrParticiple', 'thirdPerson')
+const isPastParticiple = isVerbIn('pastParticiple', 'pastOrParticiple')
+const isIngForm = isVerbIn('presentParticiple')
+
+/** [where the word stands, which senses that speaks for or against, points] */
+const CLUES = [
+  [({ previous }) => isAny(previous, '@article'), isPart('verb', 'adverb', 'preposition', 'conjunction'), -3],
+  [({ previous }) => isAny(previous, '@determiner', '@article', '@number'), isPart('noun'), 2],
+  [({ previous, next }) => isAny(previous, '@determiner', '@article') && isAny(next, '@content'), isPart('adjective'), 2],
+  [({ earlier, previous, next }) => /^(?:an?|the|his|my|their|your)$/.test(earlier[earlier.length - 2]) && isAny(previous, '@content') && isAny(next, '@edge', 'of'), sense => sense.partOfSpeech === 'noun' && !sense.form, 1.5],
+  [({ governor }) => isAny(governor, '@subject'), isFiniteVerb, 4],
+  [({ governor }) => isAny(governor, 'you', 'it'), isFiniteVerb, 1.5],
+  [({ governor }) => isAny(governor, '@modal'), isPlainVerb, 4],
+  [({ governor }) => isAny(governor, 'to'), isPlainVerb, 2.5],
+  [({ governor }) => isAny(governor, '@have'), isPastParticiple, 3],
+  [({ governor }) => isAny(governor, '@be'), sense => isPastParticiple(sense) || isIngForm(sense), 2],
+  [({ governor }) => isAny(governor, '@be', '@linking'), isPart('adjective'), 3.5],
+  [({ governor }) => isAny(governor, '@be'), isPlainVerb, -3],
+  [({ previous }) => isAny(previous, '@degree'), isPart('adjective', 'adverb'), 2.5],
+  [({ previous }) => isAny(previous, '@preposition'), isFiniteVerb, -3],
+  [({ previous }) => isAny(previous, '@name'), isVerbIn('past', 'pastOrParticiple', 'thirdPerson'), 1.5],
+  [({ next }) => isAny(next, '@determiner', '@object'), isPart('verb', 'preposition'), 1.5],
+  [({ next }) => isAny(next, '@subject'), isPart('conjunction'), 3],
+  [({ next }) => isAny(next, 'of', '@be'), isPart('noun'), 1.2],
+  [({ next }) => isAny(next, '@edge', '@preposition', '@conjunction'), isPart('preposition', 'determiner'), -2.5],
+  [({ isNameLike }) => isNameLike, isPart('name'), 9],
+  [({ isLowerCase }) => isLowerCase, isPart('name'), -20]
+]
+
+/** Points for how well a sense suits the words around it. One point is worth one place in the entry's order. */
+export function fitOf (sense, neighbours) {
+  const isCued = isAny(neighbours.previous, ...sense.before ?? []) || isAny(neighbours.next, ...sense.after ?? [])
+  const clues = CLUES.filter(([applies, concerns]) => applies(neighbours) && concerns(sense))
+  return clues.reduce((sum, [, , points]) => sum + points, isCued ? CUE_POINTS : 0)
+}
