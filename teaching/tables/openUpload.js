@@ -1,0 +1,58 @@
+import { decodeText } from '@reading/library/decodeText'
+import { strFromU8, unzipSync } from 'fflate'
+import { tableFailure } from './failures.js'
+import { MAX_FILE_BYTES, MAX_TEXT_LENGTH, MAX_UNPACKED_BYTES } from './limits.js'
+import { readWorkbook } from './readWorkbook.js'
+
+const ZIP = 'PK\x03\x04'
+const OLD_OFFICE = '\xd0\xcf\x11\xe0'
+const WEB_PAGE = /^\s*(?:<(?:\?xml|!doctype|html|table|meta)\b|MIME-Version:)/i
+const OTHER_FORMAT = /^(?:%PDF-|\{\\rtf)|\0/
+
+/**
+ * Opens an upload by what it holds, whatever its name says.
+ * @param {{ bytes: Uint8Array } | { text: string }} upload
+ * @returns {{ rows: object[] } | { text: string }} a workbook's rows, or text with \n line ends
+ */
+export function openUpload ({ bytes, text }) {
+  if (!bytes) return { text: checkedText(text ?? '') }
+  if (bytes.length === 0) throw tableFailure('empty')
+  if (bytes.length > MAX_FILE_BYTES) throw tableFailure('tooLarge')
+  const file = Buffer.from(bytes)
+  const signature = file.toString('latin1', 0, 4)
+  if (signature === ZIP) return { rows: workbookRows(file) }
+  // A workbook with a password is wrapped in the old Office container.
+  if (signature === OLD_OFFICE) throw tableFailure(file.includes(Buffer.from('EncryptedPackage', 'utf16le')) ? 'encrypted' : 'oldFormat')
+  return { text: checkedText(decodeText(file)) }
+}
+
+function checkedText (text) {
+  if (text === null || OTHER_FORMAT.test(text)) throw tableFailure('unknownFormat')
+  if (text.length > MAX_TEXT_LENGTH) throw tableFailure('tooLarge')
+  if (WEB_PAGE.test(text)) throw tableFailure('webPage')
+  if (!text.trim()) throw tableFailure('empty')
+  return text.replace(/^\ufeff/, '').replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n')
+}
+
+function workbookRows (file) {
+  const parts = xmlParts(file)
+  if (parts.has('word/document.xml')) throw tableFailure('wordDocument')
+  if (!parts.has('xl/workbook.xml')) throw tableFailure('unknownFormat')
+  const rows = readWorkbook(path => parts.has(path.toLowerCase()) ? strFromU8(parts.get(path.toLowerCase())) : undefined)
+  if (rows.length === 0) throw tableFailure('empty')
+  return rows
+}
+
+/** fflate inflates no part beyond its declared size, so adding those up stops a zip bomb. */
+function xmlParts (file) {
+  let unpacked = 0
+  const filter = ({ name, size, originalSize }) => /\.(?:xml|rels)$/i.test(name) && (unpacked += Math.max(size, originalSize)) <= MAX_UNPACKED_BYTES
+  let parts
+  try {
+    parts = unzipSync(file, { filter })
+  } catch {
+    throw tableFailure('corrupt')
+  }
+  if (unpacked > MAX_UNPACKED_BYTES) throw tableFailure('tooLarge')
+  return new Map(Object.entries(parts).map(([name, content]) => [name.replaceAll('\\', '/').toLowerCase(), content]))
+}
