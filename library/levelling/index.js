@@ -7,8 +7,9 @@ const TOP_LEVEL = 12
 const GRADES_BELOW = 4
 const GRADES_ABOVE = 5
 
-// Set by reasoning, not fitted: docs/levels.md says how. Never tune them against the CLEAR corpus, which is non-commercial.
-const WEIGHTS = { base: 2.3, wordLoad: 1.4, logSentenceLength: 1.6, bookishShare: 14 }
+// docs/levels.md says how these were set. Never tune them against the CLEAR corpus, which is non-commercial.
+const WEIGHTS = Object.entries({ wordLoad: 0.1, logSentenceLength: 1.7, bookishShare: 12.5, qualifierShare: 12, pauseShare: 7.5 })
+const BASE_SCORE = 2.6
 const TRIMMED_SHARE = 1 / 5
 
 // The share of a text's level that shortness takes off, by its number of fresh words.
@@ -19,10 +20,7 @@ const RELIEF_UP_TO = 7
 
 const toTenth = value => Math.round(value * 10) / 10
 
-const scoreOf = ({ wordLoad, logSentenceLength, bookishShare }) => WEIGHTS.base +
-  WEIGHTS.wordLoad * wordLoad +
-  WEIGHTS.logSentenceLength * logSentenceLength +
-  WEIGHTS.bookishShare * bookishShare
+const scoreOf = passage => WEIGHTS.reduce((score, [measure, weight]) => score + weight * passage[measure], BASE_SCORE)
 
 /** The mean score without the hardest and easiest passages, so that a preface or a word list does not set a book's level. */
 function typicalScore (passages) {

@@ -5,6 +5,9 @@ import { wordLevel } from './wordLevel.js'
 const NOT_VOCABULARY = /\d|([a-z])\1\1|^[b-hj-z]$/ // numbers, noises ("zzz") and lone letters
 const ABSTRACT_NOUN = /...(?:[ts]ions?|ments?|it(?:y|ies)|[ae]nc(?:es?|y|ies)|ness|isms?|tudes?)$/
 const BOOKISH_LINK = /^(?:of|which|whom|whose|by|upon|such|thus|nor|whether|though|although|however|therefore|within|among|whereas|hence|shall|thee|thou|thy)$/
+// Words that compare, deny or suppose. Each is easy, and makes its sentence harder to follow.
+const QUALIFIER = /^(?:as|than|yet|if|or|not|no|any|without|might|may|must|been|being|that|those|these)$/
+const PAUSE = /[,;](?![\d"”'’])|—|--/g // not the comma that closes speech
 // Where a capital may open speech or a line of verse, and so is no sign of a name.
 const FRESH_START = /[:;—\n"“‘(]|\s'/
 const PROSE_LINE = /\n[^\p{L}\n]*\p{Ll}/u
@@ -27,6 +30,7 @@ function describeWord (key, id) {
     level: listedLevel ?? guessLevel(key),
     isVocabulary: !NOT_VOCABULARY.test(key),
     isBookish,
+    isQualifier: QUALIFIER.test(key),
     seenLower: false,
     mayBeName: listedLevel === null
   }
@@ -60,6 +64,6 @@ export function readWords (text) {
         words.push(word)
       })
     }
-    return { words, thoughts: thoughtsIn(sentence) }
+    return { words, thoughts: thoughtsIn(sentence), pauses: sentence.match(PAUSE)?.length ?? 0 }
   })
 }

@@ -5,6 +5,7 @@ import { spache } from 'spache'
 import { interpolate } from './interpolate.js'
 import { WORD_LEVELS_FILE } from './paths.js'
 import { PRIMARY_WORDS } from './primaryWords.js'
+import { RESPELLINGS } from './respellings.js'
 
 // How many words a pupil has met by each level: 300 by 4, the zhongkao list by 9, the gaokao list by 12.
 const LEVEL_BY_PLACE = [[1, 1], [60, 1], [300, 4], [900, 7], [1600, 9], [3500, 12], [20000, 16], [60000, 16]]
@@ -28,8 +29,9 @@ const printRank = ({ bnc, frq }) => Math.min(Number(bnc) || UNRANKED, Number(frq
 function spokenOnly (entries, speech) {
   const ranked = entries.filter(entry => printRank(entry) < UNRANKED)
   const listed = new Set(ranked.flatMap(entry => [entry.word.toLowerCase(), ...formsOf(entry)]))
+  const isListed = word => listed.has(word) || RESPELLINGS.some(([pattern, replacement]) => listed.has(word.replace(pattern, replacement)))
   return [...speech]
-    .filter(([word, { count }]) => count >= FEWEST_HEARINGS && word.length > 2 && !listed.has(word))
+    .filter(([word, { count }]) => count >= FEWEST_HEARINGS && word.length > 2 && !isListed(word))
     .map(([word]) => ({ word, tag: '', exchange: '', isSpokenOnly: true }))
 }
 

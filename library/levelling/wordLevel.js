@@ -1,16 +1,10 @@
 import { readFileSync } from 'node:fs'
 import { wordKey } from '@reading/rules/words'
 import { WORD_LEVELS_FILE } from './paths.js'
+import { RESPELLINGS } from './respellings.js'
 
 const CONTRACTED = /(?:n't|'(?:s|d|ll|re|ve|m))$/
 const IRREGULAR_CONTRACTIONS = new Map([["can't", 'can'], ['cannot', 'can'], ["won't", 'will'], ["shan't", 'shall'], ["ain't", 'be']])
-
-// Ways from an unlisted spelling to a listed one.
-const RESPELLINGS = [
-  [/in$/, 'ing'], [/(?:nt|re|ve|ll)$/, ''], [/-/, ''], // "goin", "youre", "to-day"
-  [/[sdrt]$/, ''], [/e(?:s|d|r|st)$/, ''], [/st$/, ''], // endings that the list lacks: "leaped", "learnt", "noblest"
-  [/(?<=..)our/, 'or'], [/(?<=[iyo])s(?=e|ing|ation|y)/, 'z'], [/re(?=s?$)/, 'er'] // British spellings
-]
 
 // A word built from a known one costs a little more than its root.
 const DERIVATIONS = [[/i(?:ly|ness)$/, 'y'], [/(?<=[bpt])ly$/, 'le'], [/(?<=...)(?:ly|ness|ful|less)$/, ''], [/^un(?=....)/, '']]
