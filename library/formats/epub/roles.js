@@ -1,0 +1,43 @@
+import { countWords } from '@reading/rules/words'
+import { elementsNamed, lineOf } from '../../markup.js'
+
+const names = list => new Set(list.split(' '))
+
+const UNSEEN_TAGS = names('head script style nav audio video object iframe rt rp noscript template title desc')
+const BOILERPLATE_TYPES = /(?:^|[\s-])(?:cover|titlepage|halftitlepage|imprint|colophon|copyright-page|toc|loi|lot|landmarks|index|noteref|backlink|pagebreak|(?:foot|end|rear)notes?)(?:\s|$)/
+const BOILERPLATE_CLASSES = /(?:^|\s)(?:pg-boilerplate|pagenum|pageno|lnum|linenum|noteref|fnanchor|footnotes?|transnote|tnote|toc)(?:\s|$)/
+const VERSE_MARKS = /(?:^|[\s:-])(?:poem|poetry|verse|song|hymn|lyrics|stanza|linegroup)(?:\s|$)/
+const NOTE_MARK = /^[[(]?(?:\d{1,3}|[*†‡])[\])]?$/
+
+export const HEADING_TAGS = names('h1 h2 h3 h4 h5 h6 hgroup')
+export const BLOCK_TAGS = names('address article aside blockquote body caption center dd div dl dt figcaption figure footer header hr li main ol p pre section table tr ul')
+
+const linksInside = element => elementsNamed(element, 'a').filter(({ attribs }) => attribs.href && !/^\w+:/.test(attribs.href))
+
+/** A printed contents list: a table or list made of links to the book's own pages. */
+function isLinkList (element) {
+  const links = linksInside(element)
+  return links.length >= 3 && countWords(lineOf(element)) < 15 * links.length
+}
+
+/** Title pages, licences, notes, their numbers, and whatever a reader is not meant to see. */
+export function isBoilerplate (element) {
+  const { name, attribs } = element
+  if (UNSEEN_TAGS.has(name) || 'hidden' in attribs) return true
+  if (name === 'a' && attribs.href?.includes('#') && NOTE_MARK.test(lineOf(element))) return true
+  if ((name === 'table' || name === 'ul' || name === 'ol') && isLinkList(element)) return true
+  return BOILERPLATE_TYPES.test(attribs['epub:type'] ?? attribs.role ?? '') || BOILERPLATE_CLASSES.test(attribs.class ?? '') || /display:\s*none/.test(attribs.style ?? '')
+}
+
+export const isMarkedAsVerse = ({ attribs }) => VERSE_MARKS.test(attribs['epub:type'] ?? '') || VERSE_MARKS.test(attribs.class ?? '')
+
+const contentOf = element => element.children.filter(child => child.attribs || child.data?.trim())
+
+/** Whether each child is a line of a stanza, with no <br> to say so. */
+export function holdsLines (element, isInVerse) {
+  if (!isInVerse && element.name !== 'p') return false
+  const lines = contentOf(element)
+  if (lines.length < 2) return false
+  if (lines.every(({ name, attribs }) => name === 'span' && !attribs.id)) return lines.every(line => /\n\s*$/.test(line.prev?.data ?? ''))
+  return isInVerse && lines.every(line => (line.name === 'div' || line.name === 'p') && !isMarkedAsVerse(line) && !contentOf(line).some(({ name }) => name === 'br' || BLOCK_TAGS.has(name)) && !holdsLines(line, true))
+}

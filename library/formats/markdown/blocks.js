@@ -1,0 +1,62 @@
+import MarkdownIt from 'markdown-it'
+import { LIMITS } from '../../limits.js'
+import { blocksOfLines, verse } from '../../prose/lines.js'
+import { mendDashes, tidyHeading, tidyLine } from '../../prose/tidy.js'
+
+// Writers indent their paragraphs, and do not mean code by it.
+const parser = new MarkdownIt({ html: true, maxNesting: LIMITS.nesting }).disable(['code', 'html_block', 'table'])
+const HTML_TAG = /^<(?:!--|\/?(?:a|b|i|u|p|em|strong|span|div|center|font|small|big|su[bp]|img)[\s/>])/i
+
+/** An inline run as text lines and pictures, in order. */
+function piecesOf (inline) {
+  const pieces = []
+  const text = () => pieces.at(-1)?.lines ? pieces.at(-1) : pieces[pieces.push({ lines: [''], hardBreaks: 0 }) - 1]
+  for (const token of inline.children) {
+    const isHtml = token.type === 'html_inline'
+    if (token.type === 'image') {
+      pieces.push({ link: token.attrGet('src'), alt: tidyLine(parser.renderer.renderInlineAsText(token.children ?? [], parser.options)) })
+    } else if (token.type.endsWith('break') || (isHtml && /^<br\b/i.test(token.content))) {
+      if (token.type !== 'softbreak') text().hardBreaks++
+      text().lines.push('')
+    } else if (!(isHtml && HTML_TAG.test(token.content))) {
+      const { lines } = text()
+      lines[lines.length - 1] += token.content
+    }
+  }
+  return pieces
+}
+
+const tidyLines = lines => lines.map(line => mendDashes(tidyLine(line))).filter(Boolean)
+
+function blocksOfText ({ lines, hardBreaks }, marker) {
+  const tidy = tidyLines(lines)
+  if (tidy.length === 0) return []
+  tidy[0] = marker + tidy[0]
+  // A stray space at one line's end does not make a paragraph verse.
+  const isMeant = hardBreaks > 0 && hardBreaks >= tidy.length - 1
+  return isMeant ? [verse(tidy)] : blocksOfLines(tidy)
+}
+
+/**
+ * Markdown as blocks. A picture has its `link` and a heading its `rank`; an empty heading is `{ kind: 'turn' }`.
+ */
+export function blocksOfMarkdown (markdown) {
+  const blocks = []
+  let marker = ''
+  const tokens = parser.parse(markdown, {})
+  tokens.forEach((token, index) => {
+    if (token.type === 'list_item_open') marker = token.info ? `${token.info}. ` : '• '
+    if (token.type === 'fence') blocks.push(...[tidyLines(token.content.split('\n'))].filter(lines => lines.length).map(verse))
+    if (token.type !== 'inline') return
+    const opener = tokens[index - 1]
+    const isHeading = opener.type === 'heading_open'
+    if (isHeading && !token.content.trim()) blocks.push({ kind: 'turn' })
+    for (const piece of piecesOf(token)) {
+      if (!piece.lines) blocks.push({ kind: 'picture', ...piece })
+      else if (!isHeading) blocksOfText(piece, marker).forEach(block => blocks.push(block))
+      else if (tidyHeading(piece.lines.join(' '))) blocks.push({ kind: 'heading', text: tidyHeading(piece.lines.join(' ')), rank: Number(opener.tag[1]) })
+    }
+    marker = ''
+  })
+  return blocks
+}

@@ -1,0 +1,58 @@
+import { NAMED_NUMBER } from '../../prose/sections.js'
+import { endsSentence, mendDashes, tidyLine } from '../../prose/tidy.js'
+
+const NOTE = /\[(?:Illustration|Transcriber|Footnote|Sidenote|Music|Picture)(?:[^[\]]|\[[^[\]]{0,200}\]){0,8000}\]/gi
+const NOTE_NUMBER = /(?<=\S)\[(?:\d{1,3}|[A-Z*]|Registered)\]/g
+const COLUMN_GAP = /(?<=[^\s.!?:;"'’”])(?: {3,}|\t+)(?=\S)/g
+const LONGEST_HEADING = 80
+// Stands where a note was, so that the blank lines on its two sides do not add up to a chapter's gap.
+const REMOVED = '\uFFFC'
+
+/** A picture's tag may go on to give the words printed in the picture; those stay. */
+const replaceNote = note => REMOVED + (/^\[Illustration/i.test(note) ? /\n[ \t]*\n[^]*(?=\]$)/.exec(note)?.[0] ?? '' : '')
+
+const withoutMarkup = line => mendDashes(line)
+  .replace(/(?<![\p{L}\d_])_(?!_)|(?<!_)_(?![\p{L}\d_])/gu, '')
+  .replace(/(?<!\S)=(\S[^=]{0,80})=/g, '$1')
+
+const standsAlone = line => line.length <= LONGEST_HEADING && NAMED_NUMBER.test(line.trim()) && /^\s*\p{Lu}/u.test(line)
+
+function toChunk ({ raw, gap }) {
+  const isTable = raw.filter(line => line.search(COLUMN_GAP) >= 0).length > raw.length / 2
+  const lines = raw.map(line => tidyLine(withoutMarkup(isTable ? line.replace(COLUMN_GAP, ' · ') : line))).filter(Boolean)
+  const indents = raw.map(line => line.search(/\S/))
+  return { lines, text: lines.join(' '), gap, isTable, indent: indents.reduce((least, indent) => Math.min(least, indent)) }
+}
+
+/** In a text without blank lines, a paragraph starts at an indented line between flush ones. */
+const startsIndentedParagraph = (line, before, after = '') => /^(?:\s{2,}|[\t\u3000])/.test(line) && /^\S/.test(before) && endsSentence(before) && /^\p{Ll}/u.test(after)
+
+/**
+ * A text's runs of lines, without transcribers' notes, rules or italics marks.
+ * @returns {{ lines: string[], text: string, gap: number, indent: number, isTable: boolean }[]} `gap` counts the blank lines above
+ */
+export function chunksOf (text) {
+  const runs = []
+  let gap = 0
+  let widestGap = 0
+  let run = null
+  const lines = text.replace(NOTE, replaceNote).replace(NOTE_NUMBER, '').split('\n')
+  lines.forEach((marked, index) => {
+    const line = marked.replaceAll(REMOVED, '').trimEnd()
+    if (!/[\p{L}\d]/u.test(line)) {
+      gap = marked.trim() ? 0 : gap + 1
+      widestGap = Math.max(widestGap, gap)
+      run = null
+      return
+    }
+    const before = run?.raw.at(-1)
+    const isHeadingAbove = run?.raw.length === 1 && standsAlone(before) && (endsSentence(line) || line.length > LONGEST_HEADING / 2 + 20)
+    if (!run || isHeadingAbove || (standsAlone(line) && endsSentence(before)) || startsIndentedParagraph(line, before, lines[index + 1])) {
+      run = { raw: [], gap: widestGap }
+      runs.push(run)
+    }
+    run.raw.push(line)
+    gap = widestGap = 0
+  })
+  return runs.map(toChunk).filter(chunk => chunk.lines.length)
+}

@@ -1,0 +1,57 @@
+import { wordsOf } from '@reading/rules/words'
+import { LISTING } from '../../prose/sections.js'
+import { titleKey } from '../../prose/tidy.js'
+import { CHAPTER_GAP, isHeadingShaped, isNumberedHeading } from './headings.js'
+
+const IMPRINT = /\b(?:produced by|prepared by|proofread|copyright|all rights reserved|printed|published|trademarks?|e-?(?:book|text)|https?:|www\.|author of|translated (?:from|by))/i
+const MAKERS_NOTE = /^(?:transcriber|preparer|producer)['’]?s?['’]? notes?\b/i
+const LONGEST_IMPRINT = 45
+const HEADING_REACH = 4
+
+/** Sentences, as against titles, lists and imprints. */
+function isReading ({ text, isTable }) {
+  const words = wordsOf(text)
+  if (isTable || words.length < 4 || (words.length < LONGEST_IMPRINT && IMPRINT.test(text))) return false
+  const endsLikeProse = /[.!?:,—]["'”’)]*$/.test(text) || words.length >= LONGEST_IMPRINT
+  return endsLikeProse && words.filter(word => /^\p{Ll}/u.test(word)).length > words.length * 0.55
+}
+
+/** Where reading goes on after a title page or a list: at its first sentence, or at the heading above that. */
+function nextReading (chunks, from) {
+  let first = from
+  while (first < chunks.length && !isReading(chunks[first])) first++
+  if (first === chunks.length) return from
+  for (let index = first; index >= Math.max(from, first - HEADING_REACH); index--) {
+    const chunk = chunks[index]
+    if (isNumberedHeading(chunk) && chunk.gap > 0) return index
+    if (chunk.gap >= CHAPTER_GAP) return isHeadingShaped(chunk) ? index : first
+  }
+  return first > from && chunks[first - 1].gap > 1 && isHeadingShaped(chunks[first - 1]) ? first - 1 : first
+}
+
+function nextSection (chunks, from) {
+  let index = from
+  while (index < chunks.length && chunks[index].gap < CHAPTER_GAP) index++
+  return index
+}
+
+/**
+ * Drops the title page, the printed lists and the transcriber's own notes. Prefaces stay.
+ * @returns {{ chunks: object[], titlePage: object[], listed: Set<string> }} `listed` has the entries of the dropped lists
+ */
+export function withoutFrontMatter (all, { hasTitlePage }) {
+  const chunks = []
+  const listed = new Set()
+  const start = hasTitlePage ? nextReading(all, 0) : 0
+  const skip = (from, to) => all.slice(from, to).forEach(chunk => chunk.lines.forEach(line => listed.add(titleKey(line))))
+  skip(0, start)
+  let index = start
+  while (index < all.length) {
+    const [firstLine] = all[index].lines
+    const next = LISTING.test(firstLine) ? nextReading(all, index + 1) : hasTitlePage && MAKERS_NOTE.test(firstLine) ? nextSection(all, index + 1) : index
+    if (next === index) chunks.push(all[index])
+    skip(index, next)
+    index = Math.max(next, index + 1)
+  }
+  return { chunks, titlePage: all.slice(0, start), listed }
+}

@@ -1,0 +1,93 @@
+import { countWords } from '@reading/rules/words'
+import { textOf } from '../../disk.js'
+import { LIMITS } from '../../limits.js'
+import { blocksOfLines, paragraph, verse } from '../../prose/lines.js'
+import { chaptersFromHeadings, NAMED_NUMBER } from '../../prose/sections.js'
+import { isShouted, isTitleCase, titleKey } from '../../prose/tidy.js'
+import { placeOf } from '../place.js'
+import { chunksOf } from './chunks.js'
+import { withoutFrontMatter } from './frontMatter.js'
+import { unwrapGutenberg } from './gutenberg.js'
+import { headingAt } from './headings.js'
+
+const MOST_TITLE_WORDS = 12
+const CENTRED = 12
+
+/** A plain text's first line is its title if it looks like one, and a "by" line below names its author. */
+function takeTitle (text) {
+  const [whole, title, author] = /^\s*(\S.*)(?:\n\s*(?:by |author[:：])(.{1,60})(?=\n))?/i.exec(text) ?? []
+  const line = title?.trim() ?? ''
+  const isTitle = line && countWords(line) <= MOST_TITLE_WORDS && !NAMED_NUMBER.test(line) && !/[.,;:]["'”’]?$/.test(line) &&
+    (isTitleCase(line) || /^[ \t]*\n[ \t]*\n/.test(text.slice(whole.length)))
+  const isName = author && isTitleCase(author.trim()) && !/[.!?,]$/.test(author.trim())
+  if (!isTitle) return { body: text, metadata: {} }
+  return { body: text.slice(isName ? whole.length : text.indexOf(title) + title.length), metadata: { title: line.replace(/^title[:：]/i, ''), author: isName ? author : null } }
+}
+
+/** What a title page says that the header did not. */
+function creditsOn (titlePage, { author }) {
+  const text = titlePage.flatMap(chunk => chunk.lines).join('\n')
+  const after = label => new RegExp(String.raw`\b${label}\sby\s(.+)`, 'i').exec(text)?.[1]
+  const titleAt = titlePage.findIndex(chunk => isShouted(chunk.text))
+  const [title, name] = author || titleAt < 0 ? [] : titlePage.slice(titleAt).map(chunk => chunk.text)
+  return { title, author: name, illustrator: after('illustrat(?:ed|ions)'), translator: after(String.raw`translat(?:ion|ed(?: from the \w+)?)`) }
+}
+
+function blocksOf (chunks, { listed, title }) {
+  const blocks = []
+  const margin = chunks.map(chunk => chunk.indent).sort((a, b) => a - b)[Math.floor(chunks.length / 20)]
+  for (let index = 0; index < chunks.length; index++) {
+    const chunk = chunks[index]
+    const heading = headingAt(chunks, index)
+    if (heading) {
+      const key = titleKey(heading.text)
+      const isCaption = !heading.isChapter && chunk.indent >= CENTRED && listed.has(key)
+      if (!isCaption) blocks.push({ kind: 'heading', text: heading.text, rank: heading.isChapter ? 1 : 2, repeatsTitle: title && key.includes(titleKey(title)) })
+      index += heading.length - 1
+    } else if (chunk.isTable) {
+      blocks.push({ ...verse(chunk.lines), isTable: true })
+    } else {
+      blocksOfLines(chunk.lines, { isIndented: chunk.indent > margin }).forEach(block => blocks.push(block))
+    }
+  }
+  return blocks
+}
+
+/** A lesser heading just above a chapter was a signature, and the book's title above one is a running head. */
+function withChapters (all) {
+  const blocks = all.flatMap((block, index) => {
+    if (block.kind !== 'heading' || all[index + 1]?.rank !== 1) return [block]
+    return block.repeatsTitle ? [] : [block.rank === 2 ? paragraph(block.text) : block]
+  })
+  if (!blocks.some(block => block.rank === 1)) return chaptersFromHeadings(blocks)
+  let depth = 0
+  return blocks.map((block, index) => {
+    if (block.rank !== 1) return block
+    const isPart = blocks[index + 1]?.rank === 1 && NAMED_NUMBER.test(block.text)
+    const chapter = { title: block.text, depth: isPart ? 0 : depth }
+    if (isPart) depth = 1
+    return { ...block, chapter }
+  })
+}
+
+const withoutBlanks = fields => Object.fromEntries(Object.entries(fields).filter(([, value]) => value))
+
+/** Plain text, from Project Gutenberg or anywhere else. */
+export const text = {
+  extensions: ['.txt'],
+  sizeLimit: LIMITS.textBytes,
+  isSelfContained: true,
+
+  read (file) {
+    const whole = textOf(file.bytes, file.name)
+    const gutenberg = unwrapGutenberg(whole)
+    const { body, metadata } = gutenberg ?? takeTitle(whole)
+    const { chunks, titlePage, listed } = withoutFrontMatter(chunksOf(body), { hasTitlePage: Boolean(gutenberg) })
+    const credits = { title: file.stem, ...withoutBlanks(metadata), ...withoutBlanks(creditsOn(titlePage, metadata)) }
+    return {
+      ...credits,
+      identity: ['text', ...(gutenberg ? [file.stem] : placeOf(file)), credits.title],
+      blocks: withChapters(blocksOf(chunks, { listed, title: credits.title }))
+    }
+  }
+}

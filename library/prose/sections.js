@@ -1,0 +1,29 @@
+const NUMBER = String.raw`(?:\d{1,3}|[IVXLC]{1,8}|(?:the )?(?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w{3,5}teen|(?:twen|thir|for|fif)ty(?:-\w+)?|first|second|third|last))`
+
+/** "Chapter 3", "ACT II", "Lesson Four". */
+export const NAMED_NUMBER = new RegExp(String.raw`^(?:chapter|part|book|volume|act|stave|lesson|unit) ${NUMBER}(?![\w'’])`, 'i')
+
+/** "3. The Storm", "IV: Home", "XII". */
+export const BARE_NUMBER = /^(?:\d{1,3}|[IVXLC]{1,8})(?:[.:]|$)/
+
+/** Lists of what a book holds. The reader has a contents list of its own. */
+export const LISTING = /^(?:(?:table of )?contents|(?:list of )?illustrations|目录)[.:]?$/i
+
+/** Sections that speak about the book. They are kept, but neither levelled nor made into tales. */
+export const ABOUT_THE_BOOK = /^(?:(?:\S+ )?(?:preface|introduction|foreword|afterword)|dedication|epigraph|frontispiece|acknowledge?ments?|appendix|glossary|about the \w+|(?:\S+ )?notes?$|\w+ (?:to|for) (?:the )?(?:teachers?|parents?))\b/i
+
+/** The blocks, in runs that each begin at a chapter no deeper than `depth`. */
+export function sectionsOf (blocks, depth = Infinity) {
+  const sections = []
+  for (const block of blocks) {
+    if (sections.length === 0 || block.chapter?.depth <= depth) sections.push([])
+    sections.at(-1).push(block)
+  }
+  return sections
+}
+
+/** For a book with no contents of its own: its two highest ranks of heading become its chapters. */
+export function chaptersFromHeadings (blocks) {
+  const ranks = [...new Set(blocks.map(block => block.rank))].filter(Boolean).sort().slice(0, 2)
+  return blocks.map(block => ranks.includes(block.rank) ? { ...block, chapter: { title: block.text, depth: ranks.indexOf(block.rank) } } : block)
+}

@@ -1,0 +1,51 @@
+import sharp from 'sharp'
+import { BookError } from '../BookError.js'
+import { LIMITS } from '../limits.js'
+
+const PAGE_PICTURE = { width: 1280, height: 1280, bytes: 300_000 }
+const COVER = { width: 480, height: 960, bytes: 100_000 }
+const SMALLEST_SIDE = 24
+const EXTENSIONS = { jpeg: 'jpg', png: 'png', webp: 'webp' }
+
+// Each picture is read once, so libvips's cache would only hold memory.
+sharp.cache(false)
+
+async function fit ({ name, bytes }, box, files) {
+  const { format, width, height, orientation = 1, space } = await sharp(bytes, { limitInputPixels: false }).metadata()
+  if (width * height > LIMITS.picturePixels) throw new BookError('tooManyPixels', { name, limit: LIMITS.picturePixels / 1e6 })
+  const isReady = format in EXTENSIONS && width <= box.width && height <= box.height && bytes.length <= box.bytes && orientation === 1 && space !== 'cmyk'
+  if (isReady) return { file: files.add(bytes, EXTENSIONS[format]), width, height }
+  const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
+    .resize({ width: box.width, height: box.height, fit: 'inside', withoutEnlargement: format !== 'svg' })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 80 })
+    .toBuffer({ resolveWithObject: true })
+  return { file: files.add(data, 'jpg'), width: info.width, height: info.height }
+}
+
+/** Null for a picture that is missing or cannot be decoded. */
+const tryToFit = async (source, box, files) => source.bytes && fit(source, box, files).catch(error => {
+  if (error instanceof BookError) throw error
+  return null
+})
+
+/** Adds a small raster cover to `files`, and gives its name or null. */
+export const makeCover = async (source, files) => (await tryToFit(source, COVER, files))?.file ?? null
+
+/**
+ * Adds the blocks' pictures to `files`, at a size for phones. Spacers are dropped.
+ * @returns {Promise<{ pictures: Map<object, object>, lost: string[] }>} each usable block's picture, and the names of the unreadable
+ */
+export async function makePictures (blocks, files) {
+  const byName = new Map()
+  const pictures = new Map()
+  const lost = new Set()
+  await Promise.all(blocks.filter(block => block.kind === 'picture').map(async block => {
+    const { source } = block
+    if (!byName.has(source.name)) byName.set(source.name, tryToFit(source, PAGE_PICTURE, files))
+    const picture = await byName.get(source.name)
+    if (!picture) lost.add(source.name)
+    else if (Math.min(picture.width, picture.height) >= SMALLEST_SIDE) pictures.set(block, picture)
+  }))
+  return { pictures, lost: [...lost] }
+}
