@@ -7,7 +7,7 @@ const MOVABLE_OBJECT = /^(?:it|them|him|her|me|us|you)$/
 function standsHere ({ phrase, at, isVerb }, { earlier, later, previous }) {
   const words = phrase.split(' ')
   const matches = (expected, found) => expected.every((word, index) => word === found[index])
-  if (!isVerb) return matches(words.slice(0, at), earlier.slice(earlier.length - at)) && matches(words.slice(at + 1), later)
+  if (!isVerb) return at <= earlier.length && matches(words.slice(0, at), earlier.slice(earlier.length - at)) && matches(words.slice(at + 1), later)
   if (isAny(previous, '@article')) return false
   // A pronoun may split a verb from its particle: "pick it up".
   const isSplit = /^(?:up|out|off|away|back|down)$/.test(words[1]) && MOVABLE_OBJECT.test(later[0])

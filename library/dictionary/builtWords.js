@@ -12,7 +12,8 @@ const DERIVATIONS = [
   { ending: 'ness', partOfSpeech: 'noun', reword: gloss => gloss }
 ]
 
-const firstGloss = sense => sense.meaning.split('；')[0].replace(/(.)（.*）$/, '$1')
+const glossesOf = sense => sense.meaning.split('；').map(gloss => gloss.replace(/(.)（.*）$/, '$1'))
+const firstGloss = sense => glossesOf(sense)[0]
 const nounOf = word => word?.senses.find(sense => ['noun', 'name', 'pronoun'].includes(sense.partOfSpeech))
 
 /** "dad's", "rain'll" */
@@ -28,7 +29,7 @@ export function readApostrophe (key, read) {
   return {
     phonetic: soundWithEnding(stem, word.phonetic, 's'),
     senses: [
-      { partOfSpeech: 'noun', meaning: `${gloss}的`, base, form: 'possessive' },
+      { partOfSpeech: 'noun', meaning: glossesOf(owner).map(each => `${each}的`).join('；'), base, form: 'possessive' },
       { ...contraction('is', '是'), after: ['@determiner', 'not', 'been', 'got', 'going', 'coming', 'gone', 'here', 'so', 'too'] }
     ]
   }

@@ -7,9 +7,10 @@ import { findRow } from './store.js'
 
 const MAX_WORD_LENGTH = 64
 const MAX_SENSES = 6
-// Old, dialect and accented spellings: to-day, nothin', walk'd, knoweth, café.
+// Old, dialect, stammered and accented spellings: to-day, nothin', walk'd, knoweth, c-could, café.
 const RESPELLINGS = [
   key => key.replaceAll('-', ''),
+  key => key.replace(/^(?:([a-z]{1,2})-(?=\1))+/, ''),
   key => key.replace(/in$/, 'ing'),
   key => key.replace(/'d$/, 'ed'),
   key => key.replace(/eth$/, 'es'),
@@ -26,12 +27,19 @@ function readRespelled (key, isWanted = () => true) {
 }
 
 function read (key) {
-  if (!isFitWord(key)) return null
+  if (!key.split('-').concat(key).every(isFitWord)) return null
   if (OWN_WORDS.has(key)) return readListedWord(key)
+  const isFarCommoner = modern => OWN_WORDS.has(modern) && !findRow(key)?.rank
   // The first three outrank ECDICT, whose rows for "dad's", "xi" or "nothin" hold rare or technical senses.
-  return readApostrophe(key, read) ?? readRomanNumeral(key, read) ?? readRespelled(key, modern => OWN_WORDS.has(modern) && !findRow(key)?.rank) ??
-    readListedWord(key) ?? readRespelled(key) ?? readNumber(key, read) ?? readCompound(key, read) ?? readDerived(key, readListedWord)
+  const listed = readApostrophe(key, read) ?? readRomanNumeral(key, read) ?? readRespelled(key, isFarCommoner) ??
+    readListedWord(key) ?? readRespelled(key)
+  if (listed?.phonetic) return listed
+  const built = readNumber(key, read) ?? readCompound(key, read) ?? readDerived(key, readListedWord)
+  // ECDICT lacks many pronunciations that follow from the parts: "hurriedly", "merry-go-round".
+  return listed ? { ...listed, phonetic: built?.phonetic ?? '' } : built
 }
+
+const asBase = key => key === 'i' ? 'I' : key
 
 function phrasesWith (key, senses) {
   const verbs = new Set(senses.filter(sense => sense.partOfSpeech === 'verb').map(sense => sense.base ?? key))
@@ -49,9 +57,9 @@ export function lookUp (word) {
   const found = key.length <= MAX_WORD_LENGTH && read(key)
   if (!found) return null
   const [best] = found.senses
-  const entry = { word: key, base: best.base ?? key, phonetic: best.phonetic ?? found.phonetic, definition: best.meaning }
+  const entry = { word: key, base: best.base ?? asBase(key), phonetic: best.phonetic ?? found.phonetic, definition: best.meaning }
   // A sense repeats no base, pronunciation or meaning that the entry has, which keeps glossaries small.
-  const senses = found.senses.slice(0, MAX_SENSES).map(({ base = key, phonetic = found.phonetic, meaning, ...sense }) => ({
+  const senses = found.senses.slice(0, MAX_SENSES).map(({ base = asBase(key), phonetic = found.phonetic, meaning, ...sense }) => ({
     ...sense,
     ...meaning !== entry.definition && { meaning },
     ...base !== entry.base && { base },
@@ -63,6 +71,6 @@ export function lookUp (word) {
 
 /** The entries for these words, under their keys. Words without a meaning are left out. */
 export function glossaryFor (words) {
-  const keys = new Set(Array.from(words, wordKey))
+  const keys = new Set(Array.from(new Set(words), wordKey))
   return Object.fromEntries(Array.from(keys, key => [key, lookUp(key)]).filter(([, entry]) => entry))
 }

@@ -7,24 +7,25 @@ import { findRow } from './store.js'
 import { readTranslation } from './translations.js'
 
 const PART_OF_TAG = { NN: 'noun', VB: 'verb', JJ: 'adjective', RB: 'adverb' }
+const NO_ROW = { phonetic: '', translation: '', rank: null, tags: '' }
 const DEGREES = { comparative: '更', superlative: '最' }
 
 const moveToFront = (senses, belongsFirst) => [...senses.filter(belongsFirst), ...senses.filter(sense => !belongsFirst(sense))]
 
 /** ECDICT lists nouns first whatever the word's usual part of speech, so its senses are put in order by their tags. */
 function readRow (row) {
-  const knownParts = (row?.tags ?? '').split(' ').map(tag => PART_OF_TAG[tag.slice(0, 2)])
+  const knownParts = row.tags.split(' ').map(tag => PART_OF_TAG[tag.slice(0, 2)])
   const [usualPart] = knownParts
-  const senses = moveToFront(readTranslation(row?.translation ?? ''), sense => sense.partOfSpeech === usualPart)
+  const senses = moveToFront(readTranslation(row), sense => sense.partOfSpeech === usualPart)
   const isRare = (sense, index) => index > 0 && usualPart && !knownParts.includes(sense.partOfSpeech)
-  return { senses: senses.filter((sense, index) => !isRare(sense, index)), rareSenses: senses.filter(isRare), usualPart, rank: row?.rank }
+  return { senses: senses.filter((sense, index) => !isRare(sense, index)), rareSenses: senses.filter(isRare), usualPart, rank: row.rank }
 }
 
 /** A word as a headword, leaving aside that it may also be a form of another. */
 function readHeadword (key) {
   const own = OWN_WORDS.get(key)
-  const row = isFitWord(key) ? findRow(key) : undefined
-  const phonetic = own?.phonetic ?? cleanPhonetic(row?.phonetic ?? '')
+  const row = (isFitWord(key) && findRow(key)) || NO_ROW
+  const phonetic = own?.phonetic ?? cleanPhonetic(row.phonetic)
   return own ? { phonetic, senses: own.senses, isOwn: true } : { phonetic, ...readRow(row) }
 }
 
@@ -41,7 +42,7 @@ function inflectedSenses (key, { base, forms }) {
   const usual = inflect(headword.senses)
   if (usual.length) return usual
   // The ending itself shows a rarer part of speech: "blinded" can only be a verb.
-  return inflect(headword.isOwn ? readTranslation(findRow(base)?.translation ?? '') : headword.rareSenses)
+  return inflect(headword.isOwn ? readTranslation(findRow(base) ?? NO_ROW) : headword.rareSenses)
 }
 
 function expandOwnSenses (key, senses) {

@@ -1,8 +1,9 @@
 import { isFitMeaning } from './childSafety.js'
 
-const MAX_GLOSSES = 3
+const MAX_GLOSSES = 2
 const MAX_MEANING_LENGTH = 14
 const MAX_GLOSS_LENGTH = 20
+const EVERYDAY_RANK = 15000
 
 /** The parts of speech, under the abbreviations of ECDICT and of our own word lists. */
 export const PARTS_OF_SPEECH = new Map(Object.entries({
@@ -25,7 +26,7 @@ const GLOSS = new RegExp(`(?:${BRACKETED.source}|[^,;，；])+`, 'g')
 const JARGON = /[[【](?:医|计|化|法|经|机|电|网络|生化|药|解剖?|数|物)[^\]】]{0,2}[\]】]/
 const GRAMMAR_NOTE = /的(?:过去|现在分词|复数|名词复数|第三人称|单三|比较级|最高级|ing|变形|异体)/
 const NAME_NOTE = /人名|[男女]子名|[男女]名|姓氏/
-const CHINESE_ONLY = /^[\p{Script=Han}…、·]+$/u
+const CHINESE_ONLY = /^[\p{Script=Han}\d…、·]+$/u
 
 const tidy = gloss => gloss.replace(BRACKETED, '').replace(/\.{2,}|…+/g, '…').replace(/[\s。.!！?？]/g, '')
 
@@ -40,13 +41,13 @@ function glossesIn (text) {
 }
 
 function shorten (glosses) {
-  const kept = [...new Set(glosses)].slice(0, MAX_GLOSSES)
+  // A later gloss that names a kind of person is a figure of speech: snake, 阴险的人.
+  const kept = [...new Set(glosses)].filter((gloss, index) => !index || !/[的之]人$/.test(gloss)).slice(0, MAX_GLOSSES)
   while (kept.length > 1 && kept.join('；').length > MAX_MEANING_LENGTH) kept.pop()
   return kept.join('；')
 }
 
-/** ECDICT's translation field as short senses fit for a child: one for each part of speech. */
-export function readTranslation (translation) {
+function sensesIn (translation) {
   const glossesByPart = new Map()
   for (const line of translation.split(/(?:\\r)?\\n/)) {
     const [, abbreviation, text] = /^\s*(?:([a-z]+)\.)?\s*(.*)/.exec(line)
@@ -59,4 +60,11 @@ export function readTranslation (translation) {
   }
   // Transitive and intransitive lines take turns, so that the main meaning of each is kept.
   return [...glossesByPart].map(([partOfSpeech, lines]) => ({ partOfSpeech, meaning: shorten([...lines.map(line => line[0]), ...lines.flat()]) }))
+}
+
+/** An ECDICT row's short senses that are fit for a child: one for each part of speech. */
+export function readTranslation ({ translation, rank }) {
+  const senses = sensesIn(translation)
+  // Some everyday words have only a labelled line: unrelated, 无关的. Theirs is no jargon.
+  return senses.length || !rank || rank > EVERYDAY_RANK ? senses : sensesIn(translation.replace(/^\[.\]/, ''))
 }

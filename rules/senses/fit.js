@@ -1,6 +1,6 @@
 import { isAny } from './neighbours.js'
 
-const CUE_POINTS = 6
+const CUE_POINTS = 9
 
 const isPart = (...parts) => sense => parts.includes(sense.partOfSpeech)
 const isVerbIn = (...forms) => sense => sense.partOfSpeech === 'verb' && forms.includes(sense.form)
@@ -15,6 +15,7 @@ const CLUES = [
   [({ previous }) => isAny(previous, '@determiner', '@article', '@number'), isPart('noun'), 2],
   [({ previous, next }) => isAny(previous, '@determiner', '@article') && isAny(next, '@content'), isPart('adjective'), 2],
   [({ earlier, previous, next }) => /^(?:an?|the|his|my|their|your)$/.test(earlier[earlier.length - 2]) && isAny(previous, '@content') && isAny(next, '@edge', 'of'), sense => sense.partOfSpeech === 'noun' && !sense.form, 1.5],
+  [({ previous }) => isAny(previous, '@article'), isPart('name'), -6],
   [({ governor }) => isAny(governor, '@subject'), isFiniteVerb, 4],
   [({ governor }) => isAny(governor, 'you', 'it'), isFiniteVerb, 1.5],
   [({ governor }) => isAny(governor, '@modal'), isPlainVerb, 4],
@@ -28,15 +29,17 @@ const CLUES = [
   [({ previous }) => isAny(previous, '@name'), isVerbIn('past', 'pastOrParticiple', 'thirdPerson'), 1.5],
   [({ next }) => isAny(next, '@determiner', '@object'), isPart('verb', 'preposition'), 1.5],
   [({ next }) => isAny(next, '@subject'), isPart('conjunction'), 3],
-  [({ next }) => isAny(next, 'of', '@be'), isPart('noun'), 1.2],
+  [({ next }) => isAny(next, 'of', 'is', 'was', 'are', 'were'), isPart('noun'), 1.2],
   [({ next }) => isAny(next, '@edge', '@preposition', '@conjunction'), isPart('preposition', 'determiner'), -2.5],
-  [({ isNameLike }) => isNameLike, isPart('name'), 9],
+  [({ next }) => isAny(next, '@edge'), isPart('conjunction'), -2],
+  [({ isNameLike }) => isNameLike, isPart('name'), 6],
   [({ isLowerCase }) => isLowerCase, isPart('name'), -20]
 ]
 
 /** Points for how well a sense suits the words around it. One point is worth one place in the entry's order. */
 export function fitOf (sense, neighbours) {
-  const isCued = isAny(neighbours.previous, ...sense.before ?? []) || isAny(neighbours.next, ...sense.after ?? [])
+  const following = sense.partOfSpeech === 'verb' ? [...neighbours.next, ...neighbours.governed] : neighbours.next
+  const isCued = isAny(neighbours.previous, ...sense.before ?? []) || isAny(following, ...sense.after ?? [])
   const clues = CLUES.filter(([applies, concerns]) => applies(neighbours) && concerns(sense))
   return clues.reduce((sum, [, , points]) => sum + points, isCued ? CUE_POINTS : 0)
 }

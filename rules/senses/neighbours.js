@@ -18,12 +18,13 @@ const LISTS = {
   preposition: 'of in on at by for with from into upon without under through about after over between among against like',
   conjunction: 'and or but that which when if because as than while then to',
   number: 'one two three four five six seven eight nine ten eleven twelve twenty thirty forty fifty hundred thousand few several many',
-  participle: 'been got gone done seen made come taken given found had heard known left lost told said thought brought put become kept run grown fallen eaten forgotten written never already ever just not always'
+  participle: 'gone done seen made come taken given found heard known left lost told said thought brought put become kept run grown fallen eaten forgotten written caught sent shown thrown held built sold paid driven drawn spoken'
 }
 const SETS = Object.entries(LISTS).map(([name, words]) => [`@${name}`, new Set(words.split(' '))])
 const FUNCTION_CLASSES = ['@determiner', '@subject', '@object', '@modal', '@be', '@have', '@preposition', '@conjunction']
 // These may stand between a verb and the word that shows it to be one: "he never saw".
-const SKIPPED = new Set('not never always just also only really soon often ever still suddenly quickly'.split(' '))
+const ADVERB = /^(?:not|never|always|just|also|soon|often|ever|still|already|only|.{3,}[^i]ly)$/i
+const isNoAdverb = word => !ADVERB.test(word)
 
 /** A neighbour's key, with the classes it belongs to, such as '@modal'. No neighbour is '@edge'. */
 function labelsOf (word) {
@@ -32,13 +33,13 @@ function labelsOf (word) {
   const labels = [key, ...SETS.filter(([, words]) => words.has(key)).map(([label]) => label)]
   if (!FUNCTION_CLASSES.some(label => labels.includes(label))) labels.push(key.endsWith("'s") ? '@article' : '@content')
   if (/^\d/.test(key)) labels.push('@number')
-  if (/..ed$/.test(key)) labels.push('@ed', '@participle')
+  if (/..ed$/.test(key)) labels.push('@participle')
   if (/..ing$/.test(key) && !key.endsWith('thing')) labels.push('@ing')
   if (/^[A-Z][a-z]/.test(word)) labels.push('@name')
   return labels
 }
 
-/** What stands around a word within its clause. */
+/** What stands around a word within its clause. `governor` and `governed` are `previous` and `next` with adverbs passed over. */
 export function readNeighbours ({ before = '', after = '', word = '' }) {
   const lead = before.slice(-REACH)
   const earlier = wordsOf(lead.split(CLAUSE_BREAK).pop())
@@ -47,8 +48,9 @@ export function readNeighbours ({ before = '', after = '', word = '' }) {
     earlier: earlier.map(wordKey),
     later: later.map(wordKey),
     previous: labelsOf(earlier[earlier.length - 1]),
-    governor: labelsOf(earlier.filter(other => !SKIPPED.has(wordKey(other))).pop()),
+    governor: labelsOf(earlier.filter(isNoAdverb).pop()),
     next: labelsOf(later[0]),
+    governed: labelsOf(later.find(isNoAdverb)),
     isLowerCase: /^[a-z]/.test(word),
     isNameLike: /^[A-Z][a-z]/.test(word) && (TITLE.test(lead) || !SENTENCE_START.test(lead))
   }
