@@ -1,12 +1,22 @@
-import { readFile } from 'node:fs/promises'
 import { resolve } from 'node:path'
-import { BOOK_ENCODINGS, decodeText } from '@reading/library/decodeText'
-import { measureLevel } from '@reading/library/levelling/index'
+import { Command } from 'commander'
+import { BookError } from '@reading/library/BookError'
+import { levelFile } from '@reading/library/levelling/levelFile'
+import { localeOfTerminal } from './terminalLocale.js'
 
-/** Prints a JSON line with the level of each plain-text file. */
-export async function main (files) {
-  for (const file of files) {
-    const text = decodeText(await readFile(resolve(process.env.INIT_CWD ?? '.', file)), BOOK_ENCODINGS)
-    console.log(JSON.stringify({ file, ...measureLevel(text) }))
+function resultFor (file) {
+  try {
+    return levelFile(resolve(process.env.INIT_CWD ?? '.', file))
+  } catch (error) {
+    if (!(error instanceof BookError)) throw error
+    process.exitCode = 1
+    return { level: null, difficulty: null, error: error.messages[localeOfTerminal()] }
   }
 }
+
+/** Prints a JSON line with the level of each plain-text file. See docs/levels.md. */
+export const main = args => new Command('npm run level --')
+  .description('Measures the level of plain-text files, and prints a JSON line for each.')
+  .argument('<files...>', 'plain-text files')
+  .action(files => files.forEach(file => console.log(JSON.stringify({ file, ...resultFor(file) }))))
+  .parseAsync(args, { from: 'user' })

@@ -78,6 +78,7 @@ test('a preface for teachers does not set the level of a long book', () => {
 test('wrapping, line ends, quotes and capitals change little', () => {
   assertClose(SENIOR, SENIOR.replace(/(.{50,}?) /g, '$1\r\n'), 0.05)
   assertClose(MIDDLE, MIDDLE.replaceAll("'", '’'), 0)
+  assertClose(MIDDLE, MIDDLE.replaceAll('fi', 'ﬁ').replaceAll(',', '，'), 0)
   assertClose(MIDDLE, MIDDLE.toUpperCase(), 0.2)
 })
 

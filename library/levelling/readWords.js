@@ -55,7 +55,8 @@ export const isName = word => !word.seenLower && word.mayBeName
 export function readWords (text) {
   const wordFor = remembering(describeWord)
   const spellingFor = remembering(spelled => describeSpelling(spelled, wordFor(wordKey(spelled).replace(/'s$/, ''))))
-  return sentencesOf(text).map(sentence => {
+  // NFKC undoes the ligatures of a PDF and the full-width marks of a Chinese keyboard.
+  return sentencesOf(text.normalize('NFKC')).map(sentence => {
     const words = []
     for (const run of sentence.split(FRESH_START)) {
       wordsOf(run).forEach((spelled, index) => {

@@ -11,7 +11,7 @@ import { makeCover, makePictures } from './pictures.js'
 const textOf = blocks => blocks.filter(block => block.text).map(block => block.text).join('\n\n')
 
 /** The story itself: a preface for adults, a heading or a word list says little of how hard a book is. */
-function textToLevel (blocks) {
+export function textToLevel (blocks) {
   const story = sectionsOf(blocks).filter(([{ chapter }]) => !ABOUT_THE_BOOK.test(chapter?.title ?? '')).flat()
   return textOf(story.filter(block => block.kind !== 'heading' && !block.isTable)) || textOf(blocks)
 }
