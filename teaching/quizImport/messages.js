@@ -1,9 +1,14 @@
 import { FileError } from '@reading/library/FileError'
 import { excerpt } from '../tables/cellText.js'
 import { onLine } from '../tables/failures.js'
+import { MAX_QUIZ_LENGTH } from '../tables/limits.js'
 import { MAX_OPTION_LENGTH, MAX_OPTIONS, MAX_QUESTION_LENGTH, MIN_OPTIONS } from './question.js'
 
 const FAILURES = {
+  quizTooLong: {
+    'zh-Hans': `内容超过 ${MAX_QUIZ_LENGTH} 个字符。请只导入这本书的题目。`,
+    en: `This is over ${MAX_QUIZ_LENGTH} characters long. Import only the questions for this book.`
+  },
   noQuestions: {
     'zh-Hans': '没有找到题目。请写出题干、以 A. B. C. 开头的选项，以及“答案：B”。',
     en: 'No questions were found. Write each question, its options marked A. B. C., and “Answer: B”.'
@@ -27,7 +32,7 @@ const REASONS = {
   tooManyOptions: () => ({ 'zh-Hans': `最多 ${MAX_OPTIONS} 个选项。请删去多余的。`, en: `a question can have ${MAX_OPTIONS} options at most. Remove the rest.` }),
   emptyOption: () => ({ 'zh-Hans': '有一个选项是空的。请补上，或把后面的选项前移。', en: 'one option is empty. Fill it in, or move the later ones up.' }),
   repeatedOption: () => ({ 'zh-Hans': '有两个选项完全相同。请修改其中一个。', en: 'two options are the same. Change one.' }),
-  optionLetters: () => ({ 'zh-Hans': '选项字母有重复或遗漏。请按 A、B、C 依次标注。', en: 'an option’s letter is repeated or missing. Mark them A, B, C in turn.' }),
+  optionLetters: () => ({ 'zh-Hans': '选项字母有重复或遗漏。请按 A、B、C 依次标注，每道题另起一行。', en: 'an option’s letter is repeated or missing. Mark them A, B, C in turn, and start each question on a new line.' }),
   tooLong: () => ({
     'zh-Hans': `内容太长。题干最多 ${MAX_QUESTION_LENGTH} 个字符，每个选项最多 ${MAX_OPTION_LENGTH} 个。`,
     en: `this is too long. Keep a question to ${MAX_QUESTION_LENGTH} characters and an option to ${MAX_OPTION_LENGTH}.`

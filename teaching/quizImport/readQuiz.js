@@ -1,6 +1,6 @@
 import { excerpt } from '../tables/cellText.js'
 import { tableFailure } from '../tables/failures.js'
-import { MAX_ROWS } from '../tables/limits.js'
+import { MAX_QUIZ_LENGTH, MAX_ROWS } from '../tables/limits.js'
 import { openUpload } from '../tables/openUpload.js'
 import { readDelimited } from '../tables/readDelimited.js'
 import { onlySheet } from '../tables/readTable.js'
@@ -26,6 +26,7 @@ const HEADER_SEARCH_LINES = 20
  */
 export function readQuiz (upload) {
   const { rows, text } = openUpload(upload)
+  if ((text ?? rows.flatMap(row => row.cells).join('')).length > MAX_QUIZ_LENGTH) throw quizFailure('quizTooLong')
   const { format, drafts } = rows ? fromRows(onlySheet(rows, isQuizSheet)) : fromText(text, upload.name ?? '')
   if (drafts.length === 0) throw quizFailure('noQuestions')
   const questions = []

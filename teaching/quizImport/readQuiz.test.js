@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { existsSync, readdirSync, readFileSync } from 'node:fs'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { MAX_QUIZ_LENGTH } from '../tables/limits.js'
 import { assertExplained, delimitedOf, readOrRefuse, SEEDED, xlsxOf } from '../tables/testFiles.js'
 import { readQuiz } from './readQuiz.js'
 
@@ -51,7 +52,7 @@ for (const [layout, text] of Object.entries(SAME_QUIZ)) {
 
 test('true/false statements get two options', async () => {
   const expected = ['Ben ran. | *True | False', 'Mia sat. | True | *False']
-  const texts = ['( T )1. Ben ran.\n( F )2. Mia sat.', 'Ben ran.（√）\nMia sat.（×）', '1. Ben ran.\n答案：对\n2. Mia sat.\n答案：错', '1. Ben ran.\n2. Mia sat.\n1-2 TF', 'Ben ran.{T}\n\nMia sat.{FALSE}']
+  const texts = ['( T )1. Ben ran.\n( F )2. Mia sat.', 'Ben ran.（√）\nMia sat.（×）', '1. Ben ran.\n答案：对\n2. Mia sat.\n答案：错', '1. Ben ran.\n2. Mia sat.\n1-2 TF', '1. Ben ran. T\n2. Mia sat.  F', 'Ben ran.{T}\n\nMia sat.{FALSE}']
   for (const text of texts) assert.deepEqual(summary(text), expected, text)
   assert.deepEqual(summary(await xlsxOf({ Quiz: [['Question', 'A', 'B', 'Answer'], ['Ben ran.', null, null, true], ['Mia sat.', 'True', 'False', 'F']] })), expected)
 })
@@ -63,6 +64,7 @@ test('text that only looks like a mark stays text', () => {
     '1. A: Hello!\nB: ____\nA. Hi. B. Bye.\n答案：A': 'A: Hello! B: ____ | *Hi. | Bye.',
     '1. Pick.\nA. one\tC. three\nB. two\tD. four\n答案：C': 'Pick. | one | two | *three | four',
     '1. Why?\nA. He was\nlate.\nB. He was\nill.\n答案：B': 'Why? | He was late. | *He was ill.',
+    '1. Which?\nA. Room (B)\nB. Hall\n答案 A': 'Which? | *Room (B) | Hall',
     '1.5 kg is how much?\nA. =1+1\nB. <b>\nANSWER: B': '1.5 kg is how much? | =1+1 | *<b>',
     'Up at 7:30, he {=ran ~sat} home.': 'Up at 7:30, he _____ home. | *ran | sat'
   }
@@ -88,7 +90,12 @@ test('an answer that could be read two ways is never guessed', () => {
   assert.deepEqual(summary(paper('1. Q?', '1. R?', '答案：1.B 3.A')), ['1 keyMismatch', '3 keyMismatch', '5 keyWithoutQuestion'])
   assert.deepEqual(summary('Question,A,B,C,Answer\nHow many?,2,3,4,2\n__ cat,an,a,the,a\nGap?,x,,z,C'), ['2 ambiguousAnswer', '3 ambiguousAnswer', '4 emptyOption'])
   assert.deepEqual(summary('Question,A,B,Answer\nQ?,x,y,0\nR?,x,y,1'), ['2 unknownAnswer', '3 unknownAnswer'])
+  assert.deepEqual(summary('1. Q? A. x B. y 2. R? A. p B. q 答案：A'), ['1 optionLetters'])
   assert.throws(() => readQuiz({ bytes: Buffer.from('Who ran?,Ben,Mia'), name: 'quiz.csv' }), { code: 'noQuizHeader' })
+})
+
+test('a text past the limit is refused', () => {
+  assert.throws(() => readQuiz({ text: 'a'.repeat(MAX_QUIZ_LENGTH + 1) }), { code: 'quizTooLong' })
 })
 
 test('every sample GIFT and Aiken file imports, or names what it skipped', { skip: !existsSync(SAMPLES) && 'the sample quizzes are not here' }, t => {

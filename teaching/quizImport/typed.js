@@ -5,6 +5,7 @@ import { bracketedAnswers, labelledAnswer, leadingMark, numberedQuestion, option
 const MAX_LINE_LENGTH = 2000
 const SECTION_HEADING = /^(?:[一二三四五六七八九十]+[、.．]|第[一二三四五六七八九十]+部分|(?:II+|I?V|VI+|[Ⅰ-Ⅹ])[、.．]|(?:part|section) (?:\d+|[A-E]|[IVX]+)\b(?:[.:：]|$))/i
 const EXPLANATION = /^(?:[【[](?:答案解析|解析|详解|分析|点评|点睛|考点|难度|分值)[】\]]|(?:答案解析|解析|详解|分析|考点|难度|分值|explanation|feedback)\s*[:：])/i
+const OPTIONS_LEFT_IN_STEM = /(?:^|\s)A[.．、].{1,200}\sB[.．、]/
 const QUESTION_TYPE = /[[【(（](?:单选题?|判断题?|选择题|\d+ ?分)[\]】)）]/g
 
 /** Whether a text follows Moodle's Aiken format: unnumbered questions, each closed by `ANSWER: B`. */
@@ -87,7 +88,7 @@ function readPlainLine (paper, line, next) {
   if (paper.isInExplanation && !line.followsBlank && !startsQuestion) return
   if (paper.isInKey && open && /^[A-HT\s,，、]+$/.test(line.text)) return open.answers.push(line.text)
   if (open && !open.isClosed && !paper.isInKey) {
-    const isAnswered = bracketedAnswers(open.stem.join(' ')).answers.length > 0
+    const isAnswered = bracketedAnswers(open.stem.at(-1) ?? '').answers.length > 0
     const carriesOn = open.number === undefined ? !line.followsBlank && !isAnswered : !line.followsBlank || Boolean(next?.mark)
     if (open.options.length === 0 && carriesOn) return addStem(open, line.text, next)
     const isBeforeMore = next?.mark?.index === open.options.length || (next && labelledAnswer(next.text)?.before === '')
@@ -134,21 +135,26 @@ function addStem (draft, text, next) {
 
 function addOptions (draft, text, next) {
   // An answer may close the line of options: `A. cat  B. dog  (B)`.
-  const [, options = text, answer] = /^(.*\S)\s*[(（]\s*([A-H])\s*[)）]$/.exec(text) ?? []
-  draft.options.push(...optionsIn(options, next?.mark?.index))
-  if (answer) draft.answers.push(answer)
+  const options = optionsIn(text, next?.mark?.index)
+  const closing = options.length > 1 && /[(（]\s*([A-H])\s*[)）]$/.exec(options.at(-1).text)
+  if (closing) {
+    options.at(-1).text = closing.input.slice(0, closing.index)
+    draft.answers.push(closing[1])
+  }
+  draft.options.push(...options)
 }
 
 function finish ({ line, number, stem, options, answers, fault }) {
   const bracketed = bracketedAnswers(stem.join(' ').replace(QUESTION_TYPE, '').trim())
   const ordered = [...options].sort((a, b) => a.index - b.index)
   const ticked = ordered.flatMap((option, index) => option.isTicked ? [index] : [])
+  const isMislettered = ordered.some((option, index) => option.index !== index) || OPTIONS_LEFT_IN_STEM.test(bracketed.text)
   return {
     line,
     number,
     text: bracketed.text,
     options: ordered.map(option => option.text),
     answers: [...answers, ...bracketed.answers, ...ticked],
-    fault: fault ?? (ordered.some((option, index) => option.index !== index) ? 'optionLetters' : undefined)
+    fault: fault ?? (isMislettered ? 'optionLetters' : undefined)
   }
 }

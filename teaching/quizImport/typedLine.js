@@ -1,10 +1,11 @@
 import { letterIndex } from './question.js'
 
+const MAX_STARTS_TRIED = 5
 const OPTION_MARK = /[(（[]([a-h])[)）\]]|([a-h]) ?([.．、)）:：])/gi
 const QUESTION_NUMBER = /^(?:(?:q|question) ?(\d{1,3})\b ?[.．、:：)）]?|第 ?(\d{1,3}) ?题[.．、:：]?|[(（](\d{1,3})[)）]|(\d{1,3}) ?(?:[．、)）]|[.:：](?!\d)|\t))/i
 const ANSWER_SLOT = /^(?:[(（[【]\s*([a-h]{1,5}|[TF√×✓✗对错])?\s*[)）\]】]|_+([a-hTF])?_+|([A-ETF√×])\s)\s*(?=\d{1,3} ?(?:[．、]|\.(?!\d)))/i
-const ANSWER_LABEL = /[【[(（]?(?:(?:正确|参考|标准)?答案|(?<![a-z])(?:(?:correct|right) )?(?:answer|ans|key))\s*(?:[】\]]\s*[:：]?|[:：])\s*/gi
-const BRACKETED_ANSWER = /[(（[【]\s*([A-H]{1,5}|[a-eT√×✓✗对错]|[Tt]rue|[Ff]alse|TRUE|FALSE)\s*[)）\]】]|_+([A-H])_+/g
+const ANSWER_LABEL = /[【[(（]?(?:(?:正确|参考|标准)?答案|(?<![a-z])(?:(?:correct|right) )?(?:answer|ans|key))\s*(?:[】\]]\s*[:：]?|[:：]|(?=[a-h]$)(?<=答案\s?))\s*/gi
+const BRACKETED_ANSWER = /[(（[【]\s*([A-H]{1,5}|[a-eT√×✓✗对错]|[Tt]rue|[Ff]alse|TRUE|FALSE)\s*[)）\]】]|(?<!_)_+([A-H])_+|(?<=[.?!。]\s{1,9})([TF√×])$/g
 const BLANK_AT_END = /[(（]\s*[)）]\s*$/
 const TICK = /(?:[√✓✔*]|[(（](?:正确答案|正确|correct|[√✓✔])[)）])$/i
 
@@ -30,8 +31,8 @@ export function labelledAnswer (line) {
 /** Takes the answers out of `Tom is a ( B ).`, leaving a blank where one stood inside the sentence. */
 export function bracketedAnswers (stem) {
   const answers = []
-  const text = stem.replace(BRACKETED_ANSWER, (mark, inBrackets, onLine, at) => {
-    answers.push(inBrackets ?? onLine)
+  const text = stem.replace(BRACKETED_ANSWER, (mark, inBrackets, onLine, afterStop, at) => {
+    answers.push(inBrackets ?? onLine ?? afterStop)
     const [before, after] = [stem.slice(0, at).trim(), stem.slice(at + mark.length).trim()]
     return !onLine && (!before || (!after && /[.?!。？！_]$/.test(before))) ? '' : '____'
   })
@@ -87,5 +88,5 @@ export function optionsStart (line, nextLineIndex) {
   if (nextLineIndex === 0) return -1
   const starts = marksIn(line).filter(({ index, start }) => index === 0 && !/[a-z]/i.test(line[start - 1] ?? ''))
   const opensOptions = ({ start }) => nextLineIndex === 1 || optionsIn(line.slice(start)).length > 1
-  return starts.findLast(opensOptions)?.start ?? -1
+  return starts.slice(-MAX_STARTS_TRIED).findLast(opensOptions)?.start ?? -1
 }

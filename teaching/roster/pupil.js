@@ -6,7 +6,7 @@ export const MAX_NAME_LENGTH = 40
 const NUMBER = /^(?=.*\d)[a-z\d]+(?:[-_][a-z\d]+)*$/i
 const SCIENTIFIC = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i
 const DATE = /^\d+[/年月]\d|^\d+-(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\b/i
-const GROUPED_DIGITS = /^[1-9]\d{0,2}(?:,\d{3})+$/
+const GROUPED_DIGITS = /^[1-9]\d{0,2}(?:(?:,\d{3})+|(?:\.\d{3}){2,})$/
 const SPACE_BETWEEN_HAN = /(?<=\p{sc=Han}) (?=\p{sc=Han})/gu
 
 /** Two numbers with one key are one pupil's: Excel drops leading zeros, and letters get retyped in another case. */
@@ -14,8 +14,11 @@ export const pupilNumberKey = number => number.toUpperCase().replace(/^0+(?=.)/,
 
 /** A pupil's number without the marks that spreadsheets add: `'007`, `="007"`, `7.0`, `20,270,101`. */
 export function cleanNumber (cell) {
-  const number = tidy(cell.normalize('NFKC')).replaceAll(' ', '').replace(/^'|^="(.*)"$/, '$1').replace(/\.00?$/, '')
-  return GROUPED_DIGITS.test(number) ? number.replaceAll(',', '') : number
+  const number = tidy(cell.normalize('NFKC')).replace(/(?<=\d) (?=\d)/g, '').replace(/^'|^="(.*)"$/, '$1').replace(/\.00?$/, '')
+  const [, first, rest, exponent] = /^(\d)\.(\d{1,14})e\+?(\d+)$/i.exec(number) ?? []
+  const hasEveryDigit = rest && rest.length === Number(exponent) && !rest.endsWith('0')
+  if (hasEveryDigit) return first + rest
+  return GROUPED_DIGITS.test(number) ? number.replace(/\D/g, '') : number
 }
 
 /** A name without the padding that lines up two-character names: `张 伟` is 张伟. */

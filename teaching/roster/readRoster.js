@@ -4,7 +4,7 @@ import { blocksFromContent, blocksFromHeader, isHeader, looksLikeName, looksLike
 import { rosterFailure, rosterProblem } from './messages.js'
 import { cleanName, cleanNumber, faultOf, pupilNumberKey } from './pupil.js'
 
-const NOTE = /^(?:#\s|合计|总计|小计|总人数|人数|共\d|[男女]生?:?\d|备注|注:|说明|班主任|任课|制表|填表|审核|日期|打印|导出|第\d+页|(?:total|count|notes?|teacher|page \d|printed|exported|generated|source)(?![a-z]))/i
+const NOTE = /^(?:#\s|合计|总计|小计|总人数|人数|共\d|[男女]生?:?\d|[男女]生$|平均|备注|注:|说明|班主任|任课|制表|填表|审核|日期|打印|导出|第\d+页|(?:total|count|notes?|teacher|page \d|printed|exported|generated|source)(?![a-z]))/i
 const TYPED_PUPIL = /^([a-z]{0,4}\d[\d-]*)(?:[.、．,，:：)）] ?| |(?=\p{sc=Han}{2,3}$))(\D+)$/iu
 
 /**
@@ -59,7 +59,7 @@ function entriesOf (rows) {
       blocks = blocksFromHeader(row)
       continue
     }
-    const found = blocks.map((block, order) => ({ ...entryAt(row, block, header), order })).filter(entry => entry.number || entry.displayName)
+    const found = blocks.map((block, order) => ({ ...entryAt(row, block, header), order })).filter(holdsSomething)
     const clear = found.filter(entry => !faultOf(entry))
     if (row.line < start.line) {
       const isTitle = firstHeader || row.cells.length === 1 || isNote(row) || !looksLikeName(row.cells[blocks[0].name] ?? '')
@@ -75,11 +75,16 @@ function entriesOf (rows) {
   return entries.sort((a, b) => a.order - b.order)
 }
 
+/** Rules drawn with dashes, and the lower half of a two-row header, hold nobody. */
+const holdsSomething = ({ number, displayName }) => !/^[-—_=:`]*(?:姓名)?$/.test(number + displayName)
+
 const isNote = ({ cells }) => NOTE.test(tidy(cells.find(Boolean).normalize('NFKC')).replace(/(?<=\p{sc=Han}) /gu, ''))
 
 function entryAt ({ line, cells, hidden }, block, header) {
   const entry = { line, number: cleanNumber(cells[block.number] ?? ''), displayName: cleanName(cells[block.name] ?? '', cells[block.familyName]) }
   if (hidden) return { ...entry, fault: 'hiddenRow' }
+  // A second line in the cell may be a second child, or a remark.
+  if (/\p{Cc}/u.test(cells[block.name] ?? '') && entry.displayName.length > 2) return { ...entry, displayName: tidy(cells[block.name]), fault: 'badName' }
   // An unquoted `Zhang, Wei` spills out of the last column.
   const spill = header?.cells.length === block.name + 1 ? cells[block.name + 1] ?? '' : ''
   if ([entry.displayName, spill].every(part => /^[a-z]{2,}$/i.test(part))) return { ...entry, displayName: `${entry.displayName}, ${spill}`, fault: 'splitName' }

@@ -31,6 +31,8 @@ const SAME_CLASS = {
   'the marks that keep zeros': '学号,姓名\n\'007,张伟\n="008",李小娜',
   'two blocks side by side': '学号,姓名,,学号,姓名\n007,张伟,,008,李小娜',
   'a header on each page': '学号,姓名\n007,张伟\n第1页\n姓名,学号\n李小娜,008',
+  'a header of two rows': '序号,学号,学生,家长\n,,姓名,姓名\n1,007,张伟,张强\n2,008,李小娜,李刚',
+  'a table drawn in text': '| 学号 | 姓名 |\n|---|---|\n| 007 | 张伟 |\n| 008 | 李小娜 |',
   'no header': '007\t张伟\n008\t李小娜',
   'no header, the name first': '三年级名单\n张伟,007\n李小娜,008',
   'no header, with a row count, gender and phone': '1,007,张伟,男,13800000001\n2,008,李小娜,女,13800000002',
@@ -43,7 +45,7 @@ for (const [layout, text] of Object.entries(SAME_CLASS)) {
 }
 
 test('unusual names stay as they are', () => {
-  const names = ['=1+1', '<b>', 'Mary Jane O’Neil', '阿依古丽·买买提', '张伟2', 'Page']
+  const names = ['=1+1', '<b>', 'Mary Jane O’Neil', '阿依古丽·买买提', '张伟2', 'Page', 'Mia 👩‍🎨']
   assert.deepEqual(summary(delimitedOf([['姓名', '学号'], ...names.map((name, index) => [name, `A${index}`])], ',')), names.map((name, index) => `A${index} ${name}`))
 })
 
@@ -52,11 +54,15 @@ test('zeros held by a number format and long numbers survive in .xlsx', async ()
   assert.deepEqual(summary(file), ['007 张伟', '202701010012 李娜', '4 roundedNumber'])
 })
 
+test('a number that a spreadsheet respelled is taken when no digit is lost', () => {
+  for (const number of ['20270104.0', '20,270,104', '20.270.104', '20 270 104', '2.0270104E+07']) assert.deepEqual(summary(`学号\t姓名\n${number}\t张伟`), ['20270104 张伟'])
+})
+
 test('each doubtful line is named, and the rest still come', () => {
-  const lines = ['005,孙丽', '学号,姓名', '007,张伟', '2.02E+11,李娜', '7,王芳', ',赵敏', '010,', '3月1日,周杰', '011,李?', '012,#N/A', '吴迪,013', ',,014,郑爽', '015,Li,Na']
+  const lines = ['005,孙丽', '学号,姓名', '007,张伟', '2.02E+11,李娜', '7,王芳', ',赵敏', '010,', '3月1日,周杰', '011,李?', '012,#N/A', '吴迪,013', ',,014,郑爽', '015,Li,Na', '016,"何平\n何安"', 'about 17,冯雪']
   assert.deepEqual(summary(lines.join('\n')), [
     '007 张伟', '1 aboveHeader', '4 roundedNumber', '5 repeatedNumber', '6 missingNumber', '7 missingName',
-    '8 numberIsDate', '9 damagedName', '10 badName', '11 badNumber', '12 shiftedRow', '13 splitName'
+    '8 numberIsDate', '9 damagedName', '10 badName', '11 badNumber', '12 shiftedRow', '13 splitName', '14 badName', '15 badNumber'
   ])
 })
 

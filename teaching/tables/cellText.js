@@ -1,4 +1,5 @@
-const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\ufeff\u00ad]/g
+/** The joiner stays where it builds an emoji. */
+const INVISIBLE = /[\u200b\u200c\u200e\u200f\u202a-\u202e\u2060\ufeff\u00ad]|\u200d(?!\p{Extended_Pictographic})/gu
 const FULL_WIDTH_LETTER_OR_DIGIT = /[０-９Ａ-Ｚａ-ｚ]/g
 const HEADING_NOISE = /必填|选填|required|optional|[^\p{L}\p{N}#]/gu
 const FORMULA_ERROR = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!)$/

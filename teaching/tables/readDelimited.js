@@ -1,5 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync'
-import { MAX_COLUMNS, MAX_ROWS } from './limits.js'
+import { MAX_CELL_LENGTH, MAX_COLUMNS, MAX_ROWS } from './limits.js'
 import { tableFailure } from './failures.js'
 
 /** In order of preference: names and questions hold commas far more often than tabs. */
@@ -22,6 +22,7 @@ export function readDelimited (text) {
     const cells = record.map(cell => cell.trim())
     cells.length = cells.findLastIndex(Boolean) + 1
     if (cells.length > MAX_COLUMNS) throw tableFailure('tooManyColumns')
+    if (cells.some(cell => cell.length > MAX_CELL_LENGTH)) throw tableFailure('cellTooLong', { line })
     if (cells.length > 0 && rows.push({ line, cells }) > MAX_ROWS) throw tableFailure('tooManyRows')
   }
   const separator = hint?.[1] ?? likeliestSeparator(body)

@@ -1,7 +1,7 @@
 import { posix } from 'node:path'
 import { Parser } from 'htmlparser2'
 import { tableFailure } from './failures.js'
-import { MAX_COLUMNS, MAX_ROWS, MAX_SHEETS, MAX_TEXT_LENGTH } from './limits.js'
+import { MAX_CELL_LENGTH, MAX_COLUMNS, MAX_ROWS, MAX_SHEETS, MAX_TEXT_LENGTH } from './limits.js'
 import { builtInFormat, shownNumber } from './shownValue.js'
 
 const MAX_DEPTH = 50
@@ -88,6 +88,7 @@ function readSheet (xml, sheet, book) {
       const text = shownText(cell, book).trim()
       if (!text) return
       if (cell.column >= MAX_COLUMNS) throw tableFailure('tooManyColumns')
+      if (text.length > MAX_CELL_LENGTH) throw tableFailure('cellTooLong', row)
       // One long shared string may stand in any number of cells.
       if ((book.textLength += text.length) > MAX_TEXT_LENGTH) throw tableFailure('tooLarge')
       row.cells[cell.column] = text

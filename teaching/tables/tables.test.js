@@ -4,7 +4,7 @@ import fc from 'fast-check'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import iconv from 'iconv-lite'
 import readExcelFile from 'read-excel-file/node'
-import { MAX_FILE_BYTES, MAX_ROWS, MAX_UNPACKED_BYTES } from './limits.js'
+import { MAX_CELL_LENGTH, MAX_FILE_BYTES, MAX_ROWS, MAX_UNPACKED_BYTES } from './limits.js'
 import { readTable } from './readTable.js'
 import { delimitedOf, readOrRefuse, SEEDED, xlsxOf } from './testFiles.js'
 import { writeWorkbook } from './writeWorkbook.js'
@@ -65,6 +65,7 @@ test('input past a limit is refused', async () => {
   refuses({ bytes: Buffer.alloc(MAX_FILE_BYTES + 1, 'a') }, 'tooLarge')
   refuses(edited(good, SHEET, xml => xml + ' '.repeat(MAX_UNPACKED_BYTES)), 'tooLarge')
   refuses(edited(good, SHEET, xml => xml.replace('r="B1"', 'r="XFD1"')), 'tooManyColumns')
+  refuses({ text: 'a'.repeat(MAX_CELL_LENGTH + 1) }, 'cellTooLong')
   refuses({ text: 'a,b\n'.repeat(MAX_ROWS + 1) }, 'tooManyRows')
   assert.equal(readTable({ text: 'a,b\n'.repeat(MAX_ROWS) }).length, MAX_ROWS)
 })
