@@ -4,7 +4,7 @@ const SKIPS = {
   folderNote: () => ['Not a book: it is a note about its folder.', '不是图书：这是文件夹的说明文件。'],
   noBookBeside: ({ name }) => [`No book named "${name}" lies beside this file.`, `同一文件夹中没有名为“${name}”的图书。`],
   notEnglish: () => ['The book is not in English.', '这本书不是英文的。'],
-  nothingToRead: () => ['The book has no words and no pictures.', '这本书既没有文字也没有图片。']
+  nothingToRead: () => ['The book has no words, and no picture of it could be found.', '这本书没有文字，也找不到它的图片。']
 }
 
 const FAULTS = {

@@ -4,6 +4,9 @@ import { BookError } from './BookError.js'
 import { BOOK_ENCODINGS, decodeText } from './decodeText.js'
 import { LIMITS, megabytes } from './limits.js'
 
+/** The same bytes as a Buffer, uncopied. */
+export const asBuffer = bytes => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
+
 /** Refuses a size past its limit. */
 export function checkSize (name, size, limit) {
   if (size > limit) throw new BookError('tooLarge', { name, size: megabytes(size), limit: megabytes(limit) })

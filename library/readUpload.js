@@ -1,8 +1,7 @@
 import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads'
 import { BookError } from './BookError.js'
+import { asBuffer } from './disk.js'
 import { LIMITS } from './limits.js'
-
-const asBuffer = bytes => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
 
 /**
  * Reads one uploaded book in a thread of its own, within limits of time and memory. The disk is not read.

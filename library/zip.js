@@ -1,12 +1,13 @@
 import { unzipSync } from 'fflate'
 import { BookError } from './BookError.js'
+import { asBuffer } from './disk.js'
 import { LIMITS, megabytes } from './limits.js'
 
 const DIRECTORY_ENTRY = Buffer.from('PK\x01\x02', 'latin1')
 const FLAGS_OFFSET = 8
 
 // fflate does not tell, and would inflate the cipher text.
-const hasPassword = bytes => (bytes[Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).lastIndexOf(DIRECTORY_ENTRY) + FLAGS_OFFSET] & 1) === 1
+const hasPassword = bytes => (bytes[asBuffer(bytes).lastIndexOf(DIRECTORY_ENTRY) + FLAGS_OFFSET] & 1) === 1
 
 /**
  * A zip's wanted files by name, in memory. Its directory is checked first, and no file grows past the size given there.

@@ -45,7 +45,7 @@ export const tidyHeading = text => tidyLine(text)
   .join('')
 
 /** A book's title, without Project Gutenberg's name. Null when there is none. */
-export const tidyTitle = text => tidyHeading((text ?? '').trim().replace(/^(?:the )?project gutenberg(?:['’]s| e-?(?:book|text)(?:,| of)?) /i, ''))
+export const tidyTitle = text => tidyHeading((text ?? '').trim().replace(/^["“《]([^"“”《》]+)["”》]$/, '$1').replace(/^(?:the )?project gutenberg(?:['’]s| e-?(?:book|text)(?:,| of)?) /i, ''))
   .replace(/(?<=\p{L} )(?:Of|And|The)(?= \p{L})/gu, word => word.toLowerCase()) || null
 
 /** A person's name as a cover would print it. Null when there is none. */

@@ -1,4 +1,5 @@
 import { BookError } from '../BookError.js'
+import { asBuffer } from '../disk.js'
 import { gradesFor, measureLevel } from '../levelling/index.js'
 import { ABOUT_THE_BOOK, sectionsOf } from '../prose/sections.js'
 import { tidyName, tidyTitle } from '../prose/tidy.js'
@@ -54,7 +55,7 @@ function collectFiles () {
   return {
     add (bytes, extension) {
       const name = `${hashOf(bytes)}.${extension}`
-      made.set(name, Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length))
+      made.set(name, asBuffer(bytes))
       return name
     },
     only: names => new Map(names.filter(Boolean).map(name => [name, made.get(name)]))

@@ -3,7 +3,7 @@ import { verse } from '../../prose/lines.js'
 import { BARE_NUMBER, NAMED_NUMBER } from '../../prose/sections.js'
 import { tidyHeading, tidyLine } from '../../prose/tidy.js'
 import { lineOf, localName } from '../../markup.js'
-import { BLOCK_TAGS, HEADING_TAGS, holdsLines, isBoilerplate, isMarkedAsVerse } from './roles.js'
+import { BLOCK_TAGS, HEADING_TAGS, holdsSpanLines, isBoilerplate, isMarkedAsVerse, isVerseLine } from './roles.js'
 
 const LONGEST_VERSE_LINE = 140
 
@@ -75,7 +75,7 @@ export function readPageFile (root, { pictureAt, clips }) {
     const name = localName(node)
     const isHeading = HEADING_TAGS.has(name) && !place.isInHeading
     const isBlock = isHeading || BLOCK_TAGS.has(name) || HEADING_TAGS.has(name)
-    const isLine = place.isLine || (place.isInHeading && isBlock)
+    const isLine = place.isLine || (isBlock && (place.isInHeading || (place.isInVerse && isVerseLine(node))))
     if (isLine) endLine()
     else if (isBlock) flush()
     mark(node)
@@ -84,9 +84,10 @@ export function readPageFile (root, { pictureAt, clips }) {
     if (name === 'td' || name === 'th') write(lines.at(-1).trim() ? ' · ' : '')
 
     const isInVerse = place.isInVerse || (isBlock && isMarkedAsVerse(node))
-    const inner = { isInVerse, isInHeading: place.isInHeading || isHeading, keepsLines: place.keepsLines || name === 'pre', isLine: holdsLines(node, isInVerse) }
+    const inner = { isInVerse, isInHeading: place.isInHeading || isHeading, keepsLines: place.keepsLines || name === 'pre', isLine: holdsSpanLines(node, isInVerse) }
     for (const child of node.children) visit(child, inner)
-    if (isBlock && !isLine) flush(isHeading && (Number(name[1]) || 2))
+    if (isLine) endLine()
+    else if (isBlock) flush(isHeading && (Number(name[1]) || 2))
   }
 
   for (const child of root.children) visit(child, {})

@@ -1,3 +1,4 @@
+import { DomUtils } from 'htmlparser2'
 import { countWords } from '@reading/rules/words'
 import { elementsNamed, lineOf } from '../../markup.js'
 
@@ -33,11 +34,13 @@ export const isMarkedAsVerse = ({ attribs }) => VERSE_MARKS.test(attribs['epub:t
 
 const contentOf = element => element.children.filter(child => child.attribs || child.data?.trim())
 
-/** Whether each child is a line of a stanza, with no <br> to say so. */
-export function holdsLines (element, isInVerse) {
+/** A stanza whose lines are spans, each on its own line of the file, with no <br> to say so. */
+export function holdsSpanLines (element, isInVerse) {
   if (!isInVerse && element.name !== 'p') return false
   const lines = contentOf(element)
-  if (lines.length < 2) return false
-  if (lines.every(({ name, attribs }) => name === 'span' && !attribs.id)) return lines.every(line => /\n\s*$/.test(line.prev?.data ?? ''))
-  return isInVerse && lines.every(line => (line.name === 'div' || line.name === 'p') && !isMarkedAsVerse(line) && !contentOf(line).some(({ name }) => name === 'br' || BLOCK_TAGS.has(name)) && !holdsLines(line, true))
+  return lines.length > 1 && lines.every(({ name, attribs, prev }) => name === 'span' && !attribs.id && prev?.data?.includes('\n'))
 }
+
+/** Inside verse, a block with no lines of its own is one line. */
+export const isVerseLine = element => (element.name === 'div' || element.name === 'p') && !isMarkedAsVerse(element) &&
+  !holdsSpanLines(element, true) && !DomUtils.existsOne(({ name }) => name === 'br' || BLOCK_TAGS.has(name), element.children)

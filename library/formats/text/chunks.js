@@ -12,6 +12,7 @@ const REMOVED = '\uFFFC'
 const replaceNote = note => REMOVED + (/^\[Illustration/i.test(note) ? /\n[ \t]*\n[^]*(?=\]$)/.exec(note)?.[0] ?? '' : '')
 
 const withoutMarkup = line => mendDashes(line)
+  .replaceAll('`', "'")
   .replace(/(?<![\p{L}\d_])_(?!_)|(?<!_)_(?![\p{L}\d_])/gu, '')
   .replace(/(?<!\S)=(\S[^=]{0,80})=/g, '$1')
 

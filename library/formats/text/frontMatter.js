@@ -1,5 +1,5 @@
 import { wordsOf } from '@reading/rules/words'
-import { LISTING } from '../../prose/sections.js'
+import { ABOUT_THE_BOOK, LISTING } from '../../prose/sections.js'
 import { titleKey } from '../../prose/tidy.js'
 import { CHAPTER_GAP, isHeadingShaped, isNumberedHeading } from './headings.js'
 
@@ -24,9 +24,13 @@ function nextReading (chunks, from) {
   for (let index = first; index >= Math.max(from, first - HEADING_REACH); index--) {
     const chunk = chunks[index]
     if (isNumberedHeading(chunk) && chunk.gap > 0) return index
-    if (chunk.gap >= CHAPTER_GAP) return isHeadingShaped(chunk) ? index : first
+    if (chunk.gap >= CHAPTER_GAP) {
+      if (isHeadingShaped(chunk)) return index
+      break
+    }
   }
-  return first > from && chunks[first - 1].gap > 1 && isHeadingShaped(chunks[first - 1]) ? first - 1 : first
+  const above = first > from && chunks[first - 1]
+  return above && isHeadingShaped(above) && (above.gap > 1 || ABOUT_THE_BOOK.test(above.text)) ? first - 1 : first
 }
 
 function nextSection (chunks, from) {

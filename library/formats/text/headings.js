@@ -25,6 +25,8 @@ export function isHeadingShaped (chunk) {
   return isShouted(text) || (isTitleCase(text) && chunk.lines.length === 1 && (!/[.!?]["'”’)]?$/.test(text) || chunk.gap >= CHAPTER_GAP || ABOUT_THE_BOOK.test(text)))
 }
 
+const isExclaimedTitle = chunk => isShort(chunk) && /^\p{Lu}\S* .*[!?]$/u.test(chunk.text) && isTitleCase(chunk.text) && chunk.indent > 4
+
 const joinTitle = (number, title) => `${tidyHeading(number)}: ${tidyHeading(title)}`
 
 /**
@@ -37,7 +39,7 @@ export function headingAt (chunks, index) {
   if (isNumberedHeading(chunk)) {
     const next = chunks[index + 1]
     if (second) return { text: isOnlyANumber(first) ? joinTitle(first, second) : tidyHeading(chunk.text), isChapter: true, length: 1 }
-    const hasTitleBelow = isOnlyANumber(first) && next?.gap < CHAPTER_GAP && isHeadingShaped(next) && !isNumberedHeading(next)
+    const hasTitleBelow = isOnlyANumber(first) && next?.gap < CHAPTER_GAP && (isHeadingShaped(next) || isExclaimedTitle(next)) && !isNumberedHeading(next)
     return { text: hasTitleBelow ? joinTitle(first, next.text) : tidyHeading(first.replace(/\.?—/, ': ')), isChapter: true, length: hasTitleBelow ? 2 : 1 }
   }
   if (!isHeadingShaped(chunk)) return null

@@ -1,4 +1,4 @@
-import { countWords } from '@reading/rules/words'
+import { countWords, wordsOf } from '@reading/rules/words'
 import { textOf } from '../../disk.js'
 import { LIMITS } from '../../limits.js'
 import { blocksOfLines, paragraph, verse } from '../../prose/lines.js'
@@ -33,16 +33,21 @@ function creditsOn (titlePage, { author }) {
   return { title, author: name, illustrator: after('illustrat(?:ed|ions)'), translator: after(String.raw`translat(?:ion|ed(?: from the \w+)?)`) }
 }
 
-function blocksOf (chunks, { listed, title }) {
+function repeats (heading, title) {
+  const words = new Set(wordsOf(title).map(titleKey))
+  return titleKey(heading).includes(titleKey(title)) || (!NAMED_NUMBER.test(heading) && wordsOf(heading).every(word => words.has(titleKey(word))))
+}
+
+function blocksOf (chunks, { pictureTitles, title }) {
   const blocks = []
   const margin = chunks.map(chunk => chunk.indent).sort((a, b) => a - b)[Math.floor(chunks.length / 20)]
   for (let index = 0; index < chunks.length; index++) {
     const chunk = chunks[index]
     const heading = headingAt(chunks, index)
+    const isLostPictureCaption = !heading?.isChapter && chunk.indent >= CENTRED && pictureTitles.has(titleKey(chunk.text))
+    if (isLostPictureCaption) continue
     if (heading) {
-      const key = titleKey(heading.text)
-      const isCaption = !heading.isChapter && chunk.indent >= CENTRED && listed.has(key)
-      if (!isCaption) blocks.push({ kind: 'heading', text: heading.text, rank: heading.isChapter ? 1 : 2, repeatsTitle: title && key.includes(titleKey(title)) })
+      blocks.push({ kind: 'heading', text: heading.text, rank: heading.isChapter ? 1 : 2, repeatsTitle: repeats(heading.text, title) })
       index += heading.length - 1
     } else if (chunk.isTable) {
       blocks.push({ ...verse(chunk.lines), isTable: true })
@@ -87,7 +92,7 @@ export const text = {
     return {
       ...credits,
       identity: ['text', ...(gutenberg ? [file.stem] : placeOf(file)), credits.title],
-      blocks: withChapters(blocksOf(chunks, { listed, title: credits.title }))
+      blocks: withChapters(blocksOf(chunks, { pictureTitles: listed, title: credits.title }))
     }
   }
 }
