@@ -6,7 +6,7 @@ export const LESSON_LIMITS = {
   passage: 1000,
   section: 4000,
   minutes: 180,
-  periods: 200,
+  periods: 10000,
   pageIndex: 100000,
   objectives: 8,
   keyWords: 20,

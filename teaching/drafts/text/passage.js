@@ -1,0 +1,54 @@
+import { pagePictures } from '@reading/rules/pages'
+import { uniqueBy } from '../lists.js'
+import { findCharacters, findNames } from './names.js'
+import { readSentences, senseOf } from './sentences.js'
+import { spoilerTest } from './spoilers.js'
+
+const PAST = /\b(?:was|were|had|did|said|could|went|came|saw|took|got|made|\w{3,}[^e]ed)\b/
+const PRESENT = /\b(?:am|is|are|has|have|does|do|says|can|will)\b/
+const IRREGULAR_SHOWN = 5
+
+const shareOf = (items, holds) => items.length ? items.filter(holds).length / items.length : 0
+
+function tenseOf (narration) {
+  const [past, present] = [PAST, PRESENT].map(looks => shareOf(narration, sentence => looks.test(sentence.text)))
+  if (past > 0.4 && past > 2 * present) return 'past'
+  return present > 0.4 && present > 2 * past ? 'present' : null
+}
+
+/** What rules can tell about the pages of one lesson. `from` is the index of the first. */
+export function readPassage (loaded, from, quiz) {
+  const pages = loaded.map((page, offset) => ({ ...page, index: from + offset, hasPicture: pagePictures(page).length > 0 }))
+  const read = readSentences(pages)
+  const names = findNames(read)
+  const spoils = spoilerTest(quiz, names)
+  const sentences = read.map(sentence => ({ ...sentence, isSpoiler: sentence.isQuotable && spoils(sentence) }))
+  const narration = sentences.filter(sentence => !sentence.isSpeech)
+  const characters = findCharacters(sentences, names)
+  const tense = tenseOf(narration)
+  const speechShare = shareOf(sentences, sentence => sentence.isSpeech)
+  return {
+    pages,
+    sentences,
+    names,
+    characters,
+    tense,
+    speechShare,
+    // The sentences that an exercise may be built on.
+    usable: sentences.filter(sentence => sentence.isQuotable && !sentence.isSpoiler),
+    wordCount: pages.reduce((sum, page) => sum + page.wordCount, 0),
+    isIllustrated: shareOf(pages, page => page.hasPicture) >= 0.5,
+    isVerse: shareOf(sentences, sentence => sentence.isVerse) > 0.6,
+    isFirstPerson: shareOf(narration, sentence => /\b(?:I|[Mm]y)\b/.test(sentence.text)) > 0.3,
+    isStory: tense === 'past' || (characters.length > 0 && speechShare > 0.15)
+  }
+}
+
+/** The first few past tenses that a pupil cannot work out from the verb: `{ base, past }`. */
+export function irregularPasts (sentences) {
+  const verbs = sentences.flatMap(sentence => sentence.words.filter(word => /^[a-z]+(?<!ed)$/.test(word.text)).flatMap(word => {
+    const sense = senseOf(sentence, word)
+    return sense?.form === 'past' && sense.base !== word.key && !/^(?:be|have|do|can|will|shall|may)$/.test(sense.base) ? [{ base: sense.base, past: word.key }] : []
+  }))
+  return uniqueBy(verbs, verb => verb.base).slice(0, IRREGULAR_SHOWN)
+}

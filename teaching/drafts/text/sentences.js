@@ -1,0 +1,56 @@
+import { isFitWord } from '@reading/library/dictionary/childSafety'
+import { lookUp } from '@reading/library/dictionary/index'
+import { sentencesOf } from '@reading/library/sentences'
+import { explainInContext } from '@reading/rules/senses'
+import { tokenize, wordKey } from '@reading/rules/words'
+import { groupBy } from '../lists.js'
+
+const DOUBLE_QUOTES = /["“”]/g
+const SINGLE_QUOTES = /‘|(?<!\p{L})'(?=\p{L})|(?<=[.,!?])['’]/gu
+const WELL_FORMED = /^["“‘']?[A-Z].*[^.][.!?]["”’']?$/
+const NOT_PROSE = /[[\]{}()_*<>=/@#|…]|\. ?\.| [,.;!?]|[,;.!?][A-Za-z]|\b[A-Z]{3,}\b|^[\w ]+:/
+const LONGEST = 240
+
+const countOf = (text, pattern) => text.match(pattern)?.length ?? 0
+
+/** A sentence from the start or end of a longer speech has one quotation mark, which would look like a misprint alone. */
+const withoutStrayQuote = text => countOf(text, DOUBLE_QUOTES) === 1 ? text.replace(/^["“]|["”]$/, '') : text
+
+const hasPairedQuotes = text => countOf(text, DOUBLE_QUOTES) % 2 === 0 && countOf(text, SINGLE_QUOTES) % 2 === 0 && !/^[^“]*”/.test(text)
+
+function readBlock (block, pageIndex) {
+  let quotesSoFar = 0
+  return sentencesOf(block.text).map(written => {
+    const text = withoutStrayQuote(written.replace(/\s+/g, ' '))
+    const isSpeech = quotesSoFar % 2 === 1 || countOf(written, DOUBLE_QUOTES) + countOf(written, SINGLE_QUOTES) > 0
+    quotesSoFar += countOf(written, DOUBLE_QUOTES)
+    const words = tokenize(text).filter(token => token.isWord).map(({ text, offset }) => ({ text, offset, key: wordKey(text) }))
+    const isQuotable = text.length <= LONGEST && WELL_FORMED.test(text) && !NOT_PROSE.test(text) && hasPairedQuotes(text) && words.every(word => isFitWord(word.key))
+    return { text, pageIndex, words, keys: words.map(word => word.key).join(' '), isSpeech, isVerse: block.kind === 'verse', isQuotable }
+  })
+}
+
+/**
+ * The sentences of some pages, in order. One that `isQuotable` can stand alone on the class's screen.
+ * @param {{ index: number, blocks: object[] }[]} pages
+ */
+export function readSentences (pages) {
+  const sentences = pages.flatMap(page => page.blocks.filter(block => block.text && block.kind !== 'heading').flatMap(block => readBlock(block, page.index)))
+  const copies = groupBy(sentences, sentence => sentence.keys)
+  return sentences.map((sentence, position) => ({ ...sentence, position, isRepeated: copies.get(sentence.keys).length > 1 }))
+}
+
+/** The text on either side of one of a sentence's words. */
+export const around = (sentence, word) => ({ before: sentence.text.slice(0, word.offset), after: sentence.text.slice(word.offset + word.text.length) })
+
+/** What one of a sentence's words means there, or null. */
+export function senseOf (sentence, word) {
+  const entry = lookUp(word.text)
+  return entry && explainInContext(entry, { ...around(sentence, word), word: word.text })
+}
+
+/** A text of the book with its page, as it is cited in plans and on slides. */
+export const cite = ({ text, pageIndex }) => `${/["“”]/.test(text) ? text : `“${text}”`} (p. ${pageIndex + 1})`
+
+/** How near a sentence is to the length that suits a level: 0 at best. */
+export const lengthFit = (sentence, level) => -Math.abs(Math.log(sentence.words.length / (5 + level * 0.8)))
