@@ -1,18 +1,9 @@
 import { fitOf } from './senses/fit.js'
 import { isAny, readNeighbours } from './senses/neighbours.js'
+import { findPhrase } from './senses/phrases.js'
 
 const SENSES_SHOWN = 3
-const MOVABLE_OBJECT = /^(?:it|them|him|her|me|us|you)$/
-
-function standsHere ({ phrase, at, isVerb }, { earlier, later, previous }) {
-  const words = phrase.split(' ')
-  const matches = (expected, found) => expected.every((word, index) => word === found[index])
-  if (!isVerb) return at <= earlier.length && matches(words.slice(0, at), earlier.slice(earlier.length - at)) && matches(words.slice(at + 1), later)
-  if (isAny(previous, '@article')) return false
-  // A pronoun may split a verb from its particle: "pick it up".
-  const isSplit = /^(?:up|out|off|away|back|down)$/.test(words[1]) && MOVABLE_OBJECT.test(later[0])
-  return matches(words.slice(1), later.slice(isSplit ? 1 : 0))
-}
+const PHRASAL_VERB_POINTS = 10
 
 function settleForm (form = null, { governor }) {
   if (form !== 'pastOrParticiple') return form
@@ -27,10 +18,11 @@ function settleForm (form = null, { governor }) {
  */
 export function explainInContext (entry, place = {}) {
   const neighbours = readNeighbours(place)
-  const [phrase] = (entry.phrases ?? []).filter(candidate => standsHere(candidate, neighbours)).sort((a, b) => b.phrase.length - a.phrase.length)
+  const phrase = findPhrase(entry.phrases ?? [], neighbours)
+  const isPhrasalVerb = phrase?.isVerb && phrase.at === 0
   const ranked = entry.senses
     .map(sense => ({ meaning: entry.definition, ...sense }))
-    .map((sense, order) => ({ sense, order, points: fitOf(sense, neighbours) - order + (phrase?.isVerb && sense.partOfSpeech === 'verb' ? 10 : 0) }))
+    .map((sense, order) => ({ sense, order, points: fitOf(sense, neighbours) - order + (isPhrasalVerb && sense.partOfSpeech === 'verb' ? PHRASAL_VERB_POINTS : 0) }))
     .sort((a, b) => b.points - a.points || a.order - b.order)
     .map(({ sense }) => sense)
   const [best] = ranked

@@ -63,7 +63,7 @@ async function writeIndex (file) {
       for (const inflection of [...inflectionsIn(key, exchange), ...inflectionsNotedIn(key, translation)]) addInflection.run(inflection)
     }
   }
-  db.exec('COMMIT')
+  db.exec('CREATE INDEX inflectionsByBase ON inflections (base); COMMIT')
   db.close()
   return commonWords
 }

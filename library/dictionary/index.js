@@ -2,7 +2,8 @@ import { wordKey } from '@reading/rules/words'
 import { readApostrophe, readCompound, readDerived, readNumber, readRomanNumeral } from './builtWords.js'
 import { isFitWord } from './childSafety.js'
 import { readListedWord } from './listedWords.js'
-import { OWN_PHRASES, OWN_WORDS } from './ownWords.js'
+import { OWN_WORDS } from './ownWords.js'
+import { phrasesWith } from './phrases.js'
 import { findRow } from './store.js'
 
 const MAX_WORD_LENGTH = 64
@@ -40,12 +41,6 @@ function read (key) {
 }
 
 const asBase = key => key === 'i' ? 'I' : key
-
-function phrasesWith (key, senses) {
-  const verbs = new Set(senses.filter(sense => sense.partOfSpeech === 'verb').map(sense => sense.base ?? key))
-  const phrasesOf = (word, isVerb) => (OWN_PHRASES.get(word) ?? []).filter(phrase => Boolean(phrase.isVerb) === isVerb)
-  return [...phrasesOf(key, false), ...[...verbs].flatMap(verb => phrasesOf(verb, true))]
-}
 
 /**
  * The entry for a word as it stands in a text, or null when we have no meaning fit for a child.

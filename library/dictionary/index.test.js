@@ -74,6 +74,8 @@ for (const [sentence, meaning, base, form] of [
   ['Pay the [bill] first.', '账单', 'bill', null],
   ['Gran [looked] after us.', '照顾', 'look', 'past'],
   ['Please [pick] it up.', '捡起', 'pick', null],
+  ['He took his cap [off].', '脱下', 'off', null],
+  ['“Never,” [returned] the cook.', '回答', 'return', 'past'],
   ['Yes, of [course].', '当然', 'course', null]
 ]) {
   test(`in "${sentence}" the first sense is ${meaning}`, () => {

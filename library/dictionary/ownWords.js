@@ -36,12 +36,14 @@ function readWords (lists) {
   return words
 }
 
-/** A set phrase is found from any of its words, a phrasal verb from its verb in any form. */
+/** A phrase is found from any of its words. */
 function readPhrases () {
   const byWord = new Map()
-  const add = (key, phrase) => byWord.set(key, [...byWord.get(key) ?? [], phrase])
-  for (const [phrase, meaning] of readList('setPhrases')) phrase.split(' ').forEach((key, at) => add(key, { phrase, meaning, at }))
-  for (const [phrase, meaning] of readList('phrasalVerbs')) add(phrase.split(' ')[0], { phrase, meaning, at: 0, isVerb: true })
+  for (const [list, kind] of [['setPhrases', {}], ['phrasalVerbs', { isVerb: true }]]) {
+    for (const [phrase, meaning] of readList(list)) {
+      phrase.split(' ').forEach((key, at) => byWord.set(key, [...byWord.get(key) ?? [], { phrase, meaning, at, ...kind }]))
+    }
+  }
   return byWord
 }
 

@@ -1,6 +1,7 @@
 import { isAny } from './neighbours.js'
 
 const CUE_POINTS = 9
+const MISSING_CUE_POINTS = -0.75
 
 const isPart = (...parts) => sense => parts.includes(sense.partOfSpeech)
 const isVerbIn = (...forms) => sense => sense.partOfSpeech === 'verb' && forms.includes(sense.form)
@@ -41,5 +42,5 @@ export function fitOf (sense, neighbours) {
   const following = sense.partOfSpeech === 'verb' ? [...neighbours.next, ...neighbours.governed] : neighbours.next
   const isCued = isAny(neighbours.previous, ...sense.before ?? []) || isAny(following, ...sense.after ?? [])
   const clues = CLUES.filter(([applies, concerns]) => applies(neighbours) && concerns(sense))
-  return clues.reduce((sum, [, , points]) => sum + points, isCued ? CUE_POINTS : 0)
+  return clues.reduce((sum, [, , points]) => sum + points, isCued ? CUE_POINTS : sense.before || sense.after ? MISSING_CUE_POINTS : 0)
 }

@@ -3,6 +3,7 @@ import { wordKey, wordsOf } from '../words.js'
 const REACH = 80
 const CLAUSE_BREAK = /[.,;:!?“”"()—–…]|--|\n\s*\n/
 const SENTENCE_START = /(?:^|[.!?:“"‘])[\s”’]*$/
+const SPEECH_END = /[,!?][”’"']\s*(?:s?he\s+)?$/
 const TITLE = /\b(?:Mrs?|Ms|Dr|St)\.\s*$/
 
 const LISTS = {
@@ -47,7 +48,7 @@ export function readNeighbours ({ before = '', after = '', word = '' }) {
   return {
     earlier: earlier.map(wordKey),
     later: later.map(wordKey),
-    previous: labelsOf(earlier[earlier.length - 1]),
+    previous: [...labelsOf(earlier[earlier.length - 1]), ...SPEECH_END.test(lead) ? ['@speech'] : []],
     governor: labelsOf(earlier.filter(isNoAdverb).pop()),
     next: labelsOf(later[0]),
     governed: labelsOf(later.find(isNoAdverb)),
