@@ -14,7 +14,7 @@ pages:
   - scene: kitchen, Grandma 82 84 52 flip, Lele 30 90 48 think point, table 46 97 22, dumpling 38 76 9 air, dumpling 57 76 9 air, dumpling 48 76 11 air, carrot 48 63 8
     text: |
       This year, he had a plan. He watched Grandma put the coin in. When she went to get some water, he put a little bit of carrot on that dumpling.
-  - scene: room, Grandpa 66 92 58 sad, white-cane 78 92 26, Lele 26 92 44 think, red-paper-lantern 42 24 18
+  - scene: room, Grandpa 66 92 58 sad, cane 76 92 26, Lele 26 92 44 think, red-paper-lantern 42 24 18
     text: |
       Then he went to call Grandpa for dinner. Grandpa was looking out of the window.
       It had been a bad year for him. He had hurt his leg in the spring.

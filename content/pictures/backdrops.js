@@ -46,6 +46,7 @@ export const BACKDROPS = {
   sea: day + rect(0, 340, 800, 260, '#3aa5dc') + ripples(355, 590, '#a9e2fb'),
   underwater: sky('#55cbe8', '#1c80c4') + repeat(4, n => shape(`M${90 + n * 190} 0h70l-90 500h-110Z`, '#ffffff12')) + shape('M0 520Q200 480 420 520T800 505V600H0Z', '#f0d9a0') + [30, 62, 735, 770].map((x, n) => line(`M${x} 545q-22-40 0-75t0-${60 + n % 2 * 40}`, '#2fae82', 13)).join('') + scatter(14, 20, 440, (x, y, n) => dot(x, y, 4 + n % 3 * 3, '#ffffff44')),
   snow: sky('#a5c8ee', '#eef6ff') + hills('#dbe9f8', '#fbfdff') + scatter(9, 450, 590, (x, y) => oval(x, y, 46, 6, '#e2edf9')) + scatter(50, 0, 420, (x, y, n) => dot(x, y, 2 + n % 3, '#fff')),
+  'snowy-night': darkSky + hills('#8f9fd6', '#b9c6ee'),
   desert: sky('#8fd3f2', '#fff1cf') + hills('#f2c67e', '#f8d999') + scatter(12, 450, 590, (x, y) => line(`M${x} ${y}q25-9 50 0`, '#e6bb6f', 3)),
   space: sky('#120f3a', '#33297a') + stars(600),
   moon: sky('#0c0c26', '#1d1c4a') + stars(340) + hills('#a9abbd', '#cfd0dc') + scatter(8, 450, 585, (x, y, n) => oval(x, y, 24 + n % 3 * 12, 7 + n % 3 * 3, '#b2b4c6')),

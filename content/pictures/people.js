@@ -1,3 +1,4 @@
+import { drawIcon } from './icons.js'
 import { dot, group, line, mirrored, oval, rect, shape } from './shapes.js'
 
 // The picture set has only heads, so people are drawn here: 100 high, feet on the origin.
@@ -21,7 +22,11 @@ const LOOKS = {
   woman: { adult: true, behind: rect(-24, -20, 48, 50, INK, 18), hair: parting(INK), skirt: true },
   man: { adult: true, hair: shape('M-21 1C-27-31 27-31 21 1L17-10C6-9-6-11-12-14L-17-9Z', INK) },
   grandma: { adult: true, behind: dot(0, -24, 9, SILVER), hair: parting(SILVER) + glasses, skirt: true },
-  grandpa: { adult: true, hair: mirrored(oval(18.5, -7, 4.5, 9, SILVER) + line('M4-6l7 .5', '#fff', 2.6)) + shape('M-7 17Q0 38 7 17Q0 20-7 17Z', '#f2f2f6') }
+  grandpa: { adult: true, hair: mirrored(oval(18.5, -7, 4.5, 9, SILVER) + line('M4-6l7 .5', '#fff', 2.6)) + shape('M-7 17Q0 38 7 17Q0 20-7 17Z', '#f2f2f6') },
+  panda: { icon: 'panda', paws: INK },
+  bear: { icon: 'bear', paws: '#9a6a4c' },
+  fox: { icon: 'fox', paws: '#f68b2c', tail: shape('M10-26Q44-20 42-56Q20-52 10-34Z', '#f68b2c') },
+  robot: { icon: 'robot', paws: '#b9b3c7' }
 }
 
 const eyes = mirrored(oval(8, 1, 2.1, 2.7, INK))
@@ -66,9 +71,10 @@ export function drawPerson (description, words) {
   const body = look.skirt ? shape(`M-8 ${neck}h16q5 2 6 10L19 ${hip + 5}q-19 5-38 0L-14 ${neck + 10}q1-8 6-10Z`, colour) : rect(-14, neck, 28, hip - neck + 3, colour, 8)
   const arms = POSES[pose].map(([x, y]) => {
     const arm = `M${Math.sign(x) * 11} ${neck + 6}Q${Math.sign(x) * 20} ${neck + 12} ${x} ${neck + y}`
-    return line(arm, colour, 7) + line(arm, '#00000014', 7) + dot(x, neck + y, 4, SKIN)
+    return line(arm, colour, 7) + line(arm, '#00000014', 7) + dot(x, neck + y, 4, look.paws ?? SKIN)
   })
   const head = parts => group(`translate(0 ${neck - 17 * headScale}) scale(${headScale})`, parts)
   const face = oval(0, 0, 20, 19.5, SKIN) + mirrored(dot(20, 3, 3.6, SKIN) + oval(13, 8, 3.6, 2.4, '#ffaa9a')) + MOODS[chosen(MOODS, words)]
-  return [head(look.behind ?? ''), ...legs, body, dot(0, neck + 2, 5.5, '#fff'), ...arms, head(face + look.hair)].join('')
+  const front = look.icon ? group('translate(0 23) scale(.5)', drawIcon(look.icon)) : face + look.hair
+  return [look.tail, head(look.behind ?? ''), ...legs, body, dot(0, neck + 2, 5.5, '#fff'), ...arms, head(front)].join('')
 }

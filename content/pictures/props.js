@@ -13,7 +13,10 @@ export const PROPS = {
   mound: shape('M-110 0Q-60-100 0-100T110 0Z', '#9a6a44') + repeat(6, n => dot(-60 + n * 24, -20 - n % 3 * 20, 5, '#7d5234')),
   beam: shape('M-50-50L130-100V0Z', '#fff3a866'),
   shade: oval(0, -10, 100, 12, '#00000045'),
-  pole: rect(-3, -100, 6, 100, '#8b5a33', 3),
+  cane: line('M4-2V-84a13 13 0 0 0-26 0', '#8b5a33', 7),
   string: line('M-50 0Q10-30 50-100', '#fff', 1),
+  stairs: shape(`M-130 0${repeat(5, () => 'v-20h52')}V0Z`, '#b9c0cf') + repeat(5, n => rect(-134 + n * 52, -23 - n * 20, 56, 5, '#8f99ad', 2)),
+  persimmon: oval(0, -42, 50, 42, '#f7821b') + mirrored(shape('M0-84q22-18 36 0q-18 14-36 0Z', '#4c8a3c')) + rect(-3, -100, 6, 18, '#6d4a32', 3),
+  rover: line('M8-46V-88', '#8f99ad', 5) + rect(-8, -100, 32, 15, '#f4f4f8', 4) + dot(1, -92, 4, '#2c3560') + dot(15, -92, 4, '#2c3560') + mirrored(shape('M28-52l46-14 6 12-48 12Z', '#3a5fc0')) + rect(-36, -54, 72, 34, '#f2c14a', 6) + repeat(3, n => dot(-30 + n * 30, -12, 12, '#4a4f63') + dot(-30 + n * 30, -12, 5, '#cfd0dc')),
   bamboo: [-14, 2, 16].map((x, n) => repeat(5, joint => rect(x, -20 * (joint + 1) + n * 3, 5, 19 - (joint ? 0 : n * 3), '#5aa844', 2) + shape(`M${x + 2} ${-20 * joint - 16}q${(joint + n) % 2 ? '10-12 22-7' : '-10-12-22-7'}q${(joint + n) % 2 ? '-10 7-22 7' : '10 7 22 7'}Z`, '#3c8d3f'))).join('')
 }

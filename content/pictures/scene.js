@@ -1,11 +1,9 @@
-import { createRequire } from 'node:module'
 import { BACKDROPS } from './backdrops.js'
+import { drawIcon } from './icons.js'
 import { lettering } from './lettering.js'
 import { drawPerson, PERSON_WORDS } from './people.js'
 import { PROPS } from './props.js'
 import { group, oval } from './shapes.js'
-
-const { icons } = createRequire(import.meta.url)('@iconify-json/fluent-emoji-flat/icons.json')
 
 const THING = /^(?<name>"[^"]+"|[\w-]+) (?<x>-?\d+) (?<y>\d+) (?<size>\d+)(?<rest>(?: [\w-]+)*)$/
 const TURN = /^turn(-?\d+)$/
@@ -32,13 +30,13 @@ function parseScene (source) {
 
 const isLettering = name => name.startsWith('"')
 
-// Everything is drawn 100 high with its foot on the origin. An icon is 32 units with a margin of 2.
+// Everything is drawn 100 high with its foot on the origin.
 function drawFigure ({ name, words }, cast) {
   if (isLettering(name)) return lettering(name.slice(1, -1), { x: 0, y: 0, size: 100, colour: words.includes('white') ? '#fff' : '#2c3560' })
   if (name in cast) return drawPerson(cast[name], words)
-  if (name in PROPS) return PROPS[name]
-  if (name in icons) return group(`scale(${100 / 28}) translate(-16 -30)`, icons[name].body)
-  throw new Error(`There is no picture of "${name}"`)
+  const figure = PROPS[name] ?? drawIcon(name)
+  if (!figure) throw new Error(`There is no picture of "${name}"`)
+  return figure
 }
 
 function place (thing, { backdrop, cast, width }) {

@@ -1,0 +1,76 @@
+title: The King Who Hated Monday
+blurb: A king throws one day out of the week, and then another. A story in rhyme.
+level: 5
+grades: [3, 8]
+verse: true
+colour: '#7a2fa0'
+cast: { King: man purple, Cook: grandma white, Girl: bob green, Guard: man red }
+cover: meadow, castle 78 84 36, King 36 96 54 cross cheer, crown 36 46 13, tear-off-calendar 76 97 14 turn20
+pages:
+  - scene: room, King 44 96 58 cross air, crown 44 42 13, quilt 44 98 30, alarm-clock 80 94 16
+    text: |
+      There was a king who loved his bed.
+      He hated Monday most.
+      "It comes too soon," he always said,
+      And threw his tea and toast.
+  - scene: meadow, castle 78 84 56, King 26 92 58 cross point, crown 26 38 13, Guard 52 93 52 hold, scroll 52 78 14 air
+    text: |
+      So then he called his men and cried,
+      "I will not have that day!
+      Go, put it in a box outside
+      And send it far away!"
+  - scene: sea, boat 50 82 22, package 50 70 22, "Monday" 50 42 10, dolphin 86 92 16
+    text: |
+      They sent it off across the sea.
+      The king slept like a cat.
+      But Tuesday came at once, and he
+      Was not too pleased with that.
+  - scene: beach, King 18 93 56 cross point, crown 18 41 12, package 46 94 18, package 62 94 18, package 54 78 18 air, package 80 94 18
+    text: |
+      So Tuesday went, and Wednesday too,
+      And Thursday, in the rain.
+      Then Friday, Saturday. He knew
+      He would not work again.
+  - scene: street, King 50 92 58 laugh cheer, crown 50 38 13, Girl 22 93 42 laugh cheer, Guard 78 92 54 laugh cheer, balloon 8 46 18, balloon 92 42 18
+    text: |
+      Now it was Sunday all the time!
+      The people danced and played.
+      With games to win and trees to climb,
+      No bed was ever made.
+  - scene: kitchen, King 30 92 58 sad hold, crown 30 38 13, Cook 74 92 54 asleep, zzz 86 36 12, fork-and-knife-with-plate 50 95 14
+    text: |
+      But no one came to bake the bread,
+      And no one cleaned the street.
+      "It is my day off," the cook just said.
+      The king had peas to eat.
+  - scene: room, King 64 92 58 think, crown 64 38 13, Girl 30 93 44 cross point
+    text: |
+      A girl called Rose came to his door.
+      She said, "It isn't fair!
+      I can't be seven any more.
+      My birthday isn't there!
+  - scene: sunset, Girl 26 93 44 sad, bubble 50 52 32, birthday-cake 50 42 18, King 80 92 58 wow, crown 80 38 13
+    text: |
+      "It was on Thursday, with a cake.
+      Now I am six for good."
+      The king lay all that night awake.
+      At last, he understood.
+  - scene: sea, King 40 82 46 point, crown 40 39 11, boat 48 90 24, package 60 78 14, desert-island 88 66 26, whale 12 94 18
+    text: |
+      He rowed a boat for miles alone.
+      He found them, one by one.
+      And Monday sat there on a stone,
+      Just crying in the sun.
+  - scene: meadow, castle 86 82 44, King 24 92 58 laugh wave, crown 24 38 13, Girl 62 93 44 laugh cheer, birthday-cake 44 95 18, "7" 44 72 12
+    text: |
+      "Come home," he said. "I need you, friend.
+      I did not see it then.
+      A week must start, or it can't end."
+      (He still gets up at ten.)
+quiz: |
+  What did the king throw? | His breakfast | His clock | His best shoes | His crown
+  How was the first day sent away? | In a box | On a horse | In a bottle | With a bird
+  Which day did the king keep? | Sunday | Saturday | Friday | Tuesday
+  What did the king have to eat? | Peas | Rice | Old apples | Grass
+  Why was Rose unhappy? | She could not get older. | She missed her school friends. | Her shop was closed. | She had lost her cat.
+  What was Monday doing when the king found it? | Crying | Sleeping | Fishing | Working

@@ -1,0 +1,47 @@
+title: The Last Persimmon
+blurb: Mum will be home when the persimmons are ready. Shan decides that one of them must wait for her.
+level: 5.9
+grades: [4, 9]
+colour: '#b8500d'
+cast: { Shan: boy teal, Grandma: grandma brown, Mum: woman red }
+cover: autumn, Shan 30 95 44 wave, persimmon 66 58 15, blackbird 78 94 18
+pages:
+  - scene: mountain, bus 80 88 36, Mum 54 92 56 sad wave, Shan 30 93 42 sad, Grandma 12 92 54, luggage 66 94 16
+    text: |
+      Shan's mother worked in a factory in Shenzhen, two days away by bus and train. Shan lived in the mountains with Grandma.
+      "I'll be home before the last persimmon falls," she promised.
+  - scene: meadow, deciduous-tree 60 90 80, persimmon 52 38 7, persimmon 66 30 7, persimmon 72 50 7, persimmon 50 56 7, persimmon 61 46 7, Shan 20 93 44 laugh point
+    text: All summer, Shan watched the tree behind the house. The fruit was small and green, and then it was big and yellow. By October, it looked like a hundred little orange lights.
+  - scene: room, Shan 38 93 46 sad hold, mobile-phone 38 83 10 air, Grandma 70 92 56 sad, basket 14 94 18, persimmon 14 85 7 air
+    text: |
+      Then his mother called. The factory was very busy, and she had to stay a few more weeks.
+      "That's all right," said Shan, although it wasn't.
+  - scene: autumn, Grandma 24 92 56 hold, basket 42 94 20, persimmon 39 85 7 air, persimmon 45 85 7 air, Shan 66 93 46 cross cheer, persimmon 76 20 9
+    text: Grandma picked the fruit and dried it for the winter. She always left a few at the top for the birds. One by one, they were eaten or fell, until there was only one.
+  - scene: autumn, ladder 56 88 58, persimmon 60 22 10, Shan 34 93 46 cross wave, womans-hat 60 17 13, blackbird 86 92 18
+    text: Shan decided that this one was not going to fall. He tied it to the branch with his shoelace. He put an old hat over it to keep off the rain. Every day after school, he sat under it and shouted at the birds.
+  - scene: snow, evergreen-tree 90 82 40, Shan 30 93 46 think, blackbird 62 92 20, persimmon 46 24 10
+    text: In December, the snow came. All the birds flew away except one, which had a bad wing. It did not try to steal anything. It just stood in the snow, getting thinner, and looked up at the fruit.
+  - scene: snow, Shan 28 93 46 sad point, persimmon 50 93 11, blackbird 66 93 22, ladder 90 88 50
+    text: Shan looked at the bird for three days. On the fourth day, he got the ladder. He untied the persimmon and put it down on the snow. Then he went inside and cried.
+  - scene: night-room, Shan 36 93 46 sad, Grandma 62 92 56 hold, candle 84 94 14
+    text: |
+      "Now she can't keep her promise," he said. "And it's because of me."
+      Grandma put down her work. "Did it fall?" she asked.
+      "No. I carried it."
+      "Well, then," said Grandma.
+  - scene: snow, Mum 64 92 58 laugh cheer, luggage 82 94 18, Shan 34 93 44 laugh run, red-paper-lantern 10 40 16, house 12 82 30
+    text: |
+      His mother came home two days before the Spring Festival, with snow in her hair. She saw the empty tree, and her face fell.
+      "I'm too late," she said.
+  - scene: snow, Mum 58 92 58 laugh hold, Shan 38 93 44 laugh, Grandma 16 92 54 laugh, blackbird 84 94 18, red-heart 46 36 11
+    text: |
+      "No, you're not," said Shan. "The last one never fell. You can ask him."
+      On the wall, a fat black bird was cleaning its wing.
+quiz: |
+  Where did Shan's mother work? | In a factory | In a hospital | In a restaurant | On a train
+  What did Shan use to tie the fruit? | His shoelace | His red scarf | Some long grass | Grandma's wool
+  Why did one bird stay in winter? | Its wing was hurt. | It had eggs to look after. | Grandma fed it. | It was too old.
+  On which day did Shan get the ladder? | The fourth | The second | The fifth | The seventh
+  Why was the promise not broken? | The fruit was carried down. | Mum came back in October. | Another fruit was still on the tree. | Grandma had dried it.
+  When did Mum come home? | Just before the Spring Festival | On the morning of Shan's birthday | On the day of the first snow | In early summer
