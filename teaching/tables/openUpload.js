@@ -1,5 +1,5 @@
 import { decodeText } from '@reading/library/decodeText'
-import { strFromU8, unzipSync } from 'fflate'
+import { unzipWithinLimits } from '@reading/library/zip'
 import { tableFailure } from './failures.js'
 import { MAX_FILE_BYTES, MAX_TEXT_LENGTH, MAX_UNPACKED_BYTES } from './limits.js'
 import { readWorkbook } from './readWorkbook.js'
@@ -8,6 +8,7 @@ const ZIP = 'PK\x03\x04'
 const OLD_OFFICE = '\xd0\xcf\x11\xe0'
 const WEB_PAGE = /^\s*(?:<(?:\?xml|!doctype|html|table|meta)\b|MIME-Version:)/i
 const OTHER_FORMAT = /^(?:%PDF-|\{\\rtf)|\0/
+const FAILURE_BY_ZIP_FAULT = { encrypted: 'encrypted', tooManyEntries: 'tooLarge', tooLargeUnzipped: 'tooLarge' }
 
 /**
  * Opens an upload by what it holds, whatever its name says.
@@ -38,21 +39,16 @@ function workbookRows (file) {
   const parts = xmlParts(file)
   if (parts.has('word/document.xml')) throw tableFailure('wordDocument')
   if (!parts.has('xl/workbook.xml')) throw tableFailure('unknownFormat')
-  const rows = readWorkbook(path => parts.has(path.toLowerCase()) ? strFromU8(parts.get(path.toLowerCase())) : undefined)
+  const rows = readWorkbook(path => parts.has(path.toLowerCase()) ? new TextDecoder().decode(parts.get(path.toLowerCase())) : undefined)
   if (rows.length === 0) throw tableFailure('empty')
   return rows
 }
 
-/** fflate inflates no part beyond its declared size, so adding those up stops a zip bomb. */
 function xmlParts (file) {
-  let unpacked = 0
-  const filter = ({ name, size, originalSize }) => /\.(?:xml|rels)$/i.test(name) && (unpacked += Math.max(size, originalSize)) <= MAX_UNPACKED_BYTES
-  let parts
   try {
-    parts = unzipSync(file, { filter })
-  } catch {
-    throw tableFailure('corrupt')
+    const parts = unzipWithinLimits(file, { wants: name => /\.(?:xml|rels)$/i.test(name), mostBytes: MAX_UNPACKED_BYTES })
+    return new Map(Object.entries(parts).map(([name, content]) => [name.replaceAll('\\', '/').toLowerCase(), content]))
+  } catch (error) {
+    throw tableFailure(FAILURE_BY_ZIP_FAULT[error.code] ?? 'corrupt')
   }
-  if (unpacked > MAX_UNPACKED_BYTES) throw tableFailure('tooLarge')
-  return new Map(Object.entries(parts).map(([name, content]) => [name.replaceAll('\\', '/').toLowerCase(), content]))
 }
