@@ -1,3 +1,5 @@
+import { FileError } from './FileError.js'
+
 const SKIPS = {
   notABook: () => ['Not a book: the importer reads .epub, .txt and .md files.', '不是图书：只能导入 .epub、.txt 和 .md 文件。'],
   companion: () => ['Not a book: it comes in with the book that uses it.', '不是图书：它会随所属的图书一起导入。'],
@@ -34,14 +36,12 @@ const FAULTS = {
   unexpected: ({ cause }) => [`The import stopped unexpectedly: ${cause}`, `导入意外中止：${cause}`]
 }
 
-/** Why a file gave no book, or less than all of one. `messages` holds the cause in `en` and `zh-Hans`. */
-export class BookError extends Error {
+/** Why a file gave no book, or less than all of one. */
+export class BookError extends FileError {
   constructor (code, facts = {}) {
     const [english, chinese] = (SKIPS[code] ?? FAULTS[code])(facts)
-    super(english)
-    this.code = code
+    super(code, { en: english, 'zh-Hans': chinese })
     this.facts = facts
-    this.messages = { en: english, 'zh-Hans': chinese }
     /** The file is sound, but is no English book. */
     this.isSkip = code in SKIPS
   }

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer'
 import iconv from 'iconv-lite'
 import { chardet } from 'jschardet'
 
@@ -11,6 +12,8 @@ export const BOOK_ENCODINGS = [...UNICODE_AND_CHINESE, 'Windows-1252']
  * @returns {string | null} null when the bytes are text in none of the encodings
  */
 export function decodeText (bytes, encodings = UNICODE_AND_CHINESE) {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: encodings, maxBytes: bytes.length + 1 })
+  // The detector takes text copied from a PDF, with its stray control characters, for binary.
+  if (isUtf8(bytes) && !bytes.includes(0)) return iconv.decode(bytes, 'utf8')
+  const { encoding } = chardet.detect(bytes, { includeEncodings: encodings, maxBytes: bytes.length, noMatchEncoding: 'UTF-8' })
   return encoding && iconv.decode(bytes, encoding.replace(/-sig$/i, ''))
 }

@@ -4,6 +4,7 @@ import { Command } from 'commander'
 import { importBooks } from '../features/books/importBooks.js'
 import { openContext } from '../infrastructure/context.js'
 import { explainToOperator } from '../infrastructure/explainToOperator.js'
+import { localeOfTerminal } from './terminalLocale.js'
 
 const WORDS = {
   en: {
@@ -15,8 +16,6 @@ const WORDS = {
     figures: ({ level, wordCount, pageCount }) => `${level} 级，${wordCount} 词，${pageCount} 页`
   }
 }
-
-const localeOfTerminal = () => new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('zh') ? 'zh-Hans' : 'en'
 
 /** A file's name as the operator gave it: `books/oz.epub` for one found in `books`. */
 function namer (given, paths) {

@@ -1,71 +1,55 @@
+import { CLASSICS, findClassicQuiz } from '@reading/content/classicQuizzes'
 import { BookError } from '@reading/library/BookError'
 import { findBooks } from '@reading/library/findBooks'
 import { openBook } from '@reading/library/readBook'
+import { hashOf } from '@reading/library/record/hash'
 import { rulesStamp } from '@reading/library/rulesStamp'
-import { bookFolder, saveBook } from './saveBook.js'
+import { pageText } from '@reading/rules/pages'
+import { loadImportedBooks, summaryOf, writeFingerprint } from './importedBooks.js'
+import { saveBook } from './saveBook.js'
 
-const SHOWN = ['id', 'title', 'author', 'level', 'wordCount', 'pageCount']
+const withQuiz = record => record.quiz ? record : { ...record, quiz: findClassicQuiz({ ...record, text: record.pages.map(pageText).join('\n') }) }
 
-// A stored fingerprint lets a file be recognised without being read, wherever it has moved to.
-const writeFingerprint = ({ contentHash, rules, form, count, key }) => [contentHash, rules, form, count, key].join(':')
-
-function readFingerprint (fingerprint) {
-  const [contentHash, rules, form, count, key] = fingerprint.split(':')
-  return { contentHash, rules, form, count: Number(count), key }
+function failureOf (cause) {
+  const error = cause instanceof BookError ? cause : new BookError('unexpected', { cause: cause.message })
+  return { status: error.isSkip ? 'skipped' : 'failed', ...summaryOf({}), error: error.message, code: error.code, messages: error.messages }
 }
 
-/** The catalog's books, by the content that each came from. */
-async function loadKnown ({ db }) {
-  const byId = new Map()
-  const byContent = new Map()
-  const remember = book => {
-    const entry = { ...book, ...readFingerprint(book.fingerprint) }
-    byContent.get(byId.get(book.id)?.contentHash)?.delete(book.id)
-    byId.set(book.id, entry)
-    byContent.set(entry.contentHash, (byContent.get(entry.contentHash) ?? new Map()).set(book.id, entry))
-  }
-  const books = await db.selectFrom('books').select([...SHOWN, 'fingerprint', 'cover']).where('orgId', 'is', null).execute()
-  books.forEach(remember)
-  return { remember, from: contentHash => [...byContent.get(contentHash)?.values() ?? []] }
-}
-
-/** The books that this very file gave under today's rules, if all of them are still there. */
-async function upToDate ({ files }, books, { rules, split }) {
-  const current = books.filter(book => book.rules === rules)
-  const wanted = current.filter(({ form }) => form === 'single' || form === (split ? 'tale' : 'collection'))
-  const [first] = wanted
-  if (!first || wanted.length < first.count) return null
-  return first.cover && !(await files.list(bookFolder(first.id))).includes(first.cover) ? null : wanted
-}
-
-const shown = book => Object.fromEntries(SHOWN.map(name => [name, book[name] ?? null]))
-
-const failureOf = error => ({ status: error.isSkip ? 'skipped' : 'failed', ...shown({}), error: error.message, code: error.code, messages: error.messages })
-
-/** A fault of our own in reading one file should not stop the others. */
-async function reading (work) {
+/** Reads a file unless it is known. Whatever goes wrong is that file's failure alone. */
+async function readIfNew (path, run) {
   try {
-    return await work()
+    const { contentHash, read } = openBook(path, run)
+    const known = await run.imported.upToDate(contentHash, run)
+    return { contentHash, known, records: known ? null : await read() }
   } catch (error) {
-    throw error instanceof BookError ? error : new BookError('unexpected', { cause: error.message })
+    return { error }
   }
 }
 
-async function importFile (context, path, { known, rules, split }) {
-  const { contentHash, read } = await reading(() => openBook(path, { split }))
-  const earlier = known.from(contentHash)
-  const unchanged = await upToDate(context, earlier, { rules, split })
-  if (unchanged) return unchanged.map(book => ({ status: 'unchanged', ...shown(book), error: null }))
+/** Two files of one run that look like the same book but differ are two books. */
+function claimKey (key, { claimedKeys }) {
+  while (claimedKeys.has(key)) key = hashOf(key)
+  claimedKeys.add(key)
+  return key
+}
 
-  const records = await reading(read)
+async function save (context, { contentHash, known, records }, run) {
+  const { imported, rules } = run
+  // A copy of the file may have been saved while this one was being read.
+  const unchanged = known ?? await imported.upToDate(contentHash, run)
+  if (unchanged) {
+    unchanged.forEach(({ key }) => run.claimedKeys.add(key))
+    return unchanged.map(book => ({ status: 'unchanged', ...summaryOf(book), error: null }))
+  }
   const results = []
   for (const record of records) {
-    const key = (record.form !== 'tale' && earlier.find(book => book.form !== 'tale')?.key) || record.key
-    const fingerprint = writeFingerprint({ contentHash, rules, form: record.form, count: records.length, key })
-    const { status, id } = await saveBook(context, { ...record, key, fingerprint })
-    const book = shown({ ...record, id, pageCount: record.pages.length })
-    known.remember({ ...book, fingerprint })
-    results.push({ status, ...book, error: null, warnings: record.warnings })
+    const { form, warnings } = record
+    const key = claimKey((form !== 'tale' && imported.keyOf(contentHash)) || record.key, run)
+    const fingerprint = writeFingerprint({ contentHash, rules, form, count: records.length, key })
+    const { status, id } = await saveBook(context, withQuiz({ ...record, key, fingerprint }))
+    const book = summaryOf({ ...record, id, pageCount: record.pages.length })
+    imported.remember({ ...book, fingerprint })
+    results.push({ status, ...book, error: null, warnings })
   }
   return results
 }
@@ -81,23 +65,24 @@ async function importFile (context, path, { known, rules, split }) {
  */
 export async function importBooks (context, paths, { split = false, onResult, onProgress } = {}) {
   const found = findBooks(paths)
-  const total = found.filter(({ error }) => !error).length
-  const options = { known: await loadKnown(context), rules: rulesStamp(), split }
-  const all = []
-  let done = 0
-  onProgress?.(done, total)
-  for (const { path, error } of found) {
-    const results = error
-      ? [failureOf(error)]
-      : await importFile(context, path, options).catch(error => {
-        if (!(error instanceof BookError)) throw error
-        return [failureOf(error)]
-      })
-    for (const result of results) {
-      all.push({ file: path, ...result })
-      onResult?.(all.at(-1))
-    }
-    if (!error) onProgress?.(++done, total)
+  const books = found.filter(({ error }) => !error)
+  const run = { split, imported: await loadImportedBooks(context), rules: hashOf(rulesStamp(), JSON.stringify(CLASSICS)), claimedKeys: new Set() }
+  const results = []
+  const report = (file, result) => {
+    results.push({ file, ...result })
+    onResult?.(results.at(-1))
   }
-  return all
+
+  onProgress?.(0, books.length)
+  let upcoming = books.length > 0 && readIfNew(books[0].path, run)
+  for (const [index, { path }] of books.entries()) {
+    const current = upcoming
+    // Pictures are made in other threads, so the next book is read meanwhile.
+    upcoming = index + 1 < books.length && readIfNew(books[index + 1].path, run)
+    const book = await current
+    for (const result of book.error ? [failureOf(book.error)] : await save(context, book, run)) report(path, result)
+    onProgress?.(index + 1, books.length)
+  }
+  for (const { path, error } of found) if (error) report(path, failureOf(error))
+  return results
 }

@@ -64,7 +64,7 @@ export const markdown = {
       ...seriesEntry(file),
       ...credits,
       ...front,
-      identity: ['markdown', ...placeOf(file), title],
+      identity: ['markdown', ...placeOf(file), title, front.author ?? credits.author],
       title,
       cover: ownCover?.bytes ? ownCover : pictureAt(1),
       hasOwnPages,
