@@ -1,12 +1,11 @@
 import { mkdirSync } from 'node:fs'
 import { join } from 'node:path'
+import { systemClock } from './clock.js'
 import { migrate } from './database/migrate.js'
 import { openDatabase } from './database/open.js'
 import { OperatorError } from './errors.js'
 import { createFileStore } from './files.js'
 import { loadSettings } from './settings.js'
-
-const systemClock = { now: () => new Date().toISOString() }
 
 async function claimDatabase ({ db }, kind) {
   await db.insertInto('deployment').values({ name: 'kind', value: kind }).onConflict(conflict => conflict.doNothing()).execute()

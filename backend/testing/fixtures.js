@@ -48,3 +48,7 @@ export async function insertOrg ({ db, clock }, { owner, staff = [], members = [
   }
   return org
 }
+
+/** Hands in a book's quiz as `client`, with `right` answers right, or all of them. Other fields join the body. */
+export const takeQuiz = (client, { quizId, quiz }, { right, ...body } = {}) =>
+  client.post(`/quizzes/${quizId}/attempts`, { id: randomUUID(), answers: answersTo(quiz, right), ...body })

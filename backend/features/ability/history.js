@@ -4,6 +4,7 @@ import { lockUser, transact } from '../../infrastructure/database/transact.js'
 
 const selectAbility = preparedQuery((db, { userId }) => db.selectFrom('users').select('ability').where('id', '=', userId))
 const updateAbility = preparedQuery((db, { userId, ability }) => db.updateTable('users').set({ ability }).where('id', '=', userId))
+const updateAfterQuiz = preparedQuery((db, { userId, ability }) => db.updateTable('users').set({ ability, placementOpen: false }).where('id', '=', userId))
 const insertEvent = preparedInsert('ability_events')
 
 /** The user's ability as stored now. A request's `user` was read before the request took its turn. */
@@ -11,14 +12,14 @@ export const currentAbility = async (context, userId) => (await selectAbility(co
 
 /**
  * Adds to a user's history and moves their ability. The event is `{ kind: 'attempt', attempt }` or
- * `{ kind: 'start'|'placement'|'correction', value, authorId?, reason? }`.
+ * `{ kind: 'start'|'placement'|'correction', value, authorId?, reason? }`. An attempt also closes placement.
  * @returns {Promise<{ ability: number, delta: number }>}
  */
 export const addAbilityEvent = (context, userId, { kind, attempt, value = null, authorId = null, reason = null }) => transact(context, async context => {
   await lockUser(context, userId)
   const step = applyAbilityEvent(await currentAbility(context, userId), { kind, value, ...attempt })
   await insertEvent(context, { userId, kind, value, attemptId: attempt?.id ?? null, authorId, reason, ...step, at: context.clock.now() })
-  await updateAbility(context, { userId, ability: step.ability })
+  await (attempt ? updateAfterQuiz : updateAbility)(context, { userId, ability: step.ability })
   return step
 })
 

@@ -14,3 +14,6 @@ export const signedIn = permission('signedIn', () => {})
 export const hasRole = (...roles) => permission(`hasRole(${roles})`, (context, { user }) => {
   if (!roles.includes(user.role)) throw commonErrors.forbidden()
 })
+
+/** The value at a path such as 'body.bookId' in a request's input. */
+export const valueAt = (input, path) => path.split('.').reduce((value, name) => value[name], input)

@@ -22,3 +22,6 @@ export const countOf = async query => (await query.clearSelect().clearOrderBy().
 
 /** One page of an ordered query, as a list. */
 export const pageOf = async (query, page, size) => ({ items: await onPage(query, page, size).execute(), page, total: await countOf(query) })
+
+/** A yes-or-no filter in a query. */
+export const Flag = z.stringbool()

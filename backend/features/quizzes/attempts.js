@@ -1,0 +1,62 @@
+import { answersFit, gradeAnswers, isPass } from '@reading/rules/quiz'
+import { actedAt } from '../../infrastructure/clock.js'
+import { preparedInsert, preparedQuery } from '../../infrastructure/database/preparedQuery.js'
+import { lockUser, transact } from '../../infrastructure/database/transact.js'
+import { addAbilityEvent, currentAbility } from '../ability/history.js'
+import { finishBook } from '../shelf/shelf.js'
+import { markActive } from '../stats/activity.js'
+import { errors } from './errors.js'
+
+const selectTaken = preparedQuery((db, { userId, bookId }) => db.selectFrom('attempts').select('quizId').distinct()
+  .where('userId', '=', userId).where('bookId', '=', bookId))
+const insertAttempt = preparedInsert('attempts')
+
+/** `step` is the attempt's place in the ability history, if it has one. */
+const toResult = async (context, attempt, questions, step) => ({
+  ...attempt,
+  correctIndexes: questions.map(question => question.correctIndex),
+  passed: isPass(attempt.score),
+  movedAbility: Boolean(step),
+  abilityDelta: step?.delta ?? 0,
+  ability: step?.ability ?? await currentAbility(context, attempt.userId)
+})
+
+/**
+ * Grades and stores an attempt. The first on a quiz counts toward accuracy, the first on a book moves
+ * ability, and any pass finishes the book. `quiz` is from `findQuiz`; `enteredBy` is the teacher who typed it in from paper.
+ */
+export const recordAttempt = (context, { id, userId, quiz, book, answers, finishedAt, enteredBy = null }) => transact(context, async context => {
+  if (!answersFit(quiz.questions, answers)) throw errors.answersDoNotFit()
+  await lockUser(context, userId)
+  const taken = await selectTaken(context, { userId, bookId: book.id })
+  const attempt = {
+    id,
+    userId,
+    quizId: quiz.id,
+    version: quiz.version,
+    bookId: book.id,
+    bookLevel: book.level,
+    answers,
+    ...gradeAnswers(quiz.questions, answers),
+    isFirst: !taken.some(({ quizId }) => quizId === quiz.id),
+    enteredBy,
+    finishedAt: actedAt(context, finishedAt),
+    receivedAt: context.clock.now()
+  }
+  await insertAttempt(context, attempt)
+  await markActive(context, userId, attempt.finishedAt)
+  if (isPass(attempt.score)) await finishBook(context, userId, book, attempt.finishedAt)
+  const step = taken.length ? null : await addAbilityEvent(context, userId, { kind: 'attempt', attempt })
+  return toResult(context, attempt, quiz.questions, step)
+})
+
+/** A stored attempt's result as it stands now, or undefined. */
+export async function findAttemptResult (context, id) {
+  const row = await context.db.selectFrom('attempts')
+    .innerJoin('quiz_versions', join => join.onRef('quiz_versions.quizId', '=', 'attempts.quizId').onRef('quiz_versions.version', '=', 'attempts.version'))
+    .leftJoin('ability_events', 'ability_events.attemptId', 'attempts.id')
+    .selectAll('attempts').select(['questions', 'ability', 'delta']).where('attempts.id', '=', id).executeTakeFirst()
+  if (!row) return undefined
+  const { questions, ability, delta, ...attempt } = row
+  return toResult(context, attempt, questions, ability === null ? null : { ability, delta })
+}

@@ -1,0 +1,27 @@
+import { ClientId, Id, Time } from '@reading/rules/fields'
+import { z } from 'zod'
+import { actedAt } from '../../infrastructure/clock.js'
+import { signedIn } from '../../infrastructure/http/permissions.js'
+import { Empty } from '../../infrastructure/http/schemas.js'
+import { canSeeBook } from '../books/permissions.js'
+import { recordSession } from './activity.js'
+import { Stats, StatsQuery } from './schemas.js'
+import { statsOf } from './stats.js'
+
+export const routes = [{
+  method: 'GET',
+  url: '/me/stats',
+  summary: "The user's reading figures and charts",
+  permission: signedIn,
+  query: StatsQuery,
+  response: Stats,
+  handler: (context, { user, query }) => statsOf(context, user.id, query.range)
+}, {
+  method: 'POST',
+  url: '/sessions',
+  summary: 'Record time spent reading or listening',
+  permission: canSeeBook('body.bookId'),
+  body: z.object({ id: ClientId, bookId: Id, seconds: z.number().min(0), startedAt: Time }),
+  response: Empty,
+  handler: (context, { user, body }) => recordSession(context, { ...body, userId: user.id, startedAt: actedAt(context, body.startedAt) })
+}]
