@@ -76,6 +76,10 @@ for (const [sentence, meaning, base, form] of [
   ['Please [pick] it up.', '捡起', 'pick', null],
   ['He took his cap [off].', '脱下', 'off', null],
   ['“Never,” [returned] the cook.', '回答', 'return', 'past'],
+  ['The soup was [very] hot.', '很', 'very', null],
+  ['It is [only] a game.', '只', 'only', null],
+  ['[Who] is there?', '谁', 'who', null],
+  ['Ask Gran, [who] knows.', '（指前面', 'who', null],
   ['Yes, of [course].', '当然', 'course', null]
 ]) {
   test(`in "${sentence}" the first sense is ${meaning}`, () => {

@@ -12,7 +12,8 @@ const isIngForm = isVerbIn('presentParticiple')
 
 /** [where the word stands, which senses that speaks for or against, points] */
 const CLUES = [
-  [({ previous }) => isAny(previous, '@article'), isPart('verb', 'adverb', 'preposition', 'conjunction'), -3],
+  [({ previous }) => isAny(previous, '@article'), isPart('verb', 'preposition', 'conjunction'), -3],
+  [({ previous, next }) => isAny(previous, '@article') && !isAny(next, '@content'), isPart('adverb'), -3],
   [({ previous }) => isAny(previous, '@determiner', '@article', '@number'), isPart('noun'), 2],
   [({ previous, next }) => isAny(previous, '@determiner', '@article') && isAny(next, '@content'), isPart('adjective'), 2],
   [({ earlier, previous, next }) => /^(?:an?|the|his|my|their|your)$/.test(earlier[earlier.length - 2]) && isAny(previous, '@content') && isAny(next, '@edge', 'of'), sense => sense.partOfSpeech === 'noun' && !sense.form, 1.5],
@@ -24,15 +25,17 @@ const CLUES = [
   [({ governor }) => isAny(governor, '@have'), isPastParticiple, 3],
   [({ governor }) => isAny(governor, '@be'), sense => isPastParticiple(sense) || isIngForm(sense), 2],
   [({ governor }) => isAny(governor, '@be', '@linking'), isPart('adjective'), 3.5],
+  [({ governor, next }) => isAny(governor, '@be', '@linking') && !isAny(next, '@edge', 'and'), isPart('adverb', 'preposition'), 3],
   [({ governor }) => isAny(governor, '@be'), isPlainVerb, -3],
   [({ previous }) => isAny(previous, '@degree'), isPart('adjective', 'adverb'), 2.5],
   [({ previous }) => isAny(previous, '@preposition'), isFiniteVerb, -3],
   [({ previous }) => isAny(previous, '@name'), isVerbIn('past', 'pastOrParticiple', 'thirdPerson'), 1.5],
   [({ next }) => isAny(next, '@determiner', '@object'), isPart('verb', 'preposition'), 1.5],
+  [({ previous, next }) => !isAny(previous, '@subject', '@name', 'it', 'that', 'which') && isAny(next, '@edge', '@preposition', 'and'), sense => sense.form === 'plural', 1.2],
   [({ next }) => isAny(next, '@subject'), isPart('conjunction'), 3],
   [({ next }) => isAny(next, 'of', 'is', 'was', 'are', 'were'), isPart('noun'), 1.2],
-  [({ next }) => isAny(next, '@edge', '@preposition', '@conjunction'), isPart('preposition', 'determiner'), -2.5],
-  [({ next }) => isAny(next, '@edge'), isPart('conjunction'), -2],
+  [({ next }) => isAny(next, '@edge', '@preposition', 'and', 'or', 'but', 'to'), isPart('preposition', 'determiner'), -2.5],
+  [({ next }) => isAny(next, '@edge'), isPart('conjunction'), -1.5],
   [({ isNameLike }) => isNameLike, isPart('name'), 6],
   [({ isLowerCase }) => isLowerCase, isPart('name'), -20]
 ]

@@ -3,15 +3,15 @@ import { wordKey, wordsOf } from '../words.js'
 const REACH = 80
 const CLAUSE_BREAK = /[.,;:!?“”"()—–…]|--|\n\s*\n/
 const SENTENCE_START = /(?:^|[.!?:“"‘])[\s”’]*$/
-const SPEECH_END = /[,!?][”’"']\s*(?:s?he\s+)?$/
+const SPEECH_END = /[,!?][”’"']\s*(?:(?:s?he|[A-Z][a-z]*)\s+)?$/
 const TITLE = /\b(?:Mrs?|Ms|Dr|St)\.\s*$/
 
 const LISTS = {
   article: 'a an the my your his its our their every thy',
   determiner: 'a an the my your his her its our their every this these those some any no another each',
   subject: 'i he she we they who thou',
-  object: 'me him her us them it you himself herself myself itself themselves yourself something anything nothing everything',
-  modal: "will would shall should can could may might must cannot do does did don't doesn't didn't won't wouldn't can't couldn't shouldn't shan't mustn't i'll you'll he'll she'll we'll they'll let's please",
+  object: 'me him her us them it you himself herself myself itself themselves yourself something anything nothing everything someone anyone everyone somebody anybody everybody',
+  modal: "will would shall should can could may might must cannot do does did don't doesn't didn't won't wouldn't can't couldn't shouldn't shan't mustn't i'll you'll he'll she'll we'll they'll i'd you'd we'd let's please",
   be: "am is are was were be been being isn't aren't wasn't weren't i'm you're we're they're he's she's it's that's",
   have: "have has had having haven't hasn't hadn't i've you've we've they've",
   linking: 'feel feels felt look looks looked seem seems seemed become becomes became grew get gets got',
@@ -45,15 +45,16 @@ export function readNeighbours ({ before = '', after = '', word = '' }) {
   const lead = before.slice(-REACH)
   const earlier = wordsOf(lead.split(CLAUSE_BREAK).pop())
   const later = wordsOf(after.slice(0, REACH).split(CLAUSE_BREAK)[0])
+  const opensSentence = SENTENCE_START.test(lead) && !TITLE.test(lead)
   return {
     earlier: earlier.map(wordKey),
     later: later.map(wordKey),
-    previous: [...labelsOf(earlier[earlier.length - 1]), ...SPEECH_END.test(lead) ? ['@speech'] : []],
+    previous: [...labelsOf(earlier[earlier.length - 1]), ...opensSentence ? ['@opening'] : [], ...SPEECH_END.test(lead) ? ['@speech'] : []],
     governor: labelsOf(earlier.filter(isNoAdverb).pop()),
     next: labelsOf(later[0]),
     governed: labelsOf(later.find(isNoAdverb)),
     isLowerCase: /^[a-z]/.test(word),
-    isNameLike: /^[A-Z][a-z]/.test(word) && (TITLE.test(lead) || !SENTENCE_START.test(lead))
+    isNameLike: /^[A-Z][a-z]/.test(word) && !opensSentence
   }
 }
 
