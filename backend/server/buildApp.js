@@ -27,11 +27,12 @@ async function addDescription (app) {
 
 /** The whole HTTP application, not yet listening. */
 export async function buildApp (context, routes, { webRoot = join(ROOT, 'app/dist') } = {}) {
+  const stamp = reply => reply.header('x-server-time', context.clock.now())
   const app = Fastify({
     logger: { level: 'warn', stream: process.stderr },
     trustProxy: context.settings.trustedProxies ?? false,
     routerOptions: { maxParamLength: 1000 },
-    frameworkErrors: sendError
+    frameworkErrors: (error, request, reply) => sendError(error, request, stamp(reply))
   })
   app.decorateRequest('user', null)
   app.decorateRequest('upload', null)
@@ -45,7 +46,7 @@ export async function buildApp (context, routes, { webRoot = join(ROOT, 'app/dis
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => parseJson(request, text || '{}', done))
 
   app.addHook('onSend', (request, reply, payload, done) => {
-    reply.header('x-server-time', context.clock.now())
+    stamp(reply)
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store')
     done()
   })

@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict'
+import { execFile } from 'node:child_process'
+import { test } from 'node:test'
+import { promisify } from 'node:util'
+import { backendFor } from '../testing/startBackend.js'
+
+const SCRIPT = `(await import(${JSON.stringify(new URL('./admin.js', import.meta.url))})).main(process.argv.slice(1))`
+
+/** A real deployment, and a way to run a task on it from a second process. */
+async function deployment (t) {
+  const backend = await backendFor(t, { kind: 'real', onDisk: true })
+  const admin = (...args) => promisify(execFile)(process.execPath, ['--input-type=module', '-e', SCRIPT, '--', ...args], { env: backend.env })
+  return { ...backend, admin }
+}
+
+test('the operator makes the first account, a moderator and a new password', async t => {
+  const { admin, guest, clientFor } = await deployment(t)
+  const signIn = password => guest.post('/auth/password', { address: '13800138000', password })
+  const { stdout } = await admin('create-account', '+86 138 0013 8000')
+  const head = clientFor((await signIn(stdout.match(/Password: (\S+)/)[1])).body)
+  await Promise.all([admin('make-moderator', '13800138000'), admin('set-password', '13800138000', '--password', 'a new secret')])
+  assert.deepEqual([(await head.get('/me')).status, (await signIn('a new secret')).body.user.role], [401, 'moderator'])
+})
+
+test('the operator grants and revokes, for a user and for a school', async t => {
+  const { admin, addUser, addOrg } = await deployment(t)
+  const pupil = await addUser()
+  await addOrg({ name: '阳光小学', members: [pupil] })
+  await Promise.all([
+    admin('grant', '--school', '阳光小学', '--until', '2999-07-31'),
+    admin('grant', '--user', pupil.user.address, '--pack', 'animals'),
+    assert.rejects(admin('grant', '--user', 'nobody'), { code: 1, stderr: 'No account is nobody.\n' })
+  ])
+  assert.deepEqual((await pupil.get('/entitlement')).body, { memberActive: true, memberUntil: '2999-07-31T16:00:00.000Z', packs: ['animals'] })
+  await admin('revoke', '--school', '阳光小学')
+  const { memberActive, packs } = (await pupil.get('/entitlement')).body
+  assert.deepEqual([memberActive, packs], [false, ['animals']])
+})
