@@ -53,6 +53,20 @@ test('search applies each filter, and takes wildcards as plain characters', asyn
   assert.deepEqual((await pupil.get('/books?q=cat&page=2')).body, { items: [], page: 2, total: 2 })
 })
 
+test('a keyword that matches too many books to rank is still counted and paged in full', async t => {
+  const { addUser, addBook, context: { db } } = await backendFor(t)
+  const pupil = await addUser()
+  await addBook()
+  const [book, row] = await Promise.all(['books', 'book_search'].map(table => db.selectFrom(table).selectAll().executeTakeFirst()))
+  const ids = Array.from({ length: 1033 }, (_, index) => `copy-${1000 + index}`)
+  await db.insertInto('books').values(ids.map(id => ({ ...book, id }))).execute()
+  await db.insertInto('book_search').values(ids.map((bookId, index) => ({ ...row, bookId, sortTitle: 'z', revision: index + 2 }))).execute()
+  for (const [page, first] of [[1, book.id], [2, ids[23]], [44, ids[1031]]]) {
+    const { items, total } = (await pupil.get(`/books?q=fox&page=${page}`)).body
+    assert.deepEqual([items[0].id, total], [first, 1034])
+  }
+})
+
 test("a school's book is seen in its classes and by no outsider, anywhere", async t => {
   const { addUser, addBook, addOrg } = await backendFor(t)
   const [pupil, outsider] = [await addUser(), await addUser()]
