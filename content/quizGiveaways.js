@@ -1,6 +1,6 @@
+import { PASS_SCORE } from '@reading/rules/quiz'
 import { countWords, wordKey, wordsOf } from '@reading/rules/words'
 
-const PASS_PERCENT = 60
 const FILLER = new Set('a an the of to in on at by for with from and or but it its is was are were be do did does has had have he she they his her their him them you your i my we our that this not no what who why how when where which'.split(' '))
 
 const keyWords = text => wordsOf(text).map(wordKey).filter(word => !FILLER.has(word))
@@ -33,14 +33,14 @@ const pointsToAnswer = (text, { options, correctIndex }) => options.every((optio
 /**
  * Says in sentences how a quiz could be answered without reading its book; empty for a sound quiz.
  * It sees only what can be measured: an answer that common sense gives away needs a reader.
- * @param {{ title: string, questions: { text: string, options: string[], correctIndex: number }[] }} quiz
+ * @param {{ title: string, blurb?: string, questions: { text: string, options: string[], correctIndex: number }[] }} quiz
  */
-export function findGiveaways ({ title, questions }) {
+export function findGiveaways ({ title, blurb = '', questions }) {
   const passingGuesses = Object.entries(guesses(title))
     .map(([name, weigh]) => ({ name, score: scoreOf(questions, weigh) }))
-    .filter(({ score }) => score >= PASS_PERCENT)
+    .filter(({ score }) => score >= PASS_SCORE)
     .map(({ name, score }) => `Always picking ${name} scores ${score}.`)
-  const leaks = questions.flatMap(question => [title, ...questions.filter(other => other !== question).map(other => other.text)]
+  const leaks = questions.flatMap(question => [title, blurb, ...questions.filter(other => other !== question).map(other => other.text)]
     .filter(text => pointsToAnswer(text, question))
     .map(text => `"${text}" holds the answer to "${question.text}"`))
   return [...passingGuesses, ...leaks]

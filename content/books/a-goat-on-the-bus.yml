@@ -1,19 +1,19 @@
 title: A Goat on the Bus
 blurb: He has no ticket and he is very hungry. A story in rhyme.
-level: 2.5
+level: 3
 grades: [1, 5]
 verse: true
 colour: '#d0431f'
 cast: { Driver: man navy, Me: boy red, Lady: grandma purple, Teacher: woman teal }
 cover: street, bus 50 100 52, goat 52 66 28
 pages:
-  - scene: street, bus 34 96 56, goat 78 92 30, bus-stop 94 88 40
+  - scene: street, bus 34 96 56, goat 78 92 30
     text: |
       A goat got on the bus today,
       The number twenty-two.
       The driver said, "You have to pay!"
       The goat said, "Maa!" (Would you?)
-  - scene: train, Lady 28 92 58 wow cheer, goat 62 93 36, womans-hat 46 72 14 turn-20 air
+  - scene: train, Lady 28 92 58 wow cheer, goat 62 93 36, straw-hat 44 74 10 turn-20 air
     text: |
       He ate a lady's yellow hat.
       He ate a red rose, too.
@@ -30,8 +30,8 @@ pages:
   - scene: classroom, Teacher 66 92 62 cross, Me 32 93 46 sad
     text: |
       My teacher said, "A goat? Not true!
-      Now, tell me. Where is it?"
-      I said, "It is! What can I do?
+      Your book, please. Where is it?"
+      I said, "He ate the cover, too!
       He ate it, bit by bit!"
   - scene: classroom, goat 76 93 38, bubble 50 50 30 flip, "Hello!" 50 35 7, Teacher 14 92 60 wow cheer, Me 36 93 44 laugh
     text: |

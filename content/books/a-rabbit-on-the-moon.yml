@@ -16,15 +16,15 @@ pages:
     text: The problem was that the moon itself gets in the way of radio messages. So China first sent up a satellite to pass the messages on. It was named after a bridge of birds in another old story.
   - scene: moon, rocket 20 60 30, rover 58 90 36, rock 88 94 13
     text: In January 2019, Chang'e 4 landed on the far side. About twelve hours later, a little robot rolled down onto the grey ground. Its name was Yutu-2, which means Jade Rabbit Two.
-  - scene: moon, sun 82 28 22, rover 42 90 38, snail 76 94 12 faint
+  - scene: moon, sun 82 28 22, rover 42 90 38, rock 76 94 12
     text: This rabbit did not jump. It got its power from the sun, and it moved very slowly. Its drivers were back on the Earth, and they checked every stone before they let it go on.
   - scene: moon, rover 50 90 36, zzz 68 48 14, snowflake 22 40 12, thermometer 86 60 18
     text: A night on the moon lasts for two weeks, and it is much colder than any winter on the Earth. So each evening, Yutu-2 went to sleep. It was built to work for three months, but it kept waking up for years.
-  - scene: moon, rover 24 92 34, hut 80 62 9 dark, red-question-mark 80 46 12
+  - scene: moon, rover 24 92 34, white-small-square 80 60 12, red-question-mark 80 46 12
     text: In 2021, it saw something strange, far away. The thing looked square, like a little house. Who could be living there? People all over the world began to guess.
   - scene: classroom, Scientist 26 92 60 wow point, Engineer 76 92 60 think, hut 50 38 18 dark
     text: The drivers decided to go and look. It was only about eighty metres away, and you could run there in twenty seconds. It took the robot about a month to get a good picture.
-  - scene: moon, rover 28 92 36, rock 68 92 22, rabbit 68 92 22 faint air, rock 52 95 5
+  - scene: moon, rover 28 92 36, rabbit 68 92 24 dark faint, rock 52 95 5
     text: It was not a house at all. It was just a small rock. But the rock had a funny shape, and a little stone lay in front of it like a carrot. After all that way, the rabbit had found a rabbit.
 quiz: |
   How many wheels does the robot have? | Six | Four | Eight | Three

@@ -4,7 +4,7 @@ level: 5.4
 grades: [3, 8]
 memberOnly: true
 colour: '#5a2d82'
-cast: { Fox: fox purple, Bear: bear blue }
+cast: { Fox: fox purple }
 cover: sunset, tiger 64 74 40 dark faint air, Fox 22 96 44 wave, rabbit 66 96 20
 pages:
   - scene: shop, Fox 50 90 54 cheer, eagle 18 66 20 dark, horse 82 70 24 dark, sauropod 16 96 24 dark, camel 84 97 22 dark
@@ -19,7 +19,7 @@ pages:
     text: It worked very well. The cow jumped over a wall. The wolf said "Good morning, madam," and hid in a hole. At the market, Rabbit did not have to wait for anything.
   - scene: forest, tiger 78 88 42 dark faint air, rabbit 60 92 20, table 30 95 18, teapot 24 77 11 air, shortcake 38 77 10 air
     text: On Sunday, she asked her friends to tea, as usual. She saw Mouse and Duck coming up the road. Then they saw the shadow on her door. She had to eat the whole cake by herself.
-  - scene: night, crescent-moon 20 28 16, tiger 66 86 50 dark air, rabbit 28 93 20 flip, droplet 38 80 5 air
+  - scene: night-room, candle 12 94 16, tiger 56 84 46 dark air, rabbit 28 93 20 flip, droplet 38 80 5 air
     text: Nights were even worse. Every time she turned on the light, there was a tiger in her bedroom. After a week without sleep, she went back to the shop.
   - scene: shop, Fox 72 90 54 flip, rabbit 30 93 24 flip, red-exclamation-mark 30 60 13
     text: |
@@ -36,6 +36,6 @@ quiz: |
   What had happened to Rabbit's lunch? | A cow sat on it. | A bird took it. | It fell in the river. | A wolf ate it.
   How many carrots did she pay? | Nine | Five | Twelve | Twenty
   Which friends were coming to tea? | Mouse and Duck | Frog and Hen | Cat and Sheep | Goat and Squirrel
-  Why could Rabbit not sleep? | Her shadow frightened her. | Her shadow made a loud noise. | She was too hungry. | Her bed was too small.
+  What did the wolf do after he said good morning? | He hid in a hole. | He climbed a tall tree. | He followed her. | He jumped over a wall.
   Where did the other customer live? | On a hill | By a lake | Behind the shop | In the town
   What does Rabbit do these days? | She rides on a friend. | She works in the shop. | She only goes out at night. | She sells cakes.

@@ -3,10 +3,10 @@ blurb: Everyone must be quiet. But who is making that big noise?
 level: 0.8
 grades: [1, 3]
 colour: '#6b46b5'
-cast: { Nana: bob green, Dad: man blue, Mum: woman orange, Grandpa: grandpa brown }
-cover: night-room, baby 50 80 26 air, quilt 50 96 26, zzz 74 54 13, teddy-bear 14 97 16
+cast: { Nana: bob green, Baby: baby yellow, Dad: man blue, Mum: woman orange, Grandpa: grandpa brown }
+cover: night-room, Baby 50 96 50 asleep air, quilt 50 98 32, zzz 74 54 13, teddy-bear 14 97 16
 pages:
-  - scene: night-room, baby 60 78 22 air, quilt 60 93 26, zzz 72 54 11, Nana 22 92 46
+  - scene: night-room, Baby 60 92 40 asleep air, quilt 60 93 26, zzz 72 54 11, Nana 22 92 46
     text: The baby is in bed.
   - scene: night-room, Nana 24 92 46 cross point, dog 64 92 30, soccer-ball 46 94 11
     text: Shh, Dog! No ball!
@@ -18,7 +18,7 @@ pages:
     text: Oh no! Who is that?
   - scene: night-room, Grandpa 54 98 62 asleep air, quilt 54 99 34, zzz 74 44 26, Nana 14 92 46 laugh
     text: It is Grandpa!
-  - scene: night-room, Grandpa 64 98 60 asleep air, quilt 64 99 32, baby 24 84 18 air, quilt 24 96 18, zzz 78 42 20, zzz 32 64 8, red-heart 42 56 9
+  - scene: night-room, Grandpa 64 99 56 asleep air, quilt 66 99 34, Baby 18 95 28 asleep air, quilt 18 96 17, zzz 78 42 20, zzz 32 64 8, red-heart 42 56 9
     text: Look! The baby likes it.
 quiz: |
   What does Dog have? | A ball | A bag | A bell | A shoe

@@ -1,6 +1,6 @@
 title: Snail Goes to the Party
-blurb: Rabbit's party is today. Snail sets off at once.
-level: 2
+blurb: The party is today. Snail sets off at once.
+level: 2.3
 grades: [1, 4]
 narrated: true
 colour: '#8a3fa8'
@@ -15,7 +15,7 @@ pages:
     text: It is summer. Snail goes by the pond.
   - scene: autumn, mushroom 78 90 20, snail 44 92 26, wrapped-gift 48 72 11 air, maple-leaf 24 56 11
     text: It is autumn. Snail goes under the trees.
-  - scene: snow, mound 50 92 24, spiral-shell 50 94 18, zzz 62 62 13, evergreen-tree 84 84 44
+  - scene: snow, mound 50 92 24, snail 50 94 16, zzz 62 62 13, evergreen-tree 84 84 44
     text: It is winter. Snail sleeps in a hole.
   - scene: meadow, house-with-garden 26 86 56, snail 70 92 24, wrapped-gift 74 74 10 air, cherry-blossom 90 88 12
     text: |

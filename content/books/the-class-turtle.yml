@@ -4,13 +4,13 @@ level: 4.7
 grades: [3, 7]
 colour: '#3d7a1e'
 cast: { Jun: specs blue, Teacher: woman red, Seller: man brown, Mei: girl yellow, Wei: boy purple, Dad: man grey }
-cover: classroom, Jun 50 86 44 wow cheer, turtle 24 96 18 flip, turtle 76 96 18, turtle 50 100 13
+cover: classroom, Jun 50 86 44 wow cheer, turtle 24 96 18 flip, turtle 76 96 18
 pages:
   - scene: classroom, Teacher 22 92 60 point, table 52 94 20, turtle 52 75 16 air, Jun 80 93 46 laugh, "Rocket" 50 32 11 white
     text: |
       Class Five had a turtle called Rocket. Every weekend, one child took him home. This week it was Jun's turn.
       "Don't take your eyes off him," said Miss Lin.
-  - scene: room, Jun 30 93 46 laugh, television 10 90 24, turtle 78 95 15 flip, paw-prints 60 97 8 faint
+  - scene: room, Jun 30 93 46 laugh, television 10 90 24, turtle 78 95 15 flip
     text: On Saturday, Jun put Rocket on the floor for a walk. Then he watched a football game. It was only ninety minutes. When it was over, Rocket was gone.
   - scene: kitchen, Jun 40 93 46 sad run, running-shoe 16 96 12, basket 64 95 18 turn90, socks 80 96 11, red-question-mark 56 44 14
     text: Jun looked under the beds. He looked in all the shoes. He even looked in the rice. By Sunday, he felt sick. What would the class say?
@@ -28,7 +28,7 @@ pages:
     text: |
       Then Mei put up her hand. "You didn't lose Rocket," she said. "I lost him in October."
       "No, you didn't," said Wei. "I lost him in September."
-  - scene: classroom, Teacher 50 92 62 sad wave, Jun 16 93 44 wow, Mei 32 94 42 wow, Wei 78 93 44 wow, turtle 50 36 14 faint
+  - scene: classroom, Teacher 50 92 62 sad wave, Jun 16 93 44 wow, Mei 32 94 42 wow, Wei 78 93 44 wow
     text: |
       Everyone looked at Miss Lin. Her face had turned red. Slowly, she put up her hand.
       "In the summer holiday," she said. "Thank you, Jun. You were braver than all of us."

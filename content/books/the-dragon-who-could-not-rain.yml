@@ -10,7 +10,7 @@ pages:
     text: In China, dragons make the rain. Little Long's father could make a storm. His mother could make a soft spring rain. But Little Long could not make any.
   - scene: desert, dragon 30 60 34 flip, sun 80 30 24, hut 74 84 28, wilted-flower 52 92 16, Farmer 90 94 44 sad
     text: One summer, his parents went to the East Sea. He had to look after a small village. The sun was hot, and the rice was turning yellow.
-  - scene: desert, dragon 44 66 46, snowflake 22 66 8, frog 70 92 14, Farmer 88 93 48 think
+  - scene: desert, dragon 44 66 46, frog 70 92 14, Farmer 88 93 48 think
     text: He shouted at the clouds. Nothing came. He danced on his tail. Nothing came. He tried with all his might, and one frog fell out of the sky.
   - scene: mountain, dragon 64 92 44, Hua 26 93 42 wave, goat 8 94 18 flip
     text: |

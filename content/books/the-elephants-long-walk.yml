@@ -4,7 +4,7 @@ level: 5.7
 grades: [3, 9]
 colour: '#5b6b16'
 cast: { Farmer: grandpa blue, Woman: woman red, Officer: man orange, Child: girl yellow }
-cover: mountain, elephant 58 92 44, elephant 20 96 20, footprints 88 99 8 faint
+cover: mountain, elephant 58 92 44, elephant 20 96 20
 pages:
   - scene: forest, palm-tree 90 88 56, elephant 62 88 44, elephant 28 92 36, elephant 46 98 18
     text: About three hundred wild elephants live in China. Their home is in the warm forests of Yunnan. In March 2020, one family left its forest and began to walk north.
@@ -18,9 +18,9 @@ pages:
     text: One night in May 2021, they walked right down the main street of a town. The people stayed upstairs and watched from their windows. By June, the elephants were near the big city of Kunming. They had come five hundred kilometres.
   - scene: street, delivery-truck 20 92 38, Officer 48 93 54 wave, pineapple 66 95 15, ear-of-corn 76 96 13, banana 88 96 13
     text: Wild elephants can be dangerous. But nobody wanted to hurt them. So workers closed the roads with big trucks. They put out corn and fruit to lead the animals away from people.
-  - scene: forest, elephant 26 96 36 turn-80 air, elephant 74 96 36 flip turn80 air, elephant 50 96 18 turn-80 air, zzz 52 58 14
+  - scene: forest, elephant 24 104 42 flip air, elephant 76 104 42 air, elephant 50 96 20 air, tall-grass 24 102 15, tall-grass 76 102 15, zzz 52 64 14
     text: Flying cameras followed the family day and night. One picture showed them all asleep on the ground, with a baby in the middle. Millions of people around the world saw it and fell in love.
-  - scene: river, wall 50 96 20, elephant 30 76 28 flip, elephant 54 76 16 flip, elephant 72 76 26 flip
+  - scene: river, bridge 50 97 20, elephant 30 76 28 flip, elephant 54 76 16 flip, elephant 72 76 26 flip
     text: At last, the elephants turned south. But a wide river was in their way, and the water was high. People helped them to find an old bridge. In August, fourteen elephants walked across it.
   - scene: sunset, palm-tree 90 84 54, elephant 62 90 42 flip, elephant 32 94 22 flip, Child 9 95 34 laugh wave
     text: By the end of the year, they were home. Why did they go? Maybe they needed more food, or more room. Scientists are still not sure, and the elephants are not telling.

@@ -7,7 +7,7 @@ colour: '#7a2fa0'
 cast: { King: man purple, Cook: grandma white, Girl: bob green, Guard: man red }
 cover: meadow, castle 78 84 36, King 36 96 54 cross cheer, crown 36 46 13, tear-off-calendar 76 97 14 turn20
 pages:
-  - scene: room, King 44 96 58 cross air, crown 44 42 13, quilt 44 98 30, alarm-clock 80 94 16
+  - scene: room, King 44 96 58 cross air, crown 44 42 13, quilt 44 98 36, alarm-clock 80 94 16
     text: |
       There was a king who loved his bed.
       He hated Monday most.
@@ -41,7 +41,7 @@ pages:
     text: |
       But no one came to bake the bread,
       And no one cleaned the street.
-      "It is my day off," the cook just said.
+      "It's my day off," the cook just said.
       The king had peas to eat.
   - scene: room, King 64 92 58 think, crown 64 38 13, Girl 30 93 44 cross point
     text: |
@@ -70,7 +70,7 @@ pages:
 quiz: |
   What did the king throw? | His breakfast | His clock | His best shoes | His crown
   How was the first day sent away? | In a box | On a horse | In a bottle | With a bird
-  Which day did the king keep? | Sunday | Saturday | Friday | Tuesday
+  Which day went away in the rain? | Thursday | Wednesday | Friday | Tuesday
   What did the king have to eat? | Peas | Rice | Old apples | Grass
   Why was Rose unhappy? | She could not get older. | She missed her school friends. | Her shop was closed. | She had lost her cat.
   What was Monday doing when the king found it? | Crying | Sleeping | Fishing | Working

@@ -4,7 +4,7 @@ level: 5.9
 grades: [4, 9]
 colour: '#b8500d'
 cast: { Shan: boy teal, Grandma: grandma brown, Mum: woman red }
-cover: autumn, Shan 30 95 44 wave, persimmon 66 58 15, blackbird 78 94 18
+cover: snow, bare-tree 62 92 60, persimmon 74 56 10, Shan 24 95 44 wave, blackbird 80 96 16
 pages:
   - scene: mountain, bus 80 88 36, Mum 54 92 56 sad wave, Shan 30 93 42 sad, Grandma 12 92 54, luggage 66 94 16
     text: |
@@ -16,13 +16,13 @@ pages:
     text: |
       Then his mother called. The factory was very busy, and she had to stay a few more weeks.
       "That's all right," said Shan, although it wasn't.
-  - scene: autumn, Grandma 24 92 56 hold, basket 42 94 20, persimmon 39 85 7 air, persimmon 45 85 7 air, Shan 66 93 46 cross cheer, persimmon 76 20 9
+  - scene: sunset, bare-tree 80 88 80, Grandma 24 92 56 hold, basket 42 94 20, persimmon 39 85 7 air, persimmon 45 85 7 air, Shan 62 93 46 wow wave, persimmon 78 20 8
     text: Grandma picked the fruit and dried it for the winter. She always left a few at the top for the birds. One by one, they were eaten or fell, until there was only one.
-  - scene: autumn, ladder 56 88 58, persimmon 60 22 10, Shan 34 93 46 cross wave, womans-hat 60 17 13, blackbird 86 92 18
+  - scene: sunset, bare-tree 62 88 80, tall-ladder 54 90 52 turn8, persimmon 78 32 8, straw-hat 78 26 8, Shan 30 93 46 cross wave, blackbird 86 92 18
     text: Shan decided that this one was not going to fall. He tied it to the branch with his shoelace. He put an old hat over it to keep off the rain. Every day after school, he sat under it and shouted at the birds.
-  - scene: snow, evergreen-tree 90 82 40, Shan 30 93 46 think, blackbird 62 92 20, persimmon 46 24 10
+  - scene: snow, bare-tree 62 88 80, persimmon 78 32 8, straw-hat 78 26 8, Shan 26 93 46 think, blackbird 80 94 18
     text: In December, the snow came. All the birds flew away except one, which had a bad wing. It did not try to steal anything. It just stood in the snow, getting thinner, and looked up at the fruit.
-  - scene: snow, Shan 28 93 46 sad point, persimmon 50 93 11, blackbird 66 93 22, ladder 90 88 50
+  - scene: snow, bare-tree 78 86 76, tall-ladder 86 88 50 turn-8, Shan 28 93 46 sad point, persimmon 50 93 11, blackbird 66 93 22
     text: Shan looked at the bird for three days. On the fourth day, he got the ladder. He untied the persimmon and put it down on the snow. Then he went inside and cried.
   - scene: night-room, Shan 36 93 46 sad, Grandma 62 92 56 hold, candle 84 94 14
     text: |
@@ -30,18 +30,18 @@ pages:
       Grandma put down her work. "Did it fall?" she asked.
       "No. I carried it."
       "Well, then," said Grandma.
-  - scene: snow, Mum 64 92 58 laugh cheer, luggage 82 94 18, Shan 34 93 44 laugh run, red-paper-lantern 10 40 16, house 12 82 30
+  - scene: snow, bare-tree 86 82 66, Mum 64 92 58 laugh cheer, luggage 82 94 18, Shan 34 93 44 laugh run, house 12 82 30
     text: |
       His mother came home two days before the Spring Festival, with snow in her hair. She saw the empty tree, and her face fell.
       "I'm too late," she said.
-  - scene: snow, Mum 58 92 58 laugh hold, Shan 38 93 44 laugh, Grandma 16 92 54 laugh, blackbird 84 94 18, red-heart 46 36 11
+  - scene: snow, wall 88 84 20, Mum 58 92 58 laugh hold, Shan 38 93 44 laugh, Grandma 16 92 54 laugh, blackbird 86 63 18, red-heart 46 36 11
     text: |
       "No, you're not," said Shan. "The last one never fell. You can ask him."
       On the wall, a fat black bird was cleaning its wing.
 quiz: |
   Where did Shan's mother work? | In a factory | In a hospital | In a restaurant | On a train
   What did Shan use to tie the fruit? | His shoelace | His red scarf | Some long grass | Grandma's wool
-  Why did one bird stay in winter? | Its wing was hurt. | It had eggs to look after. | Grandma fed it. | It was too old.
+  What did Shan put over the fruit? | An old hat | A paper bag | A bowl | An umbrella
   On which day did Shan get the ladder? | The fourth | The second | The fifth | The seventh
   Why was the promise not broken? | The fruit was carried down. | Mum came back in October. | Another fruit was still on the tree. | Grandma had dried it.
-  When did Mum come home? | Just before the Spring Festival | On the morning of Shan's birthday | On the day of the first snow | In early summer
+  Where was the bird when Mum came home? | On the wall | On the roof | In the kitchen | In a box

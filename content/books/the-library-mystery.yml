@@ -38,9 +38,9 @@ pages:
       In June, a little girl sat by the gate with her grandpa. He read her the whole duck book, with no mistakes.
       She said one word, and she said it in Chinese. It meant "Again!"
 quiz: |
-  What was the third missing book about? | A duck | A train | Numbers | A bear
+  What was the third missing book about? | A duck | A cat | Numbers | A bear
   What did Yan find in a book? | A tea leaf | A white hair | A bus ticket | Some rice
   Why were the children at school late on Thursday? | For music practice | To hide in the library | To clean the classroom | For a football game
-  Where did the man try to hide the book? | Under his hat | In his coat | Behind the door | Under a newspaper
-  Why did he take the books? | To read to a child | To get a better job | To copy the pictures | To help him fall asleep
-  What did Mrs Zhou do in the end? | She made him a card. | She gave him lessons. | She bought a new lock. | She gave him a dictionary.
+  Where did the man try to hide the book? | Under his hat | In his bag | Behind the door | Under a newspaper
+  Why did he take the books? | To read to a little girl | To get a job in a big hotel | To copy the pictures | To help him fall asleep
+  What did Mrs Zhou do in the end? | She made him a card. | She taught him. | She bought a new lock. | She gave him a dictionary.

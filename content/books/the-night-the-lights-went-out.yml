@@ -6,7 +6,7 @@ colour: '#4a3a9c'
 cast: { Xinyi: bob pink, Dad: man green, Mum: woman orange, Brother: specs blue, Grandpa: grandpa grey }
 cover: dark-street, Xinyi 42 95 46 wow point, candle 74 94 22, glowing-star 76 48 11, star 18 46 7
 pages:
-  - scene: night-room, Dad 14 92 58 hold, laptop 14 75 13 air, Mum 38 92 56 hold, mobile-phone 38 74 10 air, Brother 62 93 46 hold, video-game 62 84 11 air, Xinyi 86 93 42 sad
+  - scene: room, Dad 14 92 58 hold, laptop 14 75 13 air, Mum 38 92 56 hold, mobile-phone 38 74 10 air, Brother 62 93 46 hold, video-game 62 84 11 air, Xinyi 86 93 42 sad
     text: |
       "Who wants to play with me?" asked Xinyi.
       "Later," said Dad to his computer. "Later," said Mum to her phone. Her brother said nothing. He was fighting a monster.
@@ -19,7 +19,7 @@ pages:
       Dad put up his hands. A rabbit jumped across the wall! Then it turned into a bird.
       "I didn't know you could do that," said Xinyi.
       "I had no TV when I was small," said Dad.
-  - scene: kitchen, Mum 26 92 58 laugh hold, ice-cream 26 75 12 air, Xinyi 52 93 44 laugh hold, soft-ice-cream 52 84 11 air, Brother 76 93 46 laugh hold, ice-cream 76 84 11 air
+  - scene: night-room, candle 92 95 14, Mum 26 92 58 laugh hold, ice-cream 26 75 12 air, Xinyi 52 93 44 laugh hold, soft-ice-cream 52 84 11 air, Brother 76 93 46 laugh hold, ice-cream 76 84 11 air
     text: |
       Suddenly, Mum jumped up. "The ice cream! It will all turn to water! We must save it!"
       There were three boxes. They saved every bit.

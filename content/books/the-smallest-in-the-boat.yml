@@ -6,7 +6,7 @@ colour: '#c22f3e'
 cast: { Ling: girl yellow, Uncle: man red, Rower: man blue, Aunt: woman blue, Drummer: grandpa white, Mum: woman green }
 cover: river, Ling 44 88 46 laugh cheer, drum 66 86 17, dragonboat 44 95 22
 pages:
-  - scene: farm, Ling 34 93 46 laugh cheer, "HELLO!" 36 38 12, Mum 64 92 58 cross, chicken 86 70 14 turn30, duck 10 94 16
+  - scene: farm, Ling 34 93 46 laugh cheer, "HELLO!" 36 38 12, Mum 64 92 58 cross, rooster 86 84 20 turn30 flip air, duck 10 94 16
     text: |
       Ling was the smallest girl in her village, but she had the biggest voice. When she said good morning, the hens stopped laying eggs.
       "Quietly, Ling," everyone said, all day long.
@@ -14,7 +14,7 @@ pages:
     text: |
       More than anything, she wanted to be in the dragon boat race.
       "Sorry," said Uncle Bo. "Your arms are too short. You can look after our shoes."
-  - scene: sunset, Ling 40 93 44 think, running-shoe 14 95 10, running-shoe 24 98 10, mans-shoe 58 96 10, duck 80 92 16, duck 92 96 13
+  - scene: pond, Ling 30 90 44 think, running-shoe 14 95 10, running-shoe 24 98 10, mans-shoe 6 88 10, dragonboat 70 86 13 air
     text: So every evening, Ling sat by the river with twenty pairs of shoes. She listened to the drum. She learned when it went slow and when it went fast. She also learned where the big rock was.
   - scene: river, Rower 24 86 36 hold, Aunt 38 86 36 hold, Drummer 56 86 38 wow, dragonboat 46 92 24, drum 82 98 13 turn60, sweat-droplets 90 84 10
     text: On the morning of the race, old Mr Tang climbed into the boat. He put down the drum and turned to wave to his wife. The drum rolled into the river and sailed away.
@@ -33,7 +33,7 @@ pages:
       If she said nothing, her boat would win. Ling took the biggest breath of her life.
       "STOP! ROCK! GO LEFT!"
       They heard her in three villages. The first boat turned just in time.
-  - scene: meadow, Rower 76 92 58 laugh hold, trophy 76 76 16 air, Ling 30 93 42 sad, Uncle 12 92 58
+  - scene: meadow, Rower 76 92 58 laugh hold, trophy 76 76 16 air, Ling 30 93 42 wow, Uncle 12 92 58
     text: That boat won the race, and Ling's boat came second. But the winners walked right past the cameras. They put their gold cup into Ling's arms.
   - scene: sunset, Ling 50 92 44 hold, trophy 50 86 15 air, Uncle 26 92 58 laugh cheer, Mum 74 92 56 laugh cheer, Drummer 92 92 52 laugh, "thank you" 50 42 4
     text: |
@@ -46,4 +46,4 @@ quiz: |
   How many boats were in the race? | Four | Three | Six | Eight
   How did Ling know that the first boat was in danger? | She heard where it was going. | She saw a red flag. | Her uncle told her. | She saw that it was full of water.
   Where did Ling's boat finish? | Second | First | Third | Last
-  What surprised everyone at the end? | Ling spoke softly. | Ling fell in the river. | The drum came back. | Ling sang a long song.
+  What did the winners do? | They gave Ling their cup. | They asked for another race. | They carried Ling home. | They bought a new drum.

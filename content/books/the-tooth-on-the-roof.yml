@@ -1,6 +1,6 @@
 title: The Tooth on the Roof
-blurb: A lost tooth must go on the roof. But Qiqi's building has thirty floors.
-level: 3.6
+blurb: A lost tooth must go on the roof. But Qiqi's roof is a very long way up.
+level: 3.8
 grades: [1, 5]
 narrated: true
 colour: '#b8366b'
@@ -18,13 +18,13 @@ pages:
   - scene: street, Dad 24 93 60 wow cheer, tooth 48 30 8 turn90, Qiqi 46 94 42 wow, Guard 80 93 56 cross hold, teacup-without-handle 80 76 10 air
     text: |
       "Let me try," says Dad. It goes up to the third floor. Then it comes down in Mr Wu's tea.
-  - scene: street, Qiqi 30 93 44 cheer, balloon 56 44 22, tooth 57 50 7, deciduous-tree 72 88 70
+  - scene: street, Qiqi 30 93 44 cheer, deciduous-tree 72 88 70, balloon 62 44 22, tooth 64 51 7
     text: They try a balloon. But the balloon stops in a tree. Dad has to climb up and get it.
   - scene: night-room, Qiqi 46 92 46 sad hold, tooth 46 82 8 air, dog 76 94 22
     text: |
       That night, Qiqi is sad. "Now my new tooth will not know which way to go," she says.
       Her dog, Bean, looks sad too. He goes out to his bed.
-  - scene: street, hut 66 93 36, dog 86 96 18, Qiqi 28 93 46 laugh point, tooth 66 58 8, light-bulb 28 42 13
+  - scene: park, hut 66 93 36, dog 86 96 18, Qiqi 28 93 46 laugh point, tooth 66 58 8, light-bulb 28 42 13
     text: |
       In the morning, Qiqi looks at Bean's little house. She starts to smile.
       "Grandma, does it have to be MY roof?"

@@ -24,11 +24,11 @@ pages:
       "He can't do magic without his things!" said Ming.
       "What was in your bag?" asked Mum.
       "My maths homework, six oranges and my dirty socks."
-  - scene: stage, Magician 50 88 60 sad wave, socks 66 42 15, backpack 32 90 18, Girl 10 104 34 wow air, Girl 90 104 34 wow air
+  - scene: stage, Magician 50 88 60 sad wave, sock 66 44 15, backpack 32 90 18, Girl 10 104 34 wow air, Girl 90 104 34 wow air
     text: |
       They were ten minutes late. The show had started.
       "And now," Mr Gao was saying, "a beautiful white rabbit!" He put his hand into the bag. He pulled out a sock.
-  - scene: stage, Magician 50 88 60 wow cheer, tangerine 36 26 9, tangerine 50 18 9, tangerine 64 26 9, Girl 10 104 34 laugh air, Girl 90 104 34 laugh air, socks 32 92 12
+  - scene: stage, Magician 50 88 60 wow cheer, tangerine 36 26 9, tangerine 50 18 9, tangerine 64 26 9, Girl 10 104 34 laugh air, Girl 90 104 34 laugh air, sock 32 92 12
     text: The children began to laugh. Mr Gao tried again and got an orange. He tried again and got some maths. One little girl laughed so much that she nearly fell out of her chair.
   - scene: stage, Magician 62 88 60 wow, Ming 32 90 44 laugh point, top-hat 47 92 16 turn180, rabbit-face 47 79 13 air, sparkles 46 58 12
     text: |

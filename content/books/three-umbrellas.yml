@@ -1,6 +1,6 @@
 title: Three Umbrellas
 blurb: Lan takes an umbrella to meet Mum. But so many people are getting wet.
-level: 3
+level: 3.2
 grades: [2, 5]
 colour: '#1f6fa8'
 cast: { Lan: girl yellow, Mum: woman red, Old: grandpa green, Boy: specs orange, Baker: grandma white }
@@ -29,12 +29,12 @@ pages:
       "Come with me!" says the woman. She walks them to the park. She gives them a hot sweet potato.
   - scene: wet-street, Boy 14 93 42 wave, dog 26 96 14, Old 84 92 56 wave, umbrella 54 46 40, Lan 44 93 42 laugh, Mum 62 92 58 laugh
     text: The boy walks them to the gate. The old man walks them to the door.
-  - scene: room, Mum 60 92 60 laugh, Lan 36 93 44 laugh, closed-umbrella 80 93 20, closed-umbrella 88 93 20, closed-umbrella 14 93 20, red-heart 46 40 10
+  - scene: room, Mum 60 92 60 laugh, Lan 36 93 44 laugh hold, roasted-sweet-potato 36 84 9 air, red-heart 46 40 10
     text: |
       "You went out with three umbrellas," says Mum. "And you came home with three friends."
 quiz: |
   How is Mum coming home? | By bus | By train | On her bike | On foot
   What does the old man have? | A newspaper | A bird | A bag of rice | A radio
-  Where is the boy? | By the park | By the school | At the shop | On the bridge
+  Where is the wet dog? | By the park | By the school | At the shop | On the bridge
   What is the woman selling? | Sweet potatoes | Hot noodles | Red flowers | Eggs and hot milk
-  Who walks with Lan and Mum last? | The old man | The boy | The woman | Lan's big brother
+  Who walks with Lan and Mum to the gate? | The boy | The old man | The woman | Dad

@@ -1,6 +1,6 @@
 title: Who Is Eating the Moon?
 blurb: Every night the moon is smaller. Little Mouse is going to catch the thief.
-level: 2.8
+level: 2.9
 grades: [1, 5]
 colour: '#2c3a8c'
 cover: night, crescent-moon 66 62 26, mouse 40 94 28 flip, moon-cake 78 95 15

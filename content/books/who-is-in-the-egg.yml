@@ -1,6 +1,6 @@
 title: Who Is in the Egg?
 blurb: Look at the egg and guess. A true book about babies.
-level: 1.8
+level: 2
 grades: [1, 4]
 colour: '#b36a00'
 cover: farm, egg 24 90 24, hatching-chick 64 94 36, red-question-mark 24 60 13
@@ -23,7 +23,7 @@ pages:
     text: A baby dinosaur!
 quiz: |
   Where are the first eggs? | In the sand | In a tree | In the grass | In a box
-  What do the first babies do? | They run to the sea. | They go to sleep. | They look for their mum. | They eat some grass.
-  Who keeps the egg warm in the cold place? | Its dad | Its mum | Its sister | Its grandma
+  Which baby comes second in the book? | A penguin | A duck | A snake | A crocodile
+  Where does one dad keep his egg? | On his feet | In his mouth | On his back | In a hole
   What is the egg by the water doing? | Calling | Jumping | Swimming | Growing
   What does the book say about the last egg? | It is very old. | It is very hot. | It is very small. | It is blue.

@@ -4,25 +4,25 @@ level: 5.5
 grades: [4, 8]
 narrated: true
 colour: '#116e8f'
-cast: { Rui: girl blue, Master: grandpa white, Teacher: man brown, Boy: boy red }
-cover: street, puddle 52 99 9, Master 70 92 54 point flip, Rui 26 94 42 laugh hold, paintbrush 44 92 24, bucket 90 97 13
+cast: { Rui: girl blue, Master: grandpa brown, Teacher: man teal, Boy: boy red }
+cover: park, puddle 52 99 9, Master 70 92 54 point flip, Rui 26 94 42 laugh hold, paintbrush 44 92 24, bucket 90 97 13
 pages:
   - scene: classroom, Rui 40 88 46 sad hold, table 46 98 24, page-facing-up 40 75 11 air, pencil 54 75 9 air, Teacher 78 92 60 think, wastebasket 12 94 18
     text: Rui hated making mistakes. If one word looked wrong, she threw away the whole page. On Friday, the class had an hour to write a story. Rui handed in a clean piece of paper with a hole in it.
-  - scene: street, deciduous-tree 90 84 62, Master 58 92 58 point flip, paintbrush 38 92 28, bucket 72 94 15, Rui 14 93 44 wow, "moon" 40 99 8 faint
+  - scene: park, Master 58 92 58 point flip, paintbrush 38 92 28, bucket 72 94 15, Rui 14 93 44 wow, "moon" 40 99 8 faint
     text: On Saturday morning, she walked through the park. An old man was writing on the ground with a brush as long as his leg. He had no ink, only a bucket of water.
-  - scene: street, sun 86 22 18, Rui 30 93 46 wow point, Master 72 92 58, "mo" 52 97 8 faint, bucket 86 94 15
+  - scene: park, sun 86 22 18, Rui 30 93 46 wow point, Master 72 92 58, "mo" 52 97 8 faint, bucket 86 94 15
     text: |
       It was a poem about the moon, and it was beautiful. But before he reached the last line, the first line had dried up.
       "It's going away!" cried Rui. "All your work!"
-  - scene: street, Master 66 92 58 laugh point flip, paintbrush 46 88 26 air, Rui 24 93 46 sad, bucket 82 94 15
+  - scene: park, Master 66 92 58 laugh point flip, paintbrush 46 88 26 air, Rui 24 93 46 sad, bucket 82 94 15
     text: |
       "Yes," he said happily. "That is why I like it. Do you want to try?"
       "I might do it wrong."
       "I hope so. The sun is hungry, and he likes the bad ones best."
-  - scene: street, Rui 34 93 46 think point, paintbrush 52 90 24, chicken 64 99 14 faint turn30 air, Master 86 92 56 laugh, sun 14 22 16
+  - scene: park, Rui 34 93 46 think point, paintbrush 52 90 24, rooster 64 100 15 dark faint turn160 air, Master 86 92 56 laugh, sun 14 22 16
     text: Rui wrote her name. The brush was heavy, and her name looked like a dead chicken. She wanted to run away. But two minutes later, the ground was clean again.
-  - scene: street, Rui 46 90 46 laugh run, paintbrush 66 88 24, "cat" 16 96 8 faint, "rain" 40 100 8 faint, "ship" 78 99 8 faint, bucket 92 90 14
+  - scene: park, Rui 46 90 46 laugh run, paintbrush 66 88 24, "cat" 16 96 8 faint, "rain" 40 100 8 faint, "ship" 78 99 8 faint, bucket 92 90 14
     text: So she wrote it once more. Then she wrote other words, big and fast. By lunch time, she had written half a story about a cat who sailed a ship. She had never had so much fun.
   - scene: autumn, Master 66 92 58 sad hold, Rui 34 93 46 think, bucket 84 94 15
     text: |

@@ -19,6 +19,7 @@ const LOOKS = {
   bob: { behind: rect(-24, -19, 48, 37, INK, 15), hair: fringe(INK) + line('M9-15l7 4', '#f7c52d', 3), skirt: true },
   boy: { hair: fringe(INK) + shape('M-4-20l3-8 4 6 6-5 0 8Z', INK) },
   specs: { hair: fringe(INK) + glasses },
+  baby: { hair: line('M-2-18q-5-9 3-9t2 7', INK, 2) },
   woman: { adult: true, behind: rect(-24, -20, 48, 50, INK, 18), hair: parting(INK), skirt: true },
   man: { adult: true, hair: shape('M-21 1C-27-31 27-31 21 1L17-10C6-9-6-11-12-14L-17-9Z', INK) },
   grandma: { adult: true, behind: dot(0, -24, 9, SILVER), hair: parting(SILVER) + glasses, skirt: true },

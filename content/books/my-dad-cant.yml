@@ -1,5 +1,5 @@
 title: My Dad Can't
-blurb: There are a lot of things that Dad can't do. There is one thing that he can.
+blurb: There are a lot of things that Dad can't do. Then Yaya needs his help.
 level: 1.5
 grades: [1, 4]
 colour: '#c2356f'
@@ -18,11 +18,11 @@ pages:
     text: Oh no! My bear is in the water!
   - scene: pond, Dad 64 88 56 cross run air, sweat-droplets 50 74 13 flip air, teddy-bear 84 86 15 turn40 air, Yaya 20 92 44 wow
     text: Look! Who is that in the water?
-  - scene: sunset, Dad 60 93 62 laugh, frog 60 33 10, Yaya 34 93 44 laugh hold, teddy-bear 34 85 14 air, puddle 62 99 8
-    text: It is my dad. My dad can!
+  - scene: sunset, Dad 60 93 62 laugh, frog 80 95 11, Yaya 34 93 44 laugh hold, teddy-bear 34 85 14 air, puddle 62 99 8
+    text: The water only comes to his knees. But my dad is the best!
 quiz: |
   What colour are Dad's eggs? | Black | Green | Yellow | White
   Who runs away when Dad sings? | The cat | The dog | The girl | The bird
   What does Dad's horse look like? | A pig | A cow | A sheep | A dog
-  What is Dad afraid of? | The water | The dark | Big dogs | Tall trees
+  What is Dad afraid of? | The water | The night | Big dogs | Tall trees
   What does Dad get for the girl? | Her bear | Her ball | Her hat | Her shoe
