@@ -25,7 +25,6 @@ const LOOKS = {
   grandma: { adult: true, behind: dot(0, -24, 9, SILVER), hair: parting(SILVER) + glasses, skirt: true },
   grandpa: { adult: true, hair: mirrored(oval(18.5, -7, 4.5, 9, SILVER) + line('M4-6l7 .5', '#fff', 2.6)) + shape('M-7 17Q0 38 7 17Q0 20-7 17Z', '#f2f2f6') },
   panda: { icon: 'panda', paws: INK },
-  bear: { icon: 'bear', paws: '#9a6a4c' },
   fox: { icon: 'fox', paws: '#f68b2c', tail: shape('M10-26Q44-20 42-56Q20-52 10-34Z', '#f68b2c') },
   robot: { icon: 'robot', paws: '#b9b3c7' }
 }

@@ -21,8 +21,6 @@ export const PROPS = {
   'whole-watermelon': oval(0, -50, 60, 50, '#4cae4f') + line('M0-97V-3', '#1f6f35', 7) + mirrored(line('M14-95Q42-50 14-5M32-88Q68-50 32-12', '#1f6f35', 7)),
   'bare-tree': line('M0-3V-52', '#7a5236', 7) + line('M0-44Q-6-62-26-76M0-52Q4-74-4-96M0-50Q14-58 28-82', '#7a5236', 3.5) + line('M-16-68l-20 2M-20-72l2-18M1-76l12-16M18-67l20-3M28-82l10-4', '#7a5236', 2),
   'tall-ladder': mirrored(line('M11-2L8-98', '#c9834a', 3)) + repeat(7, n => line(`M-9 ${-12 - n * 13}h18`, '#c9834a', 2.5)),
-  bridge: shape(`M-330-100H330V0h-30${repeat(3, () => 'q-90-130-180 0h-30')}Z`, '#cbb9a0') + rect(-330, -106, 660, 14, '#9d8a72'),
-  'tall-grass': repeat(24, n => shape(`M${n * 24 - 300} 0q0-60 ${n % 3 * 12} -${84 + n % 3 * 8}q30 40 ${48 - n % 3 * 12} ${84 + n % 3 * 8}Z`, n % 2 ? '#5aa347' : '#6cb554')),
   'plain-snowman': mirrored(line('M24-42l22-14m-7 4l2-9', '#7a5236', 2.5)) + dot(0, -28, 30, '#c9daf0') + dot(0, -28, 28.5, '#fff') + dot(0, -68, 22, '#c9daf0') + dot(0, -68, 20.5, '#fff') + rect(-18, -53, 36, 8, '#3a7fdb', 4) + rect(6, -50, 8, 20, '#3a7fdb', 3) + shape('M-19-80q19-34 38 0Z', '#e8503f') + dot(0, -97, 4, '#ffd04a') + mirrored(dot(8, -73, 2.2, '#2c3560')) + line('M-6-58q6 3 12 0', '#2c3560', 1.3),
   'carrot-nose': shape('M-20-90L130-45-20-10Q-50-50-20-90Z', '#f7821b'),
   'long-octopus': mirrored(['M20-46Q52-36 58-54t12-6', 'M16-42Q36-16 54-26t12 4', 'M10-40Q18-4 36-8t8-6', 'M4-40Q2-10 10-4t10 0'].map(arm => line(arm, '#f0705a', 8)).join('')) + oval(0, -68, 31, 32, '#f8836b') + mirrored(dot(12, -60, 7, '#fff') + dot(11, -59, 3.6, '#2c3560')) + line('M-5-48q5 4 10 0', '#a8402f', 2),

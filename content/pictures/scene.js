@@ -10,7 +10,7 @@ const TURN = /^turn(-?\d+)$/
 const PLAIN_WORDS = ['flip', 'air', 'dark', 'faint', 'white']
 const GROUND_FROM = 72
 const GROUNDLESS = ['space', 'underwater', 'sea', 'river']
-const FLAT_THINGS = ['puddle', 'hole', 'beam', 'tall-grass', 'footprints', 'paw-prints']
+const FLAT_THINGS = ['puddle', 'hole', 'beam', 'footprints', 'paw-prints']
 const SILHOUETTE = '<filter id="dark"><feColorMatrix values="0 0 0 0 .02 0 0 0 0 .02 0 0 0 0 .06 0 0 0 .85 0"/></filter>'
 
 function parseThing (source) {
