@@ -18,6 +18,9 @@ export const CLASSICS = readdirSync(FOLDER)
 /** Bare Latin letters, since editions differ in case, accents, hyphens and apostrophes. */
 const plain = text => text.normalize('NFKD').toLowerCase().replace(/[\p{M}'’]/gu, '').replace(/[^a-z]+/g, ' ').trim()
 
+// Old editions write "gold-fish" or "gold fish" for "goldfish".
+const unspaced = text => plain(text).replaceAll(' ', '')
+
 const hasPhrase = (text, phrase) => ` ${plain(text)} `.includes(` ${phrase} `)
 
 const titleFits = (work, title) => work.titles.some(known => hasPhrase(title, plain(known).replace(/^(the|a) /, '')))
@@ -28,8 +31,8 @@ const authorFits = (work, author) =>
 function textFits (work, text) {
   const ratio = countWords(text) / work.wordCount
   if (ratio < LENGTH_RATIO.min || ratio > LENGTH_RATIO.max) return false
-  const plainText = plain(text)
-  return work.mustContain.every(phrase => plainText.includes(plain(phrase)))
+  const letters = unspaced(text)
+  return work.mustContain.every(phrase => letters.includes(unspaced(phrase)))
 }
 
 /**

@@ -42,6 +42,13 @@ test('an edition may spell the author its own way, or name none', () => {
   assert.ok(findClassicQuiz({ title: 'Jane Eyre: An Autobiography', author: 'Charlotte Bronte', text: textLike(workCalled('Jane Eyre')) }))
 })
 
+test('an edition may join, hyphenate or part a compound word', () => {
+  const rabbit = workCalled('Peter Rabbit')
+  for (const spelling of ['gold-fish', 'gold fish', 'Gold-\nfish']) {
+    assert.ok(findClassicQuiz({ title: 'Peter Rabbit', text: textLike(rabbit).replace('goldfish', spelling) }), spelling)
+  }
+})
+
 test('another book, a retelling or a collection gets no quiz', () => {
   assert.equal(findAlice({ title: 'Malice in Wonderland' }), null)
   assert.equal(findAlice({ author: 'Wang Fang' }), null)

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
+import { measureLevel } from '@reading/library/levelling/index'
+import { findGiveaways } from './quizGiveaways.js'
 
 const items = JSON.parse(readFileSync(new URL('placement.json', import.meta.url), 'utf8'))
 
@@ -15,4 +17,14 @@ test('each item has a passage, a question and one right answer among four option
     assert.ok(passage && text && options[correctIndex], id)
     assert.equal(new Set(options).size, 4, id)
   }
+})
+
+test('no way of guessing passes the easy, the middle or the hard third of the bank', () => {
+  for (const start of [0, 13, 26]) assert.deepEqual(findGiveaways({ title: '', questions: items.slice(start, start + 13) }), [])
+})
+
+test('the passages of each level measure harder than those of the level below', () => {
+  const difficulties = Array.from({ length: 13 }, (_, level) =>
+    measureLevel(items.filter(item => item.level === level).map(item => item.passage).join('\n\n')).difficulty)
+  assert.deepEqual(difficulties, difficulties.toSorted((a, b) => a - b))
 })

@@ -4,7 +4,7 @@ level: 6.6
 grades: [4, 11]
 colour: '#a8384f'
 cast: { Liu: man navy }
-cover: mountain, deciduous-tree 74 90 46, nest-with-eggs 74 66 11 air, Liu 24 96 46 wow point, feather 50 54 12
+cover: mountain, deciduous-tree 74 90 46, nest-with-eggs 74 66 11 air, Liu 24 96 46 wow point
 pages:
   - heading: The missing bird
     text: |
