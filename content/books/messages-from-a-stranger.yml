@@ -14,7 +14,7 @@ pages:
   - text: |
       After that, a message came every evening at eight. The writer was called Mr Gu. He was seventy-four, and he used to repair trains. He was teaching himself English from a book that was older than my parents.
       I explained twice that he had the wrong number. Both times he answered, "Yes. Thank you."
-      So I became his teacher. I had no choice. Somebody had to stop him from saying "I am very delicious today."
+      I showed the messages to my mother, who does not trust strangers. She read every one, and made me promise to go on showing her. So I became his teacher. I had no choice. Somebody had to stop him from saying "I am very delicious today."
   - text: |
       He was a strange student. He refused to learn anything about airports, hotels or shopping. When I sent him a useful list of directions, he sent it back.
       Instead, he wanted sentences like "Which dinosaur is the strongest?" and "Your tooth will grow again." He spent a whole week on "That is a beautiful picture. Is it a horse?"

@@ -16,7 +16,7 @@ pages:
   - heading: The winter
     text: |
       By late November, an office worker received only 125 grams of bread a day, and part of that was not really flour. People boiled leather belts and scraped the paste from their wallpaper. The temperature dropped below minus thirty, and there was neither electricity nor heating.
-      Inside the institute were several tonnes of rice, wheat, beans and nuts. The staff locked the rooms and made a rule that nobody should enter alone. When rats learned to push the boxes off the shelves and so knock the lids open, the scientists tied them together in bundles.
+      Inside the institute were several tonnes of rice, wheat, beans and nuts. The staff locked the rooms and made a rule that nobody should enter alone. When rats learned to knock the lids open by pushing the boxes off the shelves, the scientists tied the boxes into heavy bundles.
   - text: |
       The potatoes were a special problem. Unlike grain, they cannot survive freezing, and they must be planted again every year. Researchers had dug them up under enemy fire and moved them to an underground room. There they kept a stove burning with whatever wood they could find. In spring they planted them on the edge of the city and stood guard over the field.
       Meanwhile, the keepers themselves were dying. Alexander Shchukin, a specialist in peanuts, died at his desk. Dmitri Ivanov, who was responsible for rice, left several thousand packets of it untouched.

@@ -21,7 +21,7 @@ pages:
   - text: |
       "And was it accurate?"
       "In every particular but one. The original was facing forwards." He appeared to study the ceiling. "I kept glancing over my shoulder at the door, you understand, and somehow it got into the brush."
-      The painting, until then regarded as competent but unremarkable, had returned to storage, where a professor encountered it fifteen years afterwards and was moved to tears. Its reputation had been growing ever since. Thus the grief of a fallen dynasty, on which three generations of candidates had been examined, was in reality the fear of a boy listening for footsteps.
+      The painting, until then regarded as competent but unremarkable, had returned to storage, where a professor encountered it fifteen years afterwards and was moved to tears. Its reputation had been growing ever since. Thus the grief of a fallen dynasty, on which a generation of students had been examined, was in reality the fear of a boy listening for footsteps.
   - heading: The report
     text: |
       I protested that nobody need ever be informed, since the new backing would conceal the evidence for another century. Surely it would be cruel to rob the public of something it sincerely loved. He replied that he had been using the same arguments for fifty years. He had accepted the commission only because he had at last trained someone who was incapable of overlooking the patch.
