@@ -9,12 +9,21 @@ import { narrationOfClips, narrationOfTimings } from './narration.js'
 import { paginate } from './paginate.js'
 import { makeCover, makePictures } from './pictures.js'
 
+const SAMPLE_LETTERS = 200_000
+const SAMPLE_RUN = 20
+
 const textOf = blocks => blocks.filter(block => block.text).map(block => block.text).join('\n\n')
+
+/** Of a long book, evenly spaced runs of blocks: they give the same level for a fraction of the work. */
+function sampleOf (blocks) {
+  const step = Math.ceil(blocks.reduce((sum, block) => sum + (block.text?.length ?? 0), 0) / SAMPLE_LETTERS)
+  return step > 1 ? blocks.filter((_, index) => Math.floor(index / SAMPLE_RUN) % step === 0) : blocks
+}
 
 /** The story itself: a preface for adults, a heading or a word list says little of how hard a book is. */
 export function textToLevel (blocks) {
   const story = sectionsOf(blocks).filter(([{ chapter }]) => !ABOUT_THE_BOOK.test(chapter?.title ?? '')).flat()
-  return textOf(story.filter(block => block.kind !== 'heading' && !block.isTable)) || textOf(blocks)
+  return textOf(sampleOf(story.filter(block => block.text && block.kind !== 'heading' && !block.isTable))) || textOf(sampleOf(blocks))
 }
 
 /** Leaves out the pictures that failed. What they began passes to the next block. */
@@ -64,7 +73,7 @@ function collectFiles () {
 
 /** Turns a format's draft, and the files beside it, into the record of docs/book-format.md (less its fingerprint). */
 export async function makeRecord (draft, { details, cover: chosenCover, quiz, timings }) {
-  if (!isEnglish(textOf(draft.blocks), draft.language)) throw new BookError('notEnglish')
+  if (!isEnglish(textOf(sampleOf(draft.blocks)), draft.language)) throw new BookError('notEnglish')
   const files = collectFiles()
   const coverSource = chosenCover ?? draft.cover ?? draft.blocks.find(block => block.source?.bytes)?.source
   const [cover, { pictures, lost }] = await Promise.all([coverSource ? makeCover(coverSource, files) : null, makePictures(draft.blocks, files)])
@@ -78,15 +87,16 @@ export async function makeRecord (draft, { details, cover: chosenCover, quiz, ti
   // The measured level sets the page length, so an editor's correction moves nobody's place.
   const { pages, chapters } = paginate(blocks, { level: measured.level, hasOwnPages: draft.hasOwnPages })
   const narration = timings ? await narrationOfTimings(timings, pages, files) : await narrationOfClips(blocks, pages, files)
+  const wordCount = draft.isPrintOnly ? details.wordCount ?? 0 : pages.reduce((sum, page) => sum + page.wordCount, 0)
   return {
     key: hashOf(JSON.stringify(draft.identity)),
     ...describe(draft, details),
     source: draft.isPrintOnly ? 'external' : 'catalog',
     level,
     ...gradesOf(level, details),
-    wordCount: draft.isPrintOnly ? details.wordCount ?? 0 : pages.reduce((sum, page) => sum + page.wordCount, 0),
+    wordCount,
     levelSource: details.level === undefined ? 'measured' : 'editor',
-    levelReason: measured.reason,
+    levelReason: measured.reason && { ...measured.reason, wordCount },
     cover,
     chapters,
     pages,

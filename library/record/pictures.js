@@ -6,6 +6,7 @@ import { LIMITS } from '../limits.js'
 const PAGE_PICTURE = { width: 1280, height: 1280, bytes: 300_000 }
 const COVER = { width: 480, height: 960, bytes: 100_000 }
 const SMALLEST_SIDE = 24
+const AT_ONCE = 3
 const DRAWING_SIDE = 720
 const SIZED_PHOTO = /<image\b(?=[^>]{0,200}\bwidth=)[^>]{0,300}?"data:image\/jpeg;base64,([^"]+)"/
 const EXTENSIONS = { jpeg: 'jpg', png: 'png', webp: 'webp' }
@@ -63,12 +64,15 @@ export async function makePictures (blocks, files) {
   const byName = new Map()
   const pictures = new Map()
   const lost = new Set()
-  await Promise.all(blocks.filter(block => block.kind === 'picture').map(async block => {
-    const { source } = block
-    if (!byName.has(source.name)) byName.set(source.name, tryToFit(source, PAGE_PICTURE, files))
-    const picture = await byName.get(source.name)
-    if (!picture) lost.add(source.name)
-    else if (Math.min(picture.width, picture.height) >= SMALLEST_SIDE) pictures.set(block, picture)
+  const queue = blocks.filter(block => block.kind === 'picture').values()
+  await Promise.all(Array.from({ length: AT_ONCE }, async () => {
+    for (const block of queue) {
+      const { source } = block
+      if (!byName.has(source.name)) byName.set(source.name, tryToFit(source, PAGE_PICTURE, files))
+      const picture = await byName.get(source.name)
+      if (!picture) lost.add(source.name)
+      else if (Math.min(picture.width, picture.height) >= SMALLEST_SIDE) pictures.set(block, picture)
+    }
   }))
   return { pictures, lost: [...lost] }
 }
