@@ -24,6 +24,7 @@ const FAULTS = {
   brokenEpub: ({ name }) => [`The EPUB is broken: it lacks "${name}".`, `EPUB 已损坏：缺少“${name}”。`],
   encrypted: () => ['The file is encrypted (DRM or a password). Ask its publisher for an open copy.', '文件已加密（DRM 或密码），请向出版方索取未加密的版本。'],
   outsideFolder: ({ name }) => [`"${name}" is outside the book's folder. Move it beside the book.`, `“${name}”不在图书所在的文件夹内，请把它移到图书旁边。`],
+  capitalsInName: ({ name }) => [`Its book did not find this file. Rename it to "${name}".`, `所属图书没有找到此文件，请把它改名为“${name}”。`],
   badPicture: ({ name }) => [`The picture "${name}" cannot be read.`, `无法读取图片“${name}”。`],
   badAudio: ({ name }) => [`The audio "${name}" cannot be read. Use MP3 or M4A.`, `无法读取音频“${name}”，请使用 MP3 或 M4A。`],
   badSyntax: ({ name, line, cause }) => [`"${name}" has a mistake on line ${line}: ${cause}`, `“${name}”第 ${line} 行有格式错误：${cause}`],

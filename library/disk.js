@@ -1,8 +1,12 @@
 import { readFileSync, realpathSync, statSync } from 'node:fs'
 import { basename, resolve, sep } from 'node:path'
+import iconv from 'iconv-lite'
 import { BookError } from './BookError.js'
 import { BOOK_ENCODINGS, decodeText } from './decodeText.js'
 import { LIMITS, megabytes } from './limits.js'
+
+// English saved as "ANSI" on Chinese Windows has no Chinese to detect but these marks, which would read as ¡° and £¬ in Windows-1252.
+const CHINESE_PUNCTUATION = [...'‘’“”—…，。！？：\u3000'].map(mark => iconv.encode(mark, 'gb18030'))
 
 /** The same bytes as a Buffer, uncopied. */
 export const asBuffer = bytes => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
@@ -46,9 +50,9 @@ export function readWithin (folder, name, limit) {
 
 /** A book file's text, with `\n` line ends. */
 export function textOf (bytes, name) {
-  const text = decodeText(bytes, BOOK_ENCODINGS)
+  const text = decodeText(bytes, CHINESE_PUNCTUATION.some(mark => bytes.includes(mark)) ? undefined : BOOK_ENCODINGS)
   if (text === null) throw new BookError('notText', { name })
-  return text.replace(/\r\n?/g, '\n')
+  return text.replace(/\r\n?/g, '\n').replaceAll('\0', '')
 }
 
 /** A link's path as it is spelled on disk or in a zip. */

@@ -22,10 +22,14 @@ function booksAmong (names) {
 function judge (path, books) {
   const name = basename(path)
   const owner = BESIDE_NAME.exec(name)?.[1]
-  const skip = (code, facts) => ({ path, error: new BookError(code, facts) })
-  if (owner !== undefined && books.get(owner) !== name) return books.has(owner) ? skip('companion') : skip('noBookBeside', { name: owner })
-  if (FOLDER_NOTE.test(name)) return skip('folderNote')
-  return formatOf(name) ? { path } : skip(COMPANION.test(name) ? 'companion' : 'notABook')
+  const because = (code, facts) => ({ path, error: new BookError(code, facts) })
+  if (owner !== undefined && books.get(owner) !== name) {
+    const expected = owner + name.slice(owner.length).toLowerCase()
+    if (!books.has(owner)) return because('noBookBeside', { name: owner })
+    return name === expected ? because('companion') : because('capitalsInName', { name: expected })
+  }
+  if (FOLDER_NOTE.test(name)) return because('folderNote')
+  return formatOf(name) ? { path } : because(COMPANION.test(name) ? 'companion' : 'notABook')
 }
 
 /**

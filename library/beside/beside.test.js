@@ -24,7 +24,7 @@ test('details, a quiz and narration come in with the book, and the editor’s le
 })
 
 test('a details file alone is a print-only book', async t => {
-  const book = await readFirst(t, { 'oar.details.json': { title: 'The Oar', level: 4, wordCount: 300, author: null }, 'oar.quiz.json': quizOf() })
+  const book = await readFirst(t, { 'oar.DETAILS.JSON': { title: 'The Oar', level: 4, wordCount: 300, author: null }, 'oar.quiz.json': quizOf() })
   assert.deepEqual([book.source, book.pages, book.wordCount, book.author, book.quiz.questions.length], ['external', [], 300, null, 5])
   await assert.rejects(readFirst(t, { 'oar.details.json': { title: 'The Oar' } }), /level: A print-only book needs this/)
 })

@@ -8,7 +8,7 @@ const OPTIONS = { min: 2, max: 5 }
 
 const line = max => z.string().transform(tidyLine).pipe(visibleText(max))
 const number = schema => z.string().transform(text => text.normalize('NFKC').trim())
-  .refine(text => /^\d+(?:\.\d+)?(?:e-?\d+)?$/.test(text), complaint('Write a plain number, such as 4 or 4.5.', '请填写数字，例如 4 或 4.5。'))
+  .refine(text => /^\d+(?:\.\d+)?(?:e[+-]?\d+)?$/i.test(text), complaint('Write a plain number, such as 4 or 4.5.', '请填写数字，例如 4 或 4.5。'))
   .transform(Number)
   .pipe(schema)
 const names = z.union([z.string(), z.array(z.string()).transform(list => list.join(', '))]).pipe(line(300))

@@ -4,6 +4,7 @@ const LONGEST_WRAPPED_LINE = 120
 const LONGEST_VERSE_LINE = 80
 const SHORT_LINE = 50
 const FULL_LINE_SHARE = 0.85
+const NEVER_A_NAME = /^(?:A|All|And|As|At|But|By|For|From|He|How|If|In|Is|It|Like|My|No|Of|On|Or|She|So|That|The|They|To|Up|We|What|When|Where|With|You)\b/
 
 const startsLowerCase = line => /^\P{L}{0,6}\p{Ll}/u.test(line)
 const quoteMarksIn = line => line.match(/["“”]/g)?.length ?? 0
@@ -17,7 +18,10 @@ function isVerse (lines, isIndented) {
   const isShort = broken.reduce((sum, line) => sum + line.length, 0) / broken.length < SHORT_LINE
   if (isIndented && isShort) return true
   if (lines.slice(1).some(startsLowerCase)) return false
-  return isIndented || ((isShort || lines.length > 3) && !broken.every(endsSentence))
+  if (isIndented) return true
+  // Wrapped prose starts a line with a capital too, at a name or at speech.
+  const runOns = lines.filter((line, index) => index > 0 && !endsSentence(lines[index - 1]) && /^\p{Lu}/u.test(line))
+  return (isShort || lines.length > 3) && (runOns.length >= 3 || runOns.some(line => NEVER_A_NAME.test(line)))
 }
 
 /** A line that stops well short of the margin, after a sentence and outside speech, ended its paragraph. */

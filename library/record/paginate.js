@@ -74,13 +74,17 @@ function joinPieces (pieces) {
   return blocks
 }
 
-/** Runs of blocks that each start a page. Headings wait for what they head. */
+/** Runs of blocks that each start a page. Headings go with what they head, so the last block must not be one. */
 function runsOf (blocks, startsPage) {
   const runs = []
-  blocks.forEach((block, index) => {
-    if (index === 0 || (startsPage(block) && blocks[index - 1].kind !== 'heading')) runs.push([])
-    runs.at(-1).push(block)
-  })
+  let waiting = []
+  for (const block of blocks) {
+    waiting.push(block)
+    if (block.kind === 'heading') continue
+    if (runs.length === 0 || waiting.some(startsPage)) runs.push([])
+    waiting.forEach(ready => runs.at(-1).push(ready))
+    waiting = []
+  }
   return runs
 }
 

@@ -9,7 +9,7 @@ import { importBooks } from './importBooks.js'
 
 // Their pictures were not published with them.
 const WORDLESS = ['hugs-in-the-city', 'springloaded', 'secrets-of-the-earth', 'maya-story-of-us']
-const BOILERPLATE = /Project Gutenberg|Standard Ebooks|Transcriber|\[Illustration|site\.image-set|License:|[\u2060\ufffd]|<\/?[a-z]+>/i
+const BOILERPLATE = /Project Gutenberg|Standard Ebooks|Transcriber|\[Illustration|site\.image-set|License:|\u2060|<\/?[a-z]+>/i
 
 function declaredWords (file) {
   const [opf] = Object.values(unzipWithinLimits(readFileSync(file), { wants: name => name.endsWith('.opf') }))

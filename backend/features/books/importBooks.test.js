@@ -62,12 +62,13 @@ test('books of one title and file name from different publishers stay apart', as
 
 test('each file that is no book gets its reason, and the rest still import', async t => {
   const run = await importerFor(t)
-  const folder = folderOf(t, { 'a.epub': 'not a zip', 'b.md': story('Tom had an oar.'), 'c.md': story('小船过河了。'), 'd.pdf': '%PDF', 'e.quiz.json': quizOf(), 'README.md': 'The books.', '.DS_Store': 'x' })
+  const folder = folderOf(t, { 'a.epub': 'not a zip', 'b.md': story('Tom had an oar.'), 'b.quiz.JSON': quizOf(), 'c.md': story('小船过河了。'), 'd.pdf': '%PDF', 'e.quiz.json': quizOf(), 'README.md': 'The books.', '.DS_Store': 'x' })
   symlinkSync(folder, join(folder, 'loop'))
   symlinkSync(join(folder, 'nowhere'), join(folder, 'f.txt'))
   assert.deepEqual(Object.fromEntries((await run(folder)).map(({ file, status, code }) => [basename(file), [status, code]])), {
     'a.epub': ['failed', 'brokenZip'],
     'b.md': ['added', undefined],
+    'b.quiz.JSON': ['failed', 'capitalsInName'],
     'c.md': ['skipped', 'notEnglish'],
     'd.pdf': ['skipped', 'notABook'],
     'e.quiz.json': ['skipped', 'noBookBeside'],

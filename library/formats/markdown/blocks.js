@@ -5,6 +5,7 @@ import { mendDashes, tidyHeading, tidyLine } from '../../prose/tidy.js'
 
 // Writers indent their paragraphs, and do not mean code by it.
 const parser = new MarkdownIt({ html: true, maxNesting: LIMITS.nesting }).disable(['code', 'html_block', 'table'])
+const LONGEST_LOOSE_LINE = 50
 const HTML_TAG = /^<(?:!--|\/?(?:a|b|i|u|p|em|strong|span|div|center|font|small|big|su[bp]|img)[\s/>])/i
 
 /** An inline run as text lines and pictures, in order. */
@@ -37,9 +38,20 @@ function blocksOfText ({ lines, hardBreaks }, marker) {
   return isMeant ? [verse(tidy)] : blocksOfLines(tidy)
 }
 
-/**
- * Markdown as blocks. A picture has its `link` and a heading its `rank`; an empty heading is `{ kind: 'turn' }`.
- */
+const isShortLine = ({ kind, text }) => kind === 'paragraph' && text.length <= LONGEST_LOOSE_LINE && !/^(?:•|\d+\.) /.test(text)
+
+/** Some publishers make each line of a rhyme a paragraph. Lines that stop inside a sentence join the next as verse. */
+function joinLooseLines (blocks) {
+  const runs = []
+  blocks.forEach((block, index) => {
+    const before = blocks[index - 1]
+    if (before && isShortLine(before) && isShortLine(block) && /[\p{L},;]$/u.test(before.text)) runs.at(-1).push(block)
+    else runs.push([block])
+  })
+  return runs.map(run => run.length > 1 ? verse(run.map(block => block.text)) : run[0])
+}
+
+/** Markdown as blocks. A picture has its `link` and a heading its `rank`; an empty heading is `{ kind: 'turn' }`. */
 export function blocksOfMarkdown (markdown) {
   const blocks = []
   let marker = ''
@@ -58,5 +70,5 @@ export function blocksOfMarkdown (markdown) {
     }
     marker = ''
   })
-  return blocks
+  return joinLooseLines(blocks)
 }

@@ -51,7 +51,7 @@ export const markdown = {
   read (file) {
     const { body, front } = takeFrontMatter(textOf(file.bytes, file.name), file.name)
     const { story, credits } = takeCredits(body)
-    const sourceOf = link => /^(?:https?|data):/i.test(link) ? { name: link, bytes: null } : file.readBeside(decodeLink(link))
+    const sourceOf = link => /^(?:https?:|data:|$)/i.test(link) ? { name: link, bytes: null } : file.readBeside(decodeLink(link))
     const all = blocksOfMarkdown(story.replace(/\{\{ *site\.image-set *\}\}/g, 'images').replace(/^\{:.*\}[ \t]*$/gm, ''))
       .map(({ link, ...block }) => block.kind === 'picture' ? { ...block, source: sourceOf(link) } : block)
     const heading = all.find(block => block.text)

@@ -41,6 +41,11 @@ ${CREDITS}`)
   assert.deepEqual(book.chapters, [{ title: 'Out', pageIndex: 0, depth: 0 }])
 })
 
+test('a name at the start of a wrapped line makes no verse, and a rhyme in loose lines does', async () => {
+  const book = await readContent('a.md', '# A\n\n##\nThere was a boy called\nTom.\n\n##\nHe rowed all day,\n\nhe rowed away.\n\nThen he slept.\n')
+  assert.deepEqual(outline(book), [['There was a boy called Tom.'], ['~He rowed all day,\nhe rowed away.', 'Then he slept.']])
+})
+
 test('numbered pictures meet their pages, whether or not empty pages have one', async t => {
   const story = { 'en/0007_oar.md': `# The Oar\n\n##\nThe oar.\n\n##\n\n##\nThe boat.\n\n${CREDITS}` }
   assert.deepEqual(widthsOf(await readFirst(t, { ...story, ...await numbered(5) })), [102, 103, 104])

@@ -35,7 +35,7 @@ let lastSeries = {}
 
 /** Book Dash describes `<slug>/en/index.md` in a `meta.yml` two folders up. */
 export function seriesEntry ({ folder, stem, readBeside }) {
-  const bytes = stem === 'index' && readBeside('meta.yml', { folder: resolve(folder, '../..'), limit: LIMITS.besideBytes }).bytes
+  const bytes = stem === 'index' && basename(folder) === 'en' && readBeside('meta.yml', { folder: resolve(folder, '../..'), limit: LIMITS.besideBytes }).bytes
   if (!bytes) return {}
   // One file describes the whole series, and is slow to parse for each book.
   if (!lastSeries.bytes?.equals(bytes)) lastSeries = { bytes, data: parseData(bytes, 'meta.yml') }

@@ -49,10 +49,13 @@ export function withoutFrontMatter (all, { hasTitlePage }) {
   const start = hasTitlePage ? nextReading(all, 0) : 0
   const skip = (from, to) => all.slice(from, to).forEach(chunk => chunk.lines.forEach(line => listed.add(titleKey(line))))
   skip(0, start)
+  const lastReading = all.findLastIndex(isReading)
   let index = start
   while (index < all.length) {
     const [firstLine] = all[index].lines
-    const next = LISTING.test(firstLine) ? nextReading(all, index + 1) : hasTitlePage && MAKERS_NOTE.test(firstLine) ? nextSection(all, index + 1) : index
+    let next = index
+    if (index < lastReading && LISTING.test(firstLine)) next = nextReading(all, index + 1)
+    else if (hasTitlePage && MAKERS_NOTE.test(firstLine)) next = nextSection(all, index + 1)
     if (next === index) chunks.push(all[index])
     skip(index, next)
     index = Math.max(next, index + 1)
