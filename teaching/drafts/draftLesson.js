@@ -7,11 +7,13 @@ import { homeworkFor, writeSections } from './sections.js'
 import { spanOf } from './slides/questions.js'
 import { bookPicture } from './slides/reading.js'
 import { writeStages } from './stages/index.js'
-import { chooseKeyWords, findVocabulary } from './text/keyWords.js'
+import { chooseKeyWords, findVocabulary, otherNewWords } from './text/keyWords.js'
 import { readPassage } from './text/passage.js'
 import { findPatterns } from './text/patterns.js'
 import { withWarmUp } from './warmUp.js'
 import { DRAFT_WORDING } from './wording/index.js'
+
+const CHAPTER_NUMBER = /^(?:\p{L}+ )?(?:[IVXLC]+|\d+)(?:[.:] |\.?$)/u
 
 const asLine = text => (text ?? '').slice(0, LESSON_LIMITS.line)
 
@@ -37,8 +39,9 @@ function bandsOf (abilities, level) {
 function study ({ book, pages, quiz, learners, review, locale }, range, minutes) {
   const { level } = book
   const passage = readPassage(pages, range.from, quiz)
-  const heading = asLine(range.chapter || book.title)
+  const heading = asLine(range.chapter.replace(CHAPTER_NUMBER, '') || book.title)
   const vocabulary = findVocabulary(passage, level)
+  const keyWords = chooseKeyWords(vocabulary, { level, title: heading, entryOf: passage.entryOf, count: (level < 3 ? 5 : 6) + (minutes >= 60 ? 2 : 0) })
   const endsBook = range.from + range.count >= book.pageCount
   const lesson = {
     book: { ...book, title: asLine(book.title) },
@@ -46,14 +49,14 @@ function study ({ book, pages, quiz, learners, review, locale }, range, minutes)
     level,
     heading,
     passage,
-    vocabulary,
+    keyWords,
+    otherWords: otherNewWords(vocabulary, keyWords, level),
     learners,
     endsBook,
     isWholeBook: endsBook && range.from === 0,
     endsText: range.period.number === range.period.of,
     isWholeText: range.period.of === 1,
     cover: bookPicture(book.cover),
-    keyWords: chooseKeyWords(vocabulary, { level, title: heading, count: (level < 3 ? 5 : 6) + (minutes >= 60 ? 2 : 0) }),
     patterns: findPatterns(passage, level),
     bands: bandsOf(learners?.abilities, level),
     say: DRAFT_WORDING[locale]

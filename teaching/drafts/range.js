@@ -1,4 +1,7 @@
 const FRONT_MATTER = /^(?:the |an? |author['’]s |editor['’]s |translator['’]s )?(?:preface|introduct|foreword|dedication|epigraph|contents|note|to |list of|dramatis|acknowledg)/i
+const NUMBERED_FIRST = /^(?:(?:chapter|lesson|stave) )?(?:I|1|one)(?:[.:]|$)/i
+const BARE_NUMBER = /^(?:[IVXLC]+|\d+)\.?$/
+const FRONT_ENTRIES = 12
 const READING_SHARE = 0.3
 const OVERRUN = 0.3
 const MOST_PAGES = 48
@@ -13,13 +16,25 @@ function periodsFor (book, pageCount, minutes) {
 }
 
 /** The first entry of the contents that is the book proper, and holds no chapters of its own. */
-const openingChapter = chapters => chapters.findIndex((chapter, index) => !FRONT_MATTER.test(chapter.title) && !(chapters[index + 1]?.depth > chapter.depth))
+function openingChapter (chapters) {
+  const firstLeaf = holds => chapters.findIndex((chapter, index) => holds(chapter.title) && !(chapters[index + 1]?.depth > chapter.depth))
+  const numbered = firstLeaf(title => NUMBERED_FIRST.test(title))
+  return numbered >= 0 && numbered < FRONT_ENTRIES ? numbered : firstLeaf(title => !FRONT_MATTER.test(title))
+}
+
+/** A chapter that has only a number borrows the title of what holds it. */
+function titleOf (chapters, index) {
+  const { title, depth } = chapters[index]
+  if (!BARE_NUMBER.test(title)) return title
+  const parent = chapters.slice(0, index).findLast(earlier => earlier.depth < depth)
+  return parent ? `${parent.title}, ${title}` : `Chapter ${title}`
+}
 
 function scopeOf (book, chapterIndex) {
   const chapter = book.chapters[chapterIndex]
   if (!chapter) return { chapter: '', start: 0, end: book.pageCount, isOpening: true }
   const next = book.chapters.slice(chapterIndex + 1).find(later => later.pageIndex > chapter.pageIndex && !(later.depth > chapter.depth))
-  return { chapter: chapter.title, start: chapter.pageIndex, end: next?.pageIndex ?? book.pageCount, isOpening: chapterIndex <= openingChapter(book.chapters) }
+  return { chapter: titleOf(book.chapters, chapterIndex), start: chapter.pageIndex, end: next?.pageIndex ?? book.pageCount, isOpening: chapterIndex <= openingChapter(book.chapters) }
 }
 
 /**

@@ -1,8 +1,7 @@
-import { prompt } from '@reading/rules/lessons/prompts'
+import { isUnwritten, prompt } from '@reading/rules/lessons/prompts'
 import { pageNumbers } from '@reading/rules/lessons/references'
 import { bestFirst, joinLines } from './lists.js'
 import { spanOf, storyMap } from './slides/questions.js'
-import { wordsToGloss } from './text/keyWords.js'
 import { irregularPasts } from './text/passage.js'
 import { cite } from './text/sentences.js'
 
@@ -35,15 +34,15 @@ function analysisOf ({ book, passage, patterns, isWholeBook, say }, template) {
   const wordsPerSentence = Math.round(sentences.reduce((sum, sentence) => sum + sentence.words.length, 0) / sentences.length)
   const refrain = patterns.find(pattern => pattern.isRefrain)?.frame
   return {
-    what: joinLines(isWholeBook && book.blurb?.length <= LONGEST_BLURB && say.analysis.blurb + book.blurb, characters.length > 0 && say.analysis.characters(characters), template.what),
+    what: joinLines(isWholeBook && book.blurb?.length <= LONGEST_BLURB && say.analysis.blurb + book.blurb, passage.isStory && characters.length > 0 && say.analysis.characters(characters), template.what),
     why: prompt(say.prompts.why),
     how: sentences.length ? say.analysis.how({ ...passage, pageCount: pages.length, wordsPerSentence, refrain }) : template.how
   }
 }
 
-function hardPointsOf ({ passage, vocabulary, keyWords, level, say }, template) {
-  const pasts = passage.tense === 'past' && level < 8 ? irregularPasts(passage.sentences) : []
-  const glossed = wordsToGloss(vocabulary, keyWords, level)
+function hardPointsOf ({ passage, otherWords, level, say }, template) {
+  const pasts = passage.tense === 'past' && level < 8 ? irregularPasts(passage) : []
+  const glossed = otherWords.filter(word => !word.doubt && word.level > level + 2).slice(0, 5)
   const [longest] = bestFirst(passage.sentences.filter(sentence => sentence.isQuotable && !sentence.isVerse && sentence.words.length >= LONG_SENTENCE + level / 2), sentence => sentence.words.length)
   return joinLines(
     pasts.length > 1 && say.hard.pasts(pasts.map(({ base, past }) => `${base} → ${past}`)),
@@ -58,11 +57,12 @@ function objectivesOf ({ keyWords, patterns, say }, template) {
 }
 
 function boardOf (lesson) {
-  const [lead, ...stretches] = storyMap(lesson).parts
+  const { parts } = storyMap(lesson)
+  const isKnown = part => !isUnwritten(part.text)
   return joinLines(
     lesson.heading,
-    lesson.passage.isStory && lesson.passage.characters.length > 0 && `${lead.label} ${lead.text}`,
-    stretches.map(part => part.label).join('  →  '),
+    parts.filter(isKnown).map(part => `${part.label} ${part.text}`),
+    parts.filter(part => !isKnown(part)).map(part => part.label).join('  →  '),
     lesson.keyWords.map(({ word }) => word).join('   '),
     lesson.patterns.map(pattern => pattern.frame)
   )

@@ -1,4 +1,24 @@
-import { after, before, close, practice, warmUp } from './common.js'
+import { after, close, practice, warmUp } from './common.js'
+
+const cover = {
+  id: 'cover',
+  minutes: 5,
+  checks: [],
+  'zh-Hans': {
+    title: '读前：封面预测',
+    teacher: '出示封面，指读书名，介绍作者。提问：What can you see? What is the book about? What do you want to know?',
+    pupils: '观察封面，预测内容，提出自己想知道的问题。',
+    purpose: '建立文本概念和阅读期待，让学生带着问题去读。',
+    check: '学生能否借助书名或图片作出预测、提出问题。'
+  },
+  en: {
+    title: 'Before reading',
+    teacher: 'Show the cover, read the title and name the author. Ask: What can you see? What is the book about? What do you want to know?',
+    pupils: 'Look at the cover, predict, and say what they want to find out.',
+    purpose: 'Shows how a book works, and gives pupils questions to read with.',
+    check: 'Predictions and questions come from the title or the picture.'
+  }
+}
 
 const walk = {
   id: 'walk',
@@ -6,14 +26,14 @@ const walk = {
   checks: ['understand'],
   'zh-Hans': {
     title: '读中：图片环游',
-    teacher: '遮住文字，逐页看图提问：What can you see? What will happen next?\n揭示文字并范读，与学生一起验证预测。',
+    teacher: '遮住文字，逐页看图提问：What can you see? What will happen next?\n揭示文字并范读，与学生一起验证预测；生词随文教学。',
     pupils: '观察图片，大胆预测；听读文字，验证自己的想法。',
     purpose: '在“观察—预测—验证”中与学生共同建构文本意义。',
     check: '学生能否说出图中的关键信息，并用图片线索说明自己的预测。'
   },
   en: {
     title: 'Picture walk',
-    teacher: 'Hide the text and ask, page by page: What can you see? What will happen next?\nReveal the text, read it aloud and check the predictions.',
+    teacher: 'Hide the text and ask, page by page: What can you see? What will happen next?\nReveal the text, read it aloud and check the predictions. Teach new words as they come.',
     pupils: 'Look, predict, then listen and check.',
     purpose: 'The class builds the meaning together before it reads alone.',
     check: 'Pupils name what matters in a picture and point to the clue behind a prediction.'
@@ -41,7 +61,7 @@ const alone = {
 }
 
 export const pictureWalk = {
-  stages: [warmUp, before, walk, alone, practice, after, close],
+  stages: [warmUp, cover, walk, alone, practice, after, close],
   'zh-Hans': {
     understand: '通过观察图片、预测和验证，说出文本的主要内容。',
     share: '正确、流利地朗读重点句，并借助图片或板书复述。',

@@ -1,4 +1,6 @@
-import { bestFirst, evenRuns, takeCompatible, uniqueBy, joinLines } from '../lists.js'
+import { hasRepeats } from '@reading/rules/activities/problems'
+import { wordKey, wordsOf } from '@reading/rules/words'
+import { bestFirst, evenRuns, joinLines, takeCompatible } from '../lists.js'
 import { findSpeeches, isNameIn } from '../text/names.js'
 import { around, cite, lengthFit } from '../text/sentences.js'
 
@@ -6,8 +8,9 @@ import { around, cite, lengthFit } from '../text/sentences.js'
 
 const LEANS_ON_CONTEXT = /^(?:he|she|it|they|this|that|these|those|his|her|their|and|but|so|or|for|yet|there|then|what|how)$/
 const LEAST = 3
+const ALIASES_FROM = 8
 
-const longestFor = level => 10 + level * 1.3
+const longestFor = level => 10 + level
 const holds = (sentence, word) => sentence.words.some(other => other.key === word.key)
 
 /** Match the key words with their meanings. */
@@ -17,24 +20,25 @@ export function matchWords ({ keyWords, say }) {
   return { kind: 'match', title: 'Match the words', pairs, notes: say.notes.match }
 }
 
-/** Whether the text has this very sentence with another word in the gap, as patterned books do. */
+/** Whether the text has these very words with another word in the gap, as patterned books do. */
 function hasTwin ({ sentence, word }, sentences) {
   const place = sentence.words.indexOf(word)
   const window = sentence.words.slice(Math.max(0, place - 3), place + 4)
-  const frame = new RegExp(`(?:^| )${window.map(other => other === word ? `(?!${word.key}(?: |$))\\S+` : other.key).join(' ')}(?: |$)`)
-  return sentences.some(other => frame.test(other.keys))
+  const fitsAt = (words, start) => start + window.length <= words.length && window.every((own, step) => (words[start + step].key === own.key) !== (own === word))
+  return sentences.some(({ words }) => words.some((_, start) => fitsAt(words, start)))
 }
 
 /** Fill the gaps of the book's own sentences. Gaps that want different kinds of word come first, since no two of them can swap. */
-export function fillGaps ({ keyWords, passage, level, say }) {
-  const isSound = use => !use.sentence.isSpoiler && use.sentence.words.length > 3 && use.sentence.words.length <= longestFor(level) + 4 &&
+export function fillGaps ({ keyWords, otherWords, passage, level, say }) {
+  const isSound = use => !use.sentence.isSpoiler && !use.isAskew && use.sentence.words.length > 3 && use.sentence.words.length <= longestFor(level) + 4 &&
     use.sentence.words.filter(word => word.key === use.word.key).length === 1 && !hasTwin(use, passage.sentences)
-  // The first example is on the word's card, so a second one is the better test.
-  const uses = keyWords.flatMap(({ examples: [onCard, ...others] }) => [...others, onCard].filter(isSound))
+  // The first example is on the word's card, so a second one is the better test. Untaught words only make up the number.
+  const usesOf = words => bestFirst(words.flatMap(word => word.examples.filter(isSound)), use => use.fit + (words.some(word => word.examples[0] === use) ? 0 : 0.7))
+  const uses = usesOf(keyWords)
   const goTogether = (a, b) => a.base !== b.base && !holds(a.sentence, b.word) && !holds(b.sentence, a.word)
   const slotOf = use => `${use.partOfSpeech} ${use.form?.replace('Participle', '').replace(/^(?:com|sup).*/, '') ?? ''}`
-  const distinct = takeCompatible(uses, 4, (a, b) => goTogether(a, b) && slotOf(a) !== slotOf(b))
-  const chosen = bestFirst(takeCompatible([...distinct, ...uses], Math.max(distinct.length, LEAST), goTogether), use => -use.sentence.position)
+  const distinct = takeCompatible(uses, level < 8 ? 4 : LEAST, (a, b) => goTogether(a, b) && slotOf(a) !== slotOf(b))
+  const chosen = bestFirst(takeCompatible([...distinct, ...uses, ...usesOf(otherWords)], Math.max(distinct.length, LEAST), goTogether), use => -use.sentence.position)
   if (chosen.length < 2) return null
   return {
     kind: 'gap',
@@ -46,48 +50,65 @@ export function fillGaps ({ keyWords, passage, level, say }) {
 
 /** Put in order one sentence from each stretch of a story. Narration that names who acts makes the clearest event. */
 export function orderEvents ({ passage, level, say }) {
-  const { usable, names, isStory, sentences } = passage
-  if (!isStory) return null
+  const { usable, names, isStory, sentences, entryOf } = passage
+  if (!isStory || passage.isVerse) return null
   const standsOnce = sentence => sentences.every(other => other === sentence || !other.keys.includes(sentence.keys))
+  const hasEarlyVerb = ({ words }) => words.slice(1, 7).some(word => entryOf(word.key)?.senses.some(sense => sense.partOfSpeech === 'verb' && /^(?:past|third)/.test(sense.form)))
   const isEvent = sentence => !sentence.isSpeech && sentence.words.length > 3 && sentence.words.length <= longestFor(level) && !sentence.text.endsWith('?')
   const clarity = sentence => lengthFit(sentence, level) +
     (sentence.words.slice(0, 4).some(word => isNameIn(names, word)) ? 1 : 0) -
     (LEANS_ON_CONTEXT.test(sentence.words[0].key) ? 1 : 0) -
-    (/\b(?:was|were|had|is|are|would|could|not|never)\b/.test(sentence.keys) ? 1 : 0)
-  const events = new Set(usable.filter(sentence => isEvent(sentence) && standsOnce(sentence)))
+    (/\b(?:was|were|had|is|are|would|could|not|never|knew|loved|liked|wanted|thought|seemed|used|always|every)\b/.test(sentence.keys) ? 1.2 : 0)
+  const events = new Set(usable.filter(sentence => isEvent(sentence) && hasEarlyVerb(sentence) && standsOnce(sentence)))
   const chosen = evenRuns(sentences, level < 3 ? 3 : 4).flatMap(run => bestFirst(run.filter(sentence => events.has(sentence)), clarity).slice(0, 1))
   if (chosen.length < LEAST) return null
   return { kind: 'order', title: 'Put them in the order of the book', items: chosen.map(sentence => sentence.text), notes: joinLines(say.notes.order, chosen.map(cite)) }
 }
 
+/** Put a poem's first lines in order. */
+export function orderLines ({ passage: { isVerse, usable, sentences }, say }) {
+  const poem = sentences.map(sentence => sentence.text).join('\n')
+  const isOnce = line => poem.indexOf(line) === poem.lastIndexOf(line)
+  const neighbours = first => usable.filter(({ position }) => position === first.position || position === first.position + 1)
+  const [items] = usable.filter(sentence => sentence.isVerse).map(first => neighbours(first).flatMap(sentence => sentence.text.split('\n')).slice(0, 4))
+    .filter(lines => lines.length >= LEAST && lines.every(isOnce) && !hasRepeats(lines))
+  return isVerse && items ? { kind: 'order', title: 'Put the lines in order', items, notes: say.notes.lines } : null
+}
+
+const partsOf = name => wordsOf(name).map(wordKey).filter(part => !/^(?:the|mrs?|ms|dr)$/.test(part))
+const mentions = (text, name) => partsOf(text).some(part => partsOf(name).includes(part))
+
+/** Novels call one person by several names, so there two names are two people only if one sentence has both, apart. */
+function areTwoPeople (a, b, { passage, level }) {
+  if (mentions(a, b)) return false
+  if (level < ALIASES_FROM && ![a, b].some(name => /^the \p{Ll}/u.test(name))) return true
+  const [first, second] = [a, b].map(name => partsOf(name).at(-1))
+  return passage.sentences.some(({ words, isSpeech }) => {
+    const [one, other] = [first, second].map(key => words.findIndex(word => word.key === key))
+    return !isSpeech && one >= 0 && other >= 0 && Math.abs(one - other) > 1
+  })
+}
+
 /** Who says this? Only for words that the text gives once, to one speaker whom they do not name. */
-export function whoSays ({ passage, level, say }) {
+export function whoSays (lesson) {
+  const { passage, level, say } = lesson
   const speeches = findSpeeches(passage.sentences)
-  const isSamePerson = (a, b) => a.toLowerCase().split(' ').some(part => !/^(?:the|mrs?\.?)$/.test(part) && b.toLowerCase().split(' ').includes(part))
-  const isTitle = speaker => /^the \p{Ll}/u.test(speaker)
-  const everyone = uniqueBy(speeches, line => line.speaker).map(line => line.speaker)
-  // "The captain" may be another name for someone who is named, so the two sorts are never offered together.
-  const named = [...everyone.filter(speaker => !isTitle(speaker)), ...passage.characters]
-  const speakers = takeCompatible(named.length ? named : everyone, 4, (a, b) => !isSamePerson(a, b))
-  const isFair = line => line.isQuotable && !line.isSpoiler && speakers.includes(line.speaker) && !isSamePerson(line.speaker, line.speech.replace(/[,.!?]/g, '')) &&
-    line.speech.split(' ').length > 3 && line.words.length <= longestFor(level) + 4 && passage.sentences.filter(other => other.text.includes(line.speech)).length === 1
-  const [line] = bestFirst(speeches.filter(isFair), candidate => lengthFit(candidate, level + 3))
-  if (!line || speakers.length < 2) return null
-  const options = speakers.map(name => name.replace(/^the/, 'The')).sort()
-  return {
-    kind: 'choice',
-    title: 'Who says it?',
-    question: `“${line.speech}”`,
-    options,
-    correctIndex: options.indexOf(line.speaker.replace(/^the/, 'The')),
-    notes: joinLines(say.notes.whoSays, cite(line))
-  }
+  const cast = [...new Set([...speeches.map(line => line.speaker), ...passage.characters])]
+  const isFair = line => line.isQuotable && !line.isSpoiler && !mentions(line.speech, line.speaker) && line.speech.split(' ').length > 3 + level / 4 &&
+    line.words.length <= longestFor(level) + 4 && passage.sentences.filter(other => other.text.includes(line.speech)).length === 1
+  const asked = speeches.filter(isFair).map(line => ({ line, people: takeCompatible([line.speaker, ...cast], 4, (a, b) => areTwoPeople(a, b, lesson)) }))
+  const [best] = bestFirst(asked.filter(({ people }) => people.length > 1), ({ line, people }) => lengthFit(line, level + 3) + people.length / 2)
+  if (!best) return null
+  const offered = best.people.map(name => name.replace(/^the/, 'The'))
+  const options = offered.toSorted()
+  const notes = joinLines(say.notes.whoSays, cite(best.line))
+  return { kind: 'choice', title: 'Who says it?', question: `“${best.line.speech}”`, options, correctIndex: options.indexOf(offered[0]), notes }
 }
 
 /** Build one short sentence from its words, for beginners. Its capital and its full stop fix the ends. */
 export function buildSentence ({ passage, level, keyWords, say }) {
   if (level >= 4) return null
-  const isPlain = ({ text, words }) => /^[A-Z][\p{L}'’ ]+[.?!]$/u.test(text) && words.length >= LEAST && words.length <= 6 &&
+  const isPlain = ({ text, words }) => /^[A-Z][\p{L}'’ ]+[.?!]$/u.test(text) && words.length > LEAST && words.length <= 6 &&
     new Set(words.map(word => word.key)).size === words.length && !/ (?:and|or) /.test(text)
   const keyWordsIn = sentence => keyWords.filter(word => word.examples.some(use => use.sentence === sentence)).length
   const [sentence] = bestFirst(passage.usable.filter(isPlain), candidate => keyWordsIn(candidate) + lengthFit(candidate, 0))

@@ -29,15 +29,16 @@ export function inferFeeling ({ passage, say }) {
 
 /** The question that opens the book, or picks it up again. */
 export function predict ({ range, passage, cover, level, heading, say }) {
-  const opening = cover ? 'Look at the cover. What can you see?' : `Read the title: ${heading}`
-  const guess = level < 3 ? 'What is the book about?' : `What do you think ${passage.isStory ? 'will happen' : 'we will find out'}? Why?`
-  const question = range.isOpening ? joinLines(opening, guess) : joinLines('What do you remember from last time?', range.chapter && `Today: ${range.chapter}`, guess)
+  const opening = cover && !range.chapter ? 'Look at the cover. What can you see?' : `Read the title: ${heading}`
+  const guess = level < 3 ? 'What is the book about?' : `What do you think ${passage.isStory ? 'will happen' : 'it is about'}? Why?`
+  const question = range.isOpening ? joinLines(opening, guess) : joinLines('What have we read so far?', range.chapter && range.period.number === 1 && `Today’s title: ${heading}`, guess)
   return { kind: 'question', title: 'Before we read', question, picture: cover, notes: say.notes.predict }
 }
 
-function personalQuestion ({ passage: { isStory, characters: [hero] }, level, endsText }) {
+function personalQuestion ({ passage: { isStory, isVerse, characters: [hero] }, level, endsText }) {
   if (level < 3) return 'Which page do you like best? Show us and read it.'
-  if (!isStory) return 'What is new or surprising to you in this text? Why?'
+  if (isVerse) return 'Which lines do you like best? What do they make you see or feel?'
+  if (!isStory) return level < 6 ? 'Which page do you like best? Why?' : 'What is new or surprising to you in this text? Why?'
   if (!endsText) return 'What do you think will happen next? What in the text makes you think so?'
   if (!hero) return 'Which part of the story do you like best? Why?'
   return level < 6 ? `What do you think of ${hero}? Why?` : `Choose two words to describe ${hero}. What in the text shows this?`
@@ -48,9 +49,13 @@ export const respond = lesson => ({
   kind: 'question', title: 'What do you think?', question: joinLines(personalQuestion(lesson), prompt(lesson.say.prompts.discussion)), notes: lesson.say.notes.respond
 })
 
-/** The text in three stretches. What happens in each is the teacher's to write. */
-export function storyMap ({ passage, isWholeText, say }) {
-  const { isStory, characters, pages } = passage
+/** The text in three stretches. What happens in each is the teacher's to write. A poem or a first book gets a map for pupils' own answers. */
+export function storyMap ({ passage, isWholeText, level, say }) {
+  const { isStory, isVerse, characters, pages } = passage
+  if (isVerse || (!isStory && level < 4)) {
+    const labels = ['It is about', isVerse ? 'I can see' : 'My new words', isVerse ? 'I feel' : 'I like']
+    return { kind: 'storyMap', title: 'What have we read?', parts: labels.map(label => ({ label, text: '' })), notes: say.notes.storyMap }
+  }
   const runs = evenRuns(pages, 3)
   const storyLabels = isWholeText ? ['Beginning', 'Middle', 'End'] : ['First', 'Then', 'After that']
   const labels = isStory ? storyLabels : ['Part 1', 'Part 2', 'Part 3']

@@ -2,7 +2,9 @@ import { pagePictures, pageText } from '@reading/rules/pages'
 import { bestFirst, evenRuns, joinLines } from '../lists.js'
 import { cite, lengthFit } from '../text/sentences.js'
 
-const ECHO_LINES = 4
+const ECHO_SENTENCES = 4
+const MOST_ECHO_LINES = 6
+const MINUTES_PER_STOP = 1.7
 
 const keyWordsOn = (keyWords, isHere) => keyWords.filter(word => word.examples.some(use => isHere(use.sentence)))
 
@@ -39,23 +41,28 @@ function walkQuestion ({ passage: { isStory, characters, tense }, level, endsTex
   return questions[(stop - 1) % questions.length]
 }
 
-/** Every page in turn. At as many pictures as the minutes allow, the text is hidden behind a question. */
+/**
+ * Every page in turn. At as many pictures as the minutes allow, the text is hidden behind a question.
+ * A word's card follows its page, since it would give the page away beforehand.
+ */
 export function walkSlides (lesson, minutes) {
   const pictured = lesson.passage.pages.filter(page => page.hasPicture)
-  const runs = evenRuns(pictured, Math.max(2, Math.floor(minutes / 2)))
+  const runs = evenRuns(pictured, Math.max(2, Math.floor(minutes / MINUTES_PER_STOP)))
   const stops = runs.map((run, index) => index > 0 && index === runs.length - 1 ? run.at(-1) : run[0])
-  return lesson.passage.pages.map(page => {
+  const cardsAfter = page => wordCards({ ...lesson, keyWords: lesson.keyWords.filter(word => word.examples[0].sentence.pageIndex === page.index) })
+  const slideOf = page => {
     const stop = stops.indexOf(page)
     if (stop < 0) return pageSlide(lesson, page, { notes: lesson.say.notes.readOn })
     return pageSlide(lesson, page, { title: walkQuestion(lesson, page, stop, stops.length), textHidden: true, notes: lesson.say.notes.walk })
-  })
+  }
+  return lesson.passage.pages.flatMap(page => [slideOf(page), ...cardsAfter(page)])
 }
 
 /** A run of neighbouring sentences that is good to say aloud: short, lively and rich in key words. */
 export function echoSlide ({ passage: { sentences }, keyWords, level, say }) {
-  const isSayable = sentence => sentence.isQuotable && sentence.words.length <= 12 + level
+  const isSayable = sentence => sentence.isQuotable && (sentence.isVerse || sentence.words.length <= 12 + level)
   const runFrom = start => {
-    const run = sentences.slice(start, start + ECHO_LINES)
+    const run = sentences.slice(start, start + ECHO_SENTENCES)
     const stop = run.findIndex(sentence => !isSayable(sentence))
     return stop < 0 ? run : run.slice(0, stop)
   }
@@ -63,7 +70,7 @@ export function echoSlide ({ passage: { sentences }, keyWords, level, say }) {
   const opensPage = run => sentences[run[0].position - 1]?.pageIndex !== run[0].pageIndex
   const runs = sentences.map((_, start) => runFrom(start)).filter(run => run.length)
   const [run] = bestFirst(runs, candidate => candidate.reduce((sum, sentence) => sum + worth(sentence), opensPage(candidate) ? 1.5 : 0))
-  return run ? { kind: 'echo', title: 'Listen and repeat', lines: run.map(sentence => sentence.text), notes: say.notes.echo(run[0].pageIndex + 1) } : null
+  return run ? { kind: 'echo', title: 'Listen and repeat', lines: run.flatMap(sentence => sentence.text.split('\n')).slice(0, MOST_ECHO_LINES), notes: say.notes.echo(run[0].pageIndex + 1) } : null
 }
 
 /** The lesson's first pattern, for pupils to make their own sentence with. */

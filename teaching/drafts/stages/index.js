@@ -1,8 +1,8 @@
 import { blankSlide } from '@reading/rules/activities/index'
-import { alone, circle, experts, groups, home, model, roles, walk } from './reading.js'
+import { alone, circle, cover, experts, groups, home, model, roles, walk } from './reading.js'
 import { after, before, close, practice, warmUp } from './shared.js'
 
-const WRITERS = { warmUp, before, walk, alone, model, groups, experts, home, roles, circle, practice, after, close }
+const WRITERS = { warmUp, before, cover, walk, alone, model, groups, experts, home, roles, circle, practice, after, close }
 
 /** The template's stages written for this lesson, and the slides that they link to. */
 export function writeStages (lesson, templateStages) {

@@ -1,8 +1,9 @@
 import { prompt } from '@reading/rules/lessons/prompts'
-import { bestFirst, evenRuns, joinLines } from '../lists.js'
+import { evenRuns, joinLines } from '../lists.js'
 import { pagesLabel } from '../slides/questions.js'
 import { echoSlide, pageSlide, walkSlides } from '../slides/reading.js'
 import { cite } from '../text/sentences.js'
+import { opening } from './shared.js'
 
 const ROLE_CARDS = [
   'Discussion Leader: write two “why” questions.',
@@ -28,12 +29,18 @@ function purposeQuestions ({ passage: { isStory, characters: [hero] }, level }) 
 
 // Picture walk
 
+export function cover (lesson) {
+  const { question, step } = opening(lesson)
+  return { slides: [question], teacher: joinLines(step, lesson.say.steps.wonder) }
+}
+
 export function walk (lesson, stage) {
   const { steps } = lesson.say
   const slides = walkSlides(lesson, stage.minutes)
   const stops = slides.filter(slide => slide.textHidden)
-  if (!stops.length) return { slides, ...steps.walkWithoutPictures }
-  return { slides, teacher: joinLines(steps.walk, stops.map(slide => `p. ${slide.pageIndex + 1}: ${slide.title}`), stops.length < slides.length && steps.readOn) }
+  const words = lesson.keyWords.length > 0 && steps.wordsOnTheWay(lesson.keyWords.map(({ word }) => word))
+  if (!stops.length) return { slides, ...steps.walkWithoutPictures, teacher: joinLines(steps.walkWithoutPictures.teacher, words) }
+  return { slides, teacher: joinLines(steps.walk, stops.map(slide => `p. ${slide.pageIndex + 1}: ${slide.title}`), stops.length < lesson.passage.pages.length && steps.readOn, words) }
 }
 
 export const alone = lesson => ({ slides: [echoSlide(lesson)] })
@@ -41,13 +48,14 @@ export const alone = lesson => ({ slides: [echoSlide(lesson)] })
 // Guided reading
 
 export function model (lesson, stage) {
-  const { keyWords, say } = lesson
-  const [hardest] = bestFirst(keyWords, word => word.level)
-  const thinkAloud = hardest && [say.steps.thinkAloud(hardest.examples[0].word.text), cite(hardest.examples[0].sentence), say.steps.thinkAloudScript]
+  const { otherWords, keyWords, say } = lesson
+  // A word that has just been taught leaves nothing to work out, so it is the last resort.
+  const [unknown] = [...otherWords, ...keyWords].map(word => word.examples[0])
+  const thinkAloud = unknown && [say.steps.thinkAloud(unknown.word.text), cite(unknown.sentence), say.steps.thinkAloudScript]
   const echo = echoSlide(lesson)
   return {
-    slides: [hardest && textSlide('Be a word detective', [cite(hardest.examples[0].sentence), 'Look. Sound it out. Read on. Check.'], joinLines(thinkAloud)), echo],
-    teacher: hardest ? joinLines(thinkAloud, echo && say.steps.echo) : stage.teacher
+    slides: [unknown && textSlide(`Be a word detective: ${unknown.word.text}`, [cite(unknown.sentence), 'Look. Sound it out. Read on. Check.'], joinLines(thinkAloud)), echo],
+    teacher: unknown ? joinLines(thinkAloud, echo && say.steps.echo) : stage.teacher
   }
 }
 
@@ -88,12 +96,12 @@ export function roles (lesson, stage) {
 }
 
 export function circle (lesson, stage) {
-  const { passage: { isStory, characters: [hero] }, say } = lesson
+  const { passage: { isStory, isVerse, characters: [hero] }, say } = lesson
   const starters = isStory
     ? [hero ? `What do we learn about ${hero} here? Which lines show it?` : 'What do we learn about the people here? Which lines show it?', 'Which moment matters most? Why?']
-    : ['Which sentence best gives the main idea? Why?', 'What would you ask the writer?']
+    : [isVerse ? 'Who is speaking, and how do they feel? Which lines show it?' : 'Which sentence best gives the main idea? Why?', 'What would you ask the writer?']
   return {
-    slides: [textSlide('Talk in your circle', [...starters, '', ...CIRCLE_PHRASES], say.notes.phrases)],
+    slides: [textSlide('Talk in your circle', [...starters, ...CIRCLE_PHRASES.map(phrase => `• ${phrase}`)], say.notes.phrases)],
     teacher: joinLines(stage.teacher, say.steps.starters + starters.join(' '))
   }
 }

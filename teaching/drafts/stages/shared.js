@@ -1,6 +1,6 @@
 import { prompt, withoutPrompts } from '@reading/rules/lessons/prompts'
 import { joinLines } from '../lists.js'
-import { buildSentence, fillGaps, matchWords, orderEvents, whoSays } from '../slides/exercises.js'
+import { buildSentence, fillGaps, matchWords, orderEvents, orderLines, whoSays } from '../slides/exercises.js'
 import { findReason, inferFeeling, predict, respond, storyMap } from '../slides/questions.js'
 import { patternSlide, wordCards } from '../slides/reading.js'
 
@@ -9,28 +9,35 @@ import { patternSlide, wordCards } from '../slides/reading.js'
 const MINUTES_PER_EXERCISE = 2
 
 /** A slide's question as one line of the plan. */
-export const asked = slide => withoutPrompts(slide.question).replaceAll('\n', ' ')
+const asked = slide => withoutPrompts(slide.question).replaceAll('\n', ' ')
 
 export const warmUp = ({ book, range, cover, keyWords, passage, say }, stage) => ({
   slides: [{ kind: 'title', title: book.title, subtitle: range.chapter, picture: cover, objectives: say.aims({ wordCount: keyWords.length, isStory: passage.isStory }), notes: say.notes.title }],
   teacher: joinLines(stage.teacher, say.steps.aims)
 })
 
-export function before (lesson) {
-  const { keyWords, say, cover, range } = lesson
+/** The slide that asks for predictions, and the plan's line for it. */
+export function opening (lesson) {
+  const { say, cover, range } = lesson
   const question = predict(lesson)
   const lead = range.isOpening ? say.steps[cover ? 'showCover' : 'showTitle'] : say.steps.recall
+  return { question, step: lead + asked(question) }
+}
+
+export function before (lesson) {
+  const { keyWords, say, range } = lesson
+  const { question, step } = opening(lesson)
   return {
     slides: [question, ...wordCards(lesson)],
-    teacher: joinLines(lead + asked(question), keyWords.length ? say.steps.teachWords(keyWords.map(({ word }) => word)) : prompt(say.prompts.words)),
+    teacher: joinLines(step, keyWords.length ? say.steps.teachWords(keyWords.map(({ word }) => word)) : prompt(say.prompts.words)),
     pupils: say.steps.beforePupils(range.isOpening)
   }
 }
 
 export function practice (lesson, stage) {
   const byWorth = lesson.level < 4
-    ? [matchWords, fillGaps, orderEvents, buildSentence, whoSays, findReason]
-    : [orderEvents, fillGaps, whoSays, findReason, matchWords]
+    ? [matchWords, fillGaps, orderEvents, orderLines, buildSentence, whoSays, findReason]
+    : [orderEvents, orderLines, fillGaps, whoSays, findReason, matchWords]
   const exercises = byWorth.map(write => write(lesson)).filter(Boolean)
   if (!exercises.length) return { slides: [], teacher: prompt(lesson.say.prompts.exercise) }
   const count = Math.max(2, Math.round(stage.minutes / MINUTES_PER_EXERCISE))

@@ -29,11 +29,11 @@ const QUOTED = {
 const ONE_ANSWER = {
   order (slide, text) {
     if (isScramble(slide)) return !hasRepeats(slide.items)
-    return slide.items.every((item, index) => index === 0 || text.lastIndexOf(slide.items[index - 1]) < text.indexOf(item))
+    return slide.items.every((item, index) => index === 0 || text.lastIndexOf(flat(slide.items[index - 1])) < text.indexOf(flat(item)))
   },
   gap (slide, text) {
     const bank = ACTIVITIES.gap.cards(slide).map(card => card.text)
-    return slide.sentences.every(({ before, after }) => bank.filter(word => text.includes(before + word + after)).length === 1)
+    return slide.sentences.every(({ before, after }) => bank.filter(word => text.includes(flat(before + word + after))).length === 1)
   },
   match: slide => !hasRepeats(slide.pairs.flatMap(pair => [...new Set(pair.right.split('；'))])),
   choice (slide, text) {
@@ -69,7 +69,7 @@ export function assertSound (record, lesson) {
   const text = flat(prose)
 
   for (const slide of slides) {
-    for (const sentence of QUOTED[slide.kind]?.(slide) ?? []) assert.ok(text.includes(sentence), `not in the book: ${sentence}`)
+    for (const sentence of QUOTED[slide.kind]?.(slide) ?? []) assert.ok(text.includes(flat(sentence)), `not in the book: ${sentence}`)
     assert.ok(ONE_ANSWER[slide.kind]?.(slide, text) ?? true, `more than one answer: ${JSON.stringify(slide)}`)
   }
   for (const { word } of plan.keyPoints.words) {

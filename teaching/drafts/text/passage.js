@@ -1,3 +1,4 @@
+import { lookUp } from '@reading/library/dictionary/index'
 import { pagePictures } from '@reading/rules/pages'
 import { uniqueBy } from '../lists.js'
 import { findCharacters, findNames } from './names.js'
@@ -16,12 +17,19 @@ function tenseOf (narration) {
   return present > 0.4 && present > 2 * past ? 'present' : null
 }
 
+/** The dictionary, asked once for each word of a passage. */
+function rememberingLookUp () {
+  const entries = new Map()
+  return key => entries.has(key) ? entries.get(key) : entries.set(key, lookUp(key)).get(key)
+}
+
 /** What rules can tell about the pages of one lesson. `from` is the index of the first. */
 export function readPassage (loaded, from, quiz) {
   const pages = loaded.map((page, offset) => ({ ...page, index: from + offset, hasPicture: pagePictures(page).length > 0 }))
   const read = readSentences(pages)
   const names = findNames(read)
-  const spoils = spoilerTest(quiz, names)
+  const entryOf = rememberingLookUp()
+  const spoils = spoilerTest(quiz, names, entryOf)
   const sentences = read.map(sentence => ({ ...sentence, isSpoiler: sentence.isQuotable && spoils(sentence) }))
   const narration = sentences.filter(sentence => !sentence.isSpeech)
   const characters = findCharacters(sentences, names)
@@ -31,6 +39,7 @@ export function readPassage (loaded, from, quiz) {
     pages,
     sentences,
     names,
+    entryOf,
     characters,
     tense,
     speechShare,
@@ -38,16 +47,16 @@ export function readPassage (loaded, from, quiz) {
     usable: sentences.filter(sentence => sentence.isQuotable && !sentence.isSpoiler),
     wordCount: pages.reduce((sum, page) => sum + page.wordCount, 0),
     isIllustrated: shareOf(pages, page => page.hasPicture) >= 0.5,
-    isVerse: shareOf(sentences, sentence => sentence.isVerse) > 0.6,
+    isVerse: shareOf(sentences, sentence => sentence.isVerse) > 0.5,
     isFirstPerson: shareOf(narration, sentence => /\b(?:I|[Mm]y)\b/.test(sentence.text)) > 0.3,
-    isStory: tense === 'past' || (characters.length > 0 && speechShare > 0.15)
+    isStory: tense === 'past' || speechShare > (characters.length ? 0.15 : 0.25)
   }
 }
 
 /** The first few past tenses that a pupil cannot work out from the verb: `{ base, past }`. */
-export function irregularPasts (sentences) {
-  const verbs = sentences.flatMap(sentence => sentence.words.filter(word => /^[a-z]+(?<!ed)$/.test(word.text)).flatMap(word => {
-    const sense = senseOf(sentence, word)
+export function irregularPasts ({ sentences, entryOf }) {
+  const verbs = sentences.flatMap(sentence => sentence.words.filter(word => /^[a-z]+(?<!ed|ing|s)$/.test(word.text) && entryOf(word.key)?.senses.some(sense => sense.form)).flatMap(word => {
+    const sense = senseOf(sentence, word, entryOf)
     return sense?.form === 'past' && sense.base !== word.key && !/^(?:be|have|do|can|will|shall|may)$/.test(sense.base) ? [{ base: sense.base, past: word.key }] : []
   }))
   return uniqueBy(verbs, verb => verb.base).slice(0, IRREGULAR_SHOWN)

@@ -1,14 +1,17 @@
 import { isFitWord } from '@reading/library/dictionary/childSafety'
-import { lookUp } from '@reading/library/dictionary/index'
-import { sentencesOf } from '@reading/library/sentences'
 import { explainInContext } from '@reading/rules/senses'
+import { sentencesOf } from '@reading/rules/sentences'
 import { tokenize, wordKey } from '@reading/rules/words'
-import { groupBy } from '../lists.js'
 
 const DOUBLE_QUOTES = /["“”]/g
 const SINGLE_QUOTES = /‘|(?<!\p{L})'(?=\p{L})|(?<=[.,!?])['’]/gu
-const WELL_FORMED = /^["“‘']?[A-Z].*[^.][.!?]["”’']?$/
+const CLOSES_FIRST = /^[^“]*”/
+const WELL_FORMED = /^["“‘']?[A-Z].*[^.][.!?]["”’']?$/s
+// First books often leave out the full stop.
+const CAPTION = /^[A-Z][\w'’]*(?:,? [\w'’]+){2,11}$/
+const DIALECT = /\b(?:o|an|th|\w+in)['’](?: |$)|[ “]’\w|\ba-\w+ing\b|\b(?:ain['’]t|on['’]y|thee|thou)\b/
 const NOT_PROSE = /[[\]{}()_*<>=/@#|…]|\. ?\.| [,.;!?]|[,;.!?][A-Za-z]|\b[A-Z]{3,}\b|^[\w ]+:/
+const LINE_OF_VERSE = /^["“‘']?[A-Z]\S* \S+ \S/
 const LONGEST = 240
 
 const countOf = (text, pattern) => text.match(pattern)?.length ?? 0
@@ -16,17 +19,22 @@ const countOf = (text, pattern) => text.match(pattern)?.length ?? 0
 /** A sentence from the start or end of a longer speech has one quotation mark, which would look like a misprint alone. */
 const withoutStrayQuote = text => countOf(text, DOUBLE_QUOTES) === 1 ? text.replace(/^["“]|["”]$/, '') : text
 
-const hasPairedQuotes = text => countOf(text, DOUBLE_QUOTES) % 2 === 0 && countOf(text, SINGLE_QUOTES) % 2 === 0 && !/^[^“]*”/.test(text)
+const hasPairedQuotes = text => countOf(text, DOUBLE_QUOTES) % 2 === 0 && countOf(text, SINGLE_QUOTES) % 2 === 0 && !CLOSES_FIRST.test(text)
+
+/** Lines of poetry keep their breaks. Any other break is only where a narrow page wrapped. */
+const tidy = text => text.split('\n').every(line => LINE_OF_VERSE.test(line)) ? text : text.replace(/\s+/g, ' ')
 
 function readBlock (block, pageIndex) {
-  let quotesSoFar = 0
+  // A page may turn in the middle of a speech.
+  let quotesSoFar = CLOSES_FIRST.test(block.text) ? 1 : 0
   return sentencesOf(block.text).map(written => {
-    const text = withoutStrayQuote(written.replace(/\s+/g, ' '))
+    const text = withoutStrayQuote(tidy(written))
     const isSpeech = quotesSoFar % 2 === 1 || countOf(written, DOUBLE_QUOTES) + countOf(written, SINGLE_QUOTES) > 0
     quotesSoFar += countOf(written, DOUBLE_QUOTES)
     const words = tokenize(text).filter(token => token.isWord).map(({ text, offset }) => ({ text, offset, key: wordKey(text) }))
-    const isQuotable = text.length <= LONGEST && WELL_FORMED.test(text) && !NOT_PROSE.test(text) && hasPairedQuotes(text) && words.every(word => isFitWord(word.key))
-    return { text, pageIndex, words, keys: words.map(word => word.key).join(' '), isSpeech, isVerse: block.kind === 'verse', isQuotable }
+    const isQuotable = text.length <= LONGEST && (WELL_FORMED.test(text) || CAPTION.test(text)) && !NOT_PROSE.test(text) && !DIALECT.test(text) &&
+      hasPairedQuotes(text) && words.every(word => isFitWord(word.key))
+    return { text, pageIndex, words, keys: words.map(word => word.key).join(' '), isSpeech, isVerse: text.includes('\n'), isQuotable }
   })
 }
 
@@ -36,16 +44,15 @@ function readBlock (block, pageIndex) {
  */
 export function readSentences (pages) {
   const sentences = pages.flatMap(page => page.blocks.filter(block => block.text && block.kind !== 'heading').flatMap(block => readBlock(block, page.index)))
-  const copies = groupBy(sentences, sentence => sentence.keys)
-  return sentences.map((sentence, position) => ({ ...sentence, position, isRepeated: copies.get(sentence.keys).length > 1 }))
+  return sentences.map((sentence, position) => ({ ...sentence, position }))
 }
 
 /** The text on either side of one of a sentence's words. */
 export const around = (sentence, word) => ({ before: sentence.text.slice(0, word.offset), after: sentence.text.slice(word.offset + word.text.length) })
 
 /** What one of a sentence's words means there, or null. */
-export function senseOf (sentence, word) {
-  const entry = lookUp(word.text)
+export function senseOf (sentence, word, entryOf) {
+  const entry = entryOf(word.key)
   return entry && explainInContext(entry, { ...around(sentence, word), word: word.text })
 }
 

@@ -88,6 +88,8 @@ export const chinese = {
     recall: '回顾前文，提问：',
     teachWords: words => `借助书中原句教学 ${list(words)}：先猜词义，再核对、跟读。`,
     beforePupils: isOpening => `${isOpening ? '根据标题' : '回忆前文并'}预测内容；在句子中猜词义，跟读单词。`,
+    wonder: '指读书名，介绍作者。追问：What do you want to know? 把学生的猜测和问题记在黑板上。',
+    wordsOnTheWay: words => `读到 ${list(words)} 时，结合该页猜词义，再用词卡核对、跟读。`,
     walk: '先遮住文字，看图提问；再揭示文字，范读并验证：',
     readOn: '其余各页直接共读，保持故事的节奏。',
     walkWithoutPictures: {
@@ -133,6 +135,7 @@ export const chinese = {
     match: '配对后请学生任选一个词，说出书中含有它的句子。',
     gap: '以书中的用词为准。填完齐读整句。原句：',
     order: '先凭记忆排序，再翻书核对。原文顺序：',
+    lines: '提示学生借助韵脚、标点和句意排序，排好后齐读。',
     build: '提示学生留意大写字母和句末标点。原句：',
     whoSays: '先举手表态，再追问：Who is listening? How should we say it? 原句：',
     reason: '先让学生用自己的话说，再到书中找到原句。',

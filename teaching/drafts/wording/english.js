@@ -89,6 +89,8 @@ export const english = {
     recall: 'Look back. Ask: ',
     teachWords: words => `Teach ${list(words)} in the book’s own sentences: guess, check, repeat.`,
     beforePupils: isOpening => `${isOpening ? 'Predict from the title' : 'Recall, then predict'}. Guess each word from its sentence, then say it.`,
+    wonder: 'Read the title and name the author. Ask: What do you want to know? Put the guesses and questions on the board.',
+    wordsOnTheWay: words => `As ${list(words)} come up, have pupils guess from the page, then check and repeat with the card.`,
     walk: 'Ask about the picture with the text hidden. Then reveal it, read it aloud and check:',
     readOn: 'Read the other pages straight through, to keep the pace.',
     walkWithoutPictures: {
@@ -134,6 +136,7 @@ export const english = {
     match: 'Afterwards, have pupils pick a word and say its sentence from the book.',
     gap: 'The book’s word is the right one. Read each full sentence together:',
     order: 'Order from memory, then check in the book:',
+    lines: 'Rhyme, punctuation and sense are the clues. Read the lines together afterwards.',
     build: 'Point out the capital letter and the last mark:',
     whoSays: 'Take a show of hands, then ask: Who is listening? How should we say it?',
     reason: 'Let pupils answer in their own words, then find the sentence.',
