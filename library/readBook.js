@@ -63,7 +63,7 @@ export function openBook (path, { split = false, upload } = {}) {
 
   async function read () {
     const draft = early ?? format.read(file)
-    const tales = !beside.timings && talesOf({ ...draft, title: beside.details.title ?? draft.title, cover: beside.cover ?? draft.cover })
+    const tales = !beside.timings && talesOf({ ...draft, title: beside.details.title ?? draft.title })
     const fingerprint = hashOf(contentHash, rulesStamp())
     if (!tales || !split) return [{ ...await makeRecord(draft, beside), fingerprint, form: tales ? 'collection' : 'single' }]
     const records = []

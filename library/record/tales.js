@@ -24,7 +24,8 @@ export function talesOf (draft) {
       blurb: null,
       isbn: null,
       credits: [`From “${draft.title}”.`, draft.credits].filter(Boolean).join('\n'),
-      cover: [first, ...rest].find(block => block.kind === 'picture')?.source ?? draft.cover,
+      // The collection's cover bears another title.
+      cover: null,
       blocks: [first, ...rest.map(raised)]
     }
   })
