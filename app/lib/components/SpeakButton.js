@@ -1,0 +1,18 @@
+import i18next from 'i18next'
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { speak, stopSpeaking } from '../device/speech'
+import { colors } from '../theme'
+import { IconButton } from './Button'
+import { ask } from './dialogs'
+
+/** Tells how to give this device an English voice. */
+export const showVoiceGuidance = () => ask({ title: i18next.t('listen.noVoiceTitle'), text: i18next.t('listen.noVoiceText') })
+
+/** Says an English text with the device's voice. */
+export function SpeakButton ({ text, size }) {
+  const { t } = useTranslation()
+  useEffect(() => () => { stopSpeaking() }, [text])
+  const say = async () => await speak(text) === 'noVoice' && showVoiceGuidance()
+  return <IconButton icon='volume-up' size={size} color={colors.accentInk} label={t('common.hear')} onPress={say} />
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useIsOnline } from '../data/connection'
+import { useUnsentWrites } from '../data/queue'
+import { useUser } from '../data/session'
+import { space } from '../theme'
+import { Notice } from './Notice'
+
+/** Says that the device is offline, or that the server refused some work. */
+export function SyncNotice () {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const user = useUser()
+  const isOnline = useIsOnline()
+  const refusedCount = useUnsentWrites().filter(write => write.refusal).length
+  if (!isOnline) return <Notice icon='plane' text={t(user ? 'sync.offline' : 'sync.offlineSignedOut')} style={styles.notice} />
+  if (!refusedCount) return null
+  const action = { title: t('sync.see'), onPress: () => navigation.navigate('Unsent') }
+  return <Notice tone='bad' text={t('sync.refused', { count: refusedCount })} action={action} style={styles.notice} />
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.l, marginBottom: space.s }
+})

@@ -1,0 +1,32 @@
+import { useEffect, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useNarrator } from '../../narration/useNarrator'
+import { colors } from '../../theme'
+import { IconButton } from '../Button'
+import { toast } from '../dialogs'
+import { showVoiceGuidance } from '../SpeakButton'
+
+// The position is reported five times a second, so stopping at the cue itself would let the next page's first sound through.
+const STOP_EARLY_SEC = 0.2
+
+/** Plays one page: its part of the narration if it has one, else the device's voice. */
+export function HearPageButton ({ book, page, pageIndex, size }) {
+  const { t } = useTranslation()
+  const narration = book.narration?.cues.some(cue => cue.pageIndex === pageIndex) ? book.narration : undefined
+  const pages = useMemo(() => page && [page], [page])
+  const onTrouble = trouble => trouble === 'noVoice' ? showVoiceGuidance() : trouble === 'noAudio' && toast(t('listen.noAudio'))
+  const { timeline, isPlaying, play, pause } = useNarrator({ book, narration, pages, onTrouble })
+  useEffect(() => pause, [pause, pageIndex])
+  const start = () => narration ? play(timeline.startOf(pageIndex), timeline.endOf(pageIndex) - STOP_EARLY_SEC) : play(0)
+  return (
+    <IconButton
+      kind='plain'
+      size={size}
+      icon={isPlaying ? 'stop' : 'volume-up'}
+      color={colors.accentInk}
+      label={t(isPlaying ? 'reader.stopHearing' : 'reader.hearPage')}
+      disabled={!page?.wordCount}
+      onPress={isPlaying ? pause : start}
+    />
+  )
+}

@@ -1,0 +1,38 @@
+import { queryClient } from './queryClient'
+import { writeQueue } from './queue'
+import { currentUser, endSession, tokenOf } from './session'
+import { request } from './http'
+import { createKeptStore } from './store'
+
+// Users who handed the device on while they still had work to send.
+const departedUserIds = createKeptStore('departedUsers', [])
+
+async function revoke (userId) {
+  const token = await tokenOf(userId)
+  await endSession(userId)
+  // Offline, the token is gone from the device all the same.
+  if (token) request('POST', '/auth/sign-out', { token }).catch(() => {})
+}
+
+/** Signs out. Unsent work stays on the device until this user signs in again. */
+export async function signOut () {
+  await revoke(currentUser.get().id)
+  queryClient.clear()
+}
+
+/** Hands the device to the next child. The last one's queue keeps sending under their own token. */
+export async function switchUser () {
+  await departedUserIds.set([...departedUserIds.get(), currentUser.get().id])
+  await currentUser.set(null)
+  queryClient.clear()
+  await releaseDepartedUsers()
+}
+
+/** Signs out those who handed the device on, once their work is sent. */
+export async function releaseDepartedUsers () {
+  const isWaiting = userId => writeQueue.writes.get().some(write => write.userId === userId && !write.refusal)
+  const departed = departedUserIds.get().filter(userId => userId !== currentUser.get()?.id)
+  if (!departedUserIds.get().length) return
+  await Promise.all(departed.filter(userId => !isWaiting(userId)).map(revoke))
+  await departedUserIds.set(departed.filter(isWaiting))
+}

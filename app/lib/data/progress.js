@@ -1,0 +1,48 @@
+import { readJson, writeJson } from '../device/files'
+import { now } from './clock'
+import { queueWrite } from './queue'
+import { currentUser } from './session'
+
+const keyOf = bookId => `progress/${bookId}`
+
+const later = (a, b) => !a || (b && Date.parse(b.updatedAt) >= Date.parse(a.updatedAt)) ? b : a
+
+/**
+ * Where the reader last was, here or on another device.
+ * @param {Array<?object>} shelfItems what the server is known to have
+ * @returns {Promise<{ pageIndex: number, audioPositionSec: number }>}
+ */
+export async function positionIn (userId, bookId, shelfItems) {
+  const onServer = shelfItems.reduce(later, null)
+  const onDevice = await readJson(userId, keyOf(bookId))
+  return { pageIndex: 0, audioPositionSec: 0, ...onServer, ...(later(onServer, onDevice) === onDevice && onDevice) }
+}
+
+/**
+ * The queue's write for a change of position. Each kind of change outdates the last of its kind,
+ * except reaching the last page, which finishes the book and must arrive.
+ */
+export function progressWrite (book, position, updatedAt) {
+  return {
+    method: 'PUT',
+    path: `/shelf/${book.id}`,
+    body: { ...position, updatedAt },
+    topic: position.pageIndex === book.pageCount - 1 ? undefined : `${book.id}:${Object.keys(position)}`,
+    label: { key: 'sync.progress', name: book.title }
+  }
+}
+
+/** @param {{ pageIndex?: number, audioPositionSec?: number }} position */
+export async function saveProgress (book, position) {
+  const userId = currentUser.get().id
+  const updatedAt = now().toISOString()
+  await queueWrite(progressWrite(book, position, updatedAt))
+  await writeJson(userId, keyOf(book.id), { ...await readJson(userId, keyOf(book.id)), ...position, updatedAt })
+}
+
+export const addToShelf = book => queueWrite({
+  method: 'PUT',
+  path: `/shelf/${book.id}`,
+  body: { updatedAt: now().toISOString() },
+  label: { key: 'sync.shelf', name: book.title }
+})

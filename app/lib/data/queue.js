@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { useMemo } from 'react'
+import { formPart, removeFile } from '../device/files'
+import { newId } from '../device/ids'
+import { callAs } from './api'
+import { createWriteQueue } from './createWriteQueue'
+import { refreshServerData } from './queryClient'
+import { currentUser, useUser } from './session'
+import { useStore } from './store'
+
+async function formOf ({ userId, body, file }) {
+  const form = new FormData()
+  for (const [name, value] of Object.entries(body)) if (value !== undefined && value !== null) form.append(name, String(value))
+  form.append('file', await formPart(userId, file), file.split('/').pop())
+  return form
+}
+
+export const writeQueue = createWriteQueue({
+  storage: AsyncStorage,
+  async send (write) {
+    const body = write.file ? await formOf(write) : write.body
+    await callAs(write.userId, write.method, write.path, { body, headers: { 'Idempotency-Key': write.id } })
+  },
+  async onGone (write) {
+    if (write.file) await removeFile(write.userId, write.file)
+    if (!writeQueue.writes.get().some(other => other.userId === write.userId && !other.refusal)) refreshServerData()
+  }
+})
+
+/**
+ * Stores a write for the signed-in user and sends it when it can, exactly once. It resolves once stored.
+ * @param {object} write
+ * @param {string} write.method
+ * @param {string} write.path
+ * @param {object} [write.body]
+ * @param {{ key: string, name: string }} write.label a text's key and its `name`, for the list of unsent work
+ * @param {string} [write.topic] of the waiting writes with one topic, only the newest is kept
+ * @param {string} [write.file] the key of one of the user's files, sent as multipart and removed once delivered
+ */
+export async function queueWrite (write) {
+  await writeQueue.add({ id: newId(), userId: currentUser.get()?.id, ...write })
+  writeQueue.flush()
+}
+
+/** The signed-in user's writes that the server does not have yet. A refused one has a `refusal`. */
+export function useUnsentWrites () {
+  const userId = useUser()?.id
+  const writes = useStore(writeQueue.writes)
+  return useMemo(() => writes.filter(write => write.userId === userId), [writes, userId])
+}

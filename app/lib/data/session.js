@@ -1,0 +1,36 @@
+import { readToken, removeToken, writeToken } from '../device/tokens'
+import { createKeptStore, useStore } from './store'
+
+/** The signed-in User, or null. */
+export const currentUser = createKeptStore('user', null)
+
+const tokens = new Map()
+
+export const useUser = () => useStore(currentUser)
+
+export const isStaff = user => user.role === 'teacher' || user.role === 'institution'
+
+/** A user's token. A child who has handed the tablet on keeps one until their queue is sent. */
+export async function tokenOf (userId) {
+  if (!tokens.has(userId)) tokens.set(userId, await readToken(userId))
+  return tokens.get(userId)
+}
+
+/** Takes the answer of any sign-in route. */
+export async function startSession ({ token, user }) {
+  await writeToken(user.id, token)
+  tokens.set(user.id, token)
+  await currentUser.set(user)
+}
+
+/** Takes a newer record of the signed-in user. */
+export function updateUser (user) {
+  if (currentUser.get()?.id === user.id) currentUser.set(user)
+}
+
+/** Forgets a token. The user's queue and files stay for their next sign-in. */
+export async function endSession (userId) {
+  tokens.set(userId, null)
+  if (currentUser.get()?.id === userId) await currentUser.set(null)
+  await removeToken(userId)
+}

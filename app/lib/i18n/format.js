@@ -1,0 +1,32 @@
+import i18next from 'i18next'
+import { deployment } from '../data/deployment'
+
+export const DASH = '—'
+
+// Times are shown in the school's time zone, whatever the device's.
+const formatMoment = options => moment => moment
+  ? new Intl.DateTimeFormat(i18next.language === 'en' ? 'en-GB' : 'zh-CN', { timeZone: deployment.get().timeZone, ...options }).format(new Date(moment))
+  : DASH
+
+export const formatDay = formatMoment({ month: 'short', day: 'numeric' })
+export const formatDate = formatMoment({ year: 'numeric', month: 'short', day: 'numeric' })
+export const formatDayAndTime = formatMoment({ month: 'short', day: 'numeric', hour: '2-digit', minute: '2-digit', hourCycle: 'h23' })
+
+export { formatAbility } from '@reading/rules/ability'
+export const formatLevel = level => level.toFixed(1)
+export const formatCount = count => count.toLocaleString('en-US')
+export const formatPercent = percent => percent === null ? DASH : `${Math.round(percent)}%`
+export const formatGrade = grade => i18next.t(grade === null ? 'common.adult' : `common.grades.${grade}`)
+
+/** `0:07`, or `1:02:03` from an hour up. */
+export function formatDuration (seconds) {
+  const whole = Math.round(seconds)
+  const [hours, minutes] = [Math.floor(whole / 3600), Math.floor(whole / 60) % 60]
+  const twoDigits = value => String(value).padStart(2, '0')
+  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(whole % 60)}`
+}
+
+export const GRADES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
+
+/** Grades 1 to 12, as options for `Choices` or `Select`. */
+export const gradeOptions = () => GRADES.map(value => ({ value, label: formatGrade(value) }))

@@ -1,0 +1,70 @@
+import { bookFilePath, mediaUri } from '../data/media'
+import { openSound } from '../device/audio'
+
+/** Plays a book's narration as one timeline across its tracks. See useNarrator for the interface. */
+export function createRecordedNarrator ({ userId, bookId, tracks, onPosition, onEnd, onError }) {
+  const startOf = trackIndex => tracks.slice(0, trackIndex).reduce((sum, track) => sum + track.durationSec, 0)
+  let loaded
+  let rate = 1
+  let turn = 0
+  let isAudible = false
+
+  function load (trackIndex) {
+    if (loaded?.trackIndex === trackIndex) return loaded.sound
+    close()
+    const listeners = {
+      onPosition: seconds => isAudible && onPosition(startOf(trackIndex) + seconds),
+      onEnd () {
+        if (!isAudible) return
+        isAudible = false
+        if (trackIndex + 1 < tracks.length) play(startOf(trackIndex + 1))
+        else onEnd()
+      }
+    }
+    loaded = { trackIndex, sound: mediaUri(userId, bookFilePath(bookId, tracks[trackIndex].file)).then(uri => openSound(uri, listeners)) }
+    return loaded.sound
+  }
+
+  const withSound = act => loaded?.sound.then(act, () => {})
+
+  function close () {
+    withSound(sound => sound.close())
+    loaded = undefined
+  }
+
+  async function play (seconds) {
+    const myTurn = ++turn
+    isAudible = false
+    const trackIndex = tracks.filter((_, index) => startOf(index) <= seconds).length - 1
+    try {
+      const sound = await load(trackIndex)
+      if (myTurn !== turn) return
+      sound.setRate(rate)
+      await sound.playFrom(seconds - startOf(trackIndex))
+      isAudible = myTurn === turn
+      if (!isAudible) sound.pause()
+    } catch {
+      loaded = undefined
+      if (myTurn === turn) onError('noAudio')
+    }
+  }
+
+  function pause () {
+    turn++
+    isAudible = false
+    withSound(sound => sound.pause())
+  }
+
+  return {
+    play,
+    pause,
+    setRate (next) {
+      rate = next
+      withSound(sound => sound.setRate(next))
+    },
+    close () {
+      pause()
+      close()
+    }
+  }
+}

@@ -1,0 +1,31 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useTranslation } from 'react-i18next'
+import { useUser } from '../data/session'
+import { colors, isDark } from '../theme'
+import { ScreenBoundary } from './ScreenBoundary'
+import { linking, screensFor } from './screens'
+import { Tabs } from './Tabs'
+
+const Stack = createNativeStackNavigator()
+
+const theme = {
+  ...DefaultTheme,
+  dark: isDark,
+  colors: { ...DefaultTheme.colors, primary: colors.accentInk, background: colors.ground, card: colors.card, text: colors.ink, border: colors.line }
+}
+
+export function Navigation () {
+  const { t } = useTranslation()
+  const user = useUser()
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}>
+        <Stack.Group navigationKey={user?.id ?? 'nobody'}>
+          {user?.onboarded && <Stack.Screen name='Tabs' component={Tabs} />}
+          {screensFor(user).filter(screen => !screen.tab).map(({ name, component, options }) => <Stack.Screen key={name} name={name} component={component} options={options} />)}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,6 @@
+// Each area lists its screens as `{ name, path, component, tab?, options?, when?, signedOut? }`.
+// `when(user)` leaves a screen out for some users; the server still checks every call.
+
+export { account } from './account'
+
+export { reading } from './reading'

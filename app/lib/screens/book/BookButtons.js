@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Row } from '../../components/layout'
+import { Notice } from '../../components/Notice'
+
+/** Read, Listen and Quiz, or the lock. */
+export function BookButtons ({ book }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const open = screen => () => navigation.navigate(screen, { bookId: book.id })
+  if (book.locked) {
+    return (
+      <>
+        <Notice tone='accent' icon='lock' text={t('common.lockedText')} />
+        <Button icon='crown' title={t('common.seeMembership')} onPress={() => navigation.navigate('Membership')} />
+      </>
+    )
+  }
+  const hasText = book.pageCount > 0
+  return (
+    <>
+      <Row>
+        {hasText && <Button grow kind='plain' icon='headphones' title={t('book.listen')} onPress={open('Listen')} />}
+        {book.quiz && <Button grow kind={hasText ? 'plain' : 'main'} icon='star' title={t('book.quiz')} onPress={open('Quiz')} />}
+      </Row>
+      {hasText && <Button icon='book-open' title={t('book.read')} onPress={open('Reader')} />}
+    </>
+  )
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Cover } from '../../components/books/Cover'
+import { Figure } from '../../components/Figure'
+import { Card, Column, Row } from '../../components/layout'
+import { Screen } from '../../components/Screen'
+import { LevelTag, Tag } from '../../components/Tag'
+import { Text } from '../../components/Text'
+import { useServerData } from '../../data/useServerData'
+import { DASH, formatCount } from '../../i18n/format'
+import { useIsWide } from '../../theme'
+import { AboutBook } from './AboutBook'
+import { BookButtons } from './BookButtons'
+import { ShelfButtons } from './ShelfButtons'
+
+function Availability ({ book }) {
+  const { t } = useTranslation()
+  return (
+    <Row wrap gap='xs'>
+      <LevelTag level={book.level} />
+      {book.memberOnly && <Tag tone='accent' icon={book.locked ? 'lock' : 'lock-open'} text={t('book.memberOnly')} />}
+      <Tag tone='info' icon='book-open' text={t(book.pageCount ? 'book.fullText' : 'book.printOnly')} />
+      {book.hasAudio && <Tag tone='info' icon='headphones' text={t(`listen.voices.${book.narration.voice}`)} />}
+      {book.hasQuiz && <Tag tone='info' icon='star' text={t('book.hasQuiz')} />}
+    </Row>
+  )
+}
+
+export function BookScreen ({ route }) {
+  const { t } = useTranslation()
+  const source = useServerData(`/books/${route.params.bookId}`)
+  const coverWidth = useIsWide() ? 210 : 132
+  return (
+    <Screen source={source} footer={source.data && <BookButtons book={source.data} />}>
+      {book => (
+        <>
+          <Row top gap='l'>
+            <Cover book={book} width={coverWidth} />
+            <Column grow gap='s'>
+              <Text variant='title' lang='en' style={styles.title}>{book.title}</Text>
+              {book.author && <Text variant='small'>{book.author}</Text>}
+              <Availability book={book} />
+            </Column>
+          </Row>
+          <Card>
+            <Row top>
+              <Figure value={book.gradeMin === book.gradeMax ? book.gradeMin : `${book.gradeMin}–${book.gradeMax}`} label={t('book.grades')} />
+              <Figure value={book.wordCount ? formatCount(book.wordCount) : DASH} label={t('book.words')} />
+              <Figure value={book.pageCount ? formatCount(book.pageCount) : DASH} label={t('book.pages')} />
+            </Row>
+          </Card>
+          <ShelfButtons book={book} />
+          <AboutBook book={book} />
+        </>
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  title: { fontSize: 22, lineHeight: 28 }
+})

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next'
+import { AbilityCard } from '../../components/AbilityCard'
+import { Notice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { useUser } from '../../data/session'
+import { useServerData } from '../../data/useServerData'
+import { DASH, formatCount } from '../../i18n/format'
+import { ContinueReading } from './ContinueReading'
+import { Recommended } from './Recommended'
+
+export function PupilHome ({ navigation }) {
+  const { t } = useTranslation()
+  const user = useUser()
+  const stats = useServerData('/me/stats').data
+  const facts = ['weeklyWords', 'booksFinished', 'streak'].map(name => ({ label: t(`home.${name}`), value: stats ? formatCount(stats[name]) : DASH }))
+  return (
+    <Screen width='wide' title={t('home.greeting', { name: user.displayName })}>
+      <AbilityCard ability={user.ability} facts={facts} />
+      {user.placementOpen && <Notice icon='compass' text={t('home.placement')} action={{ title: t('home.takePlacement'), onPress: () => navigation.navigate('Placement') }} />}
+      <ContinueReading />
+      <Recommended />
+    </Screen>
+  )
+}

@@ -1,0 +1,24 @@
+import { levelBand, MAX_ABILITY } from '@reading/rules/ability'
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { BookGrid } from '../../components/books/BookGrid'
+import { Section } from '../../components/layout'
+import { Loaded } from '../../components/Loaded'
+import { Text } from '../../components/Text'
+import { useUser } from '../../data/session'
+import { useServerList } from '../../data/useServerData'
+import { formatLevel } from '../../i18n/format'
+
+export function Recommended () {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const books = useServerList('/books/recommended')
+  const { levelMin, levelMax } = levelBand(useUser().ability)
+  const range = { from: formatLevel(Math.max(0, levelMin)), to: formatLevel(Math.min(MAX_ABILITY, levelMax)) }
+  const empty = { text: t('home.noneRecommended'), action: { title: t('home.browse'), onPress: () => navigation.navigate('Library') } }
+  return (
+    <Section title={t('home.recommended')} action={<Text variant='small'>{t('library.levelRange', range)}</Text>}>
+      <Loaded source={books} empty={empty}>{items => <BookGrid books={items} />}</Loaded>
+    </Section>
+  )
+}

@@ -1,0 +1,84 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { saveProgress } from '../../data/progress'
+import { useReadingTime } from '../../data/useReadingTime'
+import { useNarrator } from '../../narration/useNarrator'
+
+const SAVE_EVERY_SEC = 10
+
+/** Listening goes on where it stopped, unless the reader has since turned to another page. */
+function resumePoint (timeline, { pageIndex, audioPositionSec }, lastPageIndex) {
+  if (audioPositionSec >= Math.floor(timeline.durationSec)) return 0
+  const heardPage = timeline.pageAt(audioPositionSec)
+  const isUnturned = heardPage === pageIndex || (heardPage === lastPageIndex && pageIndex < lastPageIndex && pageIndex >= timeline.pageAt(timeline.startOf(heardPage) - 0.01))
+  return isUnturned ? audioPositionSec : timeline.startOf(pageIndex)
+}
+
+/** The state of the Listen screen, saved as it goes. Only hearing the end writes the last page. */
+export function useListening ({ book, pages, position, onFinished }) {
+  const lastPageIndex = book.pageCount - 1
+  const noteReading = useReadingTime(book)
+  const [movedTo, setMovedTo] = useState()
+  const [rate, setRate] = useState(1)
+  const [trouble, setTrouble] = useState()
+  const savedSec = useRef()
+
+  const { timeline, ...narrator } = useNarrator({
+    book,
+    narration: book.narration,
+    pages,
+    onTrouble: setTrouble,
+    onPosition (at) {
+      noteReading()
+      setMovedTo(at)
+      const saved = savedSec.current
+      if (saved === undefined || Math.abs(at - saved) >= SAVE_EVERY_SEC || timeline.pageAt(at) !== timeline.pageAt(saved)) save(at)
+    },
+    onEnd () {
+      setMovedTo(timeline.durationSec)
+      savedSec.current = timeline.durationSec
+      saveProgress(book, { pageIndex: lastPageIndex, audioPositionSec: Math.ceil(timeline.durationSec) })
+      onFinished()
+    }
+  })
+  const seconds = movedTo ?? resumePoint(timeline, position, lastPageIndex)
+
+  function save (at) {
+    if (at === undefined || at === savedSec.current) return
+    savedSec.current = at
+    // Whole seconds are stored, and rounding down must not fall back into the page before.
+    const pageIndex = timeline.pageAt(at)
+    const audioPositionSec = Math.max(Math.floor(at), Math.ceil(timeline.startOf(pageIndex)))
+    saveProgress(book, pageIndex === lastPageIndex ? { audioPositionSec } : { pageIndex, audioPositionSec })
+  }
+
+  const saveOnLeaving = useEffectEvent(() => save(movedTo))
+  useEffect(() => () => saveOnLeaving(), [])
+
+  function play (from) {
+    setTrouble()
+    narrator.play(from)
+  }
+
+  return {
+    timeline,
+    seconds,
+    rate,
+    trouble,
+    isPlaying: narrator.isPlaying,
+    toggle () {
+      if (!narrator.isPlaying) return play(seconds >= timeline.durationSec ? 0 : seconds)
+      narrator.pause()
+      save(movedTo)
+    },
+    seek (wanted) {
+      const at = Math.max(0, Math.min(wanted, timeline.durationSec - 1))
+      setMovedTo(at)
+      save(at)
+      if (narrator.isPlaying) play(at)
+    },
+    changeRate (next) {
+      setRate(next)
+      narrator.setRate(next)
+    }
+  }
+}

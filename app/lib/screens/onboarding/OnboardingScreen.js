@@ -1,0 +1,63 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Checkbox, Choices } from '../../components/Choices'
+import { Field } from '../../components/Field'
+import { Card } from '../../components/layout'
+import { ErrorNotice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { Text } from '../../components/Text'
+import { api } from '../../data/api'
+import { signOut } from '../../data/leaving'
+import { updateUser } from '../../data/session'
+import { useAction } from '../../data/useAction'
+import { chooseLanguage, LANGUAGES } from '../../i18n'
+import { formatGrade, gradeOptions } from '../../i18n/format'
+import { Placement } from '../placement/Placement'
+import { RoleCards } from './RoleCards'
+
+/** Role, then name and grade, then a student's optional placement. */
+export function OnboardingScreen () {
+  const { t, i18n } = useTranslation()
+  const [role, setRole] = useState()
+  const [displayName, setDisplayName] = useState('')
+  const [grade, setGrade] = useState()
+  const [hasConsent, setHasConsent] = useState(false)
+  const isStudent = role === 'student'
+  const save = useAction(
+    () => api.patch('/me', { role, displayName, locale: i18n.language, grade: isStudent ? grade : null, ...(isStudent && { guardianConsent: hasConsent }) }),
+    { onDone: user => isStudent || updateUser(user) }
+  )
+
+  // The app moves on to Home when it learns of the new record, so that waits for the placement.
+  if (isStudent && save.result) return <Placement onDone={(user = save.result) => updateUser(user)} />
+
+  if (!role) {
+    return (
+      <Screen width='narrow' progress={{ done: 1, total: 2 }} onBack={signOut}>
+        <Text variant='title'>{t('onboarding.who')}</Text>
+        <RoleCards onPick={setRole} />
+        <Choices label={t('common.language')} options={LANGUAGES} value={i18n.language} onChange={chooseLanguage} />
+      </Screen>
+    )
+  }
+
+  const isComplete = displayName.trim() && (!isStudent || (grade !== undefined && hasConsent))
+  const nameError = save.error?.field === 'displayName' ? save.error.message : undefined
+  const footer = (
+    <>
+      <ErrorNotice error={!nameError && save.error} />
+      <Button title={t('common.continue')} disabled={!isComplete} busy={save.isBusy} onPress={save.run} />
+    </>
+  )
+  return (
+    <Screen width='narrow' progress={{ done: 2, total: 2 }} onBack={() => setRole()} footer={footer}>
+      <Text variant='title'>{t('onboarding.aboutYou')}</Text>
+      <Card>
+        <Field label={t('onboarding.name')} hint={t('onboarding.nameHint')} error={nameError} value={displayName} onChangeText={setDisplayName} autoComplete='nickname' />
+        {isStudent && <Choices label={t('common.grade')} options={[...gradeOptions(), { value: null, label: formatGrade(null) }]} value={grade} onChange={setGrade} />}
+      </Card>
+      {isStudent && <Checkbox label={t(grade === null ? 'onboarding.adultConsent' : 'onboarding.consent')} value={hasConsent} onChange={setHasConsent} />}
+    </Screen>
+  )
+}

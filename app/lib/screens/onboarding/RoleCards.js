@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next'
+import { Emblem } from '../../components/EmptyState'
+import { Icon } from '../../components/Icon'
+import { Card, Column, Row } from '../../components/layout'
+import { Text } from '../../components/Text'
+import { colors } from '../../theme'
+
+const ROLES = [
+  { role: 'student', icon: 'book-reader', tone: 'accent' },
+  { role: 'teacher', icon: 'chalkboard-teacher', tone: 'info' },
+  { role: 'institution', icon: 'school', tone: 'good' }
+]
+
+export function RoleCards ({ onPick }) {
+  const { t } = useTranslation()
+  return ROLES.map(({ role, icon, tone }) => (
+    <Card key={role} label={t(`common.roles.${role}`)} onPress={() => onPick(role)}>
+      <Row gap='l'>
+        <Emblem icon={icon} tone={tone} size={68} />
+        <Column grow gap='xs'>
+          <Text variant='strong' style={{ fontSize: 19 }}>{t(`common.roles.${role}`)}</Text>
+          <Text variant='small'>{t(`onboarding.roles.${role}`)}</Text>
+        </Column>
+        <Icon name='chevron-right' size={14} color={colors.softInk} />
+      </Row>
+    </Card>
+  ))
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AbilityCard } from '../../components/AbilityCard'
+import { Button } from '../../components/Button'
+import { ChoiceQuestion } from '../../components/ChoiceQuestion'
+import { Confetti } from '../../components/Confetti'
+import { EmptyState } from '../../components/EmptyState'
+import { Card, Row } from '../../components/layout'
+import { ErrorNotice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { Text } from '../../components/Text'
+import { api } from '../../data/api'
+import { useAction } from '../../data/useAction'
+
+/** The server picks each item from the answers so far, and sets ability after the last. */
+async function advance (answers) {
+  const { item, total } = await api.post('/placement/next', { answers })
+  return item ? { answers, item, total } : { user: await api.post('/placement', { answers }) }
+}
+
+/** The offer, ten questions and the result. `onDone` gets the updated user, or nothing if it was skipped. */
+export function Placement ({ onDone }) {
+  const { t } = useTranslation()
+  const [step, setStep] = useState({})
+  const next = useAction(advance, { onDone: result => setStep(result) })
+  const skip = () => onDone()
+
+  if (step.user) {
+    return (
+      <>
+        <Screen width='narrow' onBack={() => onDone(step.user)} footer={<Button title={t('placement.seeBooks')} onPress={() => onDone(step.user)} />}>
+          <EmptyState icon='flag-checkered' title={t('placement.doneTitle')} text={t('placement.doneText')} />
+          <AbilityCard ability={step.user.ability} />
+        </Screen>
+        <Confetti />
+      </>
+    )
+  }
+
+  if (!step.item) {
+    const buttons = (
+      <>
+        <ErrorNotice error={next.error} />
+        <Button title={t('placement.start')} busy={next.isBusy} onPress={() => next.run([])} />
+        <Button kind='quiet' title={t('placement.skip')} onPress={skip} />
+      </>
+    )
+    return <Screen width='narrow' footer={buttons}><EmptyState icon='compass' title={t('placement.title')} text={t('placement.offer')} /></Screen>
+  }
+
+  const send = answer => next.isBusy || next.run([...step.answers, { itemId: step.item.id, answer }])
+  const buttons = (
+    <>
+      <ErrorNotice error={next.error} />
+      <Row>
+        <Button kind='plain' title={t('placement.dontKnow')} onPress={() => send(null)} />
+        <Button grow title={t('quiz.next')} disabled={step.chosen === undefined} busy={next.isBusy} onPress={() => send(step.chosen)} />
+      </Row>
+    </>
+  )
+  return (
+    <Screen key={step.item.id} title={t('placement.title')} progress={{ done: step.answers.length + 1, total: step.total }} onBack={() => setStep({})} footer={buttons}>
+      <Card><Text variant='reading' lang='en'>{step.item.passage}</Text></Card>
+      <ChoiceQuestion question={step.item} answer={step.chosen} onAnswer={chosen => setStep({ ...step, chosen })} />
+    </Screen>
+  )
+}

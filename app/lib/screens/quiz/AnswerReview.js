@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next'
+import { Option } from '../../components/ChoiceQuestion'
+import { Card, Row, Section } from '../../components/layout'
+import { Tag } from '../../components/Tag'
+import { Text } from '../../components/Text'
+
+/** Each question with its right answer, and the reader's own where that differs. */
+export function AnswerReview ({ quiz, answers, correctIndexes }) {
+  const { t } = useTranslation()
+  return (
+    <Section title={t('quiz.answers')}>
+      {quiz.questions.map(({ id, text, options }, index) => {
+        const [given, right] = [answers[index], correctIndexes[index]]
+        return (
+          <Card key={id}>
+            <Row><Tag tone={given === right ? 'good' : 'bad'} text={t(given === right ? 'quiz.wasRight' : 'quiz.wasWrong', { number: index + 1 })} /></Row>
+            <Text variant='reading' lang='en'>{text}</Text>
+            {given !== right && <Option text={options[given]} tone='bad' icon='times' />}
+            <Option text={options[right]} tone='good' icon='check' />
+          </Card>
+        )
+      })}
+      <Text variant='small' center>{t(`quiz.authors.${quiz.author}`)}</Text>
+    </Section>
+  )
+}

@@ -1,0 +1,64 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
+import { useCallback, useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BookRow } from '../../components/books/BookRow'
+import { Button } from '../../components/Button'
+import { Confetti } from '../../components/Confetti'
+import { EmptyState } from '../../components/EmptyState'
+import { Section } from '../../components/layout'
+import { List } from '../../components/List'
+import { Screen } from '../../components/Screen'
+import { useUnsentWrites, writeQueue } from '../../data/queue'
+import { useServerData, useServerList } from '../../data/useServerData'
+import { AnswerReview } from './AnswerReview'
+import { ScoreCard } from './ScoreCard'
+
+function NextBook ({ after }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const book = useServerList('/books/recommended').data?.find(({ id, locked }) => id !== after.id && !locked)
+  if (!book) return null
+  return (
+    <Section title={t('quiz.nextBook')}>
+      <List><BookRow book={book} onPress={() => navigation.popTo('Book', { bookId: book.id })} /></List>
+    </Section>
+  )
+}
+
+/** Calls `onLeave` when the screen is left, if `isArmed` by then. */
+function useOnLeaving (isArmed, onLeave) {
+  const action = useRef()
+  useEffect(() => { action.current = isArmed ? onLeave : undefined })
+  useFocusEffect(useCallback(() => () => { action.current?.() }, []))
+}
+
+/** Only the server grades, so an attempt that is still queued waits here for its score. */
+export function QuizResult ({ book, sitting, onSeen }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const unsent = useUnsentWrites().find(write => write.id === sitting.attemptId)
+  const attempt = useServerData(!unsent && `/attempts/${sitting.attemptId}`)
+  useOnLeaving(Boolean(attempt.data || unsent?.refusal || attempt.error?.status === 404), onSeen)
+
+  const footer = <Button title={t('quiz.backToBook')} onPress={() => navigation.popTo('Book', { bookId: book.id })} />
+  if (unsent) {
+    const state = unsent.refusal
+      ? { icon: 'exclamation-circle', tone: 'bad', title: t('quiz.notSent'), text: unsent.refusal.message }
+      : { icon: 'paper-plane', title: t('quiz.waitingTitle'), text: t('quiz.waitingText'), action: { kind: 'plain', title: t('sync.sendNow'), onPress: writeQueue.flush } }
+    return <Screen title={book.title} footer={footer}><EmptyState {...state} /></Screen>
+  }
+  return (
+    <>
+      <Screen title={book.title} source={attempt} footer={footer}>
+        {result => (
+          <>
+            <ScoreCard result={result} answers={sitting.answers} />
+            <NextBook after={book} />
+            <AnswerReview quiz={sitting.quiz} answers={sitting.answers} correctIndexes={result.correctIndexes} />
+          </>
+        )}
+      </Screen>
+      {attempt.data?.passed && <Confetti />}
+    </>
+  )
+}

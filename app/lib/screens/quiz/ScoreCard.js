@@ -1,0 +1,58 @@
+import { NEUTRAL_SCORE } from '@reading/rules/ability'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Icon } from '../../components/Icon'
+import { Card, Column, Row } from '../../components/layout'
+import { Tag } from '../../components/Tag'
+import { Text } from '../../components/Text'
+import { formatAbility } from '../../i18n/format'
+import { colors, radius, space } from '../../theme'
+
+const STAR_SCORES = [60, 80, 100]
+
+function reasonOf ({ movedAbility, abilityDelta, passed, score }) {
+  if (!movedAbility) return 'retake'
+  if (abilityDelta > 0) return 'up'
+  if (abilityDelta === 0) return score > NEUTRAL_SCORE ? 'atTop' : 'same'
+  return passed ? 'passedButDown' : 'down'
+}
+
+function AbilityChange ({ result }) {
+  const { t } = useTranslation()
+  const { ability, abilityDelta } = result
+  return (
+    <Column center gap='s' style={styles.ability}>
+      <Text variant='small'>{t('common.ability')}</Text>
+      <Row gap='m' testID='abilityChange'>
+        {abilityDelta !== 0 && <Text variant='heading' tone='plain'>{formatAbility(ability - abilityDelta)}</Text>}
+        {abilityDelta !== 0 && <Icon name='arrow-right' size={14} color={colors.softInk} />}
+        <Text variant='figure'>{formatAbility(ability)}</Text>
+        {abilityDelta !== 0 && <Tag tone={abilityDelta > 0 ? 'good' : 'bad'} text={`${abilityDelta > 0 ? '+' : '−'}${formatAbility(Math.abs(abilityDelta))}`} />}
+      </Row>
+      <Text variant='small' center>{t(`quiz.reasons.${reasonOf(result)}`, { score: NEUTRAL_SCORE })}</Text>
+    </Column>
+  )
+}
+
+export function ScoreCard ({ result, answers }) {
+  const { t } = useTranslation()
+  const stars = STAR_SCORES.filter(score => result.score >= score).length
+  const right = answers.filter((answer, index) => answer === result.correctIndexes[index]).length
+  return (
+    <Card style={styles.card}>
+      <Row>{STAR_SCORES.map((score, index) => <Icon key={score} name='star' size={index === 1 ? 56 : 40} color={index < stars ? colors.accent : colors.line} />)}</Row>
+      <Text variant='title' center>{t(`quiz.cheers.${stars}`)}</Text>
+      <Column center gap='xs'>
+        <Text variant='figure' testID='score' style={styles.score}>{result.score}</Text>
+        <Text tone='plain'>{t('quiz.rightCount', { right, total: answers.length })}</Text>
+      </Column>
+      <AbilityChange result={result} />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingTop: space.xl },
+  score: { fontSize: 60, lineHeight: 66 },
+  ability: { alignSelf: 'stretch', backgroundColor: colors.ground, borderRadius: radius.m, padding: space.m }
+})

@@ -1,0 +1,28 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { toast } from '../../components/dialogs'
+import { useServerList } from '../../data/useServerData'
+import { DEFAULT_WORD_BOOK, saveWord } from '../../data/words'
+
+/** Adds a word, with the meaning that it has here, to a word book; a reader with several picks one. */
+export function AddWord ({ word, meaning, onAdded }) {
+  const { t } = useTranslation()
+  const wordBooks = useServerList('/word-books').data ?? []
+  const [wordBookId, setWordBookId] = useState(DEFAULT_WORD_BOOK)
+
+  async function add () {
+    await saveWord(wordBookId, word, { definition: meaning.definition, phonetic: meaning.phonetic })
+    toast(t('word.added', { word }))
+    onAdded()
+  }
+
+  const options = wordBooks.map(({ id, name }) => ({ value: id, label: name ?? t('word.defaultBook') }))
+  return (
+    <>
+      {options.length > 1 && <Choices hideLabel label={t('word.whichBook')} options={options} value={wordBookId} onChange={setWordBookId} />}
+      <Button icon='plus' title={t('word.add')} onPress={add} />
+    </>
+  )
+}

@@ -1,0 +1,79 @@
+import { chapterAt } from '@reading/rules/pages'
+import { useCallback, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ContentsSheet } from '../../components/books/ContentsSheet'
+import { FinishedSheet } from '../../components/books/FinishedSheet'
+import { HearPageButton } from '../../components/books/HearPageButton'
+import { Button, IconButton } from '../../components/Button'
+import { Row } from '../../components/layout'
+import { Spinner } from '../../components/Loaded'
+import { ErrorNotice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { saveProgress } from '../../data/progress'
+import { useReadingTime } from '../../data/useReadingTime'
+import { useKeys } from '../../device/keys'
+import { FontSizeBar, useFontSize } from './FontSizeBar'
+import { Leaf } from './Leaf'
+import { WordSheet } from './WordSheet'
+
+const BUTTON_SIZE = 52
+
+/** An open book. Every turn is saved, and opening it saves nothing. */
+export function Reader ({ book, position, pageAt, textError, reloadText }) {
+  const { t } = useTranslation()
+  const [pageIndex, setPageIndex] = useState(position.pageIndex)
+  const [panel, setPanel] = useState()
+  const [tapped, setTapped] = useState()
+  const fontSize = useFontSize(book)
+  const noteReading = useReadingTime(book)
+  const page = pageAt(pageIndex)
+  const isLast = pageIndex === book.pageCount - 1
+  const closePanel = () => setPanel()
+
+  function turnTo (index) {
+    if (index < 0) return
+    setPageIndex(index)
+    noteReading()
+    saveProgress(book, { pageIndex: index })
+  }
+
+  function finish () {
+    turnTo(pageIndex)
+    setPanel('finished')
+  }
+
+  const back = () => turnTo(pageIndex - 1)
+  const forward = () => page && (isLast ? finish() : turnTo(pageIndex + 1))
+  useKeys({ ArrowLeft: back, ArrowRight: forward })
+
+  const tapWord = useCallback(word => {
+    noteReading()
+    setTapped(word)
+  }, [noteReading])
+
+  const actions = (
+    <Row gap='xs'>
+      {book.chapters.length > 1 && <IconButton icon='list-ul' label={t('reader.contents')} onPress={() => setPanel('contents')} />}
+      <IconButton icon='font' label={t('reader.fontSize')} onPress={() => setPanel(panel === 'font' ? undefined : 'font')} />
+    </Row>
+  )
+  const footer = (
+    <>
+      {panel === 'font' && <FontSizeBar fontSize={fontSize} />}
+      <Row>
+        <IconButton kind='plain' size={BUTTON_SIZE} icon='arrow-left' label={t('reader.previous')} disabled={pageIndex === 0} onPress={back} />
+        <HearPageButton book={book} page={page} pageIndex={pageIndex} size={BUTTON_SIZE} />
+        <Button grow icon={isLast ? 'flag-checkered' : 'arrow-right'} title={t(isLast ? 'reader.finish' : 'reader.next')} disabled={!page} onPress={forward} />
+      </Row>
+    </>
+  )
+  return (
+    <Screen scroll={false} hideSync title={chapterAt(book.chapters, pageIndex)?.title ?? book.title} progress={{ done: pageIndex + 1, total: book.pageCount }} actions={actions} footer={footer}>
+      {page && <Leaf key={pageIndex} bookId={book.id} page={page} fontSize={fontSize} markedWord={tapped} onWordPress={tapWord} onBack={back} onForward={forward} />}
+      {!page && (textError ? <ErrorNotice error={textError} onRetry={reloadText} /> : <Spinner />)}
+      {tapped && <WordSheet book={book} tapped={tapped} onClose={() => setTapped()} />}
+      {panel === 'contents' && <ContentsSheet chapters={book.chapters} pageIndex={pageIndex} onPick={turnTo} onClose={closePanel} />}
+      {panel === 'finished' && <FinishedSheet book={book} onClose={closePanel} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,32 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import * as SplashScreen from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, useState } from 'react'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { DialogHost } from '../components/dialogs'
+import { queryClient } from '../data/queryClient'
+import { Navigation } from '../navigation/Navigation'
+import { isDark } from '../theme'
+import { startApp } from './startApp'
+
+SplashScreen.preventAutoHideAsync()
+
+let starting
+
+export function App () {
+  const [isReady, setIsReady] = useState(false)
+  useEffect(() => {
+    starting ??= startApp()
+    starting.then(() => setIsReady(true)).finally(SplashScreen.hide)
+  }, [])
+  if (!isReady) return null
+  return (
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+        <Navigation />
+        <DialogHost />
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  )
+}

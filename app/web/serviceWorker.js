@@ -1,0 +1,35 @@
+/* global self, caches, BUILD */
+// Keeps the app itself on the device, so that it starts offline. The build prepends BUILD.
+// API answers are never kept here: they belong to one user, and lib/data stores them.
+
+const SHELL = new URL('./', self.location).href
+
+self.addEventListener('install', event => {
+  event.waitUntil(caches.open(BUILD.id).then(cache => cache.addAll([SHELL, ...BUILD.files])).then(() => self.skipWaiting()))
+})
+
+self.addEventListener('activate', event => {
+  event.waitUntil(caches.keys()
+    .then(names => Promise.all(names.filter(name => name !== BUILD.id).map(name => caches.delete(name))))
+    .then(() => self.clients.claim()))
+})
+
+self.addEventListener('fetch', event => {
+  const { request } = event
+  if (request.method !== 'GET' || !request.url.startsWith(SHELL)) return
+  event.respondWith(request.mode === 'navigate' ? openShell() : keptOrFetched(request))
+})
+
+// A weak network must not hold up the start, and a good one should bring a new release at once.
+const openShell = () => fetch(SHELL, { signal: AbortSignal.timeout(2000) })
+  .then(response => response.ok ? response : Promise.reject(new Error(response.statusText)))
+  .catch(() => caches.match(SHELL, { ignoreVary: true }))
+
+async function keptOrFetched (request) {
+  const cache = await caches.open(BUILD.id)
+  const kept = await cache.match(request, { ignoreVary: true })
+  if (kept) return kept
+  const response = await fetch(request)
+  if (response.status === 200) await cache.put(request, response.clone())
+  return response
+}
