@@ -29,7 +29,15 @@ export function withQuery (path, values) {
   return query ? `${path}${path.includes('?') ? '&' : '?'}${query}` : path
 }
 
-/** One call to the backend. `body` is JSON or a FormData. Throws an ApiError. */
+/** A multipart body. The file goes last, after the fields that describe it. */
+export function formOf (fields, { part, name }) {
+  const form = new FormData()
+  for (const [key, value] of Object.entries(fields)) if (value !== undefined && value !== null) form.append(key, String(value))
+  form.append('file', part, name)
+  return form
+}
+
+/** One call to the backend. `body` is JSON or a FormData. It resolves to the JSON answer, or the Response if that is a file. Throws an ApiError. */
 export async function request (method, path, { body, token, headers, timeoutMs } = {}) {
   const isForm = body instanceof FormData
   const isJson = body !== undefined && !isForm
@@ -44,7 +52,7 @@ export async function request (method, path, { body, token, headers, timeoutMs }
       body: isJson ? JSON.stringify(body) : body,
       signal: abort.signal
     })
-    answer = response.headers.get('content-type')?.includes('json') ? await response.json() : undefined
+    answer = response.headers.get('content-type')?.includes('json') ? await response.json() : response
   } catch {
     throw new ApiError(0)
   } finally {
@@ -54,6 +62,6 @@ export async function request (method, path, { body, token, headers, timeoutMs }
   if (serverTime) noteServerTime(serverTime, askedAt)
   // Without our header, a 200 is a Wi-Fi login page and not an answer.
   else if (response.ok) throw new ApiError(0)
-  if (!response.ok) throw new ApiError(response.status, answer)
+  if (!response.ok) throw new ApiError(response.status, answer === response ? undefined : answer)
   return answer
 }

@@ -4,21 +4,15 @@ import { formPart, removeFile } from '../device/files'
 import { newId } from '../device/ids'
 import { callAs } from './api'
 import { createWriteQueue } from './createWriteQueue'
+import { formOf } from './http'
 import { refreshServerData } from './queryClient'
 import { currentUser, useUser } from './session'
 import { useStore } from './store'
 
-async function formOf ({ userId, body, file }) {
-  const form = new FormData()
-  for (const [name, value] of Object.entries(body)) if (value !== undefined && value !== null) form.append(name, String(value))
-  form.append('file', await formPart(userId, file), file.split('/').pop())
-  return form
-}
-
 export const writeQueue = createWriteQueue({
   storage: AsyncStorage,
   async send (write) {
-    const body = write.file ? await formOf(write) : write.body
+    const body = write.file ? formOf(write.body, { part: await formPart(write.userId, write.file), name: write.file.split('/').pop() }) : write.body
     await callAs(write.userId, write.method, write.path, { body, headers: { 'Idempotency-Key': write.id } })
   },
   async onGone (write) {

@@ -1,0 +1,20 @@
+import { getDocumentAsync } from 'expo-document-picker'
+import { File, Paths } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+
+/** Lets the user choose a file. It resolves to `{ name, size, part }`, `part` being for a FormData, or to null. */
+export async function pickDocument () {
+  const asset = (await getDocumentAsync()).assets?.[0]
+  if (!asset) return null
+  // The upload carries the name of the file on disk, and the picker's copy has a random one.
+  const part = new File(Paths.cache, asset.name)
+  await new File(asset.uri).move(part, { overwrite: true })
+  return { name: asset.name, size: asset.size, part }
+}
+
+/** Hands a fetched file to the user, through the share sheet. */
+export async function saveDocument (name, response) {
+  const file = new File(Paths.cache, name)
+  file.write(new Uint8Array(await response.arrayBuffer()))
+  await shareAsync(file.uri)
+}
