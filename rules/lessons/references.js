@@ -1,3 +1,6 @@
+/** A picture of the book, as a slide refers to it. */
+export const bookPicture = file => file ? { source: 'book', file, alt: '' } : null
+
 /** The indexes of the book's pages that the slides show whole, rising. */
 export const shownPages = courseware => [...new Set(
   courseware.slides.filter(slide => slide.kind === 'page').map(slide => slide.pageIndex)

@@ -43,7 +43,7 @@ test('a picture book gets a picture walk, its own words and sentences, and promp
   const words = plan.keyPoints.words.map(({ word }) => word)
   assert.match(plan.keyPoints.words[words.indexOf('ladder')].meaning, /梯/)
   assert.ok(words.length >= 5 && !words.includes('rabbit') && !words.includes('rose'), words.join())
-  assert.match(plan.analysis.what, /Rabbit、Rose|Rose、Rabbit/)
+  assert.match(plan.analysis.what, /Rabbit, Rose|Rose, Rabbit/)
   assert.equal(countPrompts(plan.analysis.why), 1)
   assert.equal(slideOf(lesson, 'order').items.length, 4)
 })

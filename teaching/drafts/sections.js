@@ -1,11 +1,11 @@
 import { isUnwritten, prompt } from '@reading/rules/lessons/prompts'
 import { pageNumbers } from '@reading/rules/lessons/references'
+import { PASS_SCORE } from '@reading/rules/quiz'
 import { bestFirst, joinLines } from './lists.js'
 import { spanOf, storyMap } from './slides/questions.js'
 import { irregularPasts } from './text/passage.js'
 import { cite } from './text/sentences.js'
 
-const PASS_MARK = 60
 const LONG_SENTENCE = 18
 const LONGEST_BLURB = 600
 
@@ -25,7 +25,7 @@ export function homeworkFor (lesson, hasQuiz) {
     basic: say.homework.basic({ pages: isWholeBook || !passage.pages.length ? null : pageNumbers(spanOf(passage.pages)), recordPage: recordPage + 1, setsQuiz }),
     further: say.homework.further({ level, words: keyWords.slice(0, 3).map(({ word }) => word) }),
     challenge: say.homework.challenge({ level, frame: patterns[0]?.frame, isStory: passage.isStory, hero: passage.characters[0] }),
-    requirements: { needsRead: endsBook && passage.pages.length > 0, minScore: setsQuiz ? PASS_MARK : null, recordPages: recordPage === undefined ? [] : [recordPage] }
+    requirements: { needsRead: endsBook && passage.pages.length > 0, minScore: setsQuiz ? PASS_SCORE : null, recordPages: recordPage === undefined ? [] : [recordPage] }
   }
 }
 

@@ -1,3 +1,4 @@
+import { bookPicture } from '@reading/rules/lessons/references'
 import { pagePictures, pageText } from '@reading/rules/pages'
 import { bestFirst, evenRuns, joinLines } from '../lists.js'
 import { cite, lengthFit } from '../text/sentences.js'
@@ -7,9 +8,6 @@ const MOST_ECHO_LINES = 6
 const MINUTES_PER_STOP = 1.7
 
 const keyWordsOn = (keyWords, isHere) => keyWords.filter(word => word.examples.some(use => isHere(use.sentence)))
-
-/** A picture of the book, as a slide refers to it. */
-export const bookPicture = file => file ? { source: 'book', file, alt: '' } : null
 
 /** A card for each key word, with the book's sentence and that page's picture. */
 export const wordCards = ({ keyWords, passage, say }) => keyWords.map(({ word, phonetic, meaning, examples: [{ sentence, word: written }] }) => ({

@@ -6,7 +6,7 @@ import { around, lengthFit, senseOf } from './sentences.js'
 
 const WORTH = { noun: 0.4, verb: 0.4, adjective: 0.4, adverb: -0.8 }
 const GRAMMAR_WORDS = new Set(wordsOf(`be have do get let can could will would shall should may might must ought not very too also just only even
-  here there then now else ever never still yet such own other same more most much many well quite rather one way thing lot upon say`))
+  here there then now else ever never still yet such own other same more most much many well quite rather one way thing lot upon say put make take farther further fewer less least`))
 // Classics are full of these, and no school wants them drilled.
 const NOT_FOR_DRILLS = new Set(wordsOf('rum gin beer ale brandy whisky whiskey liquor drunk drunken tobacco cigar cigarette opium damn curse hell corpse murder slay stab naked breast bosom ass cock gay queer savage negro'))
 const SPEECH_TAG = /["”’] (?:\S+ )?$/
@@ -79,7 +79,7 @@ function withOwnSentences (words) {
 export function chooseKeyWords (vocabulary, { level, title, count, entryOf }) {
   const inTitle = new Set(wordsOf(title).map(wordKey).map(key => entryOf(key)?.base ?? key))
   const newness = word => word.level < level ? (word.level - level) * 1.1 : -Math.max(0, word.level - Math.min(level + 4, BEYOND_SCHOOL)) * 0.45
-  const worth = word => newness(word) + Math.log2(Math.min(word.count, 6)) + (inTitle.has(word.word) && word.level > level - 1 ? 1.5 : 0) + WORTH[word.partOfSpeech] - word.doubt * 0.6 + word.examples[0].fit
+  const worth = word => newness(word) + Math.log2(Math.min(word.count, 6)) * (word.level < level ? 0.6 : 1) + (inTitle.has(word.word) && word.level > level - 1 ? 1.5 : 0) + WORTH[word.partOfSpeech] - word.doubt * 0.6 + word.examples[0].fit
   const chosen = takeCompatible(bestFirst(vocabulary, worth), count, differ)
   return bestFirst(withOwnSentences(bestFirst(chosen, word => -word.examples.length)), word => -word.examples[0].sentence.position)
 }

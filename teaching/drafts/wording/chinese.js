@@ -1,5 +1,6 @@
 const sentence = (...parts) => parts.filter(Boolean).join('')
-const list = items => items.join('、')
+// The items are English, and a line cannot break between English words joined by 、.
+const list = items => items.join(', ')
 
 const EXERCISES = {
   match: slide => `词义配对：${list(slide.pairs.map(pair => pair.left))}。`,

@@ -12,6 +12,8 @@ export const question = {
     text(slide.question, asked, { size: 40, look: 'card', align: 'center' })
     if (slide.answer) text(slide.answer, answered, { look: 'answer', align: 'center', click: 1 })
   },
+  // An open question about a picture is talk, and the sheet has no pictures.
+  isOral: slide => Boolean(slide.picture) && !slide.answer,
   task: (slide, { text, ruled }) => [...text(slide.question), ...ruled()],
   key: slide => slide.answer
 }
@@ -31,8 +33,8 @@ export const choice = {
 
 export const storyMap = {
   draw ({ parts }, { box, texts }) {
-    const boxes = equalRows(box, parts.length).map(row => columns(row, [1, 3.4]))
-    texts(parts.map(part => part.label), boxes.map(([label]) => label), { size: 28, look: 'accent', align: 'right' })
+    const boxes = equalRows(box, parts.length).map(row => columns(row, [1, 2.5]))
+    texts(parts.map(part => part.label), boxes.map(([label]) => label), { size: 24, look: 'accent', align: 'right' })
     texts(parts.map(part => part.text), boxes.map(([, told]) => told), { size: 28, look: 'card' }, index => ({ click: parts[index].text && index + 1 }))
   },
   task: (slide, { grid }) => grid([1, 3], slide.parts.map(part => [part.label, '']), ROOM_TO_WRITE),

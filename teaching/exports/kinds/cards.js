@@ -26,9 +26,9 @@ const matchLetters = slide => slide.pairs.map((_, id) => letterAt(cardsOf(slide)
 
 export const match = {
   draw (slide, { box, texts }) {
-    const boxes = equalRows(box, slide.pairs.length).map(row => columns(row, [5, 1, 6]))
-    texts(slide.pairs.map(pair => pair.left), column(boxes, 0), { look: 'card' })
-    texts(matchLetters(slide), column(boxes, 1), ANSWER, oneByOne)
+    const boxes = equalRows(box, slide.pairs.length).map(row => columns(row, [1, 5, 6]))
+    texts(slide.pairs.map(pair => pair.left), column(boxes, 1), { look: 'card' })
+    texts(matchLetters(slide), column(boxes, 0), ANSWER, oneByOne)
     texts(letteredCards(slide), column(boxes, 2), { look: 'card' })
   },
   task: (slide, { grid }) => grid([1, 1], letteredCards(slide).map((card, index) => [`${BRACKETS}  ${index + 1}. ${slide.pairs[index].left}`, card])),

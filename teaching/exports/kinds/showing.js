@@ -1,9 +1,9 @@
 import { pageText } from '@reading/rules/pages'
 import { printable } from '../printable.js'
-import { WHOLE_SLIDE, equalColumns, columns, equalRows, rows } from '../slides/layout.js'
+import { PAGE_NUMBER, WHOLE_SLIDE, columns, equalColumns, equalRows, rows } from '../slides/layout.js'
 
 const MOST_PICTURES = 3
-const SHORT_PAGE = 220
+const SHORT_PAGE = 110
 
 const numbered = lines => lines.map((line, index) => `${index + 1}. ${line}`)
 
@@ -23,10 +23,11 @@ export const page = {
     const shown = printable(await loadPage(slide.pageIndex)) ?? { blocks: [] }
     const words = pageText(shown)
     const pictures = shown.blocks.filter(block => block.kind === 'picture').slice(0, MOST_PICTURES)
-    const [left, right] = words ? columns(box, words.length > SHORT_PAGE ? [2, 3] : [3, 2]) : [box]
+    const [left, right] = words ? columns(box, words.length > SHORT_PAGE ? [4, 5] : [3, 2]) : [box]
     const frames = equalColumns(left, pictures.length)
     for (const [index, { file, alt }] of pictures.entries()) await picture({ source: 'book', file, alt }, frames[index])
     if (words) text(words, pictures.length ? right : box, { size: 40, look: 'card', click: slide.textHidden && 1 })
+    text(`p. ${slide.pageIndex + 1}`, PAGE_NUMBER, { size: 16, align: 'right' })
   }
 }
 
@@ -47,7 +48,7 @@ export const echo = {
 export const text = {
   async draw (slide, canvas) {
     if (!slide.text) return canvas.picture(slide.picture, slide.title ? canvas.box : WHOLE_SLIDE)
-    canvas.text(slide.text, await canvas.besidePicture(slide.picture, canvas.box), { size: 34, look: 'card' })
+    canvas.text(slide.text, await canvas.besidePicture(slide.picture, canvas.box), { size: 40, look: 'card' })
   }
 }
 

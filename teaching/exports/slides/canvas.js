@@ -1,5 +1,5 @@
 import sharp from 'sharp'
-import { TEXT_INSET, columns, contained, fittingSize } from './layout.js'
+import { PARAGRAPH_GAP, TEXT_INSET, columns, contained, fittingSize } from './layout.js'
 import { revealName } from './reveals.js'
 
 const LARGEST_PICTURE = 1600
@@ -25,14 +25,16 @@ export function canvasOf (sheet, loadPicture) {
   /** A text box. With `click`, it appears at that click of the slide show. */
   function text (content, box, { size = 32, look = 'plain', click, ...style } = {}) {
     if (!content && look === 'plain') return
+    const fontSize = fittingSize(content, box, size)
     sheet.addText(content, {
       ...box,
-      fontSize: fittingSize(content, box, size),
+      fontSize,
+      paraSpaceAfter: content.includes('\n') ? Math.floor(fontSize * PARAGRAPH_GAP) : 0,
       lang: /\p{Script=Han}/u.test(content) ? 'zh-CN' : 'en-GB',
       color: COLOURS.ink,
       valign: 'middle',
       align: 'left',
-      margin: TEXT_INSET * 72,
+      margin: [TEXT_INSET.side, TEXT_INSET.side, TEXT_INSET.top, TEXT_INSET.top].map(inches => inches * 72),
       ...(click && { objectName: revealName(click) }),
       ...LOOKS[look],
       ...style

@@ -8,7 +8,7 @@ import { BODY, BODY_WITHOUT_HEADING, HEADING } from './layout.js'
 import { withReveals } from './reveals.js'
 
 const MASTER = 'Lesson'
-const CREDITS = { x: 0.5, y: 7.02, w: 12.3, h: 0.42 }
+const CREDITS = { x: 0.5, y: 7.02, w: 10.6, h: 0.42 }
 
 function newDeck (title) {
   const deck = Object.assign(new PptxGenJS(), { layout: 'LAYOUT_WIDE', title, subject: '', author: '', company: '', theme: { headFontFace: 'Arial', bodyFontFace: 'Arial' } })

@@ -3,7 +3,9 @@ export const WHOLE_SLIDE = { x: 0, y: 0, w: 13.333, h: 7.5 }
 export const HEADING = { x: 0.6, y: 0.3, w: 12.13, h: 0.95 }
 export const BODY = { x: 0.6, y: 1.4, w: 12.13, h: 5.6 }
 export const BODY_WITHOUT_HEADING = { x: 0.6, y: 0.5, w: 12.13, h: 6.5 }
-export const TEXT_INSET = 0.1
+export const TEXT_INSET = { side: 0.18, top: 0.05 }
+export const PARAGRAPH_GAP = 0.3
+export const PAGE_NUMBER = { x: 11.2, y: 7.02, w: 1.53, h: 0.42 }
 
 const GAP = 0.15
 const SMALLEST_FONT = 6
@@ -22,8 +24,8 @@ export const rows = (box, shares) => divide(box, shares, 'y', 'h')
 /** A box cut into columns of these relative widths. */
 export const columns = (box, shares) => divide(box, shares, 'x', 'w')
 
-/** A row for each of `count` things. Fewer than four keep the height of four. */
-export const equalRows = (box, count) => rows(box, Array(Math.max(count, 4)).fill(1)).slice(0, count)
+/** A row for each of `count` things. Fewer than three keep the height of three. */
+export const equalRows = (box, count) => rows(box, Array(Math.max(count, 3)).fill(1)).slice(0, count)
 
 /** A column for each of `count` things. */
 export const equalColumns = (box, count) => columns(box, Array(count).fill(1))
@@ -52,8 +54,9 @@ function countLines (wordWidths, lineWidth) {
 /** The largest font size at which a text fits its box. PowerPoint shrinks text only once it is edited. */
 export function fittingSize (text, box, largest) {
   const paragraphs = text.split('\n').map(line => (line.match(/[\u0021-\u2E7F]+ ?|./gsu) ?? []).map(emsOf))
-  const [width, height] = [box.w, box.h].map(length => (length - 2 * TEXT_INSET) * 72)
-  const fits = size => paragraphs.reduce((sum, words) => sum + countLines(words, width / size), 0) * size * LINE_HEIGHT <= height
+  const [width, height] = [box.w - 2 * TEXT_INSET.side, box.h - 2 * TEXT_INSET.top].map(length => length * 72)
+  const emsHigh = size => paragraphs.reduce((sum, words) => sum + countLines(words, width / size) * LINE_HEIGHT + PARAGRAPH_GAP, 0)
+  const fits = size => emsHigh(size) * size <= height
   let size = largest
   while (size > SMALLEST_FONT && !fits(size)) size--
   return size

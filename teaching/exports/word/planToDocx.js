@@ -5,6 +5,8 @@ import { EXPORT_WORDING } from '../wording.js'
 import { table, wordFile, wordParts } from './parts.js'
 
 const CELL_TEXT = { size: 19 }
+// Word cuts off a row that may not split and is taller than a page.
+const fitsAPage = text => text.length + 20 * text.split('\n').length < 500
 const ROOM_TO_WRITE = { value: 1700, rule: 'atLeast' }
 
 const numbersOf = (ids, entries) => numberRuns(entries.flatMap((entry, index) => ids.includes(entry.id) ? [index + 1] : []))
@@ -44,12 +46,13 @@ function procedure ({ plan, slides, say, lines, labelCell }) {
   const row = stage => {
     const shown = numbersOf(stage.slideIds, slides)
     const checked = numbersOf(stage.objectiveIds, plan.objectives)
-    return [
+    const cells = [
       [...lines(stage.title, { ...CELL_TEXT, bold: true }), ...lines([say.minutes(stage.minutes), shown && say.slides(shown), checked && say.checks(checked)].filter(Boolean).join('\n'), CELL_TEXT)],
       lines(stage.teacher, CELL_TEXT),
       lines(stage.pupils, CELL_TEXT),
       [...lines(stage.purpose, { ...CELL_TEXT, label: say.purpose }), ...lines(stage.check, { ...CELL_TEXT, label: say.check })]
     ]
+    return { cells, cantSplit: [stage.teacher, stage.pupils, stage.purpose + stage.check].every(fitsAPage) }
   }
   return [table([14, 44, 18, 24], [{ tableHeader: true, cells: say.columns.map(labelCell) }, ...plan.stages.map(row)])]
 }

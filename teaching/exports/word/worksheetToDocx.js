@@ -31,7 +31,7 @@ export function worksheetToDocx (source) {
   const { title, locale, slides } = withoutPrompts(printable(source))
   const say = EXPORT_WORDING[locale]
   const parts = wordParts(say)
-  const tasks = slides.filter(slide => KINDS[slide.kind].task && !ACTIVITIES[slide.kind].problems(slide).length)
+  const tasks = slides.filter(slide => KINDS[slide.kind].task && !KINDS[slide.kind].isOral?.(slide) && !ACTIVITIES[slide.kind].problems(slide).length)
   const sheet = sheetOf(parts)
 
   const questions = tasks.flatMap((slide, index) => [
