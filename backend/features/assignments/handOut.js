@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto'
+
+// Keeps a statement under both databases' limits on bound values.
+const ROWS_PER_INSERT = 1000
+
+async function insertAll (db, table, rows, onConflict) {
+  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
+    await db.insertInto(table).values(rows.slice(from, from + ROWS_PER_INSERT)).onConflict(onConflict).execute()
+  }
+}
+
+/** A Map from each pupil who has been given an assignment, in the class or not, to their books. */
+export async function booksHandedOut ({ db }, assignmentId) {
+  const rows = await db.selectFrom('submissions').innerJoin('submission_books', 'submissionId', 'submissions.id')
+    .select(['userId', 'bookId']).where('assignmentId', '=', assignmentId).orderBy('position').execute()
+  return rows.reduce((books, { userId, bookId }) => books.set(userId, [...books.get(userId) ?? [], bookId]), new Map())
+}
+
+/**
+ * Gives each pupil in `booksByPupil` a submission with exactly those books. Extensions, comments and
+ * accepted retakes stay as they were.
+ */
+export async function handOut ({ db }, { id: assignmentId, quizIds, recordPages }, booksByPupil) {
+  const userIds = [...booksByPupil.keys()]
+  if (!userIds.length) return
+  await insertAll(db, 'submissions', userIds.map(userId => ({ id: randomUUID(), assignmentId, userId })), conflict => conflict.doNothing())
+  const theirs = db.selectFrom('submissions').select('id').where('assignmentId', '=', assignmentId).where('userId', 'in', userIds)
+  const dropped = await db.deleteFrom('submission_books').where('submissionId', 'in', theirs).returningAll().execute()
+  const accepted = dropped.filter(row => row.retakeAccepted)
+  const rows = (await theirs.select('userId').execute()).flatMap(({ id, userId }) => booksByPupil.get(userId).map((bookId, position) => ({
+    submissionId: id,
+    bookId,
+    position,
+    quizId: quizIds[bookId] ?? null,
+    recordPages: recordPages[bookId] ?? [],
+    retakeAccepted: accepted.some(row => row.submissionId === id && row.quizId === quizIds[bookId])
+  })))
+  await insertAll(db, 'submission_books', rows, conflict => conflict.doNothing())
+}

@@ -1,0 +1,35 @@
+import { levelBand } from '@reading/rules/ability'
+import { chooseBook } from '@reading/rules/assignments'
+import { isLocked } from '@reading/rules/entitlement'
+import { openToClass } from './classBooks.js'
+import { entitlementsOf } from './entitlements.js'
+import { groupedBy } from './groupedBy.js'
+
+// More than a pupil reads at one tenth of a level, and few enough to load from a catalog of any size.
+const SHORTLIST_PER_LEVEL = 60
+
+const shortlist = (db, org, levelMax) => db.selectFrom(
+  db.selectFrom('books').select(['id', 'level', 'gradeMin', 'gradeMax', 'wordCount', 'memberOnly', 'pack'])
+    .select(eb => eb.fn.agg('row_number').over(over => over.partitionBy('level').orderBy('memberOnly').orderBy('wordCount').orderBy('id')).as('place'))
+    .where('hasQuiz', '=', true).where('pageCount', '>', 0).where('level', '<=', levelMax).where(openToClass(org, 'orgId')).as('ranked')
+).selectAll().where('place', '<=', SHORTLIST_PER_LEVEL).orderBy('level').orderBy('place').execute()
+
+/** The books that these pupils have finished or been quizzed on, or have been set in work that is not yet due. */
+const spentBooks = ({ db, clock }, userIds) => db.selectFrom('shelf_items').select(['userId', 'bookId']).where('userId', 'in', userIds).where('status', '=', 'finished')
+  .union(db.selectFrom('attempts').select(['userId', 'bookId']).where('userId', 'in', userIds))
+  .union(db.selectFrom('submissions').innerJoin('submission_books', 'submissionId', 'submissions.id').innerJoin('assignments', 'assignments.id', 'assignmentId')
+    .select(['userId', 'bookId']).where('userId', 'in', userIds).where('startsAt', 'is not', null).where('dueAt', '>', clock.now()))
+  .execute()
+
+/** A Map from each pupil to an unread book with a quiz that they can open, or to undefined when none is easy enough. */
+export async function proposeBooks (context, org, userIds) {
+  if (!userIds.length) return new Map()
+  const pupils = await context.db.selectFrom('users').select(['id', 'ability', 'grade']).where('id', 'in', userIds).execute()
+  const books = await shortlist(context.db, org, levelBand(Math.max(...pupils.map(pupil => pupil.ability))).levelMax)
+  const spentBy = groupedBy(await spentBooks(context, userIds), 'userId')
+  const entitlementOf = await entitlementsOf(context, userIds)
+  return new Map(pupils.map(pupil => {
+    const [spent, entitlement] = [new Set(spentBy(pupil.id).map(row => row.bookId)), entitlementOf(pupil.id)]
+    return [pupil.id, chooseBook(books.filter(book => !spent.has(book.id) && !isLocked(book, entitlement)), pupil)?.id]
+  }))
+}

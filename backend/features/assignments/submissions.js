@@ -1,0 +1,57 @@
+import { isLocked } from '@reading/rules/entitlement'
+import { deriveSubmission } from '@reading/rules/submissions'
+import { entitlementsOf } from './entitlements.js'
+import { groupedBy } from './groupedBy.js'
+
+/** A query of the submissions whose pupils are still in the class, joined to their assignments. */
+export const currentSubmissions = db => db.selectFrom('submissions')
+  .innerJoin('assignments', 'assignments.id', 'submissions.assignmentId')
+  .where(({ exists, selectFrom }) => exists(selectFrom('org_members').select('org_members.userId').where('org_members.isStaff', '=', false)
+    .whereRef('org_members.orgId', '=', 'assignments.orgId').whereRef('org_members.userId', '=', 'submissions.userId')))
+
+const ofPupilAndBook = table => join => join.onRef(`${table}.userId`, '=', 'submissions.userId').onRef(`${table}.bookId`, '=', 'submission_books.bookId')
+
+async function loadWork (context, assignmentIds, userId) {
+  const chosen = query => query.where('submissions.assignmentId', 'in', assignmentIds).$if(Boolean(userId), query => query.where('submissions.userId', '=', userId))
+  const setBooks = chosen(context.db.selectFrom('submissions')).innerJoin('submission_books', 'submission_books.submissionId', 'submissions.id')
+  return {
+    rows: await chosen(currentSubmissions(context.db)).innerJoin('users', 'users.id', 'submissions.userId')
+      .selectAll('submissions').select('users.displayName').orderBy('submissions.userId').execute(),
+    books: await setBooks.innerJoin('books', 'books.id', 'submission_books.bookId').leftJoin('shelf_items', ofPupilAndBook('shelf_items'))
+      .selectAll('submission_books').select(['memberOnly', 'pack', 'pageIndex', 'pageAt', 'audioAt', 'lastPageAt', 'lastPageReceivedAt']).orderBy('position').execute(),
+    attempts: await setBooks.innerJoin('attempts', ofPupilAndBook('attempts'))
+      .select(['submissionId', 'attempts.id', 'attempts.bookId', 'attempts.quizId', 'score', 'isFirst', 'finishedAt', 'receivedAt']).execute(),
+    recordings: await context.db.selectFrom('recordings').where('assignmentId', 'in', assignmentIds).$if(Boolean(userId), query => query.where('userId', '=', userId))
+      .select(['id', 'assignmentId', 'userId', 'bookId', 'pageIndex', 'createdAt', 'receivedAt', 'replacedAt', 'markedAt', 'returnedAt']).execute()
+  }
+}
+
+/**
+ * The Submissions of these assignments, or one pupil's among them, each with its derived state. The number
+ * of queries is the same for any number of pupils and assignments.
+ */
+export async function submissionsFor (context, assignments, { userId } = {}) {
+  if (!assignments.length) return []
+  const { rows, books, attempts, recordings } = await loadWork(context, assignments.map(({ id }) => id), userId)
+  const entitlementOf = await entitlementsOf(context, books.some(book => book.memberOnly) ? [...new Set(rows.map(row => row.userId))] : [])
+  const [rowsOf, booksOf] = [groupedBy(rows, 'assignmentId'), groupedBy(books, 'submissionId')]
+  const [attemptsOf, recordingsOf] = [groupedBy(attempts, 'submissionId', 'bookId'), groupedBy(recordings, 'assignmentId', 'userId', 'bookId')]
+  const now = context.clock.now()
+
+  return assignments.flatMap(assignment => rowsOf(assignment.id).map(row => {
+    const books = booksOf(row.id).map(({ bookId, quizId, recordPages, retakeAccepted, memberOnly, pack, ...shelfItem }) => ({
+      bookId,
+      quizId,
+      recordPages,
+      retakeAccepted,
+      shelfItem,
+      isLocked: memberOnly && isLocked({ memberOnly, pack }, entitlementOf(row.userId)),
+      attempts: attemptsOf(row.id, bookId),
+      recordings: recordingsOf(assignment.id, row.userId, bookId)
+    }))
+    return { ...row, books, bookIds: books.map(book => book.bookId), ...deriveSubmission(assignment, { ...row, books }, now) }
+  }))
+}
+
+/** One assignment's Submissions. A pupil who has left the class is not among them. */
+export const submissionsOf = (context, assignment, options) => submissionsFor(context, [assignment], options)
