@@ -18,7 +18,7 @@ export async function openSound (uri, { onPosition, onEnd }) {
   })
   return {
     async playFrom (seconds) {
-      await player.seekTo(seconds)
+      if (player.currentTime !== seconds) await player.seekTo(seconds)
       player.play()
     },
     pause: () => player.pause(),

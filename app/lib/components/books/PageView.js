@@ -1,3 +1,4 @@
+import { isSamePlace } from '@reading/rules/recordings'
 import { tokenize } from '@reading/rules/words'
 import { memo } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
@@ -7,10 +8,11 @@ import { Picture } from '../Picture'
 
 const MAX_PICTURE_HEIGHT = 420
 
-function Words ({ text, blockIndex, onWordPress, marked }) {
-  if (!onWordPress) return text
+function Words ({ text, blockIndex, onWordPress, marked, misread }) {
+  if (!onWordPress && !misread) return text
+  const styleAt = offset => [marked === offset && styles.marked, misread?.some(place => isSamePlace(place, { blockIndex, offset })) && styles.misread]
   return tokenize(text).map(({ text: word, isWord, offset }) => isWord
-    ? <Text key={offset} suppressHighlighting style={marked === offset && styles.marked} onPress={() => onWordPress({ word, offset, blockIndex, text })}>{word}</Text>
+    ? <Text key={offset} suppressHighlighting style={styleAt(offset)} onPress={onWordPress && (() => onWordPress({ word, offset, blockIndex, text }))}>{word}</Text>
     : word)
 }
 
@@ -32,13 +34,14 @@ const Block = memo(function Block ({ bookId, block, fontSize, ...words }) {
  * One page of a book.
  * @param {function({ word, offset, blockIndex, text })} [props.onWordPress] makes every word pressable
  * @param {{ blockIndex: number, offset: number }} [props.markedWord]
+ * @param {{ blockIndex: number, offset: number }[]} [props.misread] words to flag as read wrongly
  * @param {function(number, number)} [props.onBlockHeight] hears each block's index and height
  */
-export const PageView = ({ bookId, page, fontSize = 20, onWordPress, markedWord, onBlockHeight }) => (
+export const PageView = ({ bookId, page, fontSize = 20, onWordPress, markedWord, misread, onBlockHeight }) => (
   <View testID='page'>
     {page.blocks.map((block, index) => (
       <View key={index} style={{ paddingBottom: fontSize * 0.7 }} onLayout={onBlockHeight && (event => onBlockHeight(index, event.nativeEvent.layout.height))}>
-        <Block bookId={bookId} block={block} blockIndex={index} fontSize={fontSize} onWordPress={onWordPress} marked={markedWord?.blockIndex === index ? markedWord.offset : undefined} />
+        <Block bookId={bookId} block={block} blockIndex={index} fontSize={fontSize} onWordPress={onWordPress} misread={misread} marked={markedWord?.blockIndex === index ? markedWord.offset : undefined} />
       </View>
     ))}
   </View>
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
   heading: { textAlign: 'center', color: colors.accentInk },
   verse: { paddingLeft: 14, borderLeftWidth: 3, borderLeftColor: colors.accentSoft },
   marked: { backgroundColor: colors.accent, color: colors.navy, borderRadius: 4 },
+  misread: { backgroundColor: colors.badSoft, color: colors.badInk, textDecorationLine: 'underline', borderRadius: 4 },
   // Line drawings with a clear ground would vanish on a dark card.
   picture: { width: '100%', alignSelf: 'center', borderRadius: radius.m, backgroundColor: colors.white }
 })

@@ -1,0 +1,46 @@
+import { RUBRIC } from '@reading/rules/recordings'
+import { wordKey } from '@reading/rules/words'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { colors, radius, space } from '../../theme'
+import { Column, Row } from '../layout'
+import { Tag } from '../Tag'
+import { Text } from '../Text'
+import { Stars } from './Stars'
+
+const onceEach = misread => [...new Map(misread.map(({ word }) => [wordKey(word), word])).values()]
+
+/** The teacher's mark on a Recording. It draws nothing for one that is not marked. */
+export function RecordingFeedback ({ recording }) {
+  const { t } = useTranslation()
+  const { markedAt, rubric, accuracy, wcpm, misread, comment } = recording
+  if (!markedAt) return null
+  return (
+    <Column gap='s' style={styles.feedback}>
+      {Boolean(comment) && <Text>{t('recordings.teacherSays', { comment })}</Text>}
+      {rubric && (
+        <Row wrap gap='l' style={styles.rubric}>
+          {RUBRIC.map(part => (
+            <Row key={part} gap='xs'>
+              <Text variant='small'>{t(`recordings.rubric.${part}`)}</Text>
+              <Stars label={t(`recordings.rubric.${part}`)} value={rubric[part]} />
+            </Row>
+          ))}
+        </Row>
+      )}
+      {accuracy !== null && <Text variant='small'>{t('recordings.figures', { accuracy, wcpm })}</Text>}
+      {misread.length > 0 && (
+        <Row wrap gap='xs'>
+          <Text variant='small'>{t('recordings.toPractise')}</Text>
+          {onceEach(misread).map(word => <Tag key={word} tone='bad' text={word} />)}
+        </Row>
+      )}
+      {recording.returnedAt && !recording.replacedAt && <Text variant='strong' tone='accent'>{t('recordings.tryAgain')}</Text>}
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  feedback: { backgroundColor: colors.ground, borderRadius: radius.m, padding: space.m },
+  rubric: { rowGap: space.xs }
+})
