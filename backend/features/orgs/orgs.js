@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto'
+import { transact } from '../../infrastructure/database/transact.js'
+import { pageOf } from '../../infrastructure/http/schemas.js'
+import { orgIdsOf } from './belonging.js'
+import { errors } from './errors.js'
+import { unusedJoinCode } from './joinCodes.js'
+import { addMember, findMember, isEnrolled } from './members.js'
+import { assertActive, assertStaffOf, getOrg, orgsSeenBy, taughtOrgIds, withStanding } from './permissions.js'
+import { pupilMemberships } from './pupils.js'
+
+const ORGS_PAGE_SIZE = 100
+
+export const updateOrg = ({ db }, id, changes) => db.updateTable('orgs').set(changes).where('id', '=', id).execute()
+
+/** Makes a school, class or group that `user` owns, and resolves to its row. Only a school's staff put one in it. */
+export const createOrg = (context, user, { type, name, parentId = null, grade = null }) => transact(context, async context => {
+  if (parentId) {
+    const school = await assertStaffOf(context, user, parentId)
+    if (school.type !== 'school' || type === 'school') throw errors.badParent()
+    assertActive(school)
+  }
+  const org = await context.db.insertInto('orgs')
+    .values({ id: randomUUID(), type, name, parentId, grade, ownerId: user.id, joinCode: await unusedJoinCode(context), createdAt: context.clock.now() })
+    .returningAll().executeTakeFirst()
+  await addMember(context, org.id, user.id, { isStaff: true })
+  return org
+})
+
+/** Orgs as their viewer may see them, in two queries however many they are. */
+async function describe ({ db }, orgs) {
+  if (!orgs.length) return []
+  const ids = orgs.map(org => org.id)
+  const members = await db.selectFrom('org_members').select(['orgId', 'userId']).where('orgId', 'in', ids).orderBy('joinedAt').orderBy('userId').execute()
+  const counts = await pupilMemberships(db).select(({ fn }) => ['orgId', fn.countAll().as('count')]).where('orgId', 'in', ids).groupBy('orgId').execute()
+  return orgs.map(org => ({
+    ...org,
+    joinCode: org.isStaff ? org.joinCode : null,
+    memberIds: members.filter(member => member.orgId === org.id).map(member => member.userId),
+    pupilCount: counts.find(({ orgId }) => orgId === org.id)?.count ?? 0
+  }))
+}
+
+/** One org as the user may see it, with whether they `canLeave`. */
+export async function showOrg (context, user, orgId) {
+  const [org] = await describe(context, [await getOrg(context, user, orgId)])
+  const canLeave = org.memberIds.includes(user.id) && org.ownerId !== user.id && !await isEnrolled(context, org, user.id)
+  return { ...org, canLeave }
+}
+
+/** The orgs that a user teaches or belongs to: classes, then groups, then schools. Only staff see archived ones. */
+export async function listOrgs (context, user, { page, archived = false, parentId }) {
+  const { db } = context
+  const query = orgsSeenBy(db, user.id).where('orgs.id', 'in', taughtOrgIds(db, user.id).union(orgIdsOf(db, user.id)))
+    .where('orgs.archivedAt', archived ? 'is not' : 'is', null)
+    .$if(Boolean(parentId), query => query.where('orgs.parentId', '=', parentId))
+    .orderBy('orgs.type').orderBy('orgs.grade', order => order.asc().nullsLast()).orderBy('orgs.createdAt').orderBy('orgs.id')
+  const list = await pageOf(query, page, ORGS_PAGE_SIZE)
+  return { ...list, items: await describe(context, list.items.map(row => withStanding(row, user.id))) }
+}
+
+/** Any of its teachers may change the name, grade and ranking; only the owner the rest. */
+export async function changeOrg (context, org, changes) {
+  if (('ownerId' in changes || 'forumOpen' in changes) && !org.isOwner) throw errors.notOwner()
+  if (changes.ownerId && !(await findMember(context, org.id, changes.ownerId))?.isStaff) throw errors.ownerNotStaff()
+  if (Object.keys(changes).length) await updateOrg(context, org.id, changes)
+}
+
+/** Archiving hides an org from its pupils and keeps its records for its teachers. An archived school holds no active class. */
+export async function setArchived (context, org, archived) {
+  const findActive = match => context.db.selectFrom('orgs').select('id').where(eb => eb.and(match)).where('archivedAt', 'is', null).executeTakeFirst()
+  if (archived && await findActive({ parentId: org.id })) throw errors.hasClasses()
+  if (!archived && org.parentId && !await findActive({ id: org.parentId })) throw errors.schoolArchived()
+  await updateOrg(context, org.id, { archivedAt: archived ? org.archivedAt ?? context.clock.now() : null })
+}

@@ -1,0 +1,56 @@
+import { pupilNumberKey } from '@reading/teaching/roster/pupil'
+import { lock, transact } from '../../infrastructure/database/transact.js'
+import { createUser, updateUser } from '../accounts/users.js'
+import { addMember } from '../orgs/members.js'
+import { issuerIdOf } from '../orgs/pupils.js'
+import { errors } from './errors.js'
+
+const isSameName = (a, b) => a.normalize('NFKC').toLowerCase() === b.normalize('NFKC').toLowerCase()
+
+function statusOf (pupil, known) {
+  if (!known) return 'new'
+  if (!isSameName(pupil.displayName, known.displayName)) return 'conflict'
+  return known.joinedAt ? 'unchanged' : 'joining'
+}
+
+/**
+ * What importing would do to each pupil, matched by number: `new`, `unchanged`, `joining` from elsewhere
+ * in the school, or a `conflict` with the `knownName` under that number.
+ */
+export async function compareRoster ({ db }, org, pupils) {
+  if (!pupils.length) return []
+  const accounts = await db.selectFrom('issued_accounts as issued').innerJoin('users', 'users.id', 'issued.userId')
+    .leftJoin('org_members', join => join.onRef('org_members.userId', '=', 'users.id').on('org_members.orgId', '=', org.id))
+    .select(['users.id', 'users.displayName', 'issued.numberKey', 'org_members.joinedAt'])
+    .where('issued.issuerId', '=', issuerIdOf(org)).where('issued.numberKey', 'in', pupils.map(pupil => pupilNumberKey(pupil.number))).execute()
+  const byKey = new Map(accounts.map(account => [account.numberKey, account]))
+  return pupils.map(pupil => {
+    const known = byKey.get(pupilNumberKey(pupil.number))
+    return { ...pupil, id: known?.id, knownName: known?.displayName, status: statusOf(pupil, known) }
+  })
+}
+
+async function issueAccount (context, teacher, org, { number, displayName }) {
+  const { id } = await createUser(context, { role: 'student', displayName, grade: org.grade, locale: teacher.locale, consentBy: teacher.id })
+  await context.db.insertInto('issued_accounts').values({ userId: id, issuerId: issuerIdOf(org), number, numberKey: pupilNumberKey(number) }).execute()
+  return id
+}
+
+/**
+ * Puts `{ number, displayName }` pupils into a class, all or none, with `teacher` vouching for their guardians'
+ * consent. A known number with another name stops it, unless that pupil's `replacesName` is the known name.
+ */
+export const importRoster = (context, teacher, org, pupils) => transact(context, async context => {
+  await lock(context, `roster:${issuerIdOf(org)}`)
+  const compared = await compareRoster(context, org, pupils)
+  const undecided = compared.find(pupil => pupil.status === 'conflict' && pupil.replacesName !== pupil.knownName)
+  if (undecided) throw errors.numberTaken(undecided)
+
+  for (const pupil of compared.filter(({ status }) => status !== 'unchanged')) {
+    if (pupil.status === 'new') pupil.id = await issueAccount(context, teacher, org, pupil)
+    if (pupil.status === 'conflict') await updateUser(context, pupil.id, { displayName: pupil.displayName })
+    await addMember(context, org.id, pupil.id)
+  }
+  const count = (...statuses) => compared.filter(pupil => statuses.includes(pupil.status)).length
+  return { created: count('new'), unchanged: count('unchanged', 'joining'), renamed: count('conflict'), pupils: compared }
+})
