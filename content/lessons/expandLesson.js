@@ -10,11 +10,14 @@ const AUTHOR = 'AI 模型编写（model-written）'
 
 const pairsOf = (object, first, second) => Object.entries(object).map(([key, value]) => ({ [first]: key, [second]: value ?? '' }))
 
+/** Part of a long sentence shows where it was cut. */
+const asExcerpt = text => text.replace(/^(?=[a-z])/, '… ').replace(/(?<=[a-z])$/, ' …')
+
 function wordCard (word, { source, book }) {
   const [meaning, sentence] = source.words[word]
   const page = book.pages.find(candidate => pageText(candidate).includes(sentence))
   if (!page) throw new Error(`${book.title} does not say: ${sentence}`)
-  return { kind: 'word', word, phonetic: lookUp(word).phonetic, meaning, sentence, picture: bookPicture(pagePictures(page)[0]) }
+  return { kind: 'word', word, phonetic: lookUp(word).phonetic, meaning, sentence: asExcerpt(sentence), picture: bookPicture(pagePictures(page)[0]) }
 }
 
 function gapOf (text) {

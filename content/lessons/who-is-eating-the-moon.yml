@@ -67,7 +67,7 @@ stages:
       1. 给月亮的变化排序，全班用双臂演出每一步。
       2. 在新句子里用词，追问：How do you know?
     slides:
-      - { order: [The moon is big and round., It gets smaller., There is no moon at all., There is a little new moon.], title: 'What happens to the moon?', notes: 按故事顺序。排好后追问 What comes next?，引出周而复始。 }
+      - { order: [The moon is big and round., It gets smaller., There is no moon at all., There is a little new moon.], title: 'What happens to the moon in the story?', notes: 按故事顺序。排好后追问 What comes next?，引出周而复始。 }
       - { gap: ['A ball is {round}.', 'An elephant is {bigger} than a cow.', 'A mouse is {smaller} than a cat.', 'We can’t walk to the moon. It is very {far} away.'], title: Use the words }
   after:
     teacher: |-

@@ -51,7 +51,7 @@ export function fillGaps ({ keyWords, otherWords, passage, level, say }) {
 /** Put in order one sentence from each stretch of a story. Narration that names who acts makes the clearest event. */
 export function orderEvents ({ passage, level, say }) {
   const { usable, names, isStory, sentences, entryOf } = passage
-  if (!isStory || passage.isVerse) return null
+  if (!isStory) return null
   const standsOnce = sentence => sentences.every(other => other === sentence || !other.keys.includes(sentence.keys))
   const hasEarlyVerb = ({ words }) => words.slice(1, 7).some(word => entryOf(word.key)?.senses.some(sense => sense.partOfSpeech === 'verb' && /^(?:past|third)/.test(sense.form)))
   const isEvent = sentence => !sentence.isSpeech && sentence.words.length > 3 && sentence.words.length <= longestFor(level) && !sentence.text.endsWith('?')
@@ -67,12 +67,13 @@ export function orderEvents ({ passage, level, say }) {
 
 /** Put a poem's first lines in order. */
 export function orderLines ({ passage: { isVerse, usable, sentences }, say }) {
+  if (!isVerse) return null
   const poem = sentences.map(sentence => sentence.text).join('\n')
   const isOnce = line => poem.indexOf(line) === poem.lastIndexOf(line)
   const neighbours = first => usable.filter(({ position }) => position === first.position || position === first.position + 1)
   const [items] = usable.filter(sentence => sentence.isVerse).map(first => neighbours(first).flatMap(sentence => sentence.text.split('\n')).slice(0, 4))
     .filter(lines => lines.length >= LEAST && lines.every(isOnce) && !hasRepeats(lines))
-  return isVerse && items ? { kind: 'order', title: 'Put the lines in order', items, notes: say.notes.lines } : null
+  return items ? { kind: 'order', title: 'Put the lines in order', items, notes: say.notes.lines } : null
 }
 
 const partsOf = name => wordsOf(name).map(wordKey).filter(part => !/^(?:the|mrs?|ms|dr)$/.test(part))

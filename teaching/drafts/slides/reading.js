@@ -41,13 +41,14 @@ function walkQuestion ({ passage: { isStory, characters, tense }, level, endsTex
 
 /**
  * Every page in turn. At as many pictures as the minutes allow, the text is hidden behind a question.
- * A word's card follows its page, since it would give the page away beforehand.
+ * A word's card follows the page that brings it, since it would give the page away beforehand.
  */
 export function walkSlides (lesson, minutes) {
   const pictured = lesson.passage.pages.filter(page => page.hasPicture)
   const runs = evenRuns(pictured, Math.max(2, Math.floor(minutes / MINUTES_PER_STOP)))
   const stops = runs.map((run, index) => index > 0 && index === runs.length - 1 ? run.at(-1) : run[0])
-  const cardsAfter = page => wordCards({ ...lesson, keyWords: lesson.keyWords.filter(word => word.examples[0].sentence.pageIndex === page.index) })
+  const asFirstMet = lesson.keyWords.map(word => ({ ...word, examples: bestFirst(word.examples, use => -use.sentence.position) }))
+  const cardsAfter = page => wordCards({ ...lesson, keyWords: asFirstMet.filter(word => word.examples[0].sentence.pageIndex === page.index) })
   const slideOf = page => {
     const stop = stops.indexOf(page)
     if (stop < 0) return pageSlide(lesson, page, { notes: lesson.say.notes.readOn })

@@ -78,7 +78,7 @@ export function assertSound (record, lesson) {
 
   const exercises = slides.filter(slide => slide.kind !== 'word' && slide.kind !== 'echo').flatMap(slide => QUOTED[slide.kind]?.(slide) ?? []).map(keysOf)
   for (const { text: question, options, correctIndex } of record.quiz?.questions ?? []) {
-    assert.ok(!keysOf(textsIn(lesson).join(' ')).includes(keysOf(question)) || keysOf(text).includes(keysOf(question)), `asks the quiz's question: ${question}`)
+    assert.ok(!keysOf(textsIn([plan.stages, slides]).join(' ')).includes(keysOf(question)) || keysOf(text).includes(keysOf(question)), `asks the quiz's question: ${question}`)
     const answer = options[correctIndex]
     const isName = /^(?:[Tt]he )?(?:\p{Lu}[\p{L}.]* ?)+$/u.test(answer) && new RegExp(`[a-z,”"] ${wordsOf(answer).at(-1)}\\b`).test(text)
     assert.ok(isName || !exercises.some(sentence => sentence.includes(keysOf(answer))), `gives away: ${answer}`)

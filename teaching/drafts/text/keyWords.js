@@ -33,7 +33,7 @@ function readUse (sentence, word, entryOf) {
 }
 
 function describe (uses, { entryOf, sentences }, level) {
-  const quotable = uses.filter(({ sentence }) => sentence.isQuotable && sentence.words.length > 2)
+  const quotable = uses.filter(({ sentence }) => sentence.isQuotable && sentence.words.length > (level < 2 ? 1 : 2))
   if (!quotable.length) return []
   // Context can mislead once, so the card takes the meaning that most of the uses have.
   const [usual] = bestFirst([...groupBy(quotable, use => use.meaning).values()], group => group.length)
@@ -42,7 +42,7 @@ function describe (uses, { entryOf, sentences }, level) {
   const [{ base, meaning, partOfSpeech, senses, word }] = examples
   const met = wordLevel(base) ?? wordLevel(word.key)
   const [first, ...others] = glossesOf(meaning)
-  const second = others.slice(0, 1).filter(gloss => !gloss.startsWith(first.slice(0, 2)) && (met <= COMMON_UP_TO || areAlike(first, gloss)))
+  const second = others.slice(0, 1).filter(gloss => gloss.length <= first.length + 1 && !gloss.includes(first.slice(0, 2)) && (met <= COMMON_UP_TO || areAlike(first, gloss)))
   // Each unrelated meaning is a chance that the dictionary's first is not the book's.
   const doubt = others.filter(gloss => !areAlike(first, gloss)).length + senses.slice(1).filter(sense => !areAlike(first, sense.meaning)).length +
     (partOfSpeech !== 'verb' && /(?:ed|ing)$/.test(base) && senses.length > 1 ? 2 : 0)

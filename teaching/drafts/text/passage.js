@@ -47,7 +47,7 @@ export function readPassage (loaded, from, quiz) {
     usable: sentences.filter(sentence => sentence.isQuotable && !sentence.isSpoiler),
     wordCount: pages.reduce((sum, page) => sum + page.wordCount, 0),
     isIllustrated: shareOf(pages, page => page.hasPicture) >= 0.5,
-    isVerse: shareOf(sentences, sentence => sentence.isVerse) > 0.5,
+    isVerse: shareOf(sentences, sentence => sentence.isInStanza) > 0.7,
     isFirstPerson: shareOf(narration, sentence => /\b(?:I|[Mm]y)\b/.test(sentence.text)) > 0.3,
     isStory: tense === 'past' || speechShare > (characters.length ? 0.15 : 0.25)
   }

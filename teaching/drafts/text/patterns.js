@@ -45,7 +45,7 @@ const STRUCTURES = [
   [11, '…, doing …', /, (?:look|hold|carry|smil|leav|mak|tak|feel|turn|watch|try|wonder|think|hop)ing [a-z]+/]
 ]
 const REFRAIN_TIMES = 3
-const NO_PATTERN = /^(?:The|A|An|My|His|Her|And|But|Then|So|One) (?:\S+ ){1,2}…$|,/
+const NO_PATTERN = /^(?:The|A|An|My|His|Her|And|But|Then|So) (?:\S+ ){1,2}…$|^One day|,/
 const LEVEL_REACH = 2.5
 
 /** The longest opening that several different sentences share, such as "It is a …". */

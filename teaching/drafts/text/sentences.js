@@ -19,7 +19,7 @@ const countOf = (text, pattern) => text.match(pattern)?.length ?? 0
 /** A sentence from the start or end of a longer speech has one quotation mark, which would look like a misprint alone. */
 const withoutStrayQuote = text => countOf(text, DOUBLE_QUOTES) === 1 ? text.replace(/^["“]|["”]$/, '') : text
 
-const hasPairedQuotes = text => countOf(text, DOUBLE_QUOTES) % 2 === 0 && countOf(text, SINGLE_QUOTES) % 2 === 0 && !CLOSES_FIRST.test(text)
+const hasPairedQuotes = text => countOf(text, DOUBLE_QUOTES) % 2 === 0 && countOf(text, SINGLE_QUOTES) % 2 === 0 && !CLOSES_FIRST.test(text) && !/^[^"]*[^"\s—]"/.test(text)
 
 /** Lines of poetry keep their breaks. Any other break is only where a narrow page wrapped. */
 const tidy = text => text.split('\n').every(line => LINE_OF_VERSE.test(line)) ? text : text.replace(/\s+/g, ' ')
@@ -34,7 +34,7 @@ function readBlock (block, pageIndex) {
     const words = tokenize(text).filter(token => token.isWord).map(({ text, offset }) => ({ text, offset, key: wordKey(text) }))
     const isQuotable = text.length <= LONGEST && (WELL_FORMED.test(text) || CAPTION.test(text)) && !NOT_PROSE.test(text) && !DIALECT.test(text) &&
       hasPairedQuotes(text) && words.every(word => isFitWord(word.key))
-    return { text, pageIndex, words, keys: words.map(word => word.key).join(' '), isSpeech, isVerse: text.includes('\n'), isQuotable }
+    return { text, pageIndex, words, keys: words.map(word => word.key).join(' '), isSpeech, isVerse: text.includes('\n'), isInStanza: block.kind === 'verse', isQuotable }
   })
 }
 
