@@ -1,4 +1,4 @@
-title: A Rabbit on the Moon
+title: Yutu, a Rabbit on the Moon
 blurb: The true story of Yutu-2, the first rover on the far side of the moon.
 level: 6
 grades: [4, 9]

@@ -1,4 +1,4 @@
-title: Eight Arms and No Bones
+title: Who Has Eight Arms and No Bones?
 blurb: Meet the octopus, and Inky, who let himself out one night. A true book.
 level: 6
 grades: [3, 9]

@@ -1,5 +1,5 @@
 title: Five Socks
-blurb: The wind takes five sockss. Who will find them?
+blurb: The wind takes five socks. Who will find them?
 level: 0.3
 grades: [1, 3]
 colour: '#0f7f8a'

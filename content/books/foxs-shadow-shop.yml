@@ -1,4 +1,4 @@
-title: Fox's Shadow Shop
+title: Young Fox's Shadow Shop
 blurb: Rabbit is tired of being small, so she buys a bigger shadow.
 level: 5.4
 grades: [3, 8]

@@ -81,7 +81,9 @@ export async function openDevice (browser, backendUrl, { as, path = '', size = '
   return device
 }
 
-function hasKeptFile (ending) {
+async function hasKeptFile (ending) {
+  // Opening a database that is not there yet would create it empty.
+  if (!(await window.indexedDB.databases()).length) return false
   const resultOf = request => new Promise(resolve => { request.onsuccess = () => resolve(request.result) })
   return resultOf(window.indexedDB.open('keyval-store'))
     .then(db => resultOf(db.transaction('keyval').objectStore('keyval').getAllKeys()))

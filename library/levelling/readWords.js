@@ -1,5 +1,5 @@
 import { wordKey, wordsOf } from '@reading/rules/words'
-import { sentencesOf } from '../sentences.js'
+import { sentencesOf } from '@reading/rules/sentences'
 import { wordLevel } from './wordLevel.js'
 
 const NOT_VOCABULARY = /\d|([a-z])\1\1|^[b-hj-z]$/ // numbers, noises ("zzz") and lone letters

@@ -1,6 +1,6 @@
 import { countWords } from '@reading/rules/words'
 import { endsSentence } from '../prose/tidy.js'
-import { sentencesOf } from '../sentences.js'
+import { sentencesOf } from '@reading/rules/sentences'
 
 // Lengths are in lines of a phone's screen, which shows about twenty.
 const LETTERS_PER_LINE = 36

@@ -50,11 +50,11 @@ async function openBook (userId, book) {
   const pages = copy?.version === book.version ? copy.pages : undefined
   try {
     const opening = await callAs(userId, 'GET', withQuery(`/books/${book.id}/pages`, { count: OPENING_PAGES }), { timeoutMs: pages && PATIENCE_WITH_A_COPY_MS })
-    return { position: await positionIn(userId, book.id, [opening.shelf]), pages, opening }
+    return { position: await positionIn(userId, book.id, opening.shelf), pages, opening }
   } catch (error) {
     if (!error.isPassing || !pages) throw error
     if (!await mayOpenOffline(userId, book)) throw new ApiError(403, { code: 'locked' })
-    return { position: await positionIn(userId, book.id, [book.shelf]), pages }
+    return { position: await positionIn(userId, book.id, book.shelf), pages }
   }
 }
 

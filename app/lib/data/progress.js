@@ -1,3 +1,4 @@
+import { applyProgress, newShelfItem } from '@reading/rules/shelf'
 import { readJson, writeJson } from '../device/files'
 import { now } from './clock'
 import { queueWrite } from './queue'
@@ -5,17 +6,16 @@ import { currentUser } from './session'
 
 const keyOf = bookId => `progress/${bookId}`
 
-const later = (a, b) => !a || (b && Date.parse(b.updatedAt) >= Date.parse(a.updatedAt)) ? b : a
+const latestOf = (items, timeField) => items.filter(item => item?.[timeField]).reduce((best, item) => best?.[timeField] >= item[timeField] ? best : item, null)
 
 /**
  * Where the reader last was, here or on another device.
- * @param {Array<?object>} shelfItems what the server is known to have
+ * @param {?object} shelfItem what the server is known to have
  * @returns {Promise<{ pageIndex: number, audioPositionSec: number }>}
  */
-export async function positionIn (userId, bookId, shelfItems) {
-  const onServer = shelfItems.reduce(later, null)
-  const onDevice = await readJson(userId, keyOf(bookId))
-  return { pageIndex: 0, audioPositionSec: 0, ...onServer, ...(later(onServer, onDevice) === onDevice && onDevice) }
+export async function positionIn (userId, bookId, shelfItem) {
+  const known = [shelfItem, await readJson(userId, keyOf(bookId))]
+  return { pageIndex: latestOf(known, 'pageAt')?.pageIndex ?? 0, audioPositionSec: latestOf(known, 'audioAt')?.audioPositionSec ?? 0 }
 }
 
 /**
@@ -37,7 +37,8 @@ export async function saveProgress (book, position) {
   const userId = currentUser.get().id
   const updatedAt = now().toISOString()
   await queueWrite(progressWrite(book, position, updatedAt))
-  await writeJson(userId, keyOf(book.id), { ...await readJson(userId, keyOf(book.id)), ...position, updatedAt })
+  const kept = await readJson(userId, keyOf(book.id)) ?? newShelfItem(updatedAt)
+  await writeJson(userId, keyOf(book.id), applyProgress(kept, book, { ...position, at: updatedAt }))
 }
 
 export const addToShelf = book => queueWrite({

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '../components/Icon'
 import { useUser } from '../data/session'
@@ -9,6 +10,9 @@ import { ScreenBoundary } from './ScreenBoundary'
 import { screensFor } from './screens'
 
 const Tab = createBottomTabNavigator()
+
+// In a browser the tabs that are behind would still take the keyboard's focus.
+const TabScene = ({ children }) => <View style={useIsFocused() ? styles.scene : styles.behind}><ScreenBoundary>{children}</ScreenBoundary></View>
 
 export function Tabs () {
   const { t } = useTranslation()
@@ -27,7 +31,7 @@ export function Tabs () {
     tabBarStyle: isWide ? styles.side : { height: 60 + insets.bottom }
   }
   return (
-    <Tab.Navigator screenOptions={options} screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}>
+    <Tab.Navigator screenOptions={options} screenLayout={({ children }) => <TabScene>{children}</TabScene>}>
       {tabs.map(({ name, component, tab }) => (
         <Tab.Screen
           key={name}
@@ -41,6 +45,8 @@ export function Tabs () {
 }
 
 const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  behind: Platform.select({ web: { flex: 1, visibility: 'hidden' }, default: { flex: 1 } }),
   label: { fontSize: 12, lineHeight: 18, fontWeight: '700' },
   sideLabel: { fontSize: 16, fontWeight: '700' },
   side: { minWidth: 190, width: 190 }

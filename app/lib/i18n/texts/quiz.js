@@ -3,7 +3,7 @@ export const quiz = {
   previous: { en: 'Previous question', zh: '上一题' },
   next: { en: 'Next', zh: '下一题' },
   submit: { en: 'Hand in', zh: '交卷' },
-  firstNotice: { en: 'Only your first try moves your reading ability, so read the book first.', zh: '只有第一次测验会改变能力值，记得先读完书哦。' },
+  firstNotice: { en: 'Only your first try moves your reading ability, so read the book first.', zh: '首次测验会改变能力值，请先读完书。' },
   retakeNotice: { en: 'This is a practice run. Your reading ability will not change.', zh: '这次是练习，不会改变能力值。' },
   waitingTitle: { en: 'Your answers are saved', zh: '答案已保存' },
   waitingText: { en: 'Your score will show here as soon as they reach the server.', zh: '联网送达后，就能在这里看到分数。' },

@@ -9,6 +9,6 @@ export const reader = {
   hearPage: { en: 'Hear this page', zh: '听这一页' },
   stopHearing: { en: 'Stop the voice', zh: '停止朗读' },
   finishedTitle: { en: 'You finished the book!', zh: '你读完了这本书！' },
-  finishedText: { en: '{{title}}: {{words}} words. Well done!', zh: '《{{title}}》一共 {{words}} 个词，真棒！' },
+  finishedText: { en: 'That is {{words}} words. Well done!', zh: '一共 {{words}} 个词，真棒！' },
   takeQuiz: { en: 'Take the quiz', zh: '去做测验' }
 }

@@ -6,7 +6,7 @@ import { Listener } from './Listener'
 
 export function ListenScreen ({ route }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
-  const book = useServerData(`/books/${route.params.bookId}`, { staleTime: Infinity })
+  const book = useServerData(`/books/${route.params.bookId}`, { staleTime: 'static' })
   const opened = useOpenBook(book)
   const title = book.data?.title
   if (!opened.data) return <Screen title={title} source={opened} />

@@ -6,6 +6,7 @@ import { ChoiceQuestion } from '../../components/ChoiceQuestion'
 import { Confetti } from '../../components/Confetti'
 import { EmptyState } from '../../components/EmptyState'
 import { Card, Row } from '../../components/layout'
+import { LevelSteps } from '../../components/LevelSteps'
 import { ErrorNotice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { Text } from '../../components/Text'
@@ -45,7 +46,12 @@ export function Placement ({ onDone }) {
         <Button kind='quiet' title={t('placement.skip')} onPress={skip} />
       </>
     )
-    return <Screen width='narrow' footer={buttons}><EmptyState icon='compass' title={t('placement.title')} text={t('placement.offer')} /></Screen>
+    return (
+      <Screen width='narrow' footer={buttons}>
+        <EmptyState icon='compass' title={t('placement.title')} text={t('placement.offer')} />
+        <LevelSteps height={150} />
+      </Screen>
+    )
   }
 
   const send = answer => next.isBusy || next.run([...step.answers, { itemId: step.item.id, answer }])

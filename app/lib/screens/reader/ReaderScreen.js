@@ -6,7 +6,7 @@ import { Reader } from './Reader'
 
 export function ReaderScreen ({ route }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
-  const book = useServerData(`/books/${route.params.bookId}`, { staleTime: Infinity })
+  const book = useServerData(`/books/${route.params.bookId}`, { staleTime: 'static' })
   const opened = useOpenBook(book)
   if (!opened.data) return <Screen title={book.data?.title} source={opened} />
   return <Reader {...opened.data} />

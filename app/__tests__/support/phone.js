@@ -1,0 +1,24 @@
+// Stand-ins for the native modules that jest-expo leaves empty. Everything above them is the app's own code.
+import { configure } from '@testing-library/react-native'
+
+for (const [name, value] of Object.entries(globalThis.nodeNetwork)) Object.defineProperty(globalThis, name, { value, writable: true, configurable: true })
+
+configure({ asyncUtilTimeout: 30_000 })
+
+// Answers from a real server arrive outside `act`.
+beforeEach(() => { globalThis.IS_REACT_ACT_ENVIRONMENT = false })
+
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
+jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [], stop: async () => {} }))
+jest.mock('expo-audio', () => ({}))
+jest.mock('expo-secure-store', () => {
+  const items = new Map()
+  return {
+    getItemAsync: async key => items.get(key) ?? null,
+    setItemAsync: async (key, value) => items.set(key, value),
+    deleteItemAsync: async key => items.delete(key)
+  }
+})

@@ -1,0 +1,15 @@
+import { randomUUID } from 'node:crypto'
+import { request } from '../../lib/data/http'
+
+/** Signs in with the demo's code. The result is a session, with `get` for reading as that user. */
+export async function signIn (address) {
+  const { token, user } = await request('POST', '/auth/verify', { body: { address, code: '123456' } })
+  return { token, user, get: path => request('GET', path, { token }) }
+}
+
+/** A new, onboarded student of grade 5. */
+export async function newPupil () {
+  const session = await signIn(`${randomUUID()}@example.test`)
+  const body = { role: 'student', grade: 5, locale: 'en', displayName: 'Mia', guardianConsent: true }
+  return { ...session, user: await request('PATCH', '/me', { token: session.token, body }) }
+}
