@@ -15,5 +15,6 @@ export const LESSON_LIMITS = {
   slides: 200,
   options: 5,
   cards: 8,
-  recordPages: 20
+  recordPages: 20,
+  uploadMegabytes: 50
 }

@@ -14,6 +14,9 @@ export const splitPrompts = text => text.split(PROMPT)
   .map((piece, index) => ({ text: piece, isPrompt: index % 2 === 1 }))
   .filter(piece => piece.text || piece.isPrompt)
 
+/** Where each prompt is in a text, brackets included. */
+export const promptRanges = text => [...text.matchAll(PROMPT)].map(match => ({ start: match.index, end: match.index + match[0].length }))
+
 /** What each open prompt asks, in a text or anywhere inside a document. */
 export const promptsIn = value => textsIn(value).flatMap(text => [...text.matchAll(PROMPT)].map(match => match[1]))
 

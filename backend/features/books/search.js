@@ -1,15 +1,11 @@
 import { toIsbn13 } from '@reading/rules/isbn'
-import { sql } from 'kysely'
 import { countOf, onPage } from '../../infrastructure/http/schemas.js'
 import { booksWithIds } from './books.js'
-import { foldForSearch } from './searchText.js'
+import { escapeLike, foldForSearch, like } from './searchText.js'
 import { visibleTo } from './visibility.js'
 
 const MAX_TERMS = 12
 const MAX_RANKED = 1000
-
-const escapeLike = text => text.replace(/[!%_]/g, '!$&')
-const like = (column, pattern) => sql`${sql.ref(column)} like ${pattern} escape '!'`
 
 /** The order of every list of books, which an index holds: those with a quiz first, then by title. */
 export const inListOrder = query => query.orderBy('hasQuiz', 'desc').orderBy('sortTitle').orderBy('bookId')

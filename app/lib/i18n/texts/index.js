@@ -1,3 +1,4 @@
+export { autosave } from './autosave'
 export { book } from './book'
 export { common } from './common'
 export { home } from './home'

@@ -1,0 +1,47 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../Button'
+import { ask } from '../dialogs'
+import { Column, Row } from '../layout'
+import { Notice } from '../Notice'
+import { Tag } from '../Tag'
+import { ConflictSheet } from './ConflictSheet'
+import { VersionsSheet } from './VersionsSheet'
+
+const LOOKS = {
+  saved: { tone: 'good', icon: 'check' },
+  saving: { tone: 'plain', icon: 'sync-alt' },
+  unsent: { tone: 'accent', icon: 'mobile-alt' },
+  conflict: { tone: 'bad', icon: 'user-edit' },
+  refused: { tone: 'bad', icon: 'exclamation-circle' }
+}
+
+/**
+ * Whether a document is saved, its earlier versions, and the way out of a conflict.
+ * @param {object} props.autosave from `useAutosavedDocument`
+ * @param {JSX.Element} [props.children] more buttons for the same row
+ */
+export function SaveBar ({ autosave, children }) {
+  const { t } = useTranslation()
+  const [sheet, setSheet] = useState(null)
+  const { status, conflict, error } = autosave
+  const close = () => setSheet(null)
+
+  async function discard () {
+    if (await ask({ title: t('autosave.discard'), text: t('autosave.discardText'), action: t('autosave.discard'), danger: true })) autosave.discard()
+  }
+
+  return (
+    <Column gap='s'>
+      {conflict && <Notice tone='bad' text={t('autosave.conflictText', { name: conflict.theirs.editorName ?? t('autosave.someone') })} action={{ title: t('autosave.compare'), onPress: () => setSheet('conflict') }} />}
+      {status === 'refused' && <Notice tone='bad' text={error.message} action={{ title: t('autosave.discard'), onPress: discard }} />}
+      <Row wrap>
+        <Row grow role='status'><Tag {...LOOKS[status]} text={t(`autosave.statuses.${status}`)} /></Row>
+        <Button small kind='quiet' icon='history' title={t('autosave.versions')} onPress={() => setSheet('versions')} />
+        {children}
+      </Row>
+      {sheet === 'versions' && <VersionsSheet autosave={autosave} onClose={close} />}
+      {sheet === 'conflict' && conflict && <ConflictSheet autosave={autosave} onClose={close} />}
+    </Column>
+  )
+}

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto'
+import { Id, optionalText } from '@reading/rules/fields'
+import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
+import { METHODS } from '@reading/rules/lessons/terms'
+import { z } from 'zod'
+import { commonErrors } from '../../infrastructure/errors.js'
+import { Empty, FileResponse } from '../../infrastructure/http/schemas.js'
+import { sendStoredFile } from '../../infrastructure/http/sendFile.js'
+import { canOpenBook } from '../books/permissions.js'
+import { exportCourseware, exportPlan, exportWorksheet, OFFICE_TYPES } from './exports.js'
+import { lessonFolder, readLesson } from './lessons.js'
+import { canEditLesson, canEditResource, canOpenLesson, canOpenResource, editLesson, isEducator } from './permissions.js'
+import { documentsOf, presentResource } from './resources.js'
+import { IdParams, Kind, Lesson } from './schemas.js'
+import { attachFile, detachFile, lessonFromUpload, storeUpload } from './uploads.js'
+
+const upload = { maxMegabytes: LESSON_LIMITS.uploadMegabytes }
+
+const NewResource = z.object({
+  kind: Kind,
+  level: z.coerce.number().min(0).max(12),
+  title: optionalText(LESSON_LIMITS.line).optional(),
+  method: z.enum(METHODS).optional(),
+  bookId: Id.optional()
+})
+
+function asDownload (reply, name) {
+  const encoded = encodeURIComponent(name.toWellFormed().replace(/[\\/]/g, ' ')).replace(/['()*]/g, mark => `%${mark.charCodeAt(0).toString(16)}`)
+  return reply.header('content-disposition', `attachment; filename*=UTF-8''${encoded}`)
+}
+
+const sendExport = (reply, name, bytes) => asDownload(reply, name).type(OFFICE_TYPES[name.split('.').pop()]).header('cache-control', 'no-store').send(bytes)
+
+export const fileRoutes = [{
+  method: 'GET',
+  url: '/resources/:id/file',
+  summary: 'A plan as .docx, courseware as .pptx, or an upload as it came',
+  permission: canOpenResource('params.id'),
+  params: IdParams,
+  response: FileResponse,
+  async handler (context, { user, lesson, resource, reply }) {
+    const { fileName } = presentResource(resource, lesson)
+    if (resource.file) return sendStoredFile(context, asDownload(reply, fileName), `${lessonFolder(lesson.id)}/${resource.file}`)
+    return sendExport(reply, fileName, await (resource.kind === 'lessonPlan' ? exportPlan(context, user, lesson) : exportCourseware(context, lesson, resource.document)))
+  }
+}, {
+  method: 'GET',
+  url: '/lessons/:id/worksheet',
+  summary: "The courseware's activities as a .docx worksheet with its key",
+  permission: canOpenLesson('params.id'),
+  params: IdParams,
+  response: FileResponse,
+  async handler (context, { lesson, reply }) {
+    const { courseware } = await documentsOf(context, lesson.id)
+    if (!courseware) throw commonErrors.notFound()
+    return sendExport(reply, `${lesson.title}.docx`, await exportWorksheet(courseware))
+  }
+}, {
+  method: 'POST',
+  url: '/resources',
+  summary: "Upload a PDF, .pptx, .docx or picture as a private lesson. As courseware, a PDF's pages become slides",
+  permission: isEducator,
+  upload,
+  body: NewResource,
+  response: Lesson,
+  async prepare (context, input) {
+    const { body, file } = input
+    if (body.bookId) await canOpenBook('body.bookId').check(context, input)
+    const id = randomUUID()
+    return { id, stored: await storeUpload(context, id, file, { original: true, pictures: body.kind === 'courseware' }) }
+  },
+  handler: async (context, { user, body, id, stored }) => readLesson(context, user, await lessonFromUpload(context, user, { ...body, id }, stored))
+}, {
+  method: 'POST',
+  url: '/lessons/:id/files',
+  summary: 'Attach a PDF, .pptx, .docx or picture to a lesson',
+  permission: canEditLesson('params.id'),
+  params: IdParams,
+  upload,
+  body: z.object({}),
+  response: Empty,
+  prepare: (context, { lesson, file }) => storeUpload(context, lesson.id, file, { original: true, pictures: false }),
+  async handler (context, { user, lesson, file, fileName }) {
+    await attachFile(context, user, await editLesson(context, user, lesson.id), { kind: file.endsWith('.docx') ? 'lessonPlan' : 'courseware', file, fileName })
+  }
+}, {
+  method: 'DELETE',
+  url: '/resources/:id',
+  summary: 'Remove an uploaded file from its lesson',
+  permission: canEditResource('params.id'),
+  params: IdParams,
+  response: Empty,
+  handler (context, { user, lesson, resource }) {
+    if (!resource.file) throw commonErrors.forbidden()
+    return detachFile(context, user, lesson, resource)
+  }
+}, {
+  method: 'POST',
+  url: '/lessons/:id/pictures',
+  summary: 'Upload a picture for a slide, or a PDF to get a picture of each page',
+  permission: canEditLesson('params.id'),
+  params: IdParams,
+  upload,
+  body: z.object({}),
+  response: z.object({ pictures: z.array(z.object({ source: z.literal('upload'), file: z.string(), alt: z.string() })) }),
+  prepare: (context, { lesson, file }) => storeUpload(context, lesson.id, file, { original: false, pictures: true }),
+  handler: (context, { pictures }) => ({ pictures })
+}, {
+  method: 'GET',
+  url: '/lessons/:id/pictures/:file',
+  summary: 'An uploaded picture',
+  permission: canOpenLesson('params.id'),
+  params: IdParams.extend({ file: z.string().regex(/^\w{1,100}\.webp$/) }),
+  response: FileResponse,
+  handler: (context, { lesson, params, reply }) => sendStoredFile(context, reply, `${lessonFolder(lesson.id)}/${params.file}`, { immutable: true })
+}]

@@ -1,0 +1,94 @@
+import { complaint, Id, Locale, optionalText } from '@reading/rules/fields'
+import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
+import { LESSON_STEPS, powersOver } from '@reading/rules/lessons/sharing'
+import { METHODS } from '@reading/rules/lessons/terms'
+import { LIMITS } from '@reading/rules/limits'
+import { z } from 'zod'
+import { commonErrors } from '../../infrastructure/errors.js'
+import { Empty, listOf } from '../../infrastructure/http/schemas.js'
+import { browseLessons, BrowseQuery } from './browse.js'
+import { copyFiles, copyLesson } from './copy.js'
+import { draftFromBook, saveLesson } from './draft.js'
+import { deleteLesson, readLesson } from './lessons.js'
+import { canDraftFrom, canOpenLesson, canSeeLesson, isEducator, seeLesson } from './permissions.js'
+import { takeStep } from './review.js'
+import { IdParams, Lesson, LessonSummary } from './schemas.js'
+
+const SHORTEST_PERIOD = 10
+
+const DraftRequest = z.object({
+  bookId: Id,
+  minutes: z.int().min(SHORTEST_PERIOD).max(LESSON_LIMITS.minutes).optional(),
+  chapterIndex: z.int().min(0).optional(),
+  period: z.int().min(1).max(LESSON_LIMITS.periods).optional(),
+  method: z.enum(METHODS).optional(),
+  orgId: Id.optional(),
+  locale: Locale.optional()
+})
+
+const Step = z.object({
+  step: z.enum(Object.keys(LESSON_STEPS)),
+  orgId: Id.optional(),
+  revision: z.int().optional(),
+  note: optionalText(LIMITS.bodyLength).optional()
+}).refine(({ step, note }) => step !== 'return' || note, { ...complaint('Say what should be changed.', '请写明需要修改的地方。'), path: ['note'] })
+
+export const lessonRoutes = [{
+  method: 'GET',
+  url: '/lessons',
+  summary: "Browse the teacher's, their schools' and the catalog's lessons",
+  permission: isEducator,
+  query: BrowseQuery,
+  response: listOf(LessonSummary),
+  handler: (context, { user, query }) => browseLessons(context, user.id, query)
+}, {
+  method: 'POST',
+  url: '/lessons/draft',
+  summary: 'Draft a private lesson from a book or one of its chapters, for a class or for none',
+  permission: canDraftFrom('body.bookId'),
+  body: DraftRequest,
+  response: Lesson,
+  prepare: async (context, { user, book, body }) => ({ documents: await draftFromBook(context, user, book, { locale: user.locale, ...body }) }),
+  handler: async (context, { user, book, body, documents }) => readLesson(context, user, await saveLesson(context, user, book, documents, { draftedWith: body }))
+}, {
+  method: 'GET',
+  url: '/lessons/:id',
+  summary: 'A lesson with its plan, courseware and files',
+  permission: canOpenLesson('params.id'),
+  params: IdParams,
+  response: Lesson,
+  handler: (context, { user, lesson }) => readLesson(context, user, lesson.id)
+}, {
+  method: 'POST',
+  url: '/lessons/:id/copy',
+  summary: 'Make a private copy to adapt',
+  permission: canOpenLesson('params.id'),
+  params: IdParams,
+  body: z.object({}),
+  response: Lesson,
+  prepare: async (context, { lesson }) => ({ id: await copyFiles(context, lesson) }),
+  handler: async (context, { user, lesson, id }) => readLesson(context, user, await copyLesson(context, user, await seeLesson(context, user, lesson.id), { id }))
+}, {
+  method: 'POST',
+  url: '/lessons/:id/steps',
+  summary: 'Share, unshare, submit, withdraw, approve or return a lesson',
+  permission: canOpenLesson('params.id'),
+  params: IdParams,
+  body: Step,
+  response: Lesson,
+  async handler (context, { user, lesson, body }) {
+    await takeStep(context, user, lesson, body)
+    return readLesson(context, user, lesson.id)
+  }
+}, {
+  method: 'DELETE',
+  url: '/lessons/:id',
+  summary: 'Delete a lesson. Records of teaching it stay',
+  permission: canSeeLesson('params.id'),
+  params: IdParams,
+  response: Empty,
+  handler (context, { user, lesson }) {
+    if (!powersOver(lesson, user.id).canDelete) throw commonErrors.forbidden()
+    return deleteLesson(context, lesson.id)
+  }
+}]

@@ -1,0 +1,5 @@
+import { fileRoutes } from './fileRoutes.js'
+import { lessonRoutes } from './lessonRoutes.js'
+import { resourceRoutes } from './resourceRoutes.js'
+
+export const routes = [...lessonRoutes, ...resourceRoutes, ...fileRoutes]
