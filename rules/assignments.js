@@ -10,6 +10,9 @@ const WORDS_IN_AN_EVENING = 3000
 
 export const hasRequirement = ({ needsRead, minScore, needsRecording }) => needsRead || minScore !== null || needsRecording
 
+/** Whether pupils have it. */
+export const isSent = ({ startsAt }, now) => Boolean(startsAt) && startsAt <= now
+
 /** 'draft', 'scheduled', 'open' or 'closed'. Work is still taken when it is closed, as late. */
 export function phaseOf ({ startsAt, dueAt }, now) {
   if (!startsAt) return 'draft'

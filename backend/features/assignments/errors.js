@@ -16,7 +16,6 @@ export const errors = defineErrors({
   startsAfterDue: { status: 400, field: 'startsAt', en: 'It must be sent before it is due.', zh: '发布时间要早于截止时间。' },
   alreadySent: { status: 409, en: 'Pupils already have this homework, so it cannot be a draft or be scheduled again.', zh: '学生已经收到这份作业，不能再改为草稿或定时发布。' },
   notSent: { status: 409, en: 'Pupils do not have this homework yet.', zh: '这份作业还没有发布。' },
-  classArchived: { status: 409, en: 'This class is archived.', zh: '这个班级已归档。' },
   extensionTooEarly: { status: 400, field: 'extendedTo', en: 'Choose a time after the class’s deadline.', zh: '请选择晚于全班截止时间的时间。' },
   noRetake: { status: 409, en: 'No retake has reached the score yet.', zh: '还没有达到分数要求的重做记录。' }
 })

@@ -1,13 +1,18 @@
 import { isLocked } from '@reading/rules/entitlement'
 import { deriveSubmission } from '@reading/rules/submissions'
+import { pupilMemberships } from '../orgs/pupils.js'
 import { entitlementsOf } from './entitlements.js'
 import { groupedBy } from './groupedBy.js'
 
 /** A query of the submissions whose pupils are still in the class, joined to their assignments. */
 export const currentSubmissions = db => db.selectFrom('submissions')
   .innerJoin('assignments', 'assignments.id', 'submissions.assignmentId')
-  .where(({ exists, selectFrom }) => exists(selectFrom('org_members').select('org_members.userId').where('org_members.isStaff', '=', false)
+  .where(({ exists }) => exists(pupilMemberships(db).select('org_members.userId')
     .whereRef('org_members.orgId', '=', 'assignments.orgId').whereRef('org_members.userId', '=', 'submissions.userId')))
+
+/** A query of the assignments that have been sent to a pupil, each with its `orgName`. */
+export const assignmentsGivenTo = ({ db, clock }, userId) => currentSubmissions(db).innerJoin('orgs', 'orgs.id', 'assignments.orgId')
+  .selectAll('assignments').select('orgs.name as orgName').where('submissions.userId', '=', userId).where('startsAt', '<=', clock.now())
 
 const ofPupilAndBook = table => join => join.onRef(`${table}.userId`, '=', 'submissions.userId').onRef(`${table}.bookId`, '=', 'submission_books.bookId')
 

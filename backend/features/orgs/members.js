@@ -1,4 +1,5 @@
 import { pageOf } from '../../infrastructure/http/schemas.js'
+import { giveOpenAssignments } from '../assignments/joining.js'
 import { errors } from './errors.js'
 import { assertActive, assertStaffOf } from './permissions.js'
 import { findIssuedAccount, inRegisterOrder, issuerIdOf, joinNumbers, TEACHING_ROLES } from './pupils.js'
@@ -9,6 +10,7 @@ const MEMBERS_PAGE_SIZE = 100
 export async function addMember (context, orgId, userId, { isStaff = false, joinedAt = context.clock.now() } = {}) {
   await context.db.insertInto('org_members').values({ orgId, userId, isStaff, joinedAt }).onConflict(conflict => conflict.doNothing()).execute()
   await context.db.deleteFrom('org_removals').where(eb => eb.and({ orgId, userId })).execute()
+  await giveOpenAssignments(context, orgId, userId)
 }
 
 /** The one way out of an org. The member keeps their work. */

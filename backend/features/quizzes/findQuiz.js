@@ -1,4 +1,5 @@
 import { preparedQuery } from '../../infrastructure/database/preparedQuery.js'
+import { pinnedQuizId } from '../assignments/pinnedQuiz.js'
 import { sharedWith } from '../orgs/belonging.js'
 import { catalogQuizId } from './saveQuiz.js'
 
@@ -11,8 +12,11 @@ const selectQuiz = preparedQuery((db, { userId, quizId, version }) => db.selectF
 /** A quiz with its key, at a version or its latest, or null. A school's own quiz is found only for that school. */
 export const findQuiz = async (context, userId, quizId, version = null) => (await selectQuiz(context, { userId, quizId, version }))[0] ?? null
 
-/** The quiz that a book offers this user, or null. */
-export const findOfferedQuiz = async (context, userId, book) => book.hasQuiz ? findQuiz(context, userId, catalogQuizId(book.id)) : null
+/** The quiz that a book offers this user: the one that their homework pins, else the catalog's, else null. */
+export async function findOfferedQuiz (context, userId, book) {
+  const pinnedId = await pinnedQuizId(context, userId, book.id)
+  return (pinnedId && await findQuiz(context, userId, pinnedId)) || (book.hasQuiz ? findQuiz(context, userId, catalogQuizId(book.id)) : null)
+}
 
 /** What Book detail says of the offered quiz, or null. */
 export async function summarizeOfferedQuiz (context, userId, book) {

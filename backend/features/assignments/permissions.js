@@ -1,0 +1,45 @@
+import { permission, valueAt } from '../../infrastructure/http/permissions.js'
+import { assertActive, assertStaffOf } from '../orgs/permissions.js'
+import { errors } from './errors.js'
+import { assignmentsGivenTo } from './submissions.js'
+
+/** An `assignment` and its `org`, for that class's staff only. */
+export async function getStaffAssignment (context, user, id) {
+  const assignment = await context.db.selectFrom('assignments').selectAll().where('id', '=', id).executeTakeFirst()
+  if (!assignment) throw errors.assignmentNotFound()
+  return { assignment, org: await assertStaffOf(context, user, assignment.orgId) }
+}
+
+const findPupilAssignment = (context, userId, id) => assignmentsGivenTo(context, userId).where('assignments.id', '=', id).executeTakeFirst()
+
+/** An assignment that has been sent to this pupil, who is still in its class. */
+export async function getPupilAssignment (context, userId, id) {
+  const assignment = await findPupilAssignment(context, userId, id)
+  if (!assignment) throw errors.assignmentNotFound()
+  return assignment
+}
+
+/** Loads the `assignment` whose id is at `path`, and its `org`. An archived class's can be read but not changed. */
+export const isAssignmentStaff = path => permission('isAssignmentStaff', async (context, input) => {
+  const loaded = await getStaffAssignment(context, input.user, valueAt(input, path))
+  if (input.request.method !== 'GET') assertActive(loaded.org)
+  return loaded
+})
+
+/** Loads the `assignment` whose id is at `path`. */
+export const isAssignedPupil = path => permission('isAssignedPupil', async (context, input) => ({
+  assignment: await getPupilAssignment(context, input.user.id, valueAt(input, path))
+}))
+
+/** Loads the `assignment`. For a pupil it also gives `onlyUserId`, since they may see only their own work. */
+export const isAssignmentStaffOrPupil = path => permission('isAssignmentStaffOrPupil', async (context, input) => {
+  const assignment = await findPupilAssignment(context, input.user.id, valueAt(input, path))
+  return assignment ? { assignment, onlyUserId: input.user.id } : getStaffAssignment(context, input.user, valueAt(input, path))
+})
+
+/** Loads the `orgs` whose ids `idsOf(input)` gives. */
+export const isStaffOfAll = idsOf => permission('isStaffOfAll', async (context, input) => {
+  const orgs = []
+  for (const orgId of idsOf(input)) orgs.push(await assertStaffOf(context, input.user, orgId))
+  return { orgs }
+})
