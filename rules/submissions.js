@@ -57,11 +57,18 @@ function recordTask ({ recordings }, pageIndex) {
   }
 }
 
+/** A teacher's tick meets reading or reading aloud, unless the pupil had done it in the app before. */
+function withPaperTick (task, paper) {
+  const isTicked = { read: paper?.isRead, record: paper?.isHeard }[task.kind]
+  if (!isTicked || (task.metAt && task.metAt <= paper.doneAt)) return task
+  return { ...task, metAt: paper.doneAt, receivedAt: paper.receivedAt, isStarted: true, isReturned: false, onPaper: true }
+}
+
 const tasksOf = ({ needsRead, minScore, needsRecording }, book) => [
   ...needsRead ? [readTask(book)] : [],
   ...minScore === null ? [] : [quizTask(book, minScore)],
   ...needsRecording ? (book.recordPages.length ? book.recordPages : [null]).map(pageIndex => recordTask(book, pageIndex)) : []
-].map(task => ({ ...task, bookId: book.bookId, isLocked: !task.metAt && book.isLocked }))
+].map(task => withPaperTick(task, book.paper)).map(task => ({ ...task, bookId: book.bookId, isLocked: !task.metAt && book.isLocked }))
 
 function statusOf ({ metAt, isLocked, isReturned, isStarted }, { dueAt, excused, now }) {
   if (metAt && metAt <= dueAt) return 'done'
@@ -77,7 +84,7 @@ function statusOf ({ metAt, isLocked, isReturned, isStarted }, { dueAt, excused,
  * Where a pupil stands, from their work and when they did it, never from when it arrived or was marked.
  * @param {{ needsRead, minScore, needsRecording, startsAt, dueAt }} assignment
  * @param {{ extendedTo, excused, books }} submission each book is `{ bookId, quizId, recordPages, retakeAccepted, isLocked }`
- * with the pupil's `shelfItem` and `attempts` on it, and the `recordings` of it that they sent to this assignment
+ * with the pupil's `shelfItem` and `attempts` on it, the `recordings` of it that they sent to this assignment, and the teacher's `paper` ticks
  */
 export function deriveSubmission (assignment, { extendedTo, excused, books }, now) {
   const dueAt = later(extendedTo, assignment.dueAt)

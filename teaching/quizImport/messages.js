@@ -1,8 +1,8 @@
 import { FileError } from '@reading/library/FileError'
+import { MAX_OPTION_LENGTH, MAX_OPTIONS, MAX_QUESTION_LENGTH, MIN_OPTIONS } from '@reading/rules/quizWriting'
 import { excerpt } from '../tables/cellText.js'
 import { onLine } from '../tables/failures.js'
 import { MAX_QUIZ_LENGTH } from '../tables/limits.js'
-import { MAX_OPTION_LENGTH, MAX_OPTIONS, MAX_QUESTION_LENGTH, MIN_OPTIONS } from './question.js'
 
 const FAILURES = {
   quizTooLong: {

@@ -1,9 +1,6 @@
+import { MAX_OPTION_LENGTH, MAX_OPTIONS, MAX_QUESTION_LENGTH, MIN_OPTIONS } from '@reading/rules/quizWriting'
 import { isFormulaError, tidy } from '../tables/cellText.js'
 
-export const MIN_OPTIONS = 2
-export const MAX_OPTIONS = 5
-export const MAX_QUESTION_LENGTH = 500
-export const MAX_OPTION_LENGTH = 200
 export const TRUE_FALSE = ['True', 'False']
 
 const TRUE = /^(?:t|true|yes|y|right|对|正确|是|[√✓✔])\.?$/i

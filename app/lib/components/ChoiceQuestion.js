@@ -1,3 +1,4 @@
+import { OPTION_LETTERS } from '@reading/rules/quiz'
 import { StyleSheet, View } from 'react-native'
 import { colors, radius, space, tones } from '../theme'
 import { Icon } from './Icon'
@@ -6,7 +7,7 @@ import { SpeakButton } from './SpeakButton'
 import { Tap } from './Tap'
 import { Text } from './Text'
 
-export const OPTION_LETTERS = 'ABCDE'
+export { OPTION_LETTERS }
 
 /**
  * An option of a question. Without `onPress` it only shows.

@@ -57,7 +57,7 @@ export const Assignment = z.object({
   createdAt: StoredTime
 })
 
-const TaskHead = z.object({ bookId: z.string(), status: z.enum(STATUSES), metAt: When, receivedAt: When, isEarlier: z.boolean(), isLocked: z.boolean() })
+const TaskHead = z.object({ bookId: z.string(), status: z.enum(STATUSES), metAt: When, receivedAt: When, isEarlier: z.boolean(), isLocked: z.boolean(), onPaper: z.boolean().default(false) })
 
 const Task = z.discriminatedUnion('kind', [
   TaskHead.extend({ kind: z.literal('read'), pageIndex: z.int().nullable() }),

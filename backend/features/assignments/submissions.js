@@ -26,6 +26,7 @@ async function loadWork (context, assignmentIds, userId) {
       .selectAll('submission_books').select(['memberOnly', 'pack', 'pageIndex', 'pageAt', 'audioAt', 'lastPageAt', 'lastPageReceivedAt']).orderBy('position').execute(),
     attempts: await setBooks.innerJoin('attempts', ofPupilAndBook('attempts'))
       .select(['submissionId', 'attempts.id', 'attempts.bookId', 'attempts.quizId', 'score', 'isFirst', 'finishedAt', 'receivedAt']).execute(),
+    paper: await chosen(context.db.selectFrom('submissions')).innerJoin('paper_entries', 'paper_entries.submissionId', 'submissions.id').selectAll('paper_entries').execute(),
     recordings: await context.db.selectFrom('recordings').where('assignmentId', 'in', assignmentIds).$if(Boolean(userId), query => query.where('userId', '=', userId))
       .select(['id', 'assignmentId', 'userId', 'bookId', 'pageIndex', 'createdAt', 'receivedAt', 'replacedAt', 'markedAt', 'returnedAt']).execute()
   }
@@ -37,10 +38,11 @@ async function loadWork (context, assignmentIds, userId) {
  */
 export async function submissionsFor (context, assignments, { userId } = {}) {
   if (!assignments.length) return []
-  const { rows, books, attempts, recordings } = await loadWork(context, assignments.map(({ id }) => id), userId)
+  const { rows, books, attempts, paper, recordings } = await loadWork(context, assignments.map(({ id }) => id), userId)
   const entitlementOf = await entitlementsOf(context, books.some(book => book.memberOnly) ? [...new Set(rows.map(row => row.userId))] : [])
   const [rowsOf, booksOf] = [groupedBy(rows, 'assignmentId'), groupedBy(books, 'submissionId')]
   const [attemptsOf, recordingsOf] = [groupedBy(attempts, 'submissionId', 'bookId'), groupedBy(recordings, 'assignmentId', 'userId', 'bookId')]
+  const paperOf = groupedBy(paper, 'submissionId', 'bookId')
   const now = context.clock.now()
 
   return assignments.flatMap(assignment => rowsOf(assignment.id).map(row => {
@@ -52,6 +54,7 @@ export async function submissionsFor (context, assignments, { userId } = {}) {
       shelfItem,
       isLocked: memberOnly && isLocked({ memberOnly, pack }, entitlementOf(row.userId)),
       attempts: attemptsOf(row.id, bookId),
+      paper: paperOf(row.id, bookId)[0],
       recordings: recordingsOf(assignment.id, row.userId, bookId)
     }))
     return { ...row, books, bookIds: books.map(book => book.bookId), ...deriveSubmission(assignment, { ...row, books }, now) }

@@ -1,11 +1,14 @@
-import { answersFit, gradeAnswers, isPass } from '@reading/rules/quiz'
+import { answersFit, isPass } from '@reading/rules/quiz'
+import { gradeWithCorrections } from '@reading/rules/quizCorrections'
 import { actedAt } from '../../infrastructure/clock.js'
 import { preparedInsert, preparedQuery } from '../../infrastructure/database/preparedQuery.js'
 import { lockUser, transact } from '../../infrastructure/database/transact.js'
 import { addAbilityEvent, currentAbility } from '../ability/history.js'
 import { finishBook } from '../shelf/shelf.js'
 import { markActive } from '../stats/activity.js'
+import { correctionsFor } from './corrections.js'
 import { errors } from './errors.js'
+import { attemptsWithQuestions } from './regrade.js'
 
 const selectTaken = preparedQuery((db, { userId, bookId }) => db.selectFrom('attempts').select('quizId').distinct()
   .where('userId', '=', userId).where('bookId', '=', bookId))
@@ -14,7 +17,8 @@ const insertAttempt = preparedInsert('attempts')
 /** `step` is the attempt's place in the ability history, if it has one. */
 const toResult = async (context, attempt, questions, step) => ({
   ...attempt,
-  correctIndexes: questions.map(question => question.correctIndex),
+  correctIndexes: questions.map((question, index) => attempt.correctedKey?.[index] ?? question.correctIndex),
+  credited: questions.map((_, index) => attempt.correctedKey?.[index] === null),
   passed: isPass(attempt.score),
   movedAbility: Boolean(step),
   abilityDelta: step?.delta ?? 0,
@@ -26,7 +30,7 @@ const toResult = async (context, attempt, questions, step) => ({
  * ability, and any pass finishes the book. `quiz` is from `findQuiz`; `enteredBy` is the teacher who typed it in from paper.
  */
 export const recordAttempt = (context, { id, userId, quiz, book, answers, finishedAt, enteredBy = null }) => transact(context, async context => {
-  if (!answersFit(quiz.questions, answers)) throw errors.answersDoNotFit()
+  if (!answersFit(quiz.questions, answers, { onPaper: enteredBy !== null })) throw errors.answersDoNotFit()
   await lockUser(context, userId)
   const taken = await selectTaken(context, { userId, bookId: book.id })
   const attempt = {
@@ -37,7 +41,7 @@ export const recordAttempt = (context, { id, userId, quiz, book, answers, finish
     bookId: book.id,
     bookLevel: book.level,
     answers,
-    ...gradeAnswers(quiz.questions, answers),
+    ...gradeWithCorrections(quiz, answers, await correctionsFor(context, { userId, quizId: quiz.id })),
     isFirst: !taken.some(({ quizId }) => quizId === quiz.id),
     enteredBy,
     finishedAt: actedAt(context, finishedAt),
@@ -52,10 +56,9 @@ export const recordAttempt = (context, { id, userId, quiz, book, answers, finish
 
 /** A stored attempt's result as it stands now, or undefined. */
 export async function findAttemptResult (context, id) {
-  const row = await context.db.selectFrom('attempts')
-    .innerJoin('quiz_versions', join => join.onRef('quiz_versions.quizId', '=', 'attempts.quizId').onRef('quiz_versions.version', '=', 'attempts.version'))
+  const row = await attemptsWithQuestions(context.db)
     .leftJoin('ability_events', 'ability_events.attemptId', 'attempts.id')
-    .selectAll('attempts').select(['questions', 'ability', 'delta']).where('attempts.id', '=', id).executeTakeFirst()
+    .select(['ability', 'delta']).where('attempts.id', '=', id).executeTakeFirst()
   if (!row) return undefined
   const { questions, ability, delta, ...attempt } = row
   return toResult(context, attempt, questions, ability === null ? null : { ability, delta })

@@ -19,6 +19,8 @@ export const AttemptResult = z.object({
   bookId: z.string(),
   answers: z.array(z.int()),
   correctIndexes: z.array(z.int()),
+  credited: z.array(z.boolean()),
+  correctCount: z.int(),
   score: z.int(),
   passed: z.boolean(),
   isFirst: z.boolean(),

@@ -28,6 +28,7 @@ export const quiz = {
   answers: { en: 'The answers', zh: '答案回顾' },
   wasRight: { en: 'Question {{number}}: right', zh: '第 {{number}} 题 答对了' },
   wasWrong: { en: 'Question {{number}}: not quite', zh: '第 {{number}} 题 答错了' },
+  wasCredited: { en: 'Question {{number}}: everyone gets this mark', zh: '第 {{number}} 题 老师给大家都加分了' },
   authors: {
     model: { en: 'The quiz is model-written.', zh: '测验由 AI 模型编写。' },
     teacher: { en: 'The quiz was written by a teacher.', zh: '测验由老师编写。' },

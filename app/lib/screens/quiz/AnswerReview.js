@@ -5,12 +5,20 @@ import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
 
 /** Each question with its right answer, and the reader's own where that differs. */
-export function AnswerReview ({ quiz, answers, correctIndexes }) {
+export function AnswerReview ({ quiz, result: { answers, correctIndexes, credited } }) {
   const { t } = useTranslation()
   return (
     <Section title={t('quiz.answers')}>
       {quiz.questions.map(({ id, text, options }, index) => {
         const [given, right] = [answers[index], correctIndexes[index]]
+        if (credited[index]) {
+          return (
+            <Card key={id}>
+              <Row><Tag tone='info' text={t('quiz.wasCredited', { number: index + 1 })} /></Row>
+              <Text variant='reading' lang='en'>{text}</Text>
+            </Card>
+          )
+        }
         return (
           <Card key={id}>
             <Row><Tag tone={given === right ? 'good' : 'bad'} text={t(given === right ? 'quiz.wasRight' : 'quiz.wasWrong', { number: index + 1 })} /></Row>

@@ -52,9 +52,9 @@ export function QuizResult ({ book, sitting, onSeen }) {
       <Screen title={book.title} source={attempt} footer={footer}>
         {result => (
           <>
-            <ScoreCard result={result} answers={sitting.answers} />
+            <ScoreCard result={result} />
             <NextBook after={book} />
-            <AnswerReview quiz={sitting.quiz} answers={sitting.answers} correctIndexes={result.correctIndexes} />
+            <AnswerReview quiz={sitting.quiz} result={result} />
           </>
         )}
       </Screen>

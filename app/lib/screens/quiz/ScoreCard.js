@@ -34,17 +34,16 @@ function AbilityChange ({ result }) {
   )
 }
 
-export function ScoreCard ({ result, answers }) {
+export function ScoreCard ({ result }) {
   const { t } = useTranslation()
   const stars = STAR_SCORES.filter(score => result.score >= score).length
-  const right = answers.filter((answer, index) => answer === result.correctIndexes[index]).length
   return (
     <Card style={styles.card}>
       <Row>{STAR_SCORES.map((score, index) => <Icon key={score} name='star' size={index === 1 ? 56 : 40} color={index < stars ? colors.accent : colors.line} />)}</Row>
       <Text variant='title' center>{t(`quiz.cheers.${stars}`)}</Text>
       <Column center gap='xs'>
         <Text variant='figure' testID='score' style={styles.score}>{result.score}</Text>
-        <Text tone='plain'>{t('quiz.rightCount', { right, total: answers.length })}</Text>
+        <Text tone='plain'>{t('quiz.rightCount', { right: result.correctCount, total: result.answers.length })}</Text>
       </Column>
       <AbilityChange result={result} />
     </Card>

@@ -1,0 +1,57 @@
+import { isOwed } from '@reading/rules/submissions'
+import { groupedBy } from '../assignments/groupedBy.js'
+import { submissionsOf } from '../assignments/submissions.js'
+import { pupilsOf } from '../orgs/pupils.js'
+import { quizzesSetIn, withQuizLocks } from '../teacherQuizzes/setQuizzes.js'
+
+/** Whether pupils have the assignment by now. */
+export const isSent = ({ clock }, { startsAt }) => startsAt !== null && startsAt <= clock.now()
+
+/** A function from a submission's id and a book's to what was entered there, with its `attempt` if that is on the quiz now set. */
+export async function entriesOf ({ db }, assignmentId) {
+  const entries = db.selectFrom('paper_entries').innerJoin('submissions', 'submissions.id', 'paper_entries.submissionId').where('submissions.assignmentId', '=', assignmentId)
+  const entryOf = groupedBy(await entries.selectAll('paper_entries').execute(), 'submissionId', 'bookId')
+  const attemptOf = groupedBy(await entries.innerJoin('attempts', 'attempts.id', 'paper_entries.attemptId').selectAll('attempts').execute(), 'id', 'quizId')
+  return (submissionId, { bookId, quizId }) => {
+    const [entry] = entryOf(submissionId, bookId)
+    return entry ? { ...entry, attempt: attemptOf(entry.attemptId, quizId)[0] ?? null } : null
+  }
+}
+
+/** What the pupil has already done on a book without paper. */
+function doneInApp (submission, book, entry) {
+  const tasks = submission.tasks.filter(task => task.bookId === book.bookId)
+  const isMet = kind => tasks.some(task => task.kind === kind) && tasks.every(task => task.kind !== kind || (task.metAt !== null && !task.onPaper))
+  return {
+    isRead: isMet('read'),
+    isHeard: isMet('record'),
+    score: entry?.attempt?.isFirst ? null : tasks.find(task => task.kind === 'quiz')?.score ?? null
+  }
+}
+
+/** An assignment for printing and entering: a row for each pupil and book, in the register's order. */
+export async function paperOf (context, user, { assignment, org }) {
+  const submissionsOfPupil = groupedBy(await submissionsOf(context, assignment), 'userId')
+  const entryOf = await entriesOf(context, assignment.id)
+  const rows = (await pupilsOf(context, org.id)).flatMap(pupil => submissionsOfPupil(pupil.id).flatMap(submission => submission.books.map(book => {
+    const entry = entryOf(submission.id, book)
+    return {
+      ...submission,
+      ...book,
+      number: pupil.number,
+      isOwed: isOwed(submission),
+      inApp: doneInApp(submission, book, entry),
+      entry: entry && { ...entry, isLate: entry.doneAt > submission.dueAt }
+    }
+  })))
+  const bookIds = [...new Set(rows.map(row => row.bookId))]
+  const quizzes = await withQuizLocks(context, user.id, await quizzesSetIn(context, assignment.id))
+  return {
+    ...assignment,
+    orgName: org.name,
+    isSent: isSent(context, assignment),
+    books: bookIds.length ? await context.db.selectFrom('books').select(['id', 'title', 'pageCount']).where('id', 'in', bookIds).execute() : [],
+    quizzes: quizzes.filter(quiz => rows.some(row => row.quizId === quiz.id)).map(quiz => quiz.locked ? { ...quiz, versions: [] } : quiz),
+    rows
+  }
+}

@@ -1,0 +1,91 @@
+import { isDeepStrictEqual } from 'node:util'
+import { gradeWithCorrections, wordingOf } from '@reading/rules/quizCorrections'
+import { lock, lockUser } from '../../infrastructure/database/transact.js'
+import { groupedBy } from '../assignments/groupedBy.js'
+import { errors as membershipErrors } from '../membership/errors.js'
+import { correctionsFor } from '../quizzes/corrections.js'
+import { errors as quizErrors } from '../quizzes/errors.js'
+import { attemptsWithQuestions, storeGrades } from '../quizzes/regrade.js'
+import { saveQuiz } from '../quizzes/saveQuiz.js'
+import { sittingsOf } from './analysis.js'
+import { errors } from './errors.js'
+import { latestQuizzes } from './schoolQuizzes.js'
+import { quizzesSetIn, withQuizLocks } from './setQuizzes.js'
+
+/** The row of `quiz_corrections` that a request stands for. On the catalog's quiz it belongs to the assignment. */
+async function draftCorrection (context, user, assignment, { quizId, version, questionId, correctIndex }) {
+  const quizzes = await withQuizLocks(context, user.id, await quizzesSetIn(context, assignment.id))
+  const quiz = quizzes.find(({ id }) => id === quizId)
+  if (!quiz) throw quizErrors.quizNotFound()
+  if (quiz.locked) throw membershipErrors.locked()
+  const question = quiz.versions.find(each => each.version === version)?.questions.find(({ id }) => id === questionId)
+  if (!question) throw errors.questionNotFound()
+  if (correctIndex !== null && !question.options[correctIndex]) throw errors.noSuchOption()
+  return {
+    quizId,
+    assignmentId: quiz.orgId ? null : assignment.id,
+    wording: wordingOf(question),
+    correctIndex,
+    lastVersion: quiz.orgId && correctIndex !== null ? quiz.versions[0].version : null
+  }
+}
+
+/** A query of the users whose attempts a correction reaches, now or when they sync. */
+function reachedUsers (db, { quizId, assignmentId }) {
+  const setFor = db.selectFrom('submissions').innerJoin('submission_books', 'submission_books.submissionId', 'submissions.id')
+    .select('submissions.userId').where('submission_books.quizId', '=', quizId)
+  return assignmentId
+    ? setFor.where('submissions.assignmentId', '=', assignmentId)
+    : setFor.union(db.selectFrom('attempts').select('attempts.userId').where('attempts.quizId', '=', quizId))
+}
+
+/** The attempts whose grade the correction changes, as `{ userId, attempt, grade }`. */
+async function regradingBy (context, correction) {
+  const { db } = context
+  const { quizId } = correction
+  const attempts = await attemptsWithQuestions(db).where('attempts.quizId', '=', quizId).where('attempts.userId', 'in', reachedUsers(db, correction)).execute()
+  const regraded = []
+  for (const attempt of attempts) {
+    const { userId } = attempt
+    const grade = gradeWithCorrections(attempt, attempt.answers, [...await correctionsFor(context, { userId, quizId }), correction])
+    if (!isDeepStrictEqual(grade.correctedKey, attempt.correctedKey)) regraded.push({ userId, attempt, grade })
+  }
+  return regraded
+}
+
+/** Names only this assignment's present pupils. */
+async function describe (context, assignment, regraded) {
+  const changed = regraded.filter(({ attempt, grade }) => attempt.isFirst && attempt.score !== grade.score)
+  const changes = (await sittingsOf(context, assignment.id)).flatMap(({ userId, quizId, displayName }) => changed
+    .filter(({ attempt }) => attempt.userId === userId && attempt.quizId === quizId)
+    .map(({ attempt, grade }) => ({ userId, displayName, before: attempt.score, after: grade.score })))
+  return { changes, othersChanged: changed.length - changes.length }
+}
+
+/** What `applyCorrection` would change. */
+export const previewCorrection = async (context, user, assignment, body) =>
+  describe(context, assignment, await regradingBy(context, await draftCorrection(context, user, assignment, body)))
+
+/** Gives the latest version of a school's quiz the right key, so the editor shows it and no edit brings the wrong one back. */
+async function mendLatestVersion (context, { quizId, wording, correctIndex }) {
+  const quiz = await latestQuizzes(context.db).where('quizzes.id', '=', quizId).executeTakeFirst()
+  await saveQuiz(context, { ...quiz, questions: quiz.questions.map(question => wordingOf(question) === wording ? { ...question, correctIndex } : question) })
+}
+
+/** Stores a key fix or a credit and regrades the attempts that it reaches. Those that arrive later meet it in `recordAttempt`. */
+export async function applyCorrection (context, user, assignment, body) {
+  const { db, clock } = context
+  await lock(context, `quiz:${body.quizId}`)
+  const correction = await draftCorrection(context, user, assignment, body)
+  // An attempt that is being handed in just now is either regraded here, or waits and then finds the correction.
+  const userIds = (await reachedUsers(db, correction).execute()).map(({ userId }) => userId).sort()
+  for (const userId of userIds) await lockUser(context, userId)
+
+  const regraded = await regradingBy(context, correction)
+  await db.insertInto('quiz_corrections').values({ ...correction, authorId: user.id, createdAt: clock.now() }).execute()
+  if (correction.lastVersion) await mendLatestVersion(context, correction)
+  const book = await db.selectFrom('books').innerJoin('quizzes', 'quizzes.bookId', 'books.id').selectAll('books').where('quizzes.id', '=', body.quizId).executeTakeFirst()
+  const regradedOf = groupedBy(regraded, 'userId')
+  for (const userId of userIds) await storeGrades(context, userId, book, regradedOf(userId))
+  return describe(context, assignment, regraded)
+}
