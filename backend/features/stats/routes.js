@@ -2,11 +2,13 @@ import { ClientId, Id, Time } from '@reading/rules/fields'
 import { z } from 'zod'
 import { actedAt } from '../../infrastructure/clock.js'
 import { signedIn } from '../../infrastructure/http/permissions.js'
-import { Empty } from '../../infrastructure/http/schemas.js'
+import { Empty, listOf, pageOf, PageQuery } from '../../infrastructure/http/schemas.js'
 import { canSeeBook } from '../books/permissions.js'
 import { recordSession } from './activity.js'
-import { Stats, StatsQuery } from './schemas.js'
+import { commentsWhere } from './comments.js'
+import { Comment, Stats, StatsQuery } from './schemas.js'
 import { statsOf } from './stats.js'
+import { teacherRoutes } from './teacherRoutes.js'
 
 export const routes = [{
   method: 'GET',
@@ -17,6 +19,14 @@ export const routes = [{
   response: Stats,
   handler: (context, { user, query }) => statsOf(context, user.id, query.range)
 }, {
+  method: 'GET',
+  url: '/me/comments',
+  summary: 'What teachers have written to the user',
+  permission: signedIn,
+  query: PageQuery,
+  response: listOf(Comment),
+  handler: ({ db }, { user, query }) => pageOf(commentsWhere(db, { userId: user.id }), query.page)
+}, {
   method: 'POST',
   url: '/sessions',
   summary: 'Record time spent reading or listening',
@@ -24,4 +34,4 @@ export const routes = [{
   body: z.object({ id: ClientId, bookId: Id, seconds: z.number().min(0), startedAt: Time }),
   response: Empty,
   handler: (context, { user, body }) => recordSession(context, { ...body, userId: user.id, startedAt: actedAt(context, body.startedAt) })
-}]
+}, ...teacherRoutes]

@@ -1,32 +1,25 @@
-import { addDays, dayOf, mondayOf, streakOf, timeAt, weekOf } from '@reading/rules/calendar'
+import { roundAbility } from '@reading/rules/ability'
+import { addDays, dayOf, mondayOf, streakOf, timeAt } from '@reading/rules/calendar'
+import { WEEKS_IN_RANGE } from '@reading/rules/progress'
 import { percentOf } from '@reading/rules/quiz'
-import { abilityHistory } from '../ability/history.js'
 import { summariesOf, toMinutes } from './summaries.js'
 
-// "All" has a bound, so that one device with a wild clock cannot stretch the chart over decades.
-const WEEKS_IN_RANGE = { '4w': 4, '12w': 12, all: 15 * 52 }
+const NOTHING = { words: 0, books: 0, seconds: 0, correct: 0, asked: 0 }
 
-function mondaysIn (range, today, firstActiveDay = today) {
-  const current = mondayOf(today)
-  const first = range === 'all' ? mondayOf(firstActiveDay) : ''
-  const mondays = [current]
-  while (mondays.length < WEEKS_IN_RANGE[range] && mondays[0] > first) mondays.unshift(addDays(mondays[0], -7))
-  return mondays
+/** The Monday that a range starts on. */
+export const firstMondayOf = (range, today) => addDays(mondayOf(today), -7 * (WEEKS_IN_RANGE[range] - 1))
+
+/** Runs a query over some users' rows, and resolves to a function that gives one user's. */
+export async function rowsByUser (query, userIds) {
+  const byUser = new Map(userIds.map(id => [id, []]))
+  if (userIds.length) for (const row of await query.select('userId').where('userId', 'in', userIds).execute()) byUser.get(row.userId).push(row)
+  return id => byUser.get(id)
 }
 
-async function weeksOf ({ db, settings: { timeZone } }, userId, mondays, since) {
-  const weeks = new Map(mondays.map(weekStart => [weekStart, { weekStart, words: 0, books: 0, seconds: 0, correct: 0, asked: 0 }]))
-  async function addUp (query, timeColumn) {
-    const rows = await query.select(`${timeColumn} as at`).where('userId', '=', userId).where(timeColumn, '>=', since).execute()
-    for (const { at, ...amounts } of rows) {
-      const week = weeks.get(weekOf(at, timeZone))
-      if (week) for (const name in amounts) week[name] += amounts[name]
-    }
-  }
-  await addUp(db.selectFrom('shelf_items').select(eb => ['wordsCredited as words', eb.lit(1).as('books')]), 'finishedAt')
-  await addUp(db.selectFrom('attempts').select(['correctCount as correct', 'questionCount as asked']).where('isFirst', '=', true), 'finishedAt')
-  await addUp(db.selectFrom('reading_sessions').select('seconds'), 'startedAt')
-  return [...weeks.values()].map(week => ({ ...week, minutes: toMinutes(week.seconds), accuracy: percentOf(week.correct, week.asked) }))
+function totalOf (rows) {
+  const total = { ...NOTHING }
+  for (const row of rows) for (const name in NOTHING) total[name] += row[name] ?? 0
+  return { words: total.words, books: total.books, minutes: toMinutes(total.seconds), accuracy: percentOf(total.correct, total.asked) }
 }
 
 /** The line opens with the ability that the range began at. */
@@ -35,18 +28,58 @@ function abilitySince (events, since) {
   return [...(before ? [{ at: since, ability: before.ability }] : []), ...events.filter(event => event.at >= since)]
 }
 
-/** A reader's Stats. The range limits the charts, `weeks` and `abilityHistory`, and not the headline figures. */
-export async function statsOf (context, userId, range) {
+/** What quizzes did to ability. A placement or a teacher's correction is no progress by the reader. */
+const growthIn = events => roundAbility(events.reduce((sum, { kind, delta }) => kind === 'attempt' ? sum + delta : sum, 0))
+
+function weeksBetween (firstMonday, today, timeZone) {
+  const weeks = []
+  for (let weekStart = firstMonday, from = timeAt({ day: weekStart }, timeZone); weekStart <= today; weekStart = addDays(weekStart, 7)) {
+    const until = timeAt({ day: addDays(weekStart, 7) }, timeZone)
+    weeks.push({ weekStart, from, until })
+    from = until
+  }
+  return weeks
+}
+
+/**
+ * Each reader's Stats, in eight queries however many they are. The range limits `inRange`, `weeks` and
+ * `abilityHistory`, and not the headline figures. "All" starts at the first active week of any of them.
+ * @returns {Promise<Map<string, object>>}
+ */
+export async function statsOfMany (context, userIds, range) {
   const { db, clock, settings: { timeZone } } = context
   const today = dayOf(clock.now(), timeZone)
-  const activeDays = (await db.selectFrom('active_days').select('day').where('userId', '=', userId).orderBy('day').execute()).map(row => row.day)
-  const mondays = mondaysIn(range, today, activeDays[0])
-  const since = timeAt({ day: mondays[0] }, timeZone)
-  const events = await abilityHistory(context, userId)
-  return {
-    ...(await summariesOf(context, [userId])).get(userId),
-    streak: streakOf(activeDays, today),
-    abilityHistory: range === 'all' ? events : abilitySince(events, since),
-    weeks: await weeksOf(context, userId, mondays, since)
-  }
+  const daysOf = await rowsByUser(db.selectFrom('active_days').select('day').orderBy('day'), userIds)
+  const [firstActiveDay] = [today, ...userIds.map(id => daysOf(id)[0]?.day ?? today)].sort()
+  const bound = firstMondayOf(range, today)
+  const weeks = weeksBetween(range === 'all' && firstActiveDay > bound ? mondayOf(firstActiveDay) : bound, today, timeZone)
+  const [{ weekStart: firstDay, from: since }] = weeks
+
+  const dated = (query, timeColumn) => rowsByUser(query.select(`${timeColumn} as at`).where(timeColumn, '>=', since), userIds)
+  const sources = [
+    await dated(db.selectFrom('shelf_items').select(eb => ['wordsCredited as words', eb.lit(1).as('books')]), 'finishedAt'),
+    await dated(db.selectFrom('attempts').select(['correctCount as correct', 'questionCount as asked']).where('isFirst', '=', true), 'finishedAt'),
+    await dated(db.selectFrom('reading_sessions').select('seconds'), 'startedAt')
+  ]
+  const eventsOf = await rowsByUser(db.selectFrom('ability_events').select(['at', 'ability', 'kind', 'delta']).orderBy('id'), userIds)
+  const summaries = await summariesOf(context, userIds)
+
+  return new Map(userIds.map(id => {
+    const days = daysOf(id).map(row => row.day)
+    const work = sources.flatMap(rowsOf => rowsOf(id))
+    const abilityHistory = range === 'all' ? eventsOf(id) : abilitySince(eventsOf(id), since)
+    return [id, {
+      ...summaries.get(id),
+      streak: streakOf(days, today),
+      inRange: { ...totalOf(work), activeDays: days.filter(day => day >= firstDay).length, growth: growthIn(abilityHistory) },
+      abilityHistory,
+      weeks: weeks.map(({ weekStart, from, until }) => ({
+        weekStart,
+        ...totalOf(work.filter(({ at }) => at >= from && at < until)),
+        ability: eventsOf(id).findLast(({ at }) => at < until)?.ability ?? null
+      }))
+    }]
+  }))
 }
+
+export const statsOf = async (context, userId, range) => (await statsOfMany(context, [userId], range)).get(userId)

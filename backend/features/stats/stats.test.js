@@ -34,9 +34,10 @@ test("words count once, in the week of finishing in the deployment's zone, and s
     accuracy: 100,
     streak: 2,
     lastActiveAt: '2027-01-11T09:00:00.000Z',
+    inRange: { words: 350, books: 2, minutes: 5, accuracy: 100, activeDays: 2, growth: 0.1 },
     weeks: [
-      { weekStart: '2027-01-04', words: 100, books: 1, minutes: 0, accuracy: null },
-      { weekStart: '2027-01-11', words: 250, books: 1, minutes: 5, accuracy: 100 }
+      { weekStart: '2027-01-04', words: 100, books: 1, minutes: 0, accuracy: null, ability: null },
+      { weekStart: '2027-01-11', words: 250, books: 1, minutes: 5, accuracy: 100, ability: 5.1 }
     ]
   })
   assert.deepEqual(abilityHistory.map(point => point.ability), [5, 5.1])
@@ -44,5 +45,6 @@ test("words count once, in the week of finishing in the deployment's zone, and s
   clock.set('2027-03-03T00:00:00Z')
   const later = await statsOf(pupil, '4w')
   assert.deepEqual([later.streak, later.weeklyWords, later.weeks.length, (await statsOf(pupil, '12w')).weeks.length], [0, 0, 4, 12])
+  assert.deepEqual(later.inRange, { words: 0, books: 0, minutes: 0, accuracy: null, activeDays: 0, growth: 0 })
   assert.deepEqual(later.abilityHistory, [{ at: '2027-02-07T16:00:00.000Z', ability: 5.1 }])
 })

@@ -4,3 +4,5 @@
 export { account } from './account'
 
 export { reading } from './reading'
+
+export { progress } from './progress'

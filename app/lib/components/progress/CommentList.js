@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next'
+import { formatDate } from '../../i18n/format'
+import { Card, Column, Row } from '../layout'
+import { Text } from '../Text'
+
+/** Teachers' comments on a pupil. `actionsFor(comment)` gives the buttons beside one. */
+export function CommentList ({ comments, actionsFor }) {
+  const { t } = useTranslation()
+  return comments.map(comment => (
+    <Card key={comment.id}>
+      <Row top>
+        <Column grow gap='xs'>
+          <Text selectable>{comment.body}</Text>
+          <Text variant='small'>{`${comment.authorName ?? t('stats.formerTeacher')} · ${formatDate(comment.createdAt)}`}</Text>
+        </Column>
+        {actionsFor?.(comment)}
+      </Row>
+    </Card>
+  ))
+}

@@ -1,0 +1,5 @@
+import { StatsScreen } from '../../screens/stats/StatsScreen'
+
+export const progress = [
+  { name: 'Stats', path: 'stats', component: StatsScreen }
+]

@@ -1,0 +1,20 @@
+const roundStep = least => {
+  const power = 10 ** Math.floor(Math.log10(least))
+  return power * [1, 2, 5, 10].find(factor => power * factor >= least)
+}
+
+const tidy = value => Math.round(value * 1e6) / 1e6
+
+/** An axis of round ticks, at least `leastStep` apart, that holds `low` to `high` in two to five steps. */
+export function axisFor (low, high, leastStep) {
+  const step = roundStep(Math.max(leastStep, (high - low) / 4))
+  const first = Math.floor(tidy(low / step))
+  const steps = Math.max(2, Math.ceil(tidy(high / step)) - first)
+  const ticks = Array.from({ length: steps + 1 }, (_, index) => tidy((first + index) * step))
+  return { min: ticks[0], max: ticks[steps], ticks }
+}
+
+/** The axis of an ability line. It leaves room around the line, so a small change does not look like a leap. */
+export const abilityAxis = values => axisFor(Math.max(0, Math.min(...values) - 0.1), Math.max(...values) + 0.1, 0.1)
+
+export const wordsAxis = values => axisFor(0, Math.max(...values), 50)
