@@ -1,6 +1,8 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { colors, space, TOUCH } from '../theme'
+import { Button } from './Button'
 import { Icon } from './Icon'
 import { Card } from './layout'
 import { Tap } from './Tap'
@@ -40,8 +42,11 @@ function HeadCell ({ column, order, onSort }) {
  * A table that fills a desktop's width and scrolls sideways on a phone. Rows keep their order until a head is pressed.
  * @param {{ key: string, title: string, width?: number, render: function(row), sortBy?: function(row) }[]} props.columns
  *   `render` gives text or an element, and `sortBy` a number, a text or null
+ * @param {number} [props.pageSize] how many rows show before "Show more"; sorting still takes in all of them
  */
-export function Table ({ label, columns, rows, keyOf = row => row.id }) {
+export function Table ({ label, columns, rows, keyOf = row => row.id, pageSize = Infinity }) {
+  const { t } = useTranslation()
+  const [shownCount, setShownCount] = useState(pageSize)
   const [order, setOrder] = useState()
   const sortColumn = columns.find(({ key }) => key === order?.key)
   const width = columns.reduce((sum, column) => sum + (column.width ?? DEFAULT_WIDTH), 0)
@@ -50,7 +55,7 @@ export function Table ({ label, columns, rows, keyOf = row => row.id }) {
       <ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.scroller, { width }]}>
         <View role='table' aria-label={label} style={styles.table}>
           <View role='row' style={styles.row}>{columns.map(column => <HeadCell key={column.key} column={column} order={order} onSort={setOrder} />)}</View>
-          {(sortColumn ? sorted(rows, { ...order, column: sortColumn }) : rows).map(row => (
+          {(sortColumn ? sorted(rows, { ...order, column: sortColumn }) : rows).slice(0, shownCount).map(row => (
             <View key={keyOf(row)} role='row' style={[styles.row, styles.ruled]}>
               {columns.map(column => {
                 const content = column.render(row)
@@ -60,6 +65,7 @@ export function Table ({ label, columns, rows, keyOf = row => row.id }) {
           ))}
         </View>
       </ScrollView>
+      {rows.length > shownCount && <Button small kind='quiet' title={t('common.showMore')} onPress={() => setShownCount(shownCount + pageSize)} />}
     </Card>
   )
 }

@@ -40,7 +40,7 @@ test('those who need help come first, each with the reason, and an old reason la
 
   const { students } = (await teacher.get(`${path}/stats`)).body
   assert.deepEqual(concernsByName(students), [
-    ['Low', 'lowScores 40'], ['Hard', 'hardBooks 20'], ['Absent', 'notStarted 9'], ['Quiet', 'quiet 9'], ['Rushed', 'pace 1'], ['Late', 'overdue 1'], ['Fine'], ['Paper'], ['New']
+    ['Low', 'lowScores 40'], ['Hard', 'hardBooks 20'], ['Quiet', 'quiet 9'], ['Absent', 'notStarted 9'], ['Rushed', 'pace 1'], ['Late', 'overdue 1'], ['Fine'], ['Paper'], ['New']
   ])
   const [book] = (await teacher.get(`${path}/students/${rushed.user.id}/books`)).body.items
   assert.deepEqual([book.words, book.seconds, book.isRushed], [3000, 359, true])

@@ -1,6 +1,7 @@
 export { autosave } from './autosave'
 export { book } from './book'
 export { common } from './common'
+export { dashboard } from './dashboard'
 export { home } from './home'
 export { library } from './library'
 export { listen } from './listen'

@@ -1,0 +1,91 @@
+import { dayOf, weekOf } from '@reading/rules/calendar'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { EmptyState } from '../../components/EmptyState'
+import { Figure } from '../../components/Figure'
+import { Card, Row, Section } from '../../components/layout'
+import { List, ListRow } from '../../components/List'
+import { ErrorNotice, Notice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { now } from '../../data/clock'
+import { deployment } from '../../data/deployment'
+import { downloadDocument } from '../../data/documents'
+import { useAction } from '../../data/useAction'
+import { useServerData } from '../../data/useServerData'
+import { formatAbility, formatCount } from '../../i18n/format'
+import { useIsWide } from '../../theme'
+import { ConcernEmblem, ConcernTags } from './Concerns'
+import { PupilTable } from './PupilTable'
+import { ReportButton } from './ReportButton'
+
+const FIRST_FEW = 5
+
+function ClassFigures ({ students }) {
+  const { t } = useTranslation()
+  const { timeZone } = deployment.get()
+  const active = students.filter(({ lastActiveAt }) => lastActiveAt && weekOf(lastActiveAt, timeZone) === weekOf(now(), timeZone))
+  const mean = name => students.reduce((sum, student) => sum + student[name], 0) / students.length
+  return (
+    <Card>
+      <Row top gap='xs'>
+        <Figure value={`${active.length}/${students.length}`} label={t('dashboard.active')} />
+        <Figure value={formatCount(Math.round(mean('weeklyWords')))} label={t('dashboard.meanWords')} />
+        <Figure value={formatCount(Math.round(mean('weeklyMinutes')))} label={t('dashboard.meanMinutes')} />
+        <Figure value={formatAbility(mean('ability'))} label={t('dashboard.meanAbility')} />
+      </Row>
+    </Card>
+  )
+}
+
+/** On a phone the table's reasons are off to the right, so they also get a list of their own. */
+function NeedsHelp ({ students, onOpen }) {
+  const { t } = useTranslation()
+  const [showsAll, setShowsAll] = useState(false)
+  return (
+    <Section title={t('dashboard.needHelp', { count: students.length })}>
+      <List>
+        {(showsAll ? students : students.slice(0, FIRST_FEW)).map(student => (
+          <ListRow key={student.id} title={student.displayName} start={<ConcernEmblem concern={student.concerns[0]} />} onPress={() => onOpen(student)}>
+            <ConcernTags concerns={student.concerns} />
+          </ListRow>
+        ))}
+      </List>
+      {!showsAll && students.length > FIRST_FEW && <Button small kind='quiet' title={t('common.showMore')} onPress={() => setShowsAll(true)} />}
+    </Section>
+  )
+}
+
+export function DashboardScreen ({ navigation, route: { params: { orgId } } }) {
+  const { t } = useTranslation()
+  const isWide = useIsWide()
+  const name = useServerData(`/orgs/${orgId}`).data?.name ?? ''
+  const stats = useServerData(`/orgs/${orgId}/stats`)
+  const exporting = useAction(() => downloadDocument(`/orgs/${orgId}/stats.xlsx`, t('dashboard.fileName', { name, day: dayOf(now(), deployment.get().timeZone) })))
+  const open = student => navigation.navigate('Pupil', { orgId, userId: student.id })
+  const count = stats.data?.students.length
+  const buttons = count > 0 && (
+    <Row>
+      <Button small={isWide} grow={!isWide} kind='plain' icon='file-excel' title={t('dashboard.export')} busy={exporting.isBusy} onPress={exporting.run} />
+      <ReportButton small={isWide} grow={!isWide} orgId={orgId} count={count} />
+    </Row>
+  )
+  const failure = <ErrorNotice error={exporting.error} onRetry={exporting.run} />
+  return (
+    <Screen width='wide' title={name && t('dashboard.title', { name })} source={stats} actions={isWide && buttons} footer={!isWide && buttons && <>{failure}{buttons}</>}>
+      {({ students }) => {
+        if (!count) return <EmptyState icon='users' text={t('dashboard.empty')} action={{ title: t('dashboard.openClass'), onPress: () => navigation.navigate('Group', { orgId }) }} />
+        const needy = students.filter(student => student.concerns.length)
+        return (
+          <>
+            {isWide && failure}
+            <ClassFigures students={students} />
+            {!needy.length && <Notice tone='good' icon='check-circle' text={t('dashboard.allWell')} />}
+            {needy.length > 0 && !isWide && <NeedsHelp students={needy} onOpen={open} />}
+            <Section title={t('dashboard.everyone', { count })}><PupilTable students={students} onOpen={open} /></Section>
+          </>
+        )
+      }}
+    </Screen>
+  )
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next'
+import { AbilityCard } from '../../components/AbilityCard'
+import { Column, Row } from '../../components/layout'
+import { ProgressCharts, useProgress } from '../../components/progress/ProgressCharts'
+import { Screen } from '../../components/Screen'
+import { useServerData } from '../../data/useServerData'
+import { DASH, formatCount, formatDay } from '../../i18n/format'
+import { useIsWide } from '../../theme'
+import { ConcernAdvice } from './Concerns'
+import { CorrectionButton } from './CorrectionButton'
+import { PupilComments } from './PupilComments'
+import { Corrections, PupilBooks, PupilRecordings } from './PupilWork'
+import { ReportButton } from './ReportButton'
+
+function PupilPage ({ orgId, path, pupil }) {
+  const { t } = useTranslation()
+  const isWide = useIsWide()
+  const progress = useProgress(`${path}/stats`)
+  const facts = [
+    { label: t('dashboard.totalWords'), value: formatCount(pupil.totalWords) },
+    { label: t('home.streak'), value: progress.source.data?.streak ?? DASH },
+    { label: t('dashboard.columns.lastActiveAt'), value: formatDay(pupil.lastActiveAt) }
+  ]
+  const Columns = isWide ? Row : Column
+  return (
+    <Columns top={isWide || undefined} gap='l'>
+      <Column gap='l' style={isWide && { flex: 2 }}>
+        <AbilityCard ability={pupil.ability} facts={facts} />
+        <Row>
+          <CorrectionButton small grow path={path} current={pupil.ability} />
+          <ReportButton small grow orgId={orgId} userId={pupil.id} />
+        </Row>
+        {pupil.concerns.length > 0 && <ConcernAdvice concerns={pupil.concerns} />}
+        <ProgressCharts {...progress} />
+        <PupilBooks path={`${path}/books`} />
+      </Column>
+      <Column gap='l' grow={isWide}>
+        <PupilComments path={`${path}/comments`} />
+        <PupilRecordings userId={pupil.id} />
+        {pupil.corrections.length > 0 && <Corrections corrections={pupil.corrections} />}
+      </Column>
+    </Columns>
+  )
+}
+
+export function PupilScreen ({ route: { params: { orgId, userId } } }) {
+  const path = `/orgs/${orgId}/students/${userId}`
+  const source = useServerData(path)
+  const title = source.data && [source.data.displayName, source.data.number].filter(Boolean).join(' · ')
+  return <Screen width='wide' title={title} source={source}>{pupil => <PupilPage key={path} orgId={orgId} path={path} pupil={pupil} />}</Screen>
+}

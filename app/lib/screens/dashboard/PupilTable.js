@@ -1,0 +1,41 @@
+import { urgencyOf } from '@reading/rules/progress'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Table } from '../../components/Table'
+import { Tap } from '../../components/Tap'
+import { Text } from '../../components/Text'
+import { DASH, formatAbility, formatCount, formatDay, formatPercent } from '../../i18n/format'
+import { TOUCH, useIsWide } from '../../theme'
+import { ConcernTags } from './Concerns'
+
+const ROWS_AT_ONCE = 60
+
+/** The class as a sortable table. Until a head is pressed, those who need help come first. */
+export function PupilTable ({ students, onOpen }) {
+  const { t } = useTranslation()
+  const isWide = useIsWide()
+  const field = (key, format, width) => ({ key, width, render: student => format(student[key]), sortBy: student => student[key] })
+  const name = {
+    key: 'name',
+    width: isWide ? 150 : 132,
+    sortBy: student => student.displayName,
+    render: student => <Tap onPress={() => onOpen(student)} style={styles.name}><Text variant='strong' tone='info'>{student.displayName}</Text></Tap>
+  }
+  const number = field('number', value => value ?? DASH, 88)
+  const concerns = { key: 'concerns', width: 270, render: student => <ConcernTags concerns={student.concerns} />, sortBy: student => -urgencyOf(student.concerns) }
+  const figures = [
+    field('ability', formatAbility, 82),
+    field('weeklyWords', formatCount, 96),
+    field('weeklyMinutes', formatCount, 96),
+    field('accuracy', formatPercent, 100),
+    { ...field('lastActiveAt', formatDay, 100), sortBy: student => student.lastActiveAt ?? '' }
+  ]
+  const columns = (isWide ? [name, number, concerns, ...figures] : [name, ...figures, number, concerns])
+    .filter(column => column !== number || students.some(student => student.number))
+    .map(column => ({ ...column, title: t(`dashboard.columns.${column.key}`) }))
+  return <Table label={t('dashboard.everyone', { count: students.length })} columns={columns} rows={students} pageSize={ROWS_AT_ONCE} />
+}
+
+const styles = StyleSheet.create({
+  name: { minHeight: TOUCH, alignSelf: 'stretch', justifyContent: 'center' }
+})

@@ -1,0 +1,41 @@
+import { REPORT_RANGES } from '@reading/rules/progress'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { ErrorNotice, Notice } from '../../components/Notice'
+import { Sheet } from '../../components/Sheet'
+import { Text } from '../../components/Text'
+import { withQuery } from '../../data/http'
+import { useServerData } from '../../data/useServerData'
+import { printDocument } from '../../device/print'
+import { familyReports } from '../../printing/familyReport'
+
+function ReportSheet ({ orgId, userId, count, title, onClose }) {
+  const { t } = useTranslation()
+  const [range, setRange] = useState(REPORT_RANGES[0])
+  const { data, error, isFresh, reload } = useServerData(withQuery(`/orgs/${orgId}/reports`, { range, userId }))
+  const withheld = isFresh ? data.reports.filter(report => report.isCommentWithheld) : []
+  const print = <Button icon='print' title={t('dashboard.print', { count })} busy={!isFresh && !error} disabled={!isFresh} onPress={() => printDocument(familyReports(data))} />
+  return (
+    <Sheet title={title} onClose={onClose} footer={print}>
+      <Text>{t('dashboard.reportHint')}</Text>
+      <Choices label={t('stats.range')} options={REPORT_RANGES.map(value => ({ value, label: t(`stats.ranges.${value}`) }))} value={range} onChange={setRange} />
+      {withheld.length > 0 && <Notice tone='accent' text={t('dashboard.withheld', { names: withheld.map(report => report.displayName).join(', ') })} />}
+      <ErrorNotice error={error} onRetry={reload} />
+    </Sheet>
+  )
+}
+
+/** Prints the family reports of a class of `count`, or with `userId` of one pupil. */
+export function ReportButton ({ orgId, userId, count = 1, ...button }) {
+  const { t } = useTranslation()
+  const [isOpen, setIsOpen] = useState(false)
+  const title = t(userId ? 'dashboard.report' : 'dashboard.reports')
+  return (
+    <>
+      <Button icon='print' title={title} onPress={() => setIsOpen(true)} {...button} />
+      {isOpen && <ReportSheet orgId={orgId} userId={userId} count={count} title={title} onClose={() => setIsOpen(false)} />}
+    </>
+  )
+}
