@@ -19,6 +19,5 @@ export async function rankingOf (context, user, org, { page, nearMyLevel }) {
   const summaries = await summariesOf(context, pupils.map(pupil => pupil.id))
   const sorted = pupils.map(pupil => ({ ...pupil, weeklyWords: summaries.get(pupil.id).weeklyWords })).sort((a, b) => b.weeklyWords - a.weeklyWords)
   const withRank = pupil => ({ ...pupil, rank: pupil.weeklyWords ? sorted.findIndex(other => other.weeklyWords === pupil.weeklyWords) + 1 : null })
-  const mine = sorted.find(pupil => pupil.id === user.id)
-  return { items: sorted.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE).map(withRank), page, total: sorted.length, mine: mine ? withRank(mine) : null }
+  return { items: sorted.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE).map(withRank), page, total: sorted.length }
 }

@@ -73,6 +73,6 @@ export const routes = [{
   permission: isMemberOf('params.id'),
   params: OrgParams,
   query: PageQuery.extend({ nearMyLevel: Flag.optional() }),
-  response: listOf(Ranked).extend({ mine: Ranked.nullable() }),
+  response: listOf(Ranked),
   handler: (context, { user, org, query }) => rankingOf(context, user, org, query)
 }, ...memberRoutes]

@@ -9,7 +9,5 @@ export const errors = defineErrors({
     status: 409,
     en: `Number ${number} belongs to ${knownName}, but this list says ${displayName}. Nothing was imported. Correct the list, or confirm the new name in the preview.`,
     zh: `学号 ${number} 已属于“${knownName}”，名单中却是“${displayName}”，因此没有导入任何学生。请修改名单，或在预览中确认改名。`
-  }),
-  notYourPupil: { status: 403, en: 'Only a pupil’s own teachers, or the school’s owner, can manage their card.', zh: '只有学生的任课老师或学校负责人才能管理登录卡。' },
-  wrongCard: { status: 400, field: 'code', en: 'This card does not work. Check the numbers, or ask your teacher for a new card.', zh: '这张卡不能登录。请再对一对数字，或者请老师发一张新卡。' }
+  })
 })

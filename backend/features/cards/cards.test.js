@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
+import { test } from 'node:test'
+import { CARD_CODE_ALPHABET, CARD_CODE_LENGTH, groupCardCode } from '@reading/rules/schoolCodes'
+import { addSchool, enrol, makeCards } from '../../testing/school.js'
+import { backendFor } from '../../testing/startBackend.js'
+
+async function setUp (t) {
+  const backend = await backendFor(t)
+  const school = await addSchool(backend)
+  await enrol(school.teacher, school.klass, { 1: 'Lele', 2: 'Duoduo', 3: 'Anan' })
+  const tryCard = ({ code }) => backend.guest.post('/auth/card', { code })
+  return { ...backend, ...school, path: `/orgs/${school.klass.id}/cards`, tryCard, signInBy: async card => backend.clientFor((await tryCard(card)).body) }
+}
+
+test('a card holds 60 random bits or more, signs in as printed, and is stored nowhere', async t => {
+  const { context: { db }, teacher, path, tryCard } = await setUp(t)
+  assert.ok(CARD_CODE_LENGTH * Math.log2(CARD_CODE_ALPHABET.length) >= 60)
+  const { body: { cards: [card] } } = await teacher.post(path, {}, { 'idempotency-key': randomUUID() })
+  const { body: { user } } = await tryCard({ code: groupCardCode(card.code) })
+  assert.deepEqual([user.id, user.onboarded, card.code.length], [card.id, true, CARD_CODE_LENGTH])
+  for (const { name } of await db.introspection.getTables()) assert.ok(!JSON.stringify(await db.selectFrom(name).selectAll().execute()).includes(card.code), name)
+})
+
+test('replacing or revoking a card ends it and its tokens, and nobody else’s', async t => {
+  const { teacher, klass, path, tryCard, signInBy } = await setUp(t)
+  const cards = await makeCards(teacher, klass)
+  const pupils = await Promise.all(cards.map(signInBy))
+  const { body: { cards: [replacement] } } = await teacher.post(path, { userIds: [cards[0].id] })
+  await teacher.post(`${path}/revoke`, { userIds: [cards[1].id] })
+  assert.deepEqual(await Promise.all(pupils.map(async pupil => (await pupil.get('/me')).status)), [401, 401, 200])
+  assert.deepEqual(await Promise.all([...cards, replacement].map(async card => (await tryCard(card)).status)), [400, 400, 200, 200])
+  assert.deepEqual(await makeCards(teacher, klass), [])
+})
+
+test('a batch that was never printed is made again, leaving alone cards that are on paper or in use', async t => {
+  const { teacher, klass, path, tryCard } = await setUp(t)
+  assert.deepEqual((await teacher.get(`${path}/waiting`)).body, { withoutCard: 3, unprinted: 0 })
+  const [used, printed, lost] = await makeCards(teacher, klass)
+  await tryCard(used)
+  await teacher.post(`${path}/printed`, { userIds: [used.id, printed.id] })
+  assert.deepEqual((await teacher.get(path)).body.items.map(holder => holder.cardState), ['used', 'printed', 'made'])
+  assert.deepEqual((await makeCards(teacher, klass)).map(card => card.id), [lost.id])
+  assert.deepEqual(await Promise.all([used, printed, lost].map(async card => (await tryCard(card)).status)), [200, 200, 400])
+})
+
+test('only a pupil’s own teachers and the school’s owner issue or revoke their card', async t => {
+  const { addUser, head, teacher, hire, openClass, school, klass, signInBy } = await setUp(t)
+  const [card] = await makeCards(teacher, klass)
+  const pupil = await signInBy(card)
+  const [colleague, outsider, selfMade] = [await hire(), await addUser({ role: 'teacher' }), await addUser()]
+  const { body: outsidersClass } = await outsider.post('/orgs', { type: 'class', name: 'Evenings' })
+  await pupil.post('/orgs/join', { code: outsidersClass.joinCode })
+  await selfMade.post('/orgs/join', { code: klass.joinCode })
+
+  const refused = [[colleague, klass], [colleague, school], [colleague, await openClass(colleague, 'Class 3B')], [outsider, outsidersClass], [pupil, klass], [teacher, klass, selfMade.user.id]]
+  for (const [client, org, userId = card.id] of refused) {
+    for (const action of ['cards', 'cards/revoke']) assert.equal((await client.post(`/orgs/${org.id}/${action}`, { userIds: [userId] })).status, 403)
+  }
+  assert.equal((await outsider.get(`/orgs/${outsidersClass.id}/members`)).body.items[1].number, null)
+  assert.equal((await pupil.delete(`/orgs/${klass.id}/members/${card.id}`)).body.code, 'enrolled')
+
+  await teacher.delete(`/orgs/${klass.id}/members/${card.id}`)
+  assert.equal((await teacher.post(`/orgs/${klass.id}/cards`, { userIds: [card.id] })).status, 403)
+  assert.equal((await head.post(`/orgs/${school.id}/cards/revoke`, { userIds: [card.id] })).status, 200)
+  assert.equal((await pupil.get('/me')).status, 401)
+})
+
+test('wrong cards from one address are counted and stopped, and right ones are not counted', async t => {
+  const { context: { db }, teacher, klass, tryCard } = await setUp(t)
+  const [card] = await makeCards(teacher, klass)
+  const wrong = { code: '1'.repeat(CARD_CODE_LENGTH) }
+  await tryCard(wrong)
+  await db.updateTable('throttles').set({ tries: 1999 }).execute()
+  const statuses = []
+  for (const each of [card, card, wrong, wrong]) statuses.push((await tryCard(each)).status)
+  assert.deepEqual(statuses, [200, 200, 400, 429])
+})

@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { writeWorkbook } from '@reading/teaching/tables/writeWorkbook'
+import { takeQuiz } from '../../testing/fixtures.js'
+import { addSchool, enrol, makeCards } from '../../testing/school.js'
+import { backendFor } from '../../testing/startBackend.js'
+import { findUser } from '../accounts/users.js'
+import { pupilsOf } from '../orgs/pupils.js'
+
+const ROWS = [['学号', '姓名'], ['007', '张伟'], ['008', '张伟'], ['009', '李䶮']]
+const CSV = ROWS.map(row => row.join(',')).join('\r\n')
+const GB18030 = Buffer.from('d1a7bac52cd0d5c3fb0d0a3030372cd5c5ceb00d0a3030382cd5c5ceb00d0a3030392cc0eefe9f', 'hex')
+
+function upload (client, org, data, { guardianConsent = 'true', to = 'roster' } = {}) {
+  const form = new FormData()
+  form.append('guardianConsent', guardianConsent)
+  form.append('file', new Blob([data]), 'class list')
+  return client.post(`/orgs/${org.id}/${to}`, form)
+}
+
+async function setUp (t) {
+  const backend = await backendFor(t)
+  const register = async org => (await pupilsOf(backend.context, org.id)).map(({ number, displayName }) => [number, displayName])
+  return { ...backend, ...await addSchool(backend), register }
+}
+
+test('Chinese Excel: every way of saving a list gives the same three pupils', async t => {
+  const { teacher, register } = await setUp(t)
+  assert.equal(new TextDecoder('gb18030').decode(GB18030), CSV)
+  for (const data of [GB18030, CSV, `\uFEFF${CSV}`, await writeWorkbook([{ name: '名单', rows: ROWS }])]) {
+    const { body: org } = await teacher.post('/orgs', { type: 'class', name: 'No school' })
+    const { body } = await upload(teacher, org, data)
+    assert.deepEqual([body.created, body.unchanged, body.pupils.map(({ number, displayName }) => [number, displayName])], [3, 0, ROWS.slice(1)])
+    assert.deepEqual(await register(org), ROWS.slice(1))
+  }
+})
+
+test('Second import: only the new pupil is created, and old cards and history still work', async t => {
+  const { teacher, klass, guest, clientFor, addBook, register } = await setUp(t)
+  await upload(teacher, klass, '学号,姓名\n001,林乐\n002,何阳')
+  const [{ code }] = await makeCards(teacher, klass)
+  const signIn = async () => clientFor((await guest.post('/auth/card', { code })).body)
+  const before = await signIn()
+  await takeQuiz(before, await addBook())
+
+  // Excel has dropped the zeros this time.
+  const { body } = await upload(teacher, klass, '学号,姓名\n001,林乐\n2,何阳\n003,郭朵')
+  assert.deepEqual([body.created, body.unchanged], [1, 2])
+  assert.deepEqual(await register(klass), [['001', '林乐'], ['002', '何阳'], ['003', '郭朵']])
+  for (const pupil of [before, await signIn()]) assert.equal((await pupil.get('/me/stats')).body.booksFinished, 1)
+})
+
+test('an import needs consent, records it, and starts pupils at the class’s grade', async t => {
+  const { context, teacher, klass, register } = await setUp(t)
+  assert.equal((await upload(teacher, klass, CSV, { guardianConsent: 'false' })).body.code, 'consentNeeded')
+  assert.deepEqual(await register(klass), [])
+  const { role, grade, ability, address, consentBy, consentAt } = await findUser(context, (await upload(teacher, klass, CSV)).body.pupils[0].id)
+  assert.deepEqual([role, grade, ability, address, consentBy, Boolean(consentAt)], ['student', 3, 3, null, teacher.user.id, true])
+})
+
+test('a known number with another name stops the whole import until the teacher decides', async t => {
+  const { teacher, klass, openClass, register } = await setUp(t)
+  await enrol(teacher, klass, { 9: '林乐', 10: '何阳' })
+  const other = await openClass(teacher, 'Class 3B')
+  const text = '学号,姓名\n9,林乐\n10,何洋\n11,郭朵\n12,'
+
+  const { body: preview } = await teacher.post(`/orgs/${other.id}/roster/preview`, { text })
+  assert.deepEqual(preview.pupils.map(({ status, knownName }) => [status, knownName]), [['joining', '林乐'], ['conflict', '何阳'], ['new', undefined]])
+  assert.deepEqual(preview.problems.map(({ line, code }) => [line, code]), [[5, 'missingName']])
+  const refusal = await upload(teacher, other, text)
+  assert.equal(refusal.status, 409)
+  assert.match(refusal.body.message, /10.*何阳.*何洋/)
+  assert.deepEqual(await register(other), [])
+
+  const pupils = preview.pupils.map(pupil => ({ ...pupil, replacesName: pupil.knownName }))
+  const { body } = await teacher.post(`/orgs/${other.id}/roster`, { guardianConsent: true, pupils })
+  assert.deepEqual([body.created, body.unchanged, body.renamed], [1, 1, 1])
+  assert.deepEqual(await register(klass), [['9', '林乐'], ['10', '何洋']])
+})
+
+test('two teachers who import one number at once make one account', async t => {
+  const { head, teacher, klass, openClass } = await setUp(t)
+  const other = await openClass(head, 'Class 3B')
+  const answers = await Promise.all([enrol(teacher, klass, { 1: 'Lele' }), enrol(head, other, { 1: 'Lele' })])
+  assert.deepEqual(answers.map(({ body }) => body.created).sort(), [0, 1])
+})
+
+test('what cannot be imported is refused with its cause, and nothing is saved', async t => {
+  const { teacher, school, klass, register } = await setUp(t)
+  const longList = `学号,姓名\n${Array.from({ length: 1001 }, (_, index) => `${index + 1},林乐`).join('\n')}`
+  const refusals = [
+    [await upload(teacher, klass, Buffer.from('PK\x03\x04broken')), 400],
+    [await upload(teacher, klass, ''), 400],
+    [await upload(teacher, klass, '学号,姓名\n2.02E+11,林乐'), 400, /2\.02E\+11/],
+    [await upload(teacher, klass, longList), 400, /1000/],
+    [await upload(teacher, klass, Buffer.alloc(6 * 2 ** 20, 'a'), { to: 'roster/preview' }), 413, /5 MB/],
+    [await upload(teacher, school, CSV), 400, /class/],
+    [await enrol(teacher, klass, { 7: '林乐', '007': '何阳' }), 400, /same number/],
+    [await enrol(teacher, klass, { 7: ' ' }), 400, /name/]
+  ]
+  for (const [{ status, body }, expected, cause = /\w/] of refusals) {
+    assert.equal(status, expected)
+    assert.match(body.message, cause)
+  }
+  assert.deepEqual(await register(klass), [])
+})
