@@ -6,3 +6,4 @@ export { account } from './account'
 export { reading } from './reading'
 
 export { progress } from './progress'
+export { schools } from './schools'

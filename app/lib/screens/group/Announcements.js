@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next'
+import { Button, IconButton } from '../../components/Button'
+import { ask } from '../../components/dialogs'
+import { Field } from '../../components/Field'
+import { Card, Column, Row } from '../../components/layout'
+import { Loaded } from '../../components/Loaded'
+import { ErrorNotice } from '../../components/Notice'
+import { Tag } from '../../components/Tag'
+import { Text } from '../../components/Text'
+import { api } from '../../data/api'
+import { useUser } from '../../data/session'
+import { useAction } from '../../data/useAction'
+import { useKeptValue } from '../../data/useKeptValue'
+import { useServerList } from '../../data/useServerData'
+import { formatDayAndTime } from '../../i18n/format'
+import { colors } from '../../theme'
+
+function Composer ({ path }) {
+  const { t } = useTranslation()
+  const [draft, keepDraft] = useKeptValue(`draft:${path}`)
+  const post = useAction(() => api.post(path, { body: draft }), { onDone: () => keepDraft(null) })
+  return (
+    <Card>
+      <Field multiline label={t('groups.newAnnouncement')} value={draft ?? ''} onChangeText={keepDraft} error={post.error?.message} />
+      {Boolean(draft?.trim()) && <Button small icon='bullhorn' title={t('groups.post')} busy={post.isBusy} onPress={post.run} />}
+    </Card>
+  )
+}
+
+function Announcement ({ announcement: { id, orgId, authorId, authorName, body, createdAt }, org }) {
+  const { t } = useTranslation()
+  const user = useUser()
+  const remove = useAction(() => api.delete(`/orgs/${orgId}/announcements/${id}`))
+  const isOwn = orgId === org.id
+  const mayRemove = isOwn && !org.archivedAt && (org.isOwner || (org.isStaff && authorId === user.id))
+  const confirm = async () => await ask({ title: t('groups.deleteAnnouncement'), action: t('common.delete'), danger: true }) && remove.run()
+  return (
+    <Card>
+      <Row>
+        <Column grow gap='xs'>
+          <Text variant='strong'>{authorName ?? t('groups.formerTeacher')}</Text>
+          <Text variant='small'>{formatDayAndTime(createdAt)}</Text>
+        </Column>
+        {!isOwn && <Tag tone='info' icon='school' text={t('groups.wholeSchool')} />}
+        {mayRemove && <IconButton icon='trash-alt' color={colors.softInk} label={t('common.delete')} onPress={confirm} />}
+      </Row>
+      <Text selectable>{body}</Text>
+      <ErrorNotice error={remove.error} />
+    </Card>
+  )
+}
+
+export function Announcements ({ org }) {
+  const { t } = useTranslation()
+  const path = `/orgs/${org.id}/announcements`
+  return (
+    <>
+      {org.isStaff && !org.archivedAt && <Composer path={path} />}
+      <Loaded source={useServerList(path)} empty={{ icon: 'bullhorn', text: t('groups.noAnnouncements') }}>
+        {items => items.map(item => <Announcement key={item.id} announcement={item} org={org} />)}
+      </Loaded>
+    </>
+  )
+}

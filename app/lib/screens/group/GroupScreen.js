@@ -1,0 +1,62 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { IconButton } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { Column, Row, Section } from '../../components/layout'
+import { Notice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { Text } from '../../components/Text'
+import { isStaff, useUser } from '../../data/session'
+import { useServerData } from '../../data/useServerData'
+import { useIsWide } from '../../theme'
+import { describeOrg } from '../groups/OrgRow'
+import { Announcements } from './Announcements'
+import { Members } from './Members'
+import { Ranking } from './Ranking'
+import { SchoolClasses } from './SchoolClasses'
+import { StaffLinks } from './StaffLinks'
+
+const PARTS = [
+  { name: 'classes', Part: SchoolClasses, column: 0, when: org => org.type === 'school' && org.isStaff },
+  { name: 'announcements', Part: Announcements, column: 0 },
+  { name: 'ranking', Part: Ranking, column: 0, when: org => org.showsRanking && !org.archivedAt },
+  { name: 'members', Part: Members, column: 1 }
+]
+
+/** Side by side on a desktop, and one at a time on a phone. */
+function Parts ({ org }) {
+  const { t } = useTranslation()
+  const parts = PARTS.filter(part => part.when?.(org) ?? true)
+  const [chosen, setChosen] = useState(org.isStaff ? parts[0].name : 'announcements')
+  if (useIsWide()) {
+    const sectionsIn = column => parts.filter(part => part.column === column).map(({ name, Part }) => <Section key={name} title={t(`groups.parts.${name}`)}><Part org={org} /></Section>)
+    return <Row top gap='xl'>{[0, 1].map(column => <Column key={column} grow gap='xl'>{sectionsIn(column)}</Column>)}</Row>
+  }
+  const { name, Part } = parts.find(part => part.name === chosen) ?? parts[0]
+  return (
+    <>
+      <Choices hideLabel label={org.name} options={parts.map(part => ({ value: part.name, label: t(`groups.parts.${part.name}`) }))} value={name} onChange={setChosen} />
+      <Part org={org} />
+    </>
+  )
+}
+
+export function GroupScreen ({ navigation, route: { params: { orgId } } }) {
+  const { t } = useTranslation()
+  const user = useUser()
+  const source = useServerData(`/orgs/${orgId}`)
+  const settings = source.data?.isStaff && <IconButton icon='cog' label={t('groups.settings')} onPress={() => navigation.navigate('OrgSettings', { orgId })} />
+  return (
+    <Screen width='wide' title={source.data?.name} actions={settings} source={source}>
+      {org => (
+        <>
+          <Text variant='small'>{describeOrg(org)}</Text>
+          {org.archivedAt && <Notice icon='archive' text={t('groups.isArchived')} />}
+          {isStaff(user) && !org.isStaff && <Notice icon='user-clock' text={t('groups.notStaffYet')} />}
+          {org.isStaff && <StaffLinks org={org} />}
+          <Parts org={org} />
+        </>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native'
+import { Suspense, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, IconButton } from '../../components/Button'
+import { ask } from '../../components/dialogs'
+import { Row } from '../../components/layout'
+import { List, ListRow } from '../../components/List'
+import { Loaded } from '../../components/Loaded'
+import { ErrorNotice } from '../../components/Notice'
+import { api } from '../../data/api'
+import { useUser } from '../../data/session'
+import { useAction } from '../../data/useAction'
+import { useServerList } from '../../data/useServerData'
+import { onDemand } from '../../navigation/onDemand'
+import { colors } from '../../theme'
+
+const loadAdmin = () => import('../schoolAdmin')
+const MemberSheet = onDemand(loadAdmin, 'MemberSheet')
+const AddTeacherSheet = onDemand(loadAdmin, 'AddTeacherSheet')
+
+function standingOf ({ isOwner, isStaff, canTeach }) {
+  if (isOwner) return 'owner'
+  if (isStaff) return 'teacher'
+  return canTeach && 'waiting'
+}
+
+function MemberRow ({ org, member, onManage }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { id: userId, displayName: name, number, addressHint } = member
+  const isMe = userId === useUser().id
+  const standing = standingOf(member)
+  const mayManage = org.isStaff && !isMe && !member.isOwner && (org.isOwner || !member.isStaff)
+  const actions = !isMe && (
+    <Row gap='xs'>
+      <IconButton icon='comment-dots' color={colors.softInk} label={t('groups.message', { name })} onPress={() => navigation.navigate('Thread', { userId })} />
+      {mayManage && <IconButton icon='ellipsis-h' label={t('groups.manage', { name })} onPress={onManage} />}
+    </Row>
+  )
+  return (
+    <ListRow
+      icon={standing ? 'user-tie' : 'user'}
+      tone={member.isStaff ? 'info' : 'accent'}
+      title={name}
+      subtitle={[standing && t(`groups.standings.${standing}`), number && t('groups.number', { number }), addressHint].filter(Boolean).join(' · ')}
+      actions={actions || undefined}
+      onPress={() => navigation.navigate('Space', { userId })}
+    />
+  )
+}
+
+function LeaveButton ({ org }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const user = useUser()
+  const leave = useAction(() => api.delete(`/orgs/${org.id}/members/${user.id}`), { onDone: () => navigation.popTo('Tabs', { screen: 'Groups' }) })
+  const confirm = async () => await ask({ title: t('groups.leaveTitle', { name: org.name }), text: t('groups.leaveText'), action: t('groups.leave'), danger: true }) && leave.run()
+  return (
+    <>
+      <ErrorNotice error={leave.error} />
+      <Button kind='quiet' title={t('groups.leave')} busy={leave.isBusy} onPress={confirm} />
+    </>
+  )
+}
+
+export function Members ({ org }) {
+  const { t } = useTranslation()
+  const members = useServerList(`/orgs/${org.id}/members`)
+  const [managed, setManaged] = useState()
+  const [isAddingTeacher, setIsAddingTeacher] = useState(false)
+  return (
+    <>
+      {org.isOwner && !org.archivedAt && <Button small kind='plain' icon='user-plus' title={t('groups.addTeacher')} onPress={() => setIsAddingTeacher(true)} />}
+      <Loaded source={members}>
+        {items => <List>{items.map(member => <MemberRow key={member.id} org={org} member={member} onManage={() => setManaged(member)} />)}</List>}
+      </Loaded>
+      {org.canLeave && <LeaveButton org={org} />}
+      <Suspense>
+        {managed && <MemberSheet org={org} member={managed} onClose={() => setManaged()} />}
+        {isAddingTeacher && <AddTeacherSheet org={org} members={members.data ?? []} onClose={() => setIsAddingTeacher(false)} />}
+      </Suspense>
+    </>
+  )
+}

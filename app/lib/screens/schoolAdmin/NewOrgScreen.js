@@ -1,0 +1,51 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { Field } from '../../components/Field'
+import { Card } from '../../components/layout'
+import { ErrorNotice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { Select } from '../../components/Select'
+import { api } from '../../data/api'
+import { useUser } from '../../data/session'
+import { useAction } from '../../data/useAction'
+import { useKeptValue } from '../../data/useKeptValue'
+import { useServerList } from '../../data/useServerData'
+import { ORG_LOOKS } from '../groups/OrgRow'
+import { GradeSelect } from './GradeSelect'
+
+export function NewOrgScreen ({ navigation, route }) {
+  const { t } = useTranslation()
+  const user = useUser()
+  const orgs = useServerList('/orgs')
+  const schools = (orgs.data ?? []).filter(org => org.type === 'school' && org.isStaff)
+  const [name, keepName] = useKeptValue('draft:newOrgName')
+  const [chosen, setChosen] = useState({ parentId: route.params?.parentId })
+  const choose = key => value => setChosen({ ...chosen, [key]: value })
+  const { type = user.role === 'institution' && !schools.length ? 'school' : 'class', parentId = schools[0]?.id ?? null, grade = null } = chosen
+  const isSchool = type === 'school'
+
+  const create = useAction(() => api.post('/orgs', { type, name: name ?? '', ...(!isSchool && { parentId, grade }) }), {
+    onDone (org) {
+      keepName(null)
+      navigation.replace('Group', { orgId: org.id })
+    }
+  })
+  const isAboutName = create.error?.field === 'name'
+  const types = Object.entries(ORG_LOOKS).map(([value, { icon }]) => ({ value, icon, label: t(`groups.types.${value}`) }))
+  const parents = [...schools.map(school => ({ value: school.id, label: school.name })), { value: null, label: t('schoolAdmin.noSchool') }]
+  return (
+    <Screen width='narrow' title={t('groups.create')} source={orgs} footer={<Button title={t(`schoolAdmin.create.${type}`)} disabled={!orgs.data} busy={create.isBusy} onPress={create.run} />}>
+      {() => (
+        <Card>
+          <Choices label={t('schoolAdmin.type')} hint={t(`schoolAdmin.typeHints.${type}`)} options={types} value={type} onChange={choose('type')} />
+          <Field label={t('schoolAdmin.name')} placeholder={t(`schoolAdmin.nameExamples.${type}`)} value={name ?? ''} onChangeText={keepName} error={isAboutName && create.error.message} />
+          {!isSchool && schools.length > 0 && <Select label={t('groups.types.school')} options={parents} value={parentId} onChange={choose('parentId')} />}
+          {!isSchool && <GradeSelect value={grade} onChange={choose('grade')} />}
+          <ErrorNotice error={!isAboutName && create.error} />
+        </Card>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Checkbox } from '../../components/Choices'
+import { ask, toast } from '../../components/dialogs'
+import { Field, Labelled } from '../../components/Field'
+import { Card } from '../../components/layout'
+import { ErrorNotice, Notice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { api } from '../../data/api'
+import { useAction } from '../../data/useAction'
+import { useKeptValue } from '../../data/useKeptValue'
+import { useServerData } from '../../data/useServerData'
+import { GradeSelect } from './GradeSelect'
+
+function SettingsForm ({ org }) {
+  const { t } = useTranslation()
+  const [typedName, keepName] = useKeptValue(`draft:orgName:${org.id}`)
+  const name = typedName ?? org.name
+  const change = useAction(changes => api.patch(`/orgs/${org.id}`, changes), {
+    onDone (saved, changes) {
+      if ('name' in changes) keepName(null)
+      toast(t('common.saved'))
+    }
+  })
+  const isAboutName = change.error?.field === 'name'
+  const issuesAccounts = org.type !== 'group' && !org.parentId
+  const saveName = name !== org.name && <Button small title={t('common.save')} busy={change.isBusy} onPress={() => change.run({ name })} />
+  return (
+    <Card>
+      <Field label={t('schoolAdmin.name')} value={name} onChangeText={keepName} error={isAboutName && change.error.message} beside={saveName} />
+      {org.type !== 'school' && <GradeSelect value={org.grade} onChange={grade => change.run({ grade })} />}
+      <Labelled hint={t('schoolAdmin.rankingHint')}>
+        <Checkbox label={t('schoolAdmin.showsRanking')} value={org.showsRanking} onChange={showsRanking => change.run({ showsRanking })} />
+      </Labelled>
+      {issuesAccounts && (
+        <Labelled hint={t('schoolAdmin.forumHint')}>
+          <Checkbox label={t('schoolAdmin.forumOpen')} disabled={!org.isOwner} value={org.forumOpen} onChange={forumOpen => change.run({ forumOpen })} />
+        </Labelled>
+      )}
+      <ErrorNotice error={!isAboutName && change.error} />
+    </Card>
+  )
+}
+
+function ArchiveButton ({ org }) {
+  const { t } = useTranslation()
+  const setArchived = useAction(archived => api.put(`/orgs/${org.id}/archived`, { archived }))
+  const question = { title: t('schoolAdmin.archiveTitle', { name: org.name }), text: t('schoolAdmin.archiveText'), action: t('schoolAdmin.archive'), danger: true }
+  return (
+    <>
+      <ErrorNotice error={setArchived.error} />
+      {org.archivedAt
+        ? <Button icon='box-open' title={t('schoolAdmin.restore')} busy={setArchived.isBusy} onPress={() => setArchived.run(false)} />
+        : <Button kind='danger' icon='archive' title={t('schoolAdmin.archive')} busy={setArchived.isBusy} onPress={async () => await ask(question) && setArchived.run(true)} />}
+    </>
+  )
+}
+
+export function OrgSettingsScreen ({ route }) {
+  const { t } = useTranslation()
+  return (
+    <Screen width='narrow' title={t('groups.settings')} source={useServerData(`/orgs/${route.params.orgId}`)}>
+      {org => (
+        <>
+          {org.archivedAt ? <Notice icon='archive' text={t('groups.isArchived')} /> : <SettingsForm org={org} />}
+          {org.isOwner && <ArchiveButton org={org} />}
+        </>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../../components/Button'
+import { Checkbox } from '../../../components/Choices'
+import { ask } from '../../../components/dialogs'
+import { Column, Row } from '../../../components/layout'
+import { List } from '../../../components/List'
+import { ErrorNotice, Notice } from '../../../components/Notice'
+import { Screen } from '../../../components/Screen'
+import { Tag } from '../../../components/Tag'
+import { Text } from '../../../components/Text'
+import { api } from '../../../data/api'
+import { useAction } from '../../../data/useAction'
+import { useServerData, useServerList } from '../../../data/useServerData'
+import { printDocument } from '../../../device/print'
+import { cardsDocument } from './cardsDocument'
+import { NewCards } from './NewCards'
+
+const TONES = { none: 'plain', made: 'accent', printed: 'info', used: 'good', revoked: 'bad' }
+
+function Holders ({ holders, selected, onSelect }) {
+  const { t } = useTranslation()
+  const toggle = id => isOn => onSelect(isOn ? [...selected, id] : selected.filter(other => other !== id))
+  return (
+    <List>
+      <Checkbox label={t('cards.selectAll')} value={holders.every(({ id }) => selected.includes(id))} onChange={isOn => onSelect(isOn ? holders.map(({ id }) => id) : [])} />
+      {holders.map(({ id, number, displayName, cardState }) => (
+        <Row key={id}>
+          <Column grow><Checkbox label={`${number}  ${displayName}`} value={selected.includes(id)} onChange={toggle(id)} /></Column>
+          <Tag tone={TONES[cardState]} text={t(`cards.states.${cardState}`)} />
+        </Row>
+      ))}
+    </List>
+  )
+}
+
+export function CardsScreen ({ navigation, route: { params: { orgId, userId } } }) {
+  const { t } = useTranslation()
+  const path = `/orgs/${orgId}/cards`
+  const org = useServerData(`/orgs/${orgId}`).data
+  const holders = useServerList(path)
+  const { withoutCard = 0, unprinted = 0 } = useServerData(`${path}/waiting`).data ?? {}
+  const [selected, setSelected] = useState(userId ? [userId] : [])
+
+  const print = async ({ cards }) => { if (cards.length) printDocument(await cardsDocument(org, cards)) }
+  const issue = useAction(userIds => api.post(path, { userIds }), { onDone (made) { setSelected([]); return print(made) } })
+  const revoke = useAction(() => api.post(`${path}/revoke`, { userIds: selected }), { onDone: () => setSelected([]) })
+  const markPrinted = useAction(() => api.post(`${path}/printed`, {}))
+  if (issue.result?.cards.length) return <NewCards org={org} cards={issue.result.cards} onPrint={() => print(issue.result)} onClose={issue.reset} />
+
+  const count = selected.length
+  const confirm = (name, danger) => ask({ title: t(`cards.${name}Title`, { count }), text: t(`cards.${name}Text`), action: t(`cards.${name}`), danger })
+  const waiting = withoutCard + unprinted
+  const forSelected = (
+    <Row>
+      <Button grow kind='danger' title={t('cards.revokeCount', { count })} busy={revoke.isBusy} onPress={async () => await confirm('revoke', true) && revoke.run()} />
+      <Button grow icon='print' title={t('cards.replaceCount', { count })} disabled={!org} busy={issue.isBusy} onPress={async () => await confirm('replace') && issue.run(selected)} />
+    </Row>
+  )
+  const forWaiting = waiting > 0 && <Button icon='print' title={t('cards.printWaiting', { count: waiting })} disabled={!org} busy={issue.isBusy} onPress={() => issue.run()} />
+  const toRoster = org?.type === 'class' && { title: t('roster.title'), onPress: () => navigation.replace('Roster', { orgId }) }
+  return (
+    <Screen
+      title={[t('cards.title'), org?.name].filter(Boolean).join(' · ')}
+      source={holders}
+      empty={{ icon: 'id-card', text: t('cards.empty'), action: toRoster }}
+      footer={<><ErrorNotice error={issue.error ?? revoke.error ?? markPrinted.error} />{count ? forSelected : forWaiting}</>}
+    >
+      {items => (
+        <>
+          <Text variant='small'>{t('cards.intro')}</Text>
+          {unprinted > 0 && <Notice tone='accent' icon='print' text={t('cards.unprinted', { count: unprinted })} action={{ title: t('cards.arePrinted'), onPress: markPrinted.run }} />}
+          <Holders holders={items} selected={selected} onSelect={setSelected} />
+        </>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,49 @@
+import { groupCardCode } from '@reading/rules/schoolCodes'
+import { setStringAsync } from 'expo-clipboard'
+import { useTranslation } from 'react-i18next'
+import { Button, IconButton } from '../../../components/Button'
+import { ask, toast } from '../../../components/dialogs'
+import { Row } from '../../../components/layout'
+import { List, ListRow } from '../../../components/List'
+import { ErrorNotice, Notice } from '../../../components/Notice'
+import { Screen } from '../../../components/Screen'
+import { api } from '../../../data/api'
+import { urlOf } from '../../../data/http'
+import { useAction } from '../../../data/useAction'
+
+/** Cards that were just made. Their codes exist only here, until this closes. */
+export function NewCards ({ org, cards, onPrint, onClose }) {
+  const { t } = useTranslation()
+  const finish = useAction(() => api.post(`/orgs/${org.id}/cards/printed`, { userIds: cards.map(card => card.id) }), { onDone: onClose })
+  const leave = async () => await ask({ title: t('cards.leaveTitle'), text: t('cards.leaveText'), action: t('cards.leave') }) && onClose()
+
+  async function copy ({ displayName, code }) {
+    await setStringAsync(t('cards.note', { name: displayName, code: groupCardCode(code), address: urlOf('') }))
+    toast(t('schoolAdmin.copied'))
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={finish.error} />
+      <Row>
+        <Button grow kind='plain' icon='print' title={t('cards.printAgain')} onPress={onPrint} />
+        <Button grow icon='check' title={t('cards.arePrinted')} busy={finish.isBusy} onPress={finish.run} />
+      </Row>
+    </>
+  )
+  return (
+    <Screen title={t('cards.made', { count: cards.length })} onBack={leave} footer={footer}>
+      <Notice tone='accent' icon='key' text={t('cards.onlyNow')} />
+      <List>
+        {cards.map(card => (
+          <ListRow
+            key={card.id}
+            title={card.displayName}
+            subtitle={t('groups.number', card)}
+            actions={<IconButton icon='copy' label={t('cards.copyFor', { name: card.displayName })} onPress={() => copy(card)} />}
+          />
+        ))}
+      </List>
+    </Screen>
+  )
+}

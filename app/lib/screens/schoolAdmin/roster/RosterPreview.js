@@ -1,0 +1,82 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../../components/Button'
+import { Checkbox, Choices } from '../../../components/Choices'
+import { Card, Row, Section } from '../../../components/layout'
+import { ErrorNotice, Notice } from '../../../components/Notice'
+import { Screen } from '../../../components/Screen'
+import { Table } from '../../../components/Table'
+import { Tag } from '../../../components/Tag'
+import { Text } from '../../../components/Text'
+import { api } from '../../../data/api'
+import { useAction } from '../../../data/useAction'
+import { GradeSelect } from '../GradeSelect'
+
+const TONES = { new: 'good', joining: 'info', unchanged: 'plain', conflict: 'bad' }
+
+/** Asked here because a class with no grade would start six-year-olds at an adult's level. */
+function MissingGrade ({ org }) {
+  const { t } = useTranslation()
+  const setGrade = useAction(grade => api.patch(`/orgs/${org.id}`, { grade }))
+  return (
+    <Card>
+      <Notice tone='accent' text={t('roster.noGrade')} />
+      <GradeSelect value={org.grade} onChange={setGrade.run} error={setGrade.error?.message} />
+    </Card>
+  )
+}
+
+function Conflict ({ pupil, ...choice }) {
+  const { t } = useTranslation()
+  const options = ['rename', 'skip'].map(value => ({ value, label: t(`roster.${value}`) }))
+  return (
+    <Card>
+      <Text>{t('roster.conflict', pupil)}</Text>
+      <Choices hideLabel label={t('groups.number', pupil)} options={options} {...choice} />
+    </Card>
+  )
+}
+
+export function RosterPreview ({ title, org, preview: { pupils, problems }, confirm, onBack }) {
+  const { t } = useTranslation()
+  const [hasConsent, setHasConsent] = useState(false)
+  const [decisions, setDecisions] = useState({})
+  const withStatus = status => pupils.filter(pupil => pupil.status === status)
+  const conflicts = withStatus('conflict')
+  const undecided = conflicts.filter(({ number }) => !decisions[number]).length
+  const chosen = pupils.filter(({ number }) => decisions[number] !== 'skip')
+    .map(({ number, displayName, knownName }) => ({ number, displayName, ...(decisions[number] === 'rename' && { replacesName: knownName }) }))
+
+  const columns = [
+    { key: 'number', title: t('roster.number'), width: 90, render: pupil => pupil.number },
+    { key: 'name', title: t('roster.name'), width: 100, render: pupil => pupil.displayName },
+    { key: 'status', title: t('roster.result'), width: 130, render: ({ status }) => <Tag tone={TONES[status]} text={t(`roster.statuses.${status}`)} /> }
+  ]
+  const footer = (
+    <>
+      <ErrorNotice error={confirm.error} />
+      <Checkbox label={t('roster.consent')} value={hasConsent} onChange={setHasConsent} />
+      <Button
+        title={undecided ? t('roster.decideFirst', { count: undecided }) : t('roster.confirm', { count: chosen.length })}
+        disabled={!hasConsent || undecided > 0 || !chosen.length}
+        busy={confirm.isBusy}
+        onPress={() => confirm.run({ guardianConsent: hasConsent, pupils: chosen })}
+      />
+    </>
+  )
+  return (
+    <Screen title={title} onBack={onBack} footer={footer}>
+      <Row wrap>
+        {Object.entries(TONES).map(([status, tone]) => withStatus(status).length > 0 && <Tag key={status} tone={tone} text={`${t(`roster.statuses.${status}`)} ${withStatus(status).length}`} />)}
+      </Row>
+      {org.grade === null && withStatus('new').length > 0 && <MissingGrade org={org} />}
+      {conflicts.map(pupil => <Conflict key={pupil.number} pupil={pupil} value={decisions[pupil.number]} onChange={decision => setDecisions({ ...decisions, [pupil.number]: decision })} />)}
+      {problems.length > 0 && (
+        <Section title={t('roster.leftOut', { count: problems.length })} action={<Button small kind='plain' title={t('roster.fix')} onPress={onBack} />}>
+          {problems.map(({ message }, index) => <Notice key={index} tone='accent' icon='exclamation-triangle' text={message} />)}
+        </Section>
+      )}
+      {pupils.length > 0 && <Table label={t('roster.title')} columns={columns} rows={pupils} keyOf={pupil => pupil.number} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,50 @@
+import { CARD_CODE_LENGTH, groupCardCode, normalizeCode } from '@reading/rules/schoolCodes'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button } from '../../components/Button'
+import { CodeScanner } from '../../components/CodeScanner'
+import { Field } from '../../components/Field'
+import { Card } from '../../components/layout'
+import { ErrorNotice } from '../../components/Notice'
+import { request } from '../../data/http'
+import { startSession } from '../../data/session'
+import { useAction } from '../../data/useAction'
+
+/** Signs a child in with the card from their teacher. A scanned code is never shown, since the next child is watching. */
+export function CardForm () {
+  const { t } = useTranslation()
+  const [digits, setDigits] = useState('')
+  const signIn = useAction(code => request('POST', '/auth/card', { body: { code } }), { onDone: startSession })
+  const submit = text => signIn.run(normalizeCode(text).slice(0, CARD_CODE_LENGTH + 1))
+
+  function type (text) {
+    signIn.reset()
+    setDigits(normalizeCode(text).replace(/\D/g, '').slice(0, CARD_CODE_LENGTH))
+  }
+
+  const left = CARD_CODE_LENGTH - digits.length
+  return (
+    <Card>
+      <CodeScanner title={t('signIn.scanCard')} onScan={submit} />
+      <Field
+        label={t('signIn.cardCode')}
+        hint={digits && left ? t('signIn.digitsLeft', { count: left }) : undefined}
+        placeholder={groupCardCode('0'.repeat(CARD_CODE_LENGTH))}
+        value={groupCardCode(digits)}
+        onChangeText={type}
+        onSubmitEditing={() => !left && submit(digits)}
+        inputMode='numeric'
+        autoComplete='off'
+        returnKeyType='go'
+        style={styles.digits}
+      />
+      <ErrorNotice error={signIn.error} />
+      <Button kind={left ? 'plain' : 'main'} title={t('signIn.submit')} disabled={left > 0 && !signIn.isBusy} busy={signIn.isBusy} onPress={() => submit(digits)} />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  digits: { minHeight: 56, paddingHorizontal: 0, fontSize: 18, fontWeight: '700', textAlign: 'center', fontVariant: ['tabular-nums'] }
+})
