@@ -1,13 +1,9 @@
 import { z } from 'zod'
 import { LIMITS } from './limits.js'
-
-const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u
+import { isVisible, textLength } from './text.js'
 
 /** Options for `refine` that carry the complaint in both languages. */
 export const complaint = (en, zh) => ({ error: en, params: { en, zh } })
-
-/** The length that limits count: code points, after trimming. */
-export const textLength = text => [...text.trim()].length
 
 /** Trimmed text of at most `max` code points, which may be empty. */
 export const optionalText = max => z.string().trim()
@@ -15,7 +11,7 @@ export const optionalText = max => z.string().trim()
 
 /** Trimmed text of at most `max` code points, with something to see in it. */
 export const visibleText = max => optionalText(max)
-  .refine(text => VISIBLE.test(text), complaint('This cannot be empty.', '内容不能为空。'))
+  .refine(isVisible, complaint('This cannot be empty.', '内容不能为空。'))
 
 export const Id = z.string().min(1).max(80)
 export const ClientId = z.guid().toLowerCase()

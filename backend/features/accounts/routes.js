@@ -1,4 +1,8 @@
 import { signedIn } from '../../infrastructure/http/permissions.js'
+import { Empty } from '../../infrastructure/http/schemas.js'
+import { findIssuedAccount } from '../orgs/pupils.js'
+import { deleteAccount } from './deletion.js'
+import { errors } from './errors.js'
 import { ProfileChange, toUser, User } from './schemas.js'
 import { changeProfile } from './users.js'
 
@@ -16,5 +20,18 @@ export const routes = [{
   permission: signedIn,
   body: ProfileChange,
   response: User,
-  handler: async (context, { user, body }) => toUser(await changeProfile(context, user.id, body))
+  async handler (context, { user, body }) {
+    const isRenamed = body.displayName !== undefined && body.displayName !== user.displayName
+    if (isRenamed && await findIssuedAccount(context, user.id)) throw errors.nameFixed()
+    return toUser(await changeProfile(context, user.id, body))
+  }
+}, {
+  method: 'DELETE',
+  url: '/me',
+  summary: 'Delete the account, with its records, files and tokens',
+  permission: signedIn,
+  response: Empty,
+  // No user is left to keep the answer under.
+  onceKey: () => false,
+  handler: (context, { user }) => deleteAccount(context, user.id)
 }]
