@@ -1,22 +1,27 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useEffectEvent } from 'react'
 
-const isTyping = target => target.matches('input, textarea, select, [role=slider]')
-const pressesControl = event => ['Enter', ' '].includes(event.key) && event.target.matches('button:focus-visible, [tabindex="0"]:focus-visible')
+// Noted at the time, since the first key makes whatever was last clicked match :focus-visible too.
+let reachedByKeyboard
+window.addEventListener('focusin', ({ target }) => { reachedByKeyboard = target.matches(':focus-visible') ? target : undefined })
+
+const isTyping = target => target.matches(target === reachedByKeyboard ? 'input, textarea, select, [role=slider]' : 'input:not([type=range]), textarea, select')
+const pressesControl = event => ['Enter', ' '].includes(event.key) && event.target === reachedByKeyboard && event.target.matches('button, [tabindex="0"]')
 
 /**
  * Runs a handler for a key while this screen is in front, unless the key is meant for a field, a control or a dialog.
+ * Only the arrows repeat when held.
  * @param {Object<string, function>} handlers by `KeyboardEvent.key`
  */
 export function useKeys (handlers) {
   const isFocused = useIsFocused()
   const onKey = useEffectEvent(event => {
-    const handler = handlers[event.key]
+    const handler = handlers[event.key] ?? handlers[event.key?.toLowerCase()]
     if (!handler || event.ctrlKey || event.metaKey || event.altKey) return
     if (isTyping(event.target) || pressesControl(event) || document.querySelector('[aria-modal=true]')) return
     event.preventDefault()
     event.stopPropagation()
-    handler()
+    if (!event.repeat || event.key.startsWith('Arrow')) handler()
   })
   useEffect(() => {
     if (!isFocused) return

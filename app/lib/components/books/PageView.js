@@ -37,9 +37,9 @@ const Block = memo(function Block ({ bookId, block, fontSize, ...words }) {
  * @param {{ blockIndex: number, offset: number }[]} [props.misread] words to flag as read wrongly
  * @param {function(number, number)} [props.onBlockHeight] hears each block's index and height
  */
-export const PageView = ({ bookId, page, fontSize = 20, onWordPress, markedWord, misread, onBlockHeight }) => (
+export const PageView = ({ bookId, page, fontSize = 20, onWordPress, markedWord, misread, textOnly, onBlockHeight }) => (
   <View testID='page'>
-    {page.blocks.map((block, index) => (
+    {page.blocks.map((block, index) => (block.text || !textOnly) && (
       <View key={index} style={{ paddingBottom: fontSize * 0.7 }} onLayout={onBlockHeight && (event => onBlockHeight(index, event.nativeEvent.layout.height))}>
         <Block bookId={bookId} block={block} blockIndex={index} fontSize={fontSize} onWordPress={onWordPress} misread={misread} marked={markedWord?.blockIndex === index ? markedWord.offset : undefined} />
       </View>

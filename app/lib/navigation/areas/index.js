@@ -5,5 +5,7 @@ export { account } from './account'
 
 export { reading } from './reading'
 
+export { recordings } from './recordings'
+
 export { progress } from './progress'
 export { schools } from './schools'

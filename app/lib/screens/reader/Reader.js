@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { chapterAt } from '@reading/rules/pages'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -21,6 +22,7 @@ const BUTTON_SIZE = 52
 /** An open book. Every turn is saved, and opening it saves nothing. */
 export function Reader ({ book, position, pageAt, textError, reloadText }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const [pageIndex, setPageIndex] = useState(position.pageIndex)
   const [panel, setPanel] = useState()
   const [tapped, setTapped] = useState()
@@ -63,6 +65,7 @@ export function Reader ({ book, position, pageAt, textError, reloadText }) {
       <Row>
         <IconButton kind='plain' size={BUTTON_SIZE} icon='arrow-left' label={t('reader.previous')} disabled={pageIndex === 0} onPress={back} />
         <HearPageButton book={book} page={page} pageIndex={pageIndex} size={BUTTON_SIZE} />
+        <IconButton kind='plain' size={BUTTON_SIZE} icon='microphone' label={t('readAloud.title')} disabled={!page?.wordCount} onPress={() => navigation.navigate('ReadAloud', { bookId: book.id, pageIndex })} />
         <Button grow icon={isLast ? 'flag-checkered' : 'arrow-right'} title={t(isLast ? 'reader.finish' : 'reader.next')} disabled={!page} onPress={forward} />
       </Row>
     </>

@@ -1,4 +1,4 @@
-import { belongsTo, createIndex, mentions, primary, required } from '../columns.js'
+import { belongsTo, createIndex, defaultsTo, mentions, primary, required } from '../columns.js'
 
 export async function up (db) {
   // `createdAt` is when the pupil recorded it. `replacedAt` is set once a later take of that page is handed in to the same assignment.
@@ -10,11 +10,11 @@ export async function up (db) {
     .addColumn('file', 'text', required)
     .addColumn('durationSec', 'integer', required)
     .addColumn('visibility', 'text', required)
-    .addColumn('assignmentId', 'text')
+    .addColumn('assignmentId', 'text', mentions('assignments'))
     .addColumn('createdAt', 'timestamptz', required)
     .addColumn('receivedAt', 'timestamptz', required)
     .addColumn('replacedAt', 'timestamptz')
-    .addColumn('demoVoice', 'boolean')
+    .addColumn('demoVoice', 'boolean', defaultsTo(false))
     .addColumn('markerId', 'text', mentions('users'))
     .addColumn('markedAt', 'timestamptz')
     .addColumn('returnedAt', 'timestamptz')

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next'
+import { Platform, StyleSheet } from 'react-native'
+import { Row } from '../../components/layout'
+import { Tag } from '../../components/Tag'
+import { Text } from '../../components/Text'
+import { colors, space } from '../../theme'
+
+const KEYS = { save: 'Enter', return: 'R', play: 'Space', skip: '← →', speed: '− +', move: '↑ ↓', stars: 'A F E', saved: '1–9', comment: 'C' }
+
+/** The shortcuts, which only a browser has. */
+export function KeyHints () {
+  const { t } = useTranslation()
+  if (Platform.OS !== 'web') return null
+  return (
+    <Row wrap gap='m' style={styles.hints}>
+      {Object.entries(KEYS).map(([name, keys]) => (
+        <Row key={name} gap='xs'>
+          <Tag text={keys} ink={colors.ink} ground={colors.line} />
+          <Text variant='small'>{t(`marking.keys.${name}`)}</Text>
+        </Row>
+      ))}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  hints: { rowGap: space.xs }
+})

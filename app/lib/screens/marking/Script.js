@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next'
+import { PageView } from '../../components/books/PageView'
+import { Column, Row } from '../../components/layout'
+import { Loaded } from '../../components/Loaded'
+import { Tag } from '../../components/Tag'
+import { Text } from '../../components/Text'
+import { formatDayAndTime } from '../../i18n/format'
+import { useIsWide } from '../../theme'
+import { registerName, stateOfMark } from './Queue'
+
+/** Whose recording this is, and of what. */
+export function Heading ({ recording }) {
+  const { t } = useTranslation()
+  const { mark, tries, bookTitle, pageIndex, createdAt } = recording
+  return (
+    <Column gap='xs'>
+      <Row wrap>
+        <Text variant='heading' aria-live='polite'>{registerName(recording)}</Text>
+        {mark && <Tag tone={mark.isReturned ? 'accent' : 'good'} text={t(`recordings.states.${stateOfMark(mark)}`)} />}
+        {tries > 1 && <Tag tone='info' text={t('marking.try', { tries })} />}
+        {recording.demoVoice && <Tag text={t('recordings.demoVoice')} />}
+      </Row>
+      <Text variant='small'>{t('recordings.bookAndPage', { title: bookTitle, page: pageIndex + 1 })} · {formatDayAndTime(createdAt)}</Text>
+    </Column>
+  )
+}
+
+/** The words that were to be read. Pressing one flags it as misread. */
+export function Script ({ source, ...words }) {
+  const { t } = useTranslation()
+  const isWide = useIsWide()
+  return (
+    <Loaded source={source}>
+      {page => (
+        <Column>
+          <Text variant='small' tone='accent'>{t(page.wordCount ? 'marking.tapHint' : 'marking.noWords')}</Text>
+          <PageView page={page} textOnly fontSize={isWide ? 26 : 22} {...words} />
+        </Column>
+      )}
+    </Loaded>
+  )
+}

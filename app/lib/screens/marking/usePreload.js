@@ -1,0 +1,23 @@
+import { useEffect, useRef } from 'react'
+import { keepMedia } from '../../data/media'
+import { useUser } from '../../data/session'
+import { useServerData } from '../../data/useServerData'
+import { removeFile } from '../../device/files'
+
+/** The page that a recording is marked against. */
+export const usePageOf = recording => useServerData(recording && `/recordings/${recording.id}/page`, { staleTime: Infinity })
+
+/** Fetches a recording's sound and text ahead of its turn. No sound stays on the device after the sitting. */
+export function usePreload (recording) {
+  const userId = useUser()?.id
+  const fileUrl = recording?.fileUrl
+  const fetched = useRef(new Map())
+  usePageOf(recording)
+  useEffect(() => {
+    if (fileUrl) fetched.current.set(fileUrl, keepMedia(userId, fileUrl).catch(() => {}))
+  }, [userId, fileUrl])
+  useEffect(() => {
+    const downloads = fetched.current
+    return () => downloads.forEach((download, fileUrl) => download.then(() => removeFile(userId, fileUrl)))
+  }, [userId])
+}

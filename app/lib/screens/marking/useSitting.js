@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react'
+import { queueWrite, useUnsentWrites } from '../../data/queue'
+
+const markPathOf = recording => `/recordings/${recording.id}/mark`
+
+const storedMarkOf = ({ markedAt, returnedAt, misread, rubric, comment }) => markedAt && { misread, rubric, comment: comment ?? '', isReturned: Boolean(returnedAt) }
+
+/** The first unmarked recording after `index`, going round. */
+const nextWaiting = (items, index) => [...items.slice(index + 1), ...items.slice(0, Math.max(0, index))].find(item => !item.mark)
+
+/**
+ * One sitting over an assignment's queue. Marks are queued writes, so the next recording never waits for the network.
+ * @param {[{ currentId, drafts }, function]} kept where the teacher stopped, and their unsaved marks by recording
+ */
+export function useSitting (recordings, [kept, keep]) {
+  const { currentId, drafts = {} } = kept ?? {}
+  const writes = useUnsentWrites()
+  const [saved, setSaved] = useState({})
+  const [hasMoved, setHasMoved] = useState(false)
+
+  const items = recordings.map(recording => {
+    const write = writes.filter(({ path }) => path === markPathOf(recording)).pop()
+    const pending = write ? !write.refusal && write.body : saved[recording.id]
+    return { ...recording, mark: pending || storedMarkOf(recording) }
+  })
+  const current = items.find(({ id }) => id === currentId) ?? nextWaiting(items, -1)
+  const index = items.indexOf(current)
+
+  // Pinned, so that a recording which arrives meanwhile does not take its place.
+  const unpinnedId = current?.id !== currentId && current?.id
+  useEffect(() => { if (unpinnedId) keep({ ...kept, currentId: unpinnedId }) }, [unpinnedId, kept, keep])
+
+  function goTo (item, nextDrafts = drafts) {
+    setHasMoved(true)
+    keep({ currentId: item?.id, drafts: nextDrafts })
+  }
+
+  const draft = current && (drafts[current.id] ?? current.mark ?? { misread: [], comment: '' })
+  return {
+    items,
+    current,
+    draft,
+    hasMoved,
+    upcoming: nextWaiting(items, index),
+    goTo,
+    step: by => items[index + by] && goTo(items[index + by]),
+    change: changes => keep({ currentId: current.id, drafts: { ...drafts, [current.id]: { ...draft, ...changes } } }),
+
+    async save (mark) {
+      await queueWrite({ method: 'PUT', path: markPathOf(current), topic: markPathOf(current), body: mark, label: { key: 'marking.unsent', name: current.displayName } })
+      const { [current.id]: done, ...others } = drafts
+      setSaved(saved => ({ ...saved, [current.id]: mark }))
+      goTo(nextWaiting(items, index), others)
+    }
+  }
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
+import { Button } from '../../components/Button'
+import { Emblem } from '../../components/EmptyState'
+import { Card, Column, Row } from '../../components/layout'
+import { Text } from '../../components/Text'
+import { openMicrophoneSettings } from '../../device/microphone'
+
+/** Says why there is no record button, and how to get it. */
+export function MicrophoneGuidance ({ access, onAskAgain }) {
+  const { t } = useTranslation()
+  const isRefused = access === 'refused'
+  return (
+    <Card role='alert'>
+      <Row top gap='m'>
+        <Emblem icon='microphone-slash' tone='bad' />
+        <Column grow gap='xs'>
+          <Text variant='strong'>{t(`readAloud.${access}Title`)}</Text>
+          <Text variant='small'>{t(isRefused ? `readAloud.allowOn.${Platform.OS}` : `readAloud.${access}Text`)}</Text>
+        </Column>
+      </Row>
+      {isRefused && (
+        <Row>
+          {openMicrophoneSettings && <Button grow small title={t('readAloud.openSettings')} onPress={openMicrophoneSettings} />}
+          <Button grow small kind='plain' title={t('readAloud.checkAgain')} onPress={onAskAgain} />
+        </Row>
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,37 @@
+import { now } from '../../data/clock'
+import { queueWrite } from '../../data/queue'
+import { useUser } from '../../data/session'
+import { useKeptValue } from '../../data/useKeptValue'
+import { keepFile, removeFile } from '../../device/files'
+import { newId } from '../../device/ids'
+
+/** The pupil's unsent take of one page. It stays on the device until it is sent, replaced or deleted. */
+export function useTake (book, pageIndex) {
+  const userId = useUser()?.id
+  const [take, setTake] = useKeptValue(`takes/${book.id}/${pageIndex}`)
+
+  async function replaceWith (next) {
+    await setTake(next)
+    if (take) await removeFile(userId, take.file)
+  }
+
+  return {
+    take,
+    discard: () => replaceWith(null),
+
+    async keep ({ uri, seconds, isQuiet }) {
+      const id = newId()
+      // A phone's player needs the extension. A browser and the server go by the content.
+      const file = `takes/${id}.m4a`
+      await keepFile(userId, file, uri)
+      await replaceWith({ id, file, isQuiet, durationSec: Math.round(seconds), createdAt: now().toISOString() })
+    },
+
+    /** The write has the take's id, so pressing twice sends it once. */
+    async send ({ assignmentId, visibility = 'assignment' }) {
+      const body = { bookId: book.id, pageIndex, assignmentId, visibility, createdAt: take.createdAt }
+      await queueWrite({ id: take.id, method: 'POST', path: '/recordings', body, file: take.file, label: { key: 'readAloud.unsent', name: book.title } })
+      await setTake(null)
+    }
+  }
+}
