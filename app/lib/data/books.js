@@ -35,10 +35,11 @@ const partQuery = (userId, book, part) => ({
 })
 
 /** Puts a book's text, meanings, quiz, pictures and audio on the device. What fails is tried at the next opening. */
-async function keepBook (userId, book) {
+export async function keepBook (userId, book) {
+  if (book.quiz) await fetchAndKeep(userId, `/books/${book.id}/quiz`)
+  if (!book.pageCount) return
   const { pages } = await queryClient.fetchQuery(partQuery(userId, book, 'text'))
   await queryClient.fetchQuery(partQuery(userId, book, 'glossary'))
-  if (book.quiz) await fetchAndKeep(userId, `/books/${book.id}/quiz`)
   for (const file of [...pages.flatMap(pagePictures), ...(book.narration?.tracks ?? []).map(track => track.file)]) {
     await keepMedia(userId, bookFilePath(book.id, file))
   }

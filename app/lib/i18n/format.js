@@ -11,6 +11,7 @@ const formatMoment = options => moment => moment
 export const formatDay = formatMoment({ month: 'short', day: 'numeric' })
 export const formatDate = formatMoment({ year: 'numeric', month: 'short', day: 'numeric' })
 export const formatDayAndTime = formatMoment({ month: 'short', day: 'numeric', hour: '2-digit', minute: '2-digit', hourCycle: 'h23' })
+export const formatWeekdayAndTime = formatMoment({ weekday: 'short', month: 'short', day: 'numeric', hour: '2-digit', minute: '2-digit', hourCycle: 'h23' })
 
 export { formatAbility } from '@reading/rules/ability'
 export const formatLevel = level => level.toFixed(1)

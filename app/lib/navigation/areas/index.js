@@ -3,6 +3,8 @@
 
 export { account } from './account'
 
+export { homework } from './homework'
+
 export { reading } from './reading'
 
 export { recordings } from './recordings'

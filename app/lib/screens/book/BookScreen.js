@@ -12,6 +12,7 @@ import { useIsWide } from '../../theme'
 import { AboutBook } from './AboutBook'
 import { BookButtons } from './BookButtons'
 import { ShelfButtons } from './ShelfButtons'
+import { TeacherButtons } from './TeacherButtons'
 
 function Availability ({ book }) {
   const { t } = useTranslation()
@@ -49,6 +50,7 @@ export function BookScreen ({ route }) {
               <Figure value={book.pageCount ? formatCount(book.pageCount) : DASH} label={t('book.pages')} />
             </Row>
           </Card>
+          <TeacherButtons book={book} />
           <ShelfButtons book={book} />
           <AboutBook book={book} />
         </>

@@ -1,10 +1,12 @@
 import { useEffect } from 'react'
-import { updateUser } from '../../data/session'
+import { isStaff, updateUser, useUser } from '../../data/session'
 import { useServerData } from '../../data/useServerData'
 import { PupilHome } from './PupilHome'
+import { StaffHome } from './StaffHome'
 
 export function HomeScreen (props) {
+  const user = useUser()
   const me = useServerData('/me')
   useEffect(() => { if (me.isFresh) updateUser(me.data) }, [me.isFresh, me.data])
-  return <PupilHome {...props} />
+  return isStaff(user) ? <StaffHome {...props} /> : <PupilHome {...props} />
 }

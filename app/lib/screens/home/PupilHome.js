@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next'
 import { AbilityCard } from '../../components/AbilityCard'
 import { Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
+import { SwitchUserButton } from '../../components/SwitchUserButton'
 import { useUser } from '../../data/session'
 import { useServerData } from '../../data/useServerData'
 import { DASH, formatCount } from '../../i18n/format'
 import { ContinueReading } from './ContinueReading'
+import { DueHomework } from './DueHomework'
 import { Recommended } from './Recommended'
 
 export function PupilHome ({ navigation }) {
@@ -14,8 +16,9 @@ export function PupilHome ({ navigation }) {
   const stats = useServerData('/me/stats').data
   const facts = ['weeklyWords', 'booksFinished', 'streak'].map(name => ({ label: t(`home.${name}`), value: stats ? formatCount(stats[name]) : DASH }))
   return (
-    <Screen width='wide' title={t('home.greeting', { name: user.displayName })}>
+    <Screen width='wide' title={t('home.greeting', { name: user.displayName })} actions={user.address === null && <SwitchUserButton small />}>
       <AbilityCard ability={user.ability} facts={facts} />
+      <DueHomework />
       {user.placementOpen && <Notice icon='compass' text={t('home.placement')} action={{ title: t('home.takePlacement'), onPress: () => navigation.navigate('Placement') }} />}
       <ContinueReading />
       <Recommended />

@@ -40,7 +40,10 @@ export function QuizResult ({ book, sitting, onSeen }) {
   const attempt = useServerData(!unsent && `/attempts/${sitting.attemptId}`)
   useOnLeaving(Boolean(attempt.data || unsent?.refusal || attempt.error?.status === 404), onSeen)
 
-  const footer = <Button title={t('quiz.backToBook')} onPress={() => navigation.popTo('Book', { bookId: book.id })} />
+  const homework = navigation.getState().routes.find(({ name }) => name === 'Homework')
+  const footer = homework
+    ? <Button title={t('homework.back')} onPress={() => navigation.popTo('Homework', homework.params)} />
+    : <Button title={t('quiz.backToBook')} onPress={() => navigation.popTo('Book', { bookId: book.id })} />
   if (unsent) {
     const state = unsent.refusal
       ? { icon: 'exclamation-circle', tone: 'bad', title: t('quiz.notSent'), text: unsent.refusal.message }

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next'
+import { api } from '../../data/api'
+import { useAction } from '../../data/useAction'
+import { Button } from '../Button'
+import { ask, toast } from '../dialogs'
+
+/** Puts a reminder on the Home of the `count` pupils who are behind. */
+export function RemindButton ({ assignmentId, count, ...button }) {
+  const { t } = useTranslation()
+  const remind = useAction(() => api.post(`/assignments/${assignmentId}/reminders`, {}), {
+    onDone: ({ reminded }) => toast(t('assignments.remindedCount', { count: reminded })),
+    onError: error => ask({ title: t('assignments.notReminded'), text: error.message })
+  })
+  return <Button icon='bell' title={t('assignments.remindCount', { count })} busy={remind.isBusy} onPress={remind.run} {...button} />
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Screen } from '../../../components/Screen'
+import { useTaughtClasses } from '../../../data/taughtClasses'
+import { useKeptValue } from '../../../data/useKeptValue'
+import { useServerData } from '../../../data/useServerData'
+import { newId } from '../../../device/ids'
+import { Editor } from './Editor'
+import { blankForm, copyOf, formOf } from './form'
+
+/** The form is kept on the device as it is typed, so leaving the screen loses nothing. */
+function KeptEditor ({ initial, kept, keep, ...editor }) {
+  const [isRestored, setIsRestored] = useState(Boolean(kept))
+  const [saveKey] = useState(newId)
+  const form = kept ?? { ...initial, saveKey }
+
+  function startOver () {
+    setIsRestored(false)
+    keep(null)
+  }
+
+  return <Editor {...editor} form={form} onChange={changes => keep({ ...form, ...changes })} onSaved={() => keep(null)} onStartOver={isRestored && startOver} />
+}
+
+export function AssignmentEditorScreen ({ route }) {
+  const { t } = useTranslation()
+  const { orgId, assignmentId, copyOf: originalId, bookId } = route.params ?? {}
+  const sourceId = assignmentId ?? originalId
+  const classes = useTaughtClasses()
+  const source = useServerData(sourceId && `/assignments/${sourceId}`)
+  const book = useServerData(bookId && `/books/${bookId}`)
+  const [kept, keep] = useKeptValue(`assignmentForm/${[orgId, assignmentId, originalId, bookId].join('_')}`)
+  const title = t(assignmentId ? 'assignments.editor.editTitle' : 'assignments.set')
+
+  const waitingFor = [classes, sourceId && source, bookId && book, { isLoading: kept === undefined, data: kept }].find(each => each && each.data === undefined)
+  if (waitingFor) return <Screen title={title} source={waitingFor} />
+  const orgIds = orgId ? [orgId] : classes.data.length === 1 ? [classes.data[0].id] : []
+  const initial = sourceId ? (assignmentId ? formOf : copyOf)(source.data) : blankForm({ orgIds, book: book.data })
+  return <KeptEditor title={title} classes={classes.data} editing={assignmentId && source.data} initial={initial} kept={kept} keep={keep} />
+}

@@ -1,0 +1,92 @@
+import { ASSIGNMENT_LIMITS, hasRequirement, quickDueTimes } from '@reading/rules/assignments'
+import { PASS_SCORE } from '@reading/rules/quiz'
+import { t } from 'i18next'
+import { bookOf } from '../../../components/homework/wording'
+import { now } from '../../../data/clock'
+import { deployment } from '../../../data/deployment'
+import { formatDay } from '../../../i18n/format'
+
+export const usualDeadlines = (from = now().toISOString()) => quickDueTimes(from, deployment.get().timeZone)
+
+/** A new assignment: at each pupil's level, or on `book` if there is one. */
+export const blankForm = ({ orgIds, book }) => ({
+  orgIds,
+  pupilIds: null,
+  byLevel: !book,
+  books: book ? [book] : [],
+  ownBooks: {},
+  title: '',
+  instructions: '',
+  needsRead: !book || book.pageCount > 0,
+  minScore: !book || book.hasQuiz ? PASS_SCORE : null,
+  quizIds: {},
+  needsRecording: false,
+  recordPages: {},
+  startsAt: null,
+  dueAt: usualDeadlines().find(({ name }) => name === 'tomorrow').time
+})
+
+/** An assignment as a form. */
+export function formOf (assignment) {
+  const { orgId, wholeClass, byLevel, bookIds, submissions, title, instructions, needsRead, minScore, quizIds, needsRecording, recordPages, startsAt, dueAt } = assignment
+  const booksWith = ids => ids.map(id => bookOf(assignment, id))
+  return {
+    ...{ byLevel, title, instructions, needsRead, minScore, quizIds, needsRecording, recordPages, dueAt },
+    orgIds: [orgId],
+    pupilIds: wholeClass ? null : submissions.map(({ userId }) => userId),
+    books: byLevel ? [] : booksWith(bookIds),
+    ownBooks: byLevel ? Object.fromEntries(submissions.map(({ userId, bookIds }) => [userId, booksWith(bookIds)])) : {},
+    startsAt: startsAt > now().toISOString() ? startsAt : null
+  }
+}
+
+/** A copy keeps the tasks and wording, and takes a new deadline and fresh levelled books. */
+export function copyOf (assignment) {
+  const { pupilIds, ownBooks, startsAt, dueAt } = blankForm({})
+  return { ...formOf(assignment), pupilIds, ownBooks, startsAt, dueAt }
+}
+
+/**
+ * The pupils who will get it, each with their `books`.
+ * @param {object} [closed] the assignment being edited, if it is past due and stays so: nobody new gets that
+ */
+export function recipientsOf (form, proposal, closed) {
+  const isIncluded = ({ id }) => form.pupilIds?.includes(id) ?? (!closed || closed.submissions.some(({ userId }) => userId === id))
+  const ownBooksOf = ({ id, proposedBookId }) => form.ownBooks[id] ?? (proposedBookId ? [bookOf(proposal, proposedBookId)] : [])
+  return (proposal?.pupils ?? []).filter(isIncluded).map(pupil => ({ ...pupil, books: form.byLevel ? ownBooksOf(pupil) : form.books }))
+}
+
+export const defaultTitle = ({ byLevel, books, dueAt }) => byLevel
+  ? t('assignments.editor.levelledTitle', { day: formatDay(dueAt) })
+  : [...books.map(book => book.title).join(t('homework.comma'))].slice(0, ASSIGNMENT_LIMITS.title).join('')
+
+/** What stops a form being saved, as messages by field. A deadline that is being left as it was may be past. */
+export function problemsOf (form, keptDueAt) {
+  const faults = {
+    orgIds: !form.orgIds.length,
+    pupilIds: form.pupilIds?.length === 0,
+    books: !form.byLevel && !form.books.length,
+    tasks: !hasRequirement(form),
+    dueAt: form.dueAt !== keptDueAt && form.dueAt <= now().toISOString(),
+    startsAt: form.startsAt !== null && form.startsAt >= form.dueAt
+  }
+  return Object.fromEntries(Object.keys(faults).filter(field => faults[field]).map(field => [field, t(`assignments.editor.problems.${field}`)]))
+}
+
+/** What the server takes for one of the form's classes. */
+export function bodyFor (orgId, { orgIds, books, ownBooks, saveKey, ...form }, recipients) {
+  const idsOf = books => books.map(({ id }) => id)
+  const pupils = recipients.filter(pupil => pupil.orgId === orgId)
+  return {
+    ...form,
+    orgId,
+    title: form.title.trim() || defaultTitle({ ...form, books }),
+    pupilIds: form.pupilIds && idsOf(pupils),
+    ...form.byLevel
+      ? { pupilBooks: Object.fromEntries(pupils.filter(pupil => pupil.books.length).map(pupil => [pupil.id, idsOf(pupil.books)])) }
+      : { bookIds: idsOf(books) }
+  }
+}
+
+/** The list with `item` added, or without it if it was there. */
+export const toggled = (list, item) => list.includes(item) ? list.filter(each => each !== item) : [...list, item]

@@ -1,0 +1,99 @@
+import { isBehind, STATUSES } from '@reading/rules/submissions'
+import { t } from 'i18next'
+import { StyleSheet } from 'react-native'
+import { IconButton } from '../../../components/Button'
+import { toast } from '../../../components/dialogs'
+import { StatusTag } from '../../../components/homework/StatusTag'
+import { bookOf, formatDue } from '../../../components/homework/wording'
+import { Column, Row } from '../../../components/layout'
+import { List, ListRow } from '../../../components/List'
+import { Table } from '../../../components/Table'
+import { Tap } from '../../../components/Tap'
+import { Text } from '../../../components/Text'
+import { colors, space, TOUCH, useIsWide } from '../../../theme'
+import { copyNote, noteForParent } from './parentNotes'
+import { RetakeButtons, TaskTags } from './TaskTags'
+
+const say = (name, values) => t(`assignments.grid.${name}`, values)
+
+export const nameOf = ({ number, displayName }) => [number, displayName].filter(Boolean).join(' ')
+
+const titlesOf = (assignment, { bookIds }) => bookIds.map(bookId => bookOf(assignment, bookId).title).join(t('homework.comma'))
+
+/** The times worth a glance: an extension, a reminder, and work done in time that arrived after the deadline. */
+export function timesOf (submission) {
+  const { state, dueAt, extendedTo, metAt, receivedAt, remindedAt } = submission
+  return [
+    extendedTo === dueAt && say('extendedTo', { time: formatDue(dueAt) }),
+    remindedAt && isBehind(submission) && say('remindedAt', { time: formatDue(remindedAt) }),
+    state === 'late' && say('doneAt', { time: formatDue(metAt) }),
+    state === 'done' && receivedAt > dueAt && say('arrivedAt', { time: formatDue(receivedAt) })
+  ].filter(Boolean).join(' · ')
+}
+
+const NoteButton = ({ assignment, submission }) => (
+  <IconButton
+    icon='copy'
+    color={colors.accentInk}
+    label={t('assignments.note.copyFor', { name: submission.displayName })}
+    onPress={async () => toast(await copyNote(noteForParent(assignment, submission)))}
+  />
+)
+
+/** A column for each kind of task, and for each book if the class shares several. */
+function taskColumns (assignment) {
+  const { byLevel, bookIds, needsRead, minScore, needsRecording } = assignment
+  const kinds = [needsRead && 'read', minScore !== null && 'quiz', needsRecording && 'record'].filter(Boolean)
+  return (byLevel || bookIds.length === 1 ? [null] : bookIds).flatMap(bookId => kinds.map(kind => {
+    const tasksOf = ({ tasks }) => tasks.filter(task => task.kind === kind && (!bookId || task.bookId === bookId))
+    return {
+      key: `${bookId}/${kind}`,
+      title: [bookId && bookOf(assignment, bookId).title, say(`kinds.${kind}`)].filter(Boolean).join('\n'),
+      width: 170,
+      sortBy: row => kind === 'quiz' ? tasksOf(row)[0].score : STATUSES.indexOf(tasksOf(row)[0].status),
+      render: row => <Row wrap style={styles.cell}><TaskTags assignment={assignment} tasks={tasksOf(row)} /><RetakeButtons submission={row} tasks={tasksOf(row)} /></Row>
+    }
+  }))
+}
+
+const columnsOf = (assignment, onOpen) => [
+  { key: 'pupil', title: say('pupil'), width: 170, sortBy: nameOf, render: row => <Tap onPress={() => onOpen(row)} style={styles.name}><Text variant='strong' tone='accent'>{nameOf(row)}</Text></Tap> },
+  {
+    key: 'status',
+    title: say('status'),
+    width: 150,
+    sortBy: row => STATUSES.indexOf(row.status),
+    render: row => <Column gap='xs' style={styles.cell}><Row><StatusTag status={row.status} /></Row>{Boolean(timesOf(row)) && <Text variant='small'>{timesOf(row)}</Text>}</Column>
+  },
+  ...assignment.byLevel ? [{ key: 'book', title: say('book'), width: 190, sortBy: row => titlesOf(assignment, row), render: row => titlesOf(assignment, row) }] : [],
+  ...taskColumns(assignment),
+  { key: 'parent', title: say('parent'), width: 64, render: row => <NoteButton assignment={assignment} submission={row} /> }
+]
+
+/** Pupils by tasks: a table on a desktop, and on a phone a list that needs no sideways scrolling. */
+export function PupilGrid ({ assignment, submissions, onOpen }) {
+  if (useIsWide()) return <Table label={assignment.title} columns={columnsOf(assignment, onOpen)} rows={submissions} />
+  return (
+    <List>
+      {submissions.map(row => (
+        <Column key={row.id} gap='xs'>
+          <ListRow
+            title={nameOf(row)}
+            subtitle={[t(`homework.statuses.${row.status}`), assignment.byLevel && titlesOf(assignment, row), timesOf(row)].filter(Boolean).join(' · ')}
+            onPress={() => onOpen(row)}
+            actions={<NoteButton assignment={assignment} submission={row} />}
+          >
+            <TaskTags isNamed assignment={assignment} tasks={row.tasks} />
+          </ListRow>
+          {row.tasks.some(task => task.canAcceptRetake) && <Row wrap style={styles.retakes}><RetakeButtons submission={row} tasks={row.tasks} /></Row>}
+        </Column>
+      ))}
+    </List>
+  )
+}
+
+const styles = StyleSheet.create({
+  cell: { maxWidth: '100%', paddingVertical: space.xs },
+  name: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  retakes: { paddingBottom: space.s }
+})

@@ -1,0 +1,108 @@
+import { ASSIGNMENT_LIMITS, isSent } from '@reading/rules/assignments'
+import { addMs, DAY_MS, later } from '@reading/rules/calendar'
+import { isBehind } from '@reading/rules/submissions'
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../../components/Button'
+import { Field } from '../../../components/Field'
+import { StatusTag } from '../../../components/homework/StatusTag'
+import { bookOf, formatDue, taskTitle } from '../../../components/homework/wording'
+import { Column, Row } from '../../../components/layout'
+import { Notice } from '../../../components/Notice'
+import { Sheet } from '../../../components/Sheet'
+import { Text } from '../../../components/Text'
+import { api } from '../../../data/api'
+import { now } from '../../../data/clock'
+import { useAction } from '../../../data/useAction'
+import { useKeptValue } from '../../../data/useKeptValue'
+import { usualDeadlines } from '../editor/form'
+import { TimeField } from '../TimeField'
+import { copyNote, noteForParent } from './parentNotes'
+import { nameOf, timesOf } from './PupilGrid'
+import { changeSubmission, RetakeButtons, TaskTags } from './TaskTags'
+
+function TaskLine ({ assignment, task }) {
+  const { t } = useTranslation()
+  const [done, arrived] = [task.metAt, task.receivedAt].map(time => time && formatDue(time))
+  const times = [done && t('assignments.grid.doneAt', { time: done }), arrived && arrived !== done && t('assignments.grid.arrivedAt', { time: arrived })]
+  return (
+    <Row spread>
+      <Column grow gap='xs'>
+        <Text>{taskTitle(task, assignment)}</Text>
+        {done && <Text variant='small'>{times.filter(Boolean).join(' · ')}</Text>}
+      </Column>
+      <TaskTags assignment={assignment} tasks={[task]} />
+    </Row>
+  )
+}
+
+function Extension ({ assignment, submission, onSave }) {
+  const { t } = useTranslation()
+  const quickTimes = usualDeadlines().filter(({ time }) => time > assignment.dueAt)
+  const [time, setTime] = useState(() => submission.extendedTo ?? quickTimes[0]?.time ?? addMs(later(assignment.dueAt, now().toISOString()), DAY_MS))
+  return (
+    <>
+      <TimeField label={t('assignments.grid.newDeadline')} quickTimes={quickTimes} value={time} onChange={setTime} />
+      <Row wrap>
+        <Button small title={t('assignments.grid.confirmExtension')} onPress={() => onSave({ extendedTo: time })} />
+        {submission.extendedTo && <Button small kind='quiet' title={t('assignments.grid.endExtension')} onPress={() => onSave({ extendedTo: null })} />}
+      </Row>
+    </>
+  )
+}
+
+/** One pupil's work, and what a teacher can decide about it. A comment that is not sent yet is kept on the device. */
+export function PupilSheet ({ assignment, submission, onClose }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const [outcome, setOutcome] = useState()
+  const [isExtending, setIsExtending] = useState(false)
+  const [draft, keepDraft] = useKeptValue(`submissionComment/${submission.id}`)
+  const { userId, status, excused, bookIds, tasks, teacherComment } = submission
+  const comment = draft ?? teacherComment ?? ''
+
+  // A toast would be hidden behind the sheet.
+  const succeed = text => setOutcome({ tone: 'good', icon: 'check', text })
+  const onError = error => setOutcome({ tone: 'bad', text: error.message })
+  const remind = useAction(() => api.post(`/assignments/${assignment.id}/reminders`, { userIds: [userId] }), {
+    onDone: ({ reminded }) => succeed(t('assignments.remindedCount', { count: reminded })), onError
+  })
+  const change = useAction(changes => changeSubmission(submission, changes), {
+    onDone (saved, changes) {
+      succeed(t('common.saved'))
+      setIsExtending(false)
+      if ('teacherComment' in changes) keepDraft(null)
+    },
+    onError
+  })
+
+  function openPupil () {
+    onClose()
+    navigation.navigate('Pupil', { orgId: assignment.orgId, userId })
+  }
+
+  const action = (icon, name, onPress) => <Button small kind='plain' icon={icon} title={t(`assignments.${name}`)} onPress={onPress} />
+  return (
+    <Sheet title={nameOf(submission)} onClose={onClose} footer={outcome && <Notice {...outcome} />}>
+      <Row wrap><StatusTag status={status} /><Text variant='small'>{timesOf(submission)}</Text></Row>
+      {bookIds.map(bookId => (
+        <Column key={bookId} gap='s'>
+          <Text variant='strong'>{bookOf(assignment, bookId).title}</Text>
+          {tasks.filter(task => task.bookId === bookId).map((task, index) => <TaskLine key={index} assignment={assignment} task={task} />)}
+          <RetakeButtons submission={submission} tasks={tasks.filter(task => task.bookId === bookId)} onError={onError} />
+        </Column>
+      ))}
+      <Row wrap>
+        {isBehind(submission) && isSent(assignment, now().toISOString()) && action('bell', 'grid.remind', remind.run)}
+        {action('calendar-plus', 'grid.extend', () => setIsExtending(!isExtending))}
+        {action('ban', excused ? 'grid.unexcuse' : 'grid.excuse', () => change.run({ excused: !excused }))}
+        {action('copy', 'note.copy', async () => succeed(await copyNote(noteForParent(assignment, submission))))}
+        {action('chart-line', 'grid.pupilPage', openPupil)}
+      </Row>
+      {isExtending && <Extension assignment={assignment} submission={submission} onSave={change.run} />}
+      <Field multiline label={t('assignments.grid.comment')} maxLength={ASSIGNMENT_LIMITS.comment} value={comment} onChangeText={keepDraft} />
+      <Button title={t('assignments.grid.saveComment')} disabled={comment.trim() === (teacherComment ?? '')} busy={change.isBusy} onPress={() => change.run({ teacherComment: comment })} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,40 @@
+import { t } from 'i18next'
+import { Button } from '../../../components/Button'
+import { ask } from '../../../components/dialogs'
+import { StatusTag } from '../../../components/homework/StatusTag'
+import { bookOf } from '../../../components/homework/wording'
+import { Row } from '../../../components/layout'
+import { api } from '../../../data/api'
+import { useAction } from '../../../data/useAction'
+
+const say = (name, values) => t(`assignments.grid.${name}`, values)
+
+export const changeSubmission = ({ assignmentId, userId }, changes) => api.patch(`/assignments/${assignmentId}/submissions/${userId}`, changes)
+
+/** What says more than the status's name: a score, a page, or that it waits to be marked. */
+function factOf (task, book) {
+  if (task.kind === 'quiz' && task.score !== null) return say(task.retakeScore === null ? 'score' : 'retake', task)
+  if (task.kind === 'read' && !task.metAt && task.pageIndex !== null) return say('atPage', { page: task.pageIndex + 1, total: book.pageCount })
+  return task.awaitsMark ? say('toMark') : t(`homework.statuses.${task.status}`)
+}
+
+function AcceptRetake ({ submission, bookId, onError = error => ask({ title: say('notSaved'), text: error.message }) }) {
+  const accept = useAction(() => changeSubmission(submission, { acceptRetakeOf: bookId }), { onError })
+  return <Button small kind='plain' icon='check' title={say('acceptRetake')} busy={accept.isBusy} onPress={accept.run} />
+}
+
+/** The buttons that accept a pupil's retakes among these tasks. */
+export const RetakeButtons = ({ tasks, ...props }) => tasks.filter(task => task.canAcceptRetake).map(({ bookId }) => <AcceptRetake key={bookId} bookId={bookId} {...props} />)
+
+/** A tag for each task. With `isNamed` each begins with its kind, for where no column head says it. */
+export function TaskTags ({ assignment, tasks, isNamed }) {
+  const hasPages = tasks.filter(task => task.kind === 'record').length > 1
+  const textOf = task => [
+    isNamed && say(`kinds.${task.kind}`),
+    hasPages && task.kind === 'record' && task.pageIndex !== null && say('pageNumber', { page: task.pageIndex + 1 }),
+    factOf(task, bookOf(assignment, task.bookId)),
+    task.onPaper && `(${say('onPaper')})`,
+    task.isEarlier && `(${say('earlier')})`
+  ].filter(Boolean).join(' ')
+  return <Row wrap gap='xs' style={{ maxWidth: '100%' }}>{tasks.map((task, index) => <StatusTag key={index} status={task.status} text={textOf(task)} />)}</Row>
+}

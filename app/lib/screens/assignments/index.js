@@ -1,0 +1,2 @@
+export { AssignmentEditorScreen } from './editor/AssignmentEditorScreen'
+export { AssignmentScreen } from './grid/AssignmentScreen'

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { ask } from '../../components/dialogs'
+import { api } from '../../data/api'
+import { useAction } from '../../data/useAction'
+
+/** A function that asks, deletes the assignment and leaves the screen. */
+export function useWithdraw (assignment) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const withdraw = useAction(() => api.delete(`/assignments/${assignment.id}`), {
+    onDone: () => navigation.goBack(),
+    onError: error => ask({ title: t('assignments.grid.notSaved'), text: error.message })
+  })
+  return async () => {
+    const text = assignment.startsAt ? t('assignments.grid.withdrawText') : assignment.title
+    if (await ask({ title: t('assignments.grid.withdraw'), text, action: t('common.delete'), danger: true })) withdraw.run()
+  }
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Row } from '../../components/layout'
+import { isStaff, useUser } from '../../data/session'
+
+/** What a teacher can do with a book. */
+export function TeacherButtons ({ book }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const user = useUser()
+  if (!user || !isStaff(user)) return null
+  return (
+    <Row wrap>
+      <Button small kind='plain' icon='clipboard-list' title={t('assignments.setThisBook')} onPress={() => navigation.navigate('AssignmentEditor', { bookId: book.id })} />
+    </Row>
+  )
+}

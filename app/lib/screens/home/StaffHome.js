@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { EmptyState } from '../../components/EmptyState'
+import { Screen } from '../../components/Screen'
+import { useUser } from '../../data/session'
+import { useTaughtClasses } from '../../data/taughtClasses'
+import { useServerList } from '../../data/useServerData'
+import { useIsWide } from '../../theme'
+import { ContinueReading } from './ContinueReading'
+import { InHand, ToMark } from './StaffHomework'
+import { TaughtClasses } from './TaughtClasses'
+
+export function StaffHome ({ navigation }) {
+  const { t } = useTranslation()
+  const user = useUser()
+  const isWide = useIsWide()
+  const classes = useTaughtClasses()
+  const assignments = useServerList('/assignments')
+  const setHomework = classes.data?.length > 0 && <Button small={isWide} icon='plus' title={t('assignments.set')} onPress={() => navigation.navigate('AssignmentEditor')} />
+  const createClass = { icon: 'plus', title: t('home.createClass'), onPress: () => navigation.navigate('NewOrg') }
+  return (
+    <Screen width='wide' title={t('home.greeting', { name: user.displayName })} source={{ ...classes, loadMore: undefined }} {...{ [isWide ? 'actions' : 'footer']: setHomework }}>
+      {orgs => (
+        <>
+          {!orgs.length && <EmptyState icon='chalkboard-teacher' title={t('home.firstClassTitle')} text={t('home.firstClassText')} action={createClass} />}
+          <ToMark assignments={assignments.data} />
+          {orgs.length > 0 && <InHand source={assignments} />}
+          <TaughtClasses orgs={orgs} />
+          <ContinueReading />
+        </>
+      )}
+    </Screen>
+  )
+}
