@@ -4,6 +4,7 @@ const SHEET_NAME_LENGTH = 31
 const MIN_WIDTH = 8
 const MAX_WIDTH = 50
 const TEXT_FORMAT = '@'
+const FONT = { fontFamily: 'Calibri', fontSize: 11 }
 
 /**
  * Writes an .xlsx file. The first row of each sheet is a bold, frozen header.
@@ -18,12 +19,12 @@ export function writeWorkbook (sheets) {
     data: rows.map((row, index) => row.map(value => toCell(value, index === 0 ? { fontWeight: 'bold' } : {}))),
     columns: widths.map(width => ({ width })),
     stickyRowsCount: 1
-  }))).toBuffer()
+  })), FONT).toBuffer()
 }
 
 function toCell (value, style) {
   if (value === null || value === undefined || value === '') return null
-  if (typeof value === 'number') return Number.isFinite(value) ? { value, type: Number, ...style } : null
+  if (typeof value === 'number') return Number.isFinite(value) ? { value, type: Number, align: 'left', ...style } : null
   // Excel reads _x0041_ as an escape for "A" unless its underscore is escaped in turn.
   return { value: String(value).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), type: String, format: TEXT_FORMAT, ...style }
 }

@@ -5,7 +5,7 @@ import { DASH, formatAbility, formatCount, formatLevel, formatPercent } from '..
 import { colors, levelColor, palettes } from '../theme'
 import { html, printable } from './html'
 import { abilityChart, wordsChart } from './reportCharts'
-import { homeAdvice, summaryOf } from './reportWording'
+import { homeAdvice, readAloudLine, summaryOf } from './reportWording'
 
 // The report is for families, so it is in Chinese whatever the teacher's language.
 
@@ -53,7 +53,7 @@ function page ({ schoolName, className, from, to }, report) {
       ${figure(inRange.books, '本', '读完的书')}${figure(formatCount(inRange.words), '词', '阅读量')}${figure(formatCount(inRange.minutes), '分钟', '阅读时长')}
       ${figure(formatPercent(inRange.accuracy), '', '测验正确率')}${figure(homework.due ? `${homework.done}/${homework.due}` : DASH, '', '作业完成')}
     </section>
-    <p>${summaryOf(report)}</p>
+    <p>${summaryOf(report)}${readAloudLine(report)}</p>
     <section class="charts">
       <div><h2>能力值变化</h2>${abilityChart(weeks, ability)}</div>
       <div><h2>每周阅读词数</h2>${wordsChart(weeks)}</div>

@@ -26,15 +26,17 @@ function chart (weeks, axis, formatTick, draw) {
 /** Ability at the end of each week since the pupil began. */
 export function abilityChart (weeks, ability) {
   const points = weeks.map((week, index) => ({ index, value: week.ability })).filter(({ value }) => value !== null)
+  const isFalling = points.at(-2)?.value > ability
   return chart(weeks, abilityAxis([ability, ...points.map(({ value }) => value)]), tick => tick.toFixed(1), ({ x, y }) => html`
     <polyline points="${points.map(({ index, value }) => `${x(index)},${y(value)}`).join(' ')}"/>
     ${points.map(({ index, value }) => html`<circle cx="${x(index)}" cy="${y(value)}" r="3"/>`)}
-    <text class="value" x="${x(weeks.length - 1)}" y="${y(ability) - 8}">${formatAbility(ability)}</text>`)
+    <text class="value" x="${x(weeks.length - 1)}" y="${y(ability) + (isFalling ? 15 : -8)}">${formatAbility(ability)}</text>`)
 }
 
 export const wordsChart = weeks => chart(weeks, wordsAxis(weeks.map(week => week.words)), formatCount, ({ x, y, slot }) => {
   const width = Math.min(34, slot * 0.66)
+  const valuesFit = weeks.every(({ words }) => String(words).length * DIGIT_WIDTH < slot)
   return weeks.map(({ words }, index) => words > 0 && html`
     <rect x="${x(index) - width / 2}" y="${y(words)}" width="${width}" height="${y(0) - y(words)}" rx="2"/>
-    ${String(words).length * DIGIT_WIDTH < slot && html`<text class="value" x="${x(index)}" y="${y(words) - 4}">${words}</text>`}`)
+    ${valuesFit && html`<text class="value" x="${x(index)}" y="${y(words) - 4}">${words}</text>`}`)
 })

@@ -10,9 +10,12 @@ export function summaryOf ({ inRange: { activeDays, books, growth }, weeks }) {
   if (!activeDays) return `近 ${weeks.length} 周还没有阅读记录。从一本简单有趣的小书开始，就是很好的起点。`
   const reading = `近 ${weeks.length} 周，孩子有 ${activeDays} 天进行了英语阅读${books ? `，读完了 ${books} 本书` : ''}`
   if (growth >= LEAST_GROWTH) return `${reading}，能力值通过测验提高了 ${formatAbility(growth)}。`
-  if (growth <= -LEAST_GROWTH) return `${reading}。能力值略有回落，推荐书目已相应调整，让孩子读得更轻松。`
+  if (growth <= -LEAST_GROWTH) return `${reading}。能力值有所回落，推荐书目已相应调整。`
   return `${reading}。`
 }
+
+/** The teacher's latest running record of the pupil reading aloud. */
+export const readAloudLine = ({ readAloud }) => readAloud && `最近一次朗读经老师批改，准确率 ${readAloud.accuracy}%，每分钟读对 ${readAloud.wcpm} 个词。`
 
 /** The two suggestions that fit a pupil best. */
 export function homeAdvice ({ inRange: { activeDays, books, accuracy }, weeks, books: recentBooks, homework }) {

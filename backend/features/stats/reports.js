@@ -9,6 +9,10 @@ import { firstMondayOf, rowsByUser, statsOfMany } from './stats.js'
 
 const BOOKS_SHOWN = 6
 
+const runningRecords = (db, orgId) => db.selectFrom('recordings').select(['accuracy', 'wcpm'])
+  .where('assignmentId', 'in', db.selectFrom('assignments').select('id').where('orgId', '=', orgId))
+  .where('wcpm', 'is not', null).where('accuracy', 'is not', null).where('returnedAt', 'is', null).orderBy('createdAt', 'desc')
+
 /** What the family reports of a class, or of one pupil, hold. Each has only its own pupil's work, and no rank or class average. */
 export async function reportsOf (context, { org, user }, { range, userId }) {
   const { db, clock, settings: { timeZone } } = context
@@ -22,6 +26,7 @@ export async function reportsOf (context, { org, user }, { range, userId }) {
   const stats = await statsOfMany(context, ids, range)
   const booksOf = await rowsByUser(finishedBooks(db, user.id).where('finishedAt', '>=', since), ids)
   const commentsOf = await rowsByUser(commentsWhere(db, { orgId: org.id }).where('pupil_comments.createdAt', '>=', since), ids)
+  const readingsOf = await rowsByUser(runningRecords(db, org.id).where('createdAt', '>=', since), ids)
   const { submissionsOf } = await homeworkOf(context, org.id, { dueSince: since, userId })
   const school = org.parentId && await db.selectFrom('orgs').select('name').where('id', '=', org.parentId).executeTakeFirst()
   const names = classmates.map(pupil => pupil.displayName)
@@ -34,6 +39,7 @@ export async function reportsOf (context, { org, user }, { range, userId }) {
       ...stats.get(pupil.id),
       books: booksOf(pupil.id).slice(0, BOOKS_SHOWN).map(withPace),
       homework: homeworkTally(submissionsOf(pupil.id), clock.now()),
+      readAloud: readingsOf(pupil.id)[0] ?? null,
       comment: isCommentWithheld ? null : comment,
       isCommentWithheld
     }

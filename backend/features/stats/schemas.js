@@ -58,6 +58,7 @@ export const Reports = z.object({
     ...Stats.pick({ inRange: true, weeks: true }).shape,
     books: z.array(FinishedBook),
     homework: z.object({ due: z.int(), done: z.int() }),
+    readAloud: z.object({ accuracy: z.int(), wcpm: z.int() }).nullable(),
     comment: Comment.nullable(),
     isCommentWithheld: z.boolean()
   }))

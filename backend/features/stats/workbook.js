@@ -14,13 +14,19 @@ function meanScore ({ tasks }, name) {
   return scores.length ? Math.round(scores.reduce((sum, score) => sum + score) / scores.length) : null
 }
 
+function weeksSinceAnyoneRead (stats) {
+  const mondays = stats[0]?.weeks.map(week => week.weekStart) ?? []
+  // With no reading at all this is -1, which leaves the present week.
+  return mondays.slice(mondays.findIndex((_, index) => stats.some(({ weeks }) => weeks[index].words)))
+}
+
 /** A class as an .xlsx file in the teacher's language: its pupils' figures, their homework and their weeks. */
 export async function workbookOf (context, { org, user }) {
   const texts = WORKBOOK_TEXTS[user.locale]
   const pupils = await describePupils(context, { org, user }, await pupilsOf(context, org.id))
   const { assignments, submissionsOf } = await homeworkOf(context, org.id)
   const stats = await statsOfMany(context, pupils.map(({ id }) => id), '20w')
-  const [{ weeks } = { weeks: [] }] = stats.values()
+  const weeks = weeksSinceAnyoneRead([...stats.values()])
 
   const when = time => time && Object.values(wallClock(time, context.settings.timeZone)).join(' ')
   const titles = new Map(assignments.map(({ id, title }) => [id, title]))
@@ -43,6 +49,6 @@ export async function workbookOf (context, { org, user }) {
       titles.get(submission.assignmentId), when(submission.dueAt), texts.statuses[submission.status], when(submission.metAt),
       meanScore(submission, 'score'), meanScore(submission, 'retakeScore'), submission.teacherComment
     ])),
-    sheet('weeks', weeks.map(week => week.weekStart), ({ id }) => [stats.get(id).weeks.map(week => week.words)])
+    sheet('weeks', weeks, ({ id }) => [stats.get(id).weeks.filter(({ weekStart }) => weeks.includes(weekStart)).map(week => week.words)])
   ])
 }

@@ -33,12 +33,15 @@ const frame = (axis, format, width) => ({
 export function AbilityLine ({ points, width }) {
   const axis = abilityAxis(points.map(point => point.ability))
   const gaps = points.slice(1).map((point, index) => Math.max(1, Date.parse(point.at) - Date.parse(points[index].at)))
-  const pointsPerMs = (width - AXIS_WIDTH - 2 * LINE_INSET) / gaps.reduce((sum, gap) => sum + gap)
+  const lineWidth = width - AXIS_WIDTH - 2 * LINE_INSET
+  const pointsPerMs = lineWidth / gaps.reduce((sum, gap) => sum + gap)
   return (
     <LineChart
       {...frame(axis, tick => tick.toFixed(1), width)}
       data={points.map((point, index) => ({ value: shareOf(axis, point.ability), spacing: index < gaps.length ? gaps[index] * pointsPerMs : LINE_INSET }))}
       initialSpacing={LINE_INSET}
+      // The library closes the shaded area by this mean, and not by each point's own spacing.
+      spacing={lineWidth / gaps.length}
       color={colors.infoInk}
       thickness={3}
       dataPointsColor={colors.infoInk}
@@ -56,13 +59,15 @@ export function WordBars ({ weeks, width }) {
   const axis = wordsAxis(weeks.map(week => week.words))
   const slot = (width - AXIS_WIDTH) / weeks.length
   const barWidth = Math.min(44, slot * 0.66)
+  // `initialSpacing` counts twice in a browser and once on a phone, so an empty bar makes the margin.
+  const margin = { value: 0, barWidth: (slot - barWidth) / 2, spacing: 0 }
   return (
     <BarChart
       {...frame(axis, formatCount, width)}
-      data={weeks.map(week => ({ value: shareOf(axis, week.words) }))}
+      data={[margin, ...weeks.map(week => ({ value: shareOf(axis, week.words) }))]}
       barWidth={barWidth}
       spacing={slot - barWidth}
-      initialSpacing={(slot - barWidth) / 2}
+      initialSpacing={0}
       frontColor={colors.accent}
       barBorderTopLeftRadius={5}
       barBorderTopRightRadius={5}

@@ -79,7 +79,7 @@ export function DashboardScreen ({ navigation, route: { params: { orgId } } }) {
         return (
           <>
             {isWide && failure}
-            <ClassFigures students={students} />
+            <Section title={t('dashboard.thisWeek')}><ClassFigures students={students} /></Section>
             {!needy.length && <Notice tone='good' icon='check-circle' text={t('dashboard.allWell')} />}
             {needy.length > 0 && !isWide && <NeedsHelp students={needy} onOpen={open} />}
             <Section title={t('dashboard.everyone', { count })}><PupilTable students={students} onOpen={open} /></Section>

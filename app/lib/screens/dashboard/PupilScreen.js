@@ -21,6 +21,7 @@ function PupilPage ({ orgId, path, pupil }) {
     { label: t('home.streak'), value: progress.source.data?.streak ?? DASH },
     { label: t('dashboard.columns.lastActiveAt'), value: formatDay(pupil.lastActiveAt) }
   ]
+  const books = <PupilBooks path={`${path}/books`} />
   const Columns = isWide ? Row : Column
   return (
     <Columns top={isWide || undefined} gap='l'>
@@ -32,11 +33,12 @@ function PupilPage ({ orgId, path, pupil }) {
         </Row>
         {pupil.concerns.length > 0 && <ConcernAdvice concerns={pupil.concerns} />}
         <ProgressCharts {...progress} />
-        <PupilBooks path={`${path}/books`} />
+        {isWide && books}
       </Column>
       <Column gap='l' grow={isWide}>
         <PupilComments path={`${path}/comments`} />
         <PupilRecordings userId={pupil.id} />
+        {!isWide && books}
         {pupil.corrections.length > 0 && <Corrections corrections={pupil.corrections} />}
       </Column>
     </Columns>

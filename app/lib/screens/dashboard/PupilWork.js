@@ -11,16 +11,20 @@ import { LevelTag, Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
 import { withQuery } from '../../data/http'
 import { useServerList } from '../../data/useServerData'
-import { formatAbility, formatCount, formatDate, formatDay, formatDuration } from '../../i18n/format'
+import { formatAbility, formatCount, formatDate, formatDay } from '../../i18n/format'
 
 const NothingYet = ({ text }) => <Card><Text tone='plain'>{text}</Text></Card>
+
+function describeTime (t, seconds) {
+  if (seconds === null) return t('dashboard.untimed')
+  return seconds < 60 ? t('dashboard.tookSeconds', { count: seconds }) : t('dashboard.tookMinutes', { count: Math.round(seconds / 60) })
+}
 
 function FinishedBook ({ book: { bookId, title, level, words, seconds, score, isRushed, finishedAt } }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const time = seconds === null ? t('dashboard.untimed') : t('dashboard.took', { time: formatDuration(seconds) })
   return (
-    <ListRow title={title} subtitle={t('dashboard.bookLine', { day: formatDay(finishedAt), words: formatCount(words), time })} onPress={() => navigation.navigate('Book', { bookId })}>
+    <ListRow title={title} subtitle={t('dashboard.bookLine', { day: formatDay(finishedAt), words: formatCount(words), time: describeTime(t, seconds) })} onPress={() => navigation.navigate('Book', { bookId })}>
       <Row wrap gap='xs'>
         <LevelTag level={level} />
         {score !== null && <Tag tone={isPass(score) ? 'good' : 'bad'} text={t('dashboard.score', { score })} />}
