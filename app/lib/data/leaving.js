@@ -1,3 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { removeAllFiles } from '../device/files'
+import { api } from './api'
 import { queryClient } from './queryClient'
 import { writeQueue } from './queue'
 import { currentUser, endSession, tokenOf } from './session'
@@ -35,4 +38,15 @@ export async function releaseDepartedUsers () {
   if (!departedUserIds.get().length) return
   await Promise.all(departed.filter(userId => !isWaiting(userId)).map(revoke))
   await departedUserIds.set(departed.filter(isWaiting))
+}
+
+/** Deletes the account on the server, then all that this device holds of it. */
+export async function deleteAccount () {
+  const userId = currentUser.get().id
+  await api.delete('/me')
+  await endSession(userId)
+  queryClient.clear()
+  await Promise.all(writeQueue.writes.get().filter(write => write.userId === userId).map(writeQueue.discard))
+  await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter(key => key.includes(userId)))
+  await removeAllFiles(userId)
 }

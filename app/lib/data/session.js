@@ -10,6 +10,8 @@ export const useUser = () => useStore(currentUser)
 
 export const isStaff = user => user.role === 'teacher' || user.role === 'institution'
 
+export const isModerator = user => user.role === 'moderator'
+
 /** A user's token. A child who has handed the tablet on keeps one until their queue is sent. */
 export async function tokenOf (userId) {
   if (!tokens.has(userId)) tokens.set(userId, await readToken(userId))

@@ -1,13 +1,57 @@
 import { wordKey } from '@reading/rules/words'
+import { useMemo } from 'react'
+import { writeJson } from '../device/files'
 import { now } from './clock'
-import { queueWrite } from './queue'
+import { withQuery } from './http'
+import { queryClient } from './queryClient'
+import { queueWrite, useUnsentWrites, writeQueue } from './queue'
+import { useServerData } from './useServerData'
+import { applyWordWrite, FIRST_WORD_BOOKS } from './wordChanges'
 
-export const DEFAULT_WORD_BOOK = 'default'
+const PATH = '/word-books'
+
+const stamp = () => ({ updatedAt: now().toISOString() })
+
+const isWaitingWordWrite = write => write.wordBookId && !write.refusal
+
+const aboutBook = (wordBookId, name) => ({ path: `${PATH}/${wordBookId}`, wordBookId, label: { key: 'wordBooks.unsent', name } })
+
+const aboutWord = (wordBookId, word) => ({
+  path: `${PATH}/${wordBookId}/words/${encodeURIComponent(wordKey(word))}`,
+  wordBookId,
+  word: wordKey(word),
+  label: { key: 'sync.word', name: word }
+})
+
+/** Makes a word book, or renames it. */
+export const nameWordBook = (wordBookId, name) => queueWrite({ ...aboutBook(wordBookId, name), method: 'PUT', body: { name, ...stamp() } })
+
+export const deleteWordBook = (wordBookId, name) => queueWrite({ ...aboutBook(wordBookId, name), method: 'DELETE' })
 
 /** Adds a word to a word book, or changes the given fields of one that is there. */
-export const saveWord = (wordBookId, word, fields) => queueWrite({
-  method: 'PUT',
-  path: `/word-books/${wordBookId}/words/${encodeURIComponent(wordKey(word))}`,
-  body: { ...fields, updatedAt: now().toISOString() },
-  label: { key: 'sync.word', name: word }
+export const saveWord = (wordBookId, word, fields) => queueWrite({ ...aboutWord(wordBookId, word), method: 'PUT', body: { ...fields, ...stamp() } })
+
+export function removeWord (wordBookId, word) {
+  const write = aboutWord(wordBookId, word)
+  return queueWrite({ ...write, method: 'DELETE', path: withQuery(write.path, stamp()) })
+}
+
+/** The user's word books with their queued changes, as a source for `Screen`. */
+export function useWordBooks () {
+  const source = useServerData(PATH)
+  const writes = useUnsentWrites()
+  const saved = source.data?.items ?? (source.error?.isPassing && !source.isLoading ? FIRST_WORD_BOOKS : undefined)
+  const data = useMemo(() => saved && writes.filter(isWaitingWordWrite).reduce(applyWordWrite, saved), [saved, writes])
+  return { ...source, data }
+}
+
+// A delivered change joins the saved copy as it leaves the queue, so it does not vanish until the next read.
+let waiting = []
+writeQueue.writes.subscribe(() => {
+  const writes = writeQueue.writes.get()
+  for (const write of waiting.filter(({ id }) => !writes.some(other => other.id === id))) {
+    const list = queryClient.setQueryData(['server', write.userId, PATH], saved => saved && { ...saved, items: applyWordWrite(saved.items, write) })
+    if (list) writeJson(write.userId, PATH, list).catch(console.warn)
+  }
+  waiting = writes.filter(isWaitingWordWrite)
 })

@@ -13,6 +13,7 @@ export const common = {
   continue: { en: 'Continue', zh: '继续' },
   retry: { en: 'Retry', zh: '重试' },
   loading: { en: 'Loading', zh: '正在加载' },
+  tooLong: { en: 'Use at most {{max}} characters. This has {{length}}.', zh: '最多 {{max}} 个字，现在有 {{length}} 个。' },
   showMore: { en: 'Show more', zh: '显示更多' },
   hear: { en: 'Hear it', zh: '听一听' },
   signOut: { en: 'Sign out', zh: '退出登录' },

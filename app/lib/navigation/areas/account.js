@@ -1,5 +1,19 @@
+import { isStaff } from '../../data/session'
 import { MeScreen } from '../../screens/me/MeScreen'
+import { MembershipScreen } from '../../screens/membership/MembershipScreen'
+import { SettingsScreen } from '../../screens/settings/SettingsScreen'
+import { ShelfScreen } from '../../screens/shelf/ShelfScreen'
+import { StudyScreen } from '../../screens/wordBooks/StudyScreen'
+import { WordBookScreen } from '../../screens/wordBooks/WordBookScreen'
+import { WordBooksScreen } from '../../screens/wordBooks/WordBooksScreen'
 
 export const account = [
-  { name: 'Me', path: 'me', component: MeScreen, tab: { order: 9, icon: 'user', title: 'common.me' } }
+  { name: 'WordBooks', path: 'words', component: WordBooksScreen, when: user => !isStaff(user), tab: { order: 5, icon: 'spell-check', title: 'wordBooks.tab' } },
+  { name: 'Me', path: 'me', component: MeScreen, tab: { order: 9, icon: 'user', title: 'common.me' } },
+  { name: 'StaffWordBooks', path: 'me/words', component: WordBooksScreen, when: isStaff },
+  { name: 'WordBook', path: 'words/:wordBookId', component: WordBookScreen },
+  { name: 'Study', path: 'words/:wordBookId/study', component: StudyScreen },
+  { name: 'Shelf', path: 'shelf', component: ShelfScreen },
+  { name: 'Membership', path: 'membership', component: MembershipScreen },
+  { name: 'Settings', path: 'settings', component: SettingsScreen }
 ]

@@ -2,6 +2,7 @@
 // `when(user)` leaves a screen out for some users; the server still checks every call.
 
 export { account } from './account'
+export { community } from './community'
 
 export { homework } from './homework'
 

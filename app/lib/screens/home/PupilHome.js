@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { AbilityCard } from '../../components/AbilityCard'
+import { MessagesButton } from '../../components/MessagesButton'
 import { Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { SwitchUserButton } from '../../components/SwitchUserButton'
@@ -15,8 +16,9 @@ export function PupilHome ({ navigation }) {
   const user = useUser()
   const stats = useServerData('/me/stats').data
   const facts = ['weeklyWords', 'booksFinished', 'streak'].map(name => ({ label: t(`home.${name}`), value: stats ? formatCount(stats[name]) : DASH }))
+  const actions = <>{user.address === null && <SwitchUserButton small />}<MessagesButton /></>
   return (
-    <Screen width='wide' title={t('home.greeting', { name: user.displayName })} actions={user.address === null && <SwitchUserButton small />}>
+    <Screen width='wide' title={t('home.greeting', { name: user.displayName })} actions={actions}>
       <AbilityCard ability={user.ability} facts={facts} />
       <DueHomework />
       {user.placementOpen && <Notice icon='compass' text={t('home.placement')} action={{ title: t('home.takePlacement'), onPress: () => navigation.navigate('Placement') }} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
+import { MessagesButton } from '../../components/MessagesButton'
 import { Screen } from '../../components/Screen'
 import { useUser } from '../../data/session'
 import { useTaughtClasses } from '../../data/taughtClasses'
@@ -19,7 +20,7 @@ export function StaffHome ({ navigation }) {
   const setHomework = classes.data?.length > 0 && <Button small={isWide} icon='plus' title={t('assignments.set')} onPress={() => navigation.navigate('AssignmentEditor')} />
   const createClass = { icon: 'plus', title: t('home.createClass'), onPress: () => navigation.navigate('NewOrg') }
   return (
-    <Screen width='wide' title={t('home.greeting', { name: user.displayName })} source={{ ...classes, loadMore: undefined }} {...{ [isWide ? 'actions' : 'footer']: setHomework }}>
+    <Screen width='wide' title={t('home.greeting', { name: user.displayName })} source={{ ...classes, loadMore: undefined }} actions={<>{isWide && setHomework}<MessagesButton /></>} footer={!isWide && setHomework}>
       {orgs => (
         <>
           {!orgs.length && <EmptyState icon='chalkboard-teacher' title={t('home.firstClassTitle')} text={t('home.firstClassText')} action={createClass} />}

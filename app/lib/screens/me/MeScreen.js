@@ -1,17 +1,48 @@
 import { useTranslation } from 'react-i18next'
+import { CountBadge } from '../../components/CountBadge'
 import { List, ListRow } from '../../components/List'
+import { ProfileCard } from '../../components/ProfileCard'
 import { Screen } from '../../components/Screen'
 import { SignOutButton } from '../../components/SignOutButton'
-import { useUser } from '../../data/session'
+import { SwitchUserButton } from '../../components/SwitchUserButton'
+import { useUnreadCount } from '../../data/messages'
+import { useUnsentWrites } from '../../data/queue'
+import { isModerator, isStaff, useUser } from '../../data/session'
+import { useServerData } from '../../data/useServerData'
+import { formatGrade } from '../../i18n/format'
 
+/** The way to everything that has no tab. */
 export function MeScreen ({ navigation }) {
   const { t } = useTranslation()
   const user = useUser()
+  const unreadCount = useUnreadCount()
+  const unsentCount = useUnsentWrites().length
+  const reportCount = useServerData(user && isModerator(user) && '/moderation/posts').data?.total
+  if (!user) return null
+
+  const link = (screen, title, icon, tone, { count, params } = {}) =>
+    <ListRow icon={icon} tone={tone} title={t(title)} end={<CountBadge count={count} />} onPress={() => navigation.navigate(screen, params)} />
   return (
-    <Screen title={user.displayName}>
+    <Screen title={t('common.me')}>
+      <ProfileCard person={user} detail={user.role === 'student' && formatGrade(user.grade)} />
       <List>
-        <ListRow icon='cloud-upload-alt' title={t('sync.title')} onPress={() => navigation.navigate('Unsent')} />
+        {link('Shelf', 'shelf.title', 'bookmark', 'accent')}
+        {link('Stats', 'stats.title', 'chart-line', 'accent')}
+        {link('Recordings', 'readAloud.mine', 'microphone', 'accent')}
+        {isStaff(user) && link('StaffWordBooks', 'wordBooks.title', 'spell-check', 'accent')}
       </List>
+      <List>
+        {link('Messages', 'messages.title', 'envelope', 'info', { count: unreadCount })}
+        {link('Space', 'space.mine', 'user-circle', 'info', { params: { userId: user.id } })}
+        {link('Forum', 'forum.title', 'comments', 'info')}
+        {isModerator(user) && link('Moderation', 'forum.queue', 'shield-alt', 'info', { count: reportCount })}
+      </List>
+      <List>
+        {link('Membership', 'membership.title', 'crown', 'good')}
+        {link('Settings', 'settings.title', 'cog', 'good')}
+        {link('Unsent', 'sync.title', 'cloud-upload-alt', 'good', { count: unsentCount })}
+      </List>
+      <SwitchUserButton />
       <SignOutButton />
     </Screen>
   )

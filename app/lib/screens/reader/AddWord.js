@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Choices } from '../../components/Choices'
 import { toast } from '../../components/dialogs'
-import { useServerList } from '../../data/useServerData'
-import { DEFAULT_WORD_BOOK, saveWord } from '../../data/words'
+import { DEFAULT_WORD_BOOK } from '../../data/wordChanges'
+import { saveWord, useWordBooks } from '../../data/words'
 
 /** Adds a word, with the meaning that it has here, to a word book; a reader with several picks one. */
 export function AddWord ({ word, meaning, onAdded }) {
   const { t } = useTranslation()
-  const wordBooks = useServerList('/word-books').data ?? []
+  const wordBooks = useWordBooks().data ?? []
   const [wordBookId, setWordBookId] = useState(DEFAULT_WORD_BOOK)
 
   async function add () {

@@ -1,0 +1,55 @@
+import { useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '../../components/Button'
+import { Column } from '../../components/layout'
+import { Loaded } from '../../components/Loaded'
+import { Text } from '../../components/Text'
+import { api } from '../../data/api'
+import { POLLED } from '../../data/messages'
+import { useAction } from '../../data/useAction'
+import { useServerList } from '../../data/useServerData'
+import { formatDayAndTime } from '../../i18n/format'
+import { colors, radius, space } from '../../theme'
+
+const Bubble = ({ message, isMine }) => (
+  <Column gap='xs' style={isMine ? styles.mine : styles.theirs}>
+    <View style={[styles.bubble, isMine && styles.myBubble]}><Text selectable>{message.body}</Text></View>
+    <Text variant='small'>{formatDayAndTime(message.sentAt)}</Text>
+  </Column>
+)
+
+/** The messages with one person, the newest at the bottom. Seeing them marks them as read. */
+export function Conversation ({ personId, scrollRef }) {
+  const { t } = useTranslation()
+  const { loadMore, ...messages } = useServerList(`/threads/${personId}/messages`, POLLED)
+  const { run: markRead } = useAction(upTo => api.post(`/threads/${personId}/read`, { upTo }))
+  const newestId = messages.data?.[0]?.id
+  const unreadId = messages.isFresh && messages.data.find(({ senderId, read }) => senderId === personId && !read)?.id
+  useEffect(() => { if (unreadId) markRead(unreadId) }, [unreadId, markRead])
+
+  // Only a new message moves the view, so loading earlier ones does not.
+  const shownId = useRef()
+  function showNewest () {
+    if (shownId.current !== newestId) scrollRef.current?.scrollToEnd({ animated: false })
+    shownId.current = newestId
+  }
+
+  return (
+    <Loaded source={messages} empty={{ icon: 'comment', text: t('messages.sayHello') }}>
+      {items => (
+        <Column onLayout={showNewest}>
+          {loadMore && <Button small kind='quiet' title={t('messages.earlier')} busy={messages.isLoadingMore} onPress={loadMore} />}
+          {[...items].reverse().map(message => <Bubble key={message.id} message={message} isMine={message.senderId !== personId} />)}
+        </Column>
+      )}
+    </Loaded>
+  )
+}
+
+const styles = StyleSheet.create({
+  mine: { alignItems: 'flex-end' },
+  theirs: { alignItems: 'flex-start' },
+  bubble: { maxWidth: '85%', borderRadius: radius.m, paddingHorizontal: space.m, paddingVertical: space.s, backgroundColor: colors.card },
+  myBubble: { backgroundColor: colors.accentSoft }
+})

@@ -1,0 +1,36 @@
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Composer } from '../../components/Composer'
+import { ask } from '../../components/dialogs'
+import { ErrorNotice, Notice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { api } from '../../data/api'
+import { useAction } from '../../data/useAction'
+import { useDraft } from '../../data/useDraft'
+import { useServerData } from '../../data/useServerData'
+import { Conversation } from './Conversation'
+
+export function ThreadScreen ({ route: { params: { userId } } }) {
+  const { t } = useTranslation()
+  const scrollRef = useRef()
+  const thread = useServerData(`/threads/${userId}`)
+  const draft = useDraft('/messages', { recipientId: userId })
+  const { person, canSend, isBlocked } = thread.data ?? {}
+  const toggleBlock = useAction(() => isBlocked ? api.delete(`/blocks/${userId}`) : api.put(`/blocks/${userId}`, {}))
+  const askToBlock = async () =>
+    await ask({ title: t('messages.blockTitle', { name: person.displayName }), text: t('messages.blockText'), action: t('messages.confirmBlock'), danger: true }) && toggleBlock.run()
+
+  const actions = person && <Button small kind='quiet' title={t(isBlocked ? 'messages.unblock' : 'messages.block')} busy={toggleBlock.isBusy} onPress={isBlocked ? toggleBlock.run : askToBlock} />
+  const footer = person && (
+    <>
+      <ErrorNotice error={toggleBlock.error} />
+      {canSend ? <Composer label={t('messages.write')} draft={draft} /> : <Notice icon='ban' text={t(isBlocked ? 'messages.blocked' : 'messages.closed')} />}
+    </>
+  )
+  return (
+    <Screen title={person?.displayName} actions={actions} source={thread} scrollRef={scrollRef} footer={footer}>
+      {() => <Conversation personId={userId} scrollRef={scrollRef} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Checkbox } from '../../components/Choices'
+import { toast } from '../../components/dialogs'
+import { ErrorNotice } from '../../components/Notice'
+import { Sheet } from '../../components/Sheet'
+import { Text } from '../../components/Text'
+import { deleteAccount } from '../../data/leaving'
+import { isStaff } from '../../data/session'
+import { useAction } from '../../data/useAction'
+
+export function DeleteAccountSheet ({ user, onClose }) {
+  const { t } = useTranslation()
+  const [isSure, setIsSure] = useState(false)
+  const deletion = useAction(deleteAccount, { onDone: () => toast(t('settings.deleted')) })
+  const footer = <Button kind='danger' title={t('settings.deleteForGood')} disabled={!isSure} busy={deletion.isBusy} onPress={deletion.run} />
+  return (
+    <Sheet title={t('settings.delete')} onClose={onClose} footer={footer}>
+      <Text>{t('settings.deleteText')}</Text>
+      {isStaff(user) && <Text>{t('settings.deleteTextForStaff')}</Text>}
+      <Checkbox label={t('settings.deleteSure', { name: user.displayName })} value={isSure} onChange={setIsSure} />
+      <ErrorNotice error={deletion.error} />
+    </Sheet>
+  )
+}

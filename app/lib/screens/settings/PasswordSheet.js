@@ -1,0 +1,40 @@
+import { LIMITS } from '@reading/rules/limits'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { toast } from '../../components/dialogs'
+import { Field } from '../../components/Field'
+import { ErrorNotice } from '../../components/Notice'
+import { Sheet } from '../../components/Sheet'
+import { api } from '../../data/api'
+import { updateUser } from '../../data/session'
+import { useAction } from '../../data/useAction'
+
+const SECRET = { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false }
+
+export function PasswordSheet ({ user, title, onClose }) {
+  const { t } = useTranslation()
+  const [currentPassword, setCurrentPassword] = useState('')
+  const [password, setPassword] = useState('')
+  const [repeated, setRepeated] = useState('')
+  const save = useAction(() => api.put('/me/password', { password, currentPassword }), {
+    onDone () {
+      updateUser({ ...user, hasPassword: true })
+      toast(t('common.saved'))
+      onClose()
+    }
+  })
+  const errorOf = field => save.error?.field === field ? save.error.message : undefined
+  const differs = repeated.length >= password.length && repeated !== password
+  const footer = <Button title={t('common.save')} disabled={!password || repeated !== password} busy={save.isBusy} onPress={save.run} />
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      {user.hasPassword && (
+        <Field {...SECRET} autoComplete='current-password' label={t('settings.currentPassword')} hint={t('settings.forgotten')} error={errorOf('currentPassword')} value={currentPassword} onChangeText={setCurrentPassword} />
+      )}
+      <Field {...SECRET} autoComplete='new-password' label={t('settings.newPassword')} hint={t('settings.passwordHint', { min: LIMITS.passwordMinLength })} error={errorOf('password')} value={password} onChangeText={setPassword} />
+      <Field {...SECRET} autoComplete='new-password' label={t('settings.repeatPassword')} error={differs ? t('settings.passwordsDiffer') : undefined} value={repeated} onChangeText={setRepeated} />
+      <ErrorNotice error={!errorOf('password') && !(user.hasPassword && errorOf('currentPassword')) && save.error} />
+    </Sheet>
+  )
+}

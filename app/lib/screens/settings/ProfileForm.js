@@ -1,0 +1,65 @@
+import { LIMITS } from '@reading/rules/limits'
+import { isVisible } from '@reading/rules/text'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { toast } from '../../components/dialogs'
+import { Field } from '../../components/Field'
+import { Card } from '../../components/layout'
+import { lengthProblem } from '../../components/lengthProblem'
+import { ErrorNotice } from '../../components/Notice'
+import { Select } from '../../components/Select'
+import { api } from '../../data/api'
+import { updateUser } from '../../data/session'
+import { useAction } from '../../data/useAction'
+import { useKeptValue } from '../../data/useKeptValue'
+import { LANGUAGES } from '../../i18n'
+import { formatGrade, gradeOptions } from '../../i18n/format'
+
+function NameField ({ user }) {
+  const { t } = useTranslation()
+  const [typed, setTyped] = useKeptValue('draft/displayName')
+  const name = typed ?? user.displayName
+  const save = useAction(() => api.patch('/me', { displayName: name }).then(updateUser), {
+    onDone () {
+      setTyped(null)
+      toast(t('common.saved'))
+    }
+  })
+  const problem = lengthProblem(name, LIMITS.nameLength)
+  const isOwn = user.address !== null
+  const button = name !== user.displayName && <Button small title={t('common.save')} disabled={!isVisible(name) || Boolean(problem)} busy={save.isBusy} onPress={save.run} />
+  return (
+    <Field
+      label={t('onboarding.name')}
+      hint={t(isOwn ? 'onboarding.nameHint' : 'settings.nameFromRoster')}
+      error={problem ?? save.error?.message}
+      readOnly={!isOwn}
+      value={name}
+      onChangeText={setTyped}
+      beside={button}
+    />
+  )
+}
+
+/** Language, name and grade. A choice is saved as it is made. */
+export function ProfileForm ({ user }) {
+  const { t } = useTranslation()
+  const change = useAction(fields => api.patch('/me', fields).then(updateUser))
+  return (
+    <Card>
+      <Choices label={t('common.language')} options={LANGUAGES} value={user.locale} onChange={locale => change.run({ locale })} />
+      {user.role === 'student' && (
+        <Select
+          label={t('common.grade')}
+          hint={t('settings.gradeHint')}
+          options={[...gradeOptions(), { value: null, label: formatGrade(null) }]}
+          value={user.grade}
+          onChange={grade => change.run({ grade })}
+        />
+      )}
+      <ErrorNotice error={change.error} />
+      <NameField user={user} />
+    </Card>
+  )
+}

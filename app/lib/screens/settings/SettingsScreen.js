@@ -1,0 +1,29 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { List, ListRow } from '../../components/List'
+import { Screen } from '../../components/Screen'
+import { SignOutButton } from '../../components/SignOutButton'
+import { useUser } from '../../data/session'
+import { DeleteAccountSheet } from './DeleteAccountSheet'
+import { PasswordSheet } from './PasswordSheet'
+import { ProfileForm } from './ProfileForm'
+
+export function SettingsScreen () {
+  const { t } = useTranslation()
+  const user = useUser()
+  const [sheet, setSheet] = useState()
+  if (!user) return null
+  const passwordTitle = t(user.hasPassword ? 'settings.changePassword' : 'settings.setPassword')
+  return (
+    <Screen title={t('settings.title')}>
+      <ProfileForm user={user} />
+      <List>
+        {user.address && <ListRow icon='key' tone='info' title={passwordTitle} subtitle={user.address} onPress={() => setSheet('password')} />}
+        <ListRow icon='user-slash' tone='bad' title={t('settings.delete')} onPress={() => setSheet('delete')} />
+      </List>
+      <SignOutButton />
+      {sheet === 'password' && <PasswordSheet user={user} title={passwordTitle} onClose={() => setSheet()} />}
+      {sheet === 'delete' && <DeleteAccountSheet user={user} onClose={() => setSheet()} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BookRow } from '../../components/books/BookRow'
+import { BuyButton } from '../../components/books/BuyButton'
+import { IconButton } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { ask } from '../../components/dialogs'
+import { Column } from '../../components/layout'
+import { List } from '../../components/List'
+import { Loaded } from '../../components/Loaded'
+import { ErrorNotice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { Tag } from '../../components/Tag'
+import { api } from '../../data/api'
+import { useAction } from '../../data/useAction'
+import { useServerList } from '../../data/useServerData'
+import { formatDate } from '../../i18n/format'
+import { colors, space } from '../../theme'
+
+const STATUSES = ['want', 'reading', 'finished']
+
+function ShelfRow ({ item: { book, status, pageIndex, pageCount, finishedAt }, onOpen }) {
+  const { t } = useTranslation()
+  const remove = useAction(() => api.delete(`/shelf/${book.id}`))
+  const removal = t('shelf.remove', { title: book.title })
+  const askToRemove = async () => await ask({ title: removal, action: t('shelf.confirmRemove'), danger: true }) && remove.run()
+  const tags = {
+    reading: <Tag text={t('book.pageOf', { page: pageIndex + 1, total: pageCount })} />,
+    finished: <Tag tone='good' icon='check' text={formatDate(finishedAt)} />
+  }
+  const actions = status === 'want' && <IconButton icon='times' color={colors.softInk} label={removal} onPress={askToRemove} />
+  return (
+    <>
+      <BookRow book={book} subtitle={book.author} tags={tags[status]} actions={actions} onPress={onOpen} />
+      {Boolean(book.buyUrl || remove.error) && (
+        <Column gap='s' style={{ paddingBottom: space.m }}>
+          <BuyButton book={book} />
+          <ErrorNotice error={remove.error} />
+        </Column>
+      )}
+    </>
+  )
+}
+
+export function ShelfScreen ({ navigation }) {
+  const { t } = useTranslation()
+  const [status, setStatus] = useState('reading')
+  const shelf = useServerList(`/shelf?status=${status}`)
+  const empty = { text: t(`shelf.empty.${status}`), action: { title: t('shelf.findBook'), onPress: () => navigation.popTo('Tabs', { screen: 'Library' }) } }
+  return (
+    <Screen title={t('shelf.title')}>
+      <Choices hideLabel label={t('shelf.title')} options={STATUSES.map(value => ({ value, label: t(`shelf.statuses.${value}`) }))} value={status} onChange={setStatus} />
+      <Loaded source={shelf} empty={empty}>
+        {items => <List>{items.map(item => <ShelfRow key={item.bookId} item={item} onOpen={() => navigation.navigate('Book', { bookId: item.bookId })} />)}</List>}
+      </Loaded>
+    </Screen>
+  )
+}

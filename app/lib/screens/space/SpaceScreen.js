@@ -1,0 +1,55 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BookGrid } from '../../components/books/BookGrid'
+import { Button } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { PostRow } from '../../components/forum/PostRow'
+import { List } from '../../components/List'
+import { Loaded } from '../../components/Loaded'
+import { ProfileCard } from '../../components/ProfileCard'
+import { RecordingList } from '../../components/recordings/RecordingList'
+import { Screen } from '../../components/Screen'
+import { useUser } from '../../data/session'
+import { useServerData, useServerList } from '../../data/useServerData'
+
+function Books ({ userId }) {
+  const { t } = useTranslation()
+  return <Loaded source={useServerList(`/spaces/${userId}/books`)} empty={{ text: t('space.noBooks') }}>{books => <BookGrid books={books} />}</Loaded>
+}
+
+function Recordings ({ userId }) {
+  const { t } = useTranslation()
+  return <RecordingList userId={userId} visibility='space' emptyText={t('space.noRecordings')} />
+}
+
+function Posts ({ userId }) {
+  const { t } = useTranslation()
+  return (
+    <Loaded source={useServerList(`/spaces/${userId}/posts`)} empty={{ icon: 'comments', text: t('space.noPosts') }}>
+      {posts => <List>{posts.map(post => <PostRow key={post.id} post={post} />)}</List>}
+    </Loaded>
+  )
+}
+
+const PARTS = { books: Books, recordings: Recordings, posts: Posts }
+
+export function SpaceScreen ({ navigation, route: { params: { userId } } }) {
+  const { t } = useTranslation()
+  const isOwn = useUser()?.id === userId
+  const space = useServerData(`/spaces/${userId}`)
+  const [part, setPart] = useState('books')
+  const Part = PARTS[part]
+  const options = Object.keys(PARTS).filter(name => name !== 'posts' || space.data?.showsPosts).map(value => ({ value, label: t(`space.parts.${value}`) }))
+  const footer = space.data?.canMessage && <Button icon='envelope' title={t('space.message')} onPress={() => navigation.navigate('Thread', { userId })} />
+  return (
+    <Screen title={t(isOwn ? 'space.mine' : 'space.title')} source={space} footer={footer}>
+      {person => (
+        <>
+          <ProfileCard person={person} detail={isOwn && person.role === 'student' && t('space.whoSees')} />
+          <Choices hideLabel label={t('space.title')} options={options} value={part} onChange={setPart} />
+          <Part userId={userId} />
+        </>
+      )}
+    </Screen>
+  )
+}

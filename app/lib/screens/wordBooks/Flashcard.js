@@ -1,0 +1,33 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Card, Row } from '../../components/layout'
+import { Phonetic } from '../../components/Phonetic'
+import { SpeakButton } from '../../components/SpeakButton'
+import { Text } from '../../components/Text'
+import { space } from '../../theme'
+
+/** A word that shows its meaning when tapped. */
+export function Flashcard ({ entry: { word, phonetic, definition } }) {
+  const { t } = useTranslation()
+  const [isTurned, setIsTurned] = useState(false)
+  return (
+    <>
+      <Card aria-expanded={isTurned} testID='flashcard' onPress={() => setIsTurned(!isTurned)} style={styles.card}>
+        <Text variant='reading' center lang='en' style={styles.word}>{word}</Text>
+        <Phonetic text={phonetic} />
+        {isTurned
+          ? <Text center lang='zh-Hans' style={styles.meaning}>{definition || t('wordBooks.noMeaning')}</Text>
+          : <Text variant='small' center>{t('wordBooks.turn')}</Text>}
+      </Card>
+      <Row style={styles.speaker}><SpeakButton text={word} size={56} /></Row>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 300, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  word: { fontSize: 40, lineHeight: 54, maxWidth: '100%' },
+  meaning: { fontSize: 20, lineHeight: 30 },
+  speaker: { justifyContent: 'center' }
+})

@@ -1,0 +1,61 @@
+import { PAGE_SIZE } from '@reading/rules/limits'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, IconButton } from '../../components/Button'
+import { Chip } from '../../components/Choices'
+import { ask } from '../../components/dialogs'
+import { EmptyState } from '../../components/EmptyState'
+import { List, ListRow } from '../../components/List'
+import { Screen } from '../../components/Screen'
+import { deleteWordBook, removeWord, saveWord } from '../../data/words'
+import { colors } from '../../theme'
+import { NameSheet } from './NameSheet'
+import { useWordBook } from './useWordBook'
+
+function EntryRow ({ wordBookId, entry: { word, definition, known } }) {
+  const { t } = useTranslation()
+  const removal = t('wordBooks.removeWord', { word })
+  const remove = async () => await ask({ title: removal, action: t('common.delete'), danger: true }) && removeWord(wordBookId, word)
+  const actions = (
+    <>
+      <Chip icon={known ? 'check' : undefined} label={t('wordBooks.known')} isOn={known} onPress={() => saveWord(wordBookId, word, { known: !known })} />
+      <IconButton icon='times' color={colors.softInk} label={removal} onPress={remove} />
+    </>
+  )
+  return <ListRow title={word} subtitle={definition} actions={actions} />
+}
+
+export function WordBookScreen ({ navigation, route: { params: { wordBookId } } }) {
+  const { t } = useTranslation()
+  const source = useWordBook(wordBookId)
+  const [isNaming, setIsNaming] = useState(false)
+  const [shownCount, setShownCount] = useState(PAGE_SIZE)
+  const { data: wordBook, title } = source
+  const count = wordBook?.entries.length
+
+  async function remove () {
+    if (!await ask({ title: t('wordBooks.deleteTitle', { name: title }), text: t('wordBooks.deleteText'), action: t('common.delete'), danger: true })) return
+    navigation.goBack()
+    await deleteWordBook(wordBookId, title)
+  }
+
+  const actions = wordBook && (
+    <>
+      <IconButton icon='pen' label={t('wordBooks.rename')} onPress={() => setIsNaming(true)} />
+      {!wordBook.isDefault && <IconButton icon='trash-alt' label={t('wordBooks.delete')} onPress={remove} />}
+    </>
+  )
+  const footer = count > 0 && <Button icon='clone' title={t('wordBooks.study')} onPress={() => navigation.navigate('Study', { wordBookId })} />
+  const loadMore = count > shownCount ? () => setShownCount(shownCount + PAGE_SIZE) : undefined
+  return (
+    <Screen title={title} actions={actions} source={{ ...source, loadMore }} footer={footer}>
+      {({ entries }) => (
+        <>
+          {count === 0 && <EmptyState icon='hand-pointer' text={t('wordBooks.howToAdd')} />}
+          {count > 0 && <List>{entries.slice(-shownCount).reverse().map(entry => <EntryRow key={entry.word} wordBookId={wordBookId} entry={entry} />)}</List>}
+          {isNaming && <NameSheet wordBook={wordBook} onClose={() => setIsNaming(false)} />}
+        </>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next'
+import { ApiError } from '../../data/http'
+import { useWordBooks } from '../../data/words'
+
+/** One word book as a source for `Screen`, with its `title`. */
+export function useWordBook (wordBookId) {
+  const { t } = useTranslation()
+  const source = useWordBooks()
+  const data = source.data?.find(({ id }) => id === wordBookId)
+  const error = source.data && !data && source.isFresh ? new ApiError(404, { message: t('wordBooks.gone') }) : source.error
+  return { ...source, data, error, title: data && (data.name ?? t('word.defaultBook')) }
+}
