@@ -31,7 +31,7 @@ function Scroller ({ canRefresh, contentStyle, scrollRef, children }) {
  * The frame of every screen: safe areas, the header (see Header for `title`, `progress`, `actions` and `onBack`),
  * the offline banner, a scrolling body and a footer for the main action.
  * @param {object} [props.source] with it, `children` is a function of the data; see Loaded
- * @param {'narrow'|'text'|'wide'} [props.width]
+ * @param {'narrow'|'text'|'wide'|'desk'} [props.width]
  * @param {boolean} [props.scroll] false for a body that fills the screen and scrolls by itself
  */
 export function Screen ({ source, empty, footer, width = 'text', scroll = true, scrollRef, hideSync, children, ...header }) {

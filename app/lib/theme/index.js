@@ -52,13 +52,16 @@ export const tones = {
   info: { ink: colors.infoInk, ground: colors.infoSoft }
 }
 
-/** Bright grounds for navy text, easiest first. */
+/** Bright grounds for navy text. */
+export const bandColors = { yellow: '#FFD75E', green: '#8FE0A8', blue: '#86D0FF', violet: '#C9B4FF', pink: '#FFA9B8' }
+
+/** Easiest first. */
 export const levelBands = [
-  { from: 0, to: 2, color: '#FFD75E' },
-  { from: 2, to: 4, color: '#8FE0A8' },
-  { from: 4, to: 7, color: '#86D0FF' },
-  { from: 7, to: 10, color: '#C9B4FF' },
-  { from: 10, to: 12, color: '#FFA9B8' }
+  { from: 0, to: 2, color: bandColors.yellow },
+  { from: 2, to: 4, color: bandColors.green },
+  { from: 4, to: 7, color: bandColors.blue },
+  { from: 7, to: 10, color: bandColors.violet },
+  { from: 10, to: 12, color: bandColors.pink }
 ]
 
 export const levelColor = level => (levelBands.find(band => level < band.to) ?? levelBands[levelBands.length - 1]).color
@@ -72,6 +75,9 @@ export const fonts = { reading: 'Andika', phonetic: 'CharisSIL', icons: 'FontAwe
 export const TOUCH = 44
 
 /** How wide a screen's content may grow. */
-export const contentWidths = { narrow: 480, text: 760, wide: 1200 }
+export const contentWidths = { narrow: 480, text: 760, wide: 1200, desk: 1680 }
 
 export const useIsWide = () => useWindowDimensions().width >= 900
+
+/** The class's screen is light whatever the device's setting: a projector washes dark colours out. */
+export const stageColors = { ...colors, ...palettes.light, paper: '#FFFCF6', faintInk: '#A9B8CB' }

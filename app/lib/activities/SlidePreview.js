@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native'
+import { withQuery } from '../data/http'
+import { useServerData } from '../data/useServerData'
+import { colors, radius } from '../theme'
+import { KINDS } from './index'
+import { picturePathIn } from './material'
+import { Slide } from './Slide'
+import { useBox } from './stage/useBox'
+
+const SCREEN = { width: 1280, height: 720 }
+
+/** A slide as a classroom screen shows it, scaled to the width it is given. Its answers show unless `isCovered`. */
+export function SlidePreview ({ slide, lessonId, bookId, isCovered }) {
+  const [box, measure] = useBox()
+  const kind = KINDS[slide.kind]
+  const shown = useServerData(bookId && 'pageIndex' in slide && withQuery(`/books/${bookId}/pages`, { from: slide.pageIndex, count: 1 }))
+  const material = { pageAt: () => shown.data?.pages[0], picturePath: picturePathIn({ lessonId, bookId }) }
+  const state = isCovered ? kind.start(slide) : kind.solved(slide)
+  return (
+    <View testID='preview' aria-hidden inert onLayout={measure} style={styles.frame}>
+      {box && (
+        <View style={[styles.screen, { transform: [{ scale: box.width / SCREEN.width }] }]}>
+          <Slide slide={slide} state={state} material={material} box={SCREEN} onChange={() => {}} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', aspectRatio: SCREEN.width / SCREEN.height, overflow: 'hidden', pointerEvents: 'none', borderRadius: radius.m, boxShadow: `0 0 0 1px ${colors.line}` },
+  screen: { ...SCREEN, position: 'absolute', transformOrigin: 'top left' }
+})

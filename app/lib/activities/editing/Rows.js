@@ -1,0 +1,44 @@
+import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
+import { useTranslation } from 'react-i18next'
+import { Button, IconButton } from '../../components/Button'
+import { Labelled } from '../../components/Field'
+import { Column, Row } from '../../components/layout'
+import { PromptField } from '../../components/lessons/PromptField'
+import { colors } from '../../theme'
+
+/**
+ * The rows of one of a slide's lists, to add to, move up and remove.
+ * @param {function(*, function, string, number): JSX.Element} props.children draws a row from its value, setter, name and index
+ * @param {function(Array, number[])} props.onChange takes the rows, and the index that each had before
+ */
+export function Rows ({ name, hint, rows, blank, most = LESSON_LIMITS.cards, onChange, children }) {
+  const { t } = useTranslation()
+  const label = t(`slides.fields.${name}`)
+  const indexes = [...rows.keys()]
+  const arrange = order => onChange(order.map(index => rows[index] ?? blank), order)
+  const swapWithLast = index => indexes.map(other => other === index ? index - 1 : other === index - 1 ? index : other)
+  return (
+    <Labelled label={label} hint={hint}>
+      <Column gap='s'>
+        {rows.map((row, index) => {
+          const rowName = `${label} ${index + 1}`
+          return (
+            <Row key={index} top gap='xs'>
+              <Column grow gap='xs'>{children(row, next => onChange(rows.map((old, at) => at === index ? next : old), indexes), rowName, index)}</Column>
+              <IconButton icon='arrow-up' color={colors.softInk} label={t('slides.moveRow', { name: rowName })} disabled={index === 0} onPress={() => arrange(swapWithLast(index))} />
+              <IconButton icon='times' color={colors.softInk} label={t('slides.removeRow', { name: rowName })} onPress={() => arrange(indexes.filter(other => other !== index))} />
+            </Row>
+          )
+        })}
+        {rows.length < most && <Row><Button small kind='quiet' icon='plus' title={t('slides.addRow')} label={t('slides.addRowTo', { name: label })} onPress={() => arrange([...indexes, rows.length])} /></Row>}
+      </Column>
+    </Labelled>
+  )
+}
+
+/** A slide's list of one-line texts. */
+export const Lines = ({ slide, name, limit = 'line', onChange, ...list }) => (
+  <Rows name={name} rows={slide[name]} blank='' onChange={(rows, order) => onChange({ [name]: rows }, order)} {...list}>
+    {(text, setText, label) => <PromptField hideLabel label={label} value={text} maxLength={LESSON_LIMITS[limit]} onChangeText={setText} />}
+  </Rows>
+)

@@ -1,0 +1,13 @@
+import { bandColors } from '../../theme'
+import { playedWithCards } from '../cards'
+import { MatchEditor } from './MatchEditor'
+import { MatchView } from './MatchView'
+
+export const match = {
+  icon: 'link',
+  color: bandColors.green,
+  View: MatchView,
+  Editor: MatchEditor,
+  ...playedWithCards,
+  tidy: slide => ({ ...slide, pairs: slide.pairs.filter(pair => pair.left && pair.right) })
+}

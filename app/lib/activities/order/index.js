@@ -1,0 +1,13 @@
+import { bandColors } from '../../theme'
+import { playedWithCards } from '../cards'
+import { OrderEditor } from './OrderEditor'
+import { OrderView } from './OrderView'
+
+export const order = {
+  icon: 'sort-numeric-down',
+  color: bandColors.yellow,
+  View: OrderView,
+  Editor: OrderEditor,
+  ...playedWithCards,
+  tidy: slide => ({ ...slide, items: slide.items.filter(Boolean) })
+}
