@@ -25,6 +25,12 @@ export function warmUpSlides ({ bookTitle, questions, words }, locale) {
   return [...asked.filter(fits).slice(0, MOST_QUESTIONS), ...said.filter(fits)]
 }
 
+/** The questions and words that some courseware's warm-up goes over. */
+export function warmUpIn ({ slides }) {
+  const review = slides.filter(slide => isReviewId(slide.id))
+  return { questions: review.flatMap(slide => slide.question ?? []), words: review.flatMap(slide => slide.lines ?? []) }
+}
+
 function openWith (plan, slides) {
   const step = DRAFT_WORDING[plan.locale].steps.review
   const stages = plan.stages.map((stage, index) => {

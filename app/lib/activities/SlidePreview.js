@@ -10,11 +10,11 @@ import { useBox } from './stage/useBox'
 const SCREEN = { width: 1280, height: 720 }
 
 /** A slide as a classroom screen shows it, scaled to the width it is given. Its answers show unless `isCovered`. */
-export function SlidePreview ({ slide, lessonId, bookId, isCovered }) {
+export function SlidePreview ({ slide, lessonId, taughtId, bookId, isCovered }) {
   const [box, measure] = useBox()
   const kind = KINDS[slide.kind]
   const shown = useServerData(bookId && 'pageIndex' in slide && withQuery(`/books/${bookId}/pages`, { from: slide.pageIndex, count: 1 }))
-  const material = { pageAt: () => shown.data?.pages[0], picturePath: picturePathIn({ lessonId, bookId }) }
+  const material = { pageAt: () => shown.data?.pages[0], picturePath: picturePathIn({ lessonId, taughtId, bookId }) }
   const state = isCovered ? kind.start(slide) : kind.solved(slide)
   return (
     <View testID='preview' aria-hidden inert onLayout={measure} style={styles.frame}>

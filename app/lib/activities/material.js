@@ -1,5 +1,7 @@
 import { bookFilePath } from '../data/media'
 
-/** A function that gives the API path of a picture on one of a lesson's slides. */
-export const picturePathIn = ({ lessonId, bookId }) => ({ source, file }) =>
-  source === 'book' ? bookFilePath(bookId, file) : `/lessons/${lessonId}/files/${file}`
+/** A function that gives the API path of a slide's picture, in a lesson or in a record of teaching one. */
+export function picturePathIn ({ lessonId, taughtId, bookId }) {
+  const holder = taughtId ? `/taught-lessons/${taughtId}` : `/lessons/${lessonId}`
+  return ({ source, file }) => source === 'book' ? bookFilePath(bookId, file) : `${holder}/pictures/${file}`
+}

@@ -1,10 +1,13 @@
-import { useFonts } from 'expo-font'
+import { loadAsync, useFonts } from 'expo-font'
 import { StyleSheet } from 'react-native'
 import { fonts } from '../theme'
 import { Text } from './Text'
 
 // Loaded on first use: it is large, and the app can start without it.
 const FONT = { [fonts.phonetic]: require('@expo-google-fonts/charis-sil/400Regular/CharisSIL_400Regular.ttf') }
+
+/** Fetches the font ahead of its first use. */
+export const loadPhoneticFont = () => loadAsync(FONT)
 
 /** A pronunciation in IPA, or nothing. */
 export function Phonetic ({ text, style }) {

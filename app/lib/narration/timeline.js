@@ -31,3 +31,14 @@ export function estimatedTimeline (pages) {
   })
   return timelineOf(cues, elapsed)
 }
+
+/** The tracks of a narration that some pages are read on. */
+export function tracksOfPages (narration, pageIndexes) {
+  const { startOf, endOf } = recordedTimeline(narration)
+  const read = pageIndexes.filter(pageIndex => narration.cues.some(cue => cue.pageIndex === pageIndex))
+  let elapsed = 0
+  return narration.tracks.filter(({ durationSec }) => {
+    const [from, to] = [elapsed, elapsed += durationSec]
+    return read.some(pageIndex => startOf(pageIndex) < to && endOf(pageIndex) > from)
+  })
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react'
+
+const WORKER_PATIENCE_MS = 10_000
+
+export const canFillScreen = Boolean(document.fullscreenEnabled)
+
+// A browser refuses unless the user has just pressed something, and the player has a button for that case.
+const fillScreen = () => document.documentElement.requestFullscreen?.().catch(() => {})
+const leaveFullScreen = () => document.fullscreenElement && document.exitFullscreen().catch(() => {})
+
+export const toggleFullScreen = () => document.fullscreenElement ? leaveFullScreen() : fillScreen()
+
+// A tapped button would keep the focus, and take the clicker's space bar for itself.
+const releaseButton = event => event.detail > 0 && document.activeElement?.matches('button') && document.activeElement.blur()
+
+/** Fills the screen for as long as the component is shown, and keeps the keys for the slides. */
+export function usePresenting () {
+  useEffect(() => {
+    if (navigator.userActivation?.isActive) fillScreen()
+    window.addEventListener('click', releaseButton, true)
+    return () => {
+      window.removeEventListener('click', releaseButton, true)
+      leaveFullScreen()
+    }
+  }, [])
+}
+
+/** On a first visit, scripts and fonts arrive before the service worker can keep them. This fetches them again through it. */
+export async function keepLoadedCode () {
+  const { serviceWorker } = navigator
+  if (__DEV__ || !serviceWorker) return
+  if (!serviceWorker.controller) {
+    await new Promise(resolve => {
+      serviceWorker.addEventListener('controllerchange', resolve, { once: true })
+      setTimeout(resolve, WORKER_PATIENCE_MS)
+    })
+  }
+  const urls = new Set(performance.getEntriesByType('resource').map(entry => entry.name).filter(url => /\/app\/.*\.(js|ttf)$/.test(url)))
+  await Promise.allSettled([...urls].map(url => fetch(url).then(response => response.blob())))
+}

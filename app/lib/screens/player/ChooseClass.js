@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { List, ListRow } from '../../components/List'
+import { Screen } from '../../components/Screen'
+import { Tag } from '../../components/Tag'
+import { useKeptValue } from '../../data/useKeptValue'
+import { useServerList } from '../../data/useServerData'
+import { sittingKey } from './sitting'
+
+const isTaught = org => org.isStaff && org.type !== 'school'
+
+function ClassRow ({ org, lessonId, onPress }) {
+  const { t } = useTranslation()
+  const [sitting] = useKeptValue(sittingKey(lessonId, org.id))
+  const subtitle = [org.schoolName, t('player.pupils', { count: org.pupilCount })].filter(Boolean).join(' · ')
+  return <ListRow icon='chalkboard-teacher' title={org.name} subtitle={subtitle} end={sitting?.slideId && <Tag tone='accent' text={t('player.underWay')} />} onPress={onPress} />
+}
+
+/** Asks which class is in the room, unless the teacher has only one, or none. */
+export function ChooseClass ({ lessonId }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const orgs = useServerList('/orgs')
+  const classes = orgs.data?.filter(isTaught)
+  const isObvious = orgs.isFresh && !orgs.loadMore && classes.length <= 1
+  const onlyId = classes?.[0]?.id
+  useEffect(() => {
+    if (isObvious) navigation.setParams(onlyId ? { orgId: onlyId } : { rehearse: 'yes' })
+  }, [navigation, isObvious, onlyId])
+  const rehearse = <Button kind='plain' icon='play' title={t('player.rehearse')} onPress={() => navigation.setParams({ rehearse: 'yes' })} />
+  return (
+    <Screen title={t('player.whichClass')} width='narrow' source={orgs} footer={rehearse}>
+      {() => classes.length > 0 && (
+        <List>{classes.map(org => <ClassRow key={org.id} org={org} lessonId={lessonId} onPress={() => navigation.setParams({ orgId: org.id })} />)}</List>
+      )}
+    </Screen>
+  )
+}

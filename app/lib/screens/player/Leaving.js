@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { StageButton } from '../../activities/stage/StageButton'
+import { recordTaught } from '../../data/taughtLessons'
+import { useAction } from '../../data/useAction'
+import { Panel, PanelText } from './Panel'
+
+/** Ends the lesson, or leaves it to be resumed. */
+export function Leaving ({ material, onChange, onClose }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const ending = useAction(async () => {
+    const taughtId = await recordTaught(material)
+    await onChange(null)
+    navigation.replace('TaughtLesson', { taughtId })
+  })
+  const { org } = material
+  const buttons = (
+    <>
+      <StageButton kind={org ? 'plain' : 'main'} label={t(org ? 'player.leaveForNow' : 'player.endRehearsal')} onPress={() => navigation.goBack()} />
+      {org && <StageButton isNamed kind='main' icon='check' label={t('player.endLesson')} disabled={ending.isBusy} onPress={ending.run} />}
+    </>
+  )
+  return (
+    <Panel title={t(org ? 'player.endTitle' : 'player.rehearsal')} footer={buttons} onClose={onClose}>
+      <PanelText isSoft>{org ? t('player.endText', { name: org.name }) : t('player.rehearsalText')}</PanelText>
+      {ending.error && <PanelText role='alert'>{t('player.notRecorded')}</PanelText>}
+    </Panel>
+  )
+}

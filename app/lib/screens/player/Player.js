@@ -1,0 +1,102 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import { KINDS } from '../../activities'
+import { Slide } from '../../activities/Slide'
+import { StageButton } from '../../activities/stage/StageButton'
+import { useBox } from '../../activities/stage/useBox'
+import { useKeys } from '../../device/keys'
+import { toggleFullScreen, usePresenting } from '../../device/presenting'
+import { stageColors } from '../../theme'
+import { Leaving } from './Leaving'
+import { NamePicker } from './NamePicker'
+import { Overview } from './Overview'
+import { Ink, PEN_COLORS, PenTools } from './Pen'
+import { currentOf, stepped, withPlay } from './sitting'
+import { Timer, TimerChoice } from './Timer'
+import { Toolbar } from './Toolbar'
+
+const PANELS = { overview: Overview, timer: TimerChoice, names: NamePicker, leaving: Leaving }
+
+const keysFor = (keys, handler) => Object.fromEntries(keys.map(key => [key, handler]))
+
+// Some browsers have no wake lock, and the lesson goes on without one.
+function useAwake () {
+  useEffect(() => {
+    const awake = activateKeepAwakeAsync('player')
+    awake.catch(() => {})
+    return () => { awake.then(() => deactivateKeepAwake('player')).catch(() => {}) }
+  }, [])
+}
+
+/** The class's screen. `onChange` takes the next sitting; see sitting.js. */
+export function Player ({ material, sitting, onChange }) {
+  const { t } = useTranslation()
+  const { slides } = material
+  const [box, measure] = useBox()
+  const [panel, setPanel] = useState(null)
+  const [pen, setPen] = useState(null)
+  const [isBlank, setIsBlank] = useState(false)
+  const { index, slide, play, state, strokes } = currentOf(sitting, slides)
+  const { Controls } = KINDS[slide.kind]
+  const Panel = PANELS[panel]
+  const changePlay = change => onChange(withPlay(sitting, slides, change))
+  const played = { slide, state, material, onChange: next => changePlay({ state: next }) }
+  const closePanel = () => setPanel(null)
+
+  const step = direction => () => {
+    if (isBlank) return setIsBlank(false)
+    if (panel) return panel === 'leaving' && direction > 0 ? undefined : closePanel()
+    const next = stepped(sitting, material, direction)
+    if (next) onChange(next)
+    else if (direction > 0) setPanel('leaving')
+  }
+
+  useAwake()
+  usePresenting()
+  useKeys({
+    ...keysFor(['PageDown', 'ArrowRight', 'ArrowDown', ' ', 'Enter'], step(1)),
+    ...keysFor(['PageUp', 'ArrowLeft', 'ArrowUp'], step(-1)),
+    ...keysFor(['b', 'B', '.'], () => setIsBlank(!isBlank)),
+    // A clicker's "start the show" key would otherwise reload the page.
+    ...keysFor(['F5', 'f'], toggleFullScreen),
+    Escape: closePanel
+  })
+
+  return (
+    <SafeAreaView style={styles.player}>
+      <StatusBar hidden />
+      <View aria-hidden={Boolean(panel)} style={styles.fill}>
+        <View onLayout={measure} style={styles.fill}>
+          {box && <Slide key={slide.id} {...played} box={box} />}
+          {box && <Ink box={box} strokes={strokes} color={pen} onChange={next => changePlay({ strokes: next })} />}
+          {sitting.timer && <Timer timer={sitting.timer} onChange={timer => onChange({ ...sitting, timer })} />}
+        </View>
+        <Toolbar
+          place={{ index, count: slides.length }}
+          hasNames={material.pupils.length > 0}
+          isDrawing={Boolean(pen)}
+          onPen={() => setPen(pen ? null : PEN_COLORS.red)}
+          onPanel={setPanel}
+          onBack={step(-1)}
+          onNext={step(1)}
+        >
+          {pen && <PenTools color={pen} strokes={strokes} onColor={setPen} onChange={next => changePlay({ strokes: next })} />}
+          {!pen && Controls && <StageButton icon='redo-alt' label={t('player.reset')} disabled={!play.state} onPress={() => changePlay({ state: null })} />}
+          {!pen && Controls && <Controls key={slide.id} {...played} />}
+        </Toolbar>
+      </View>
+      {Panel && <Panel material={material} sitting={sitting} onChange={onChange} onClose={closePanel} />}
+      {isBlank && <Pressable role='button' aria-label={t('player.unblank')} style={[StyleSheet.absoluteFill, styles.blank]} onPress={() => setIsBlank(false)} />}
+    </SafeAreaView>
+  )
+}
+
+const styles = StyleSheet.create({
+  player: { flex: 1, overflow: 'hidden', backgroundColor: stageColors.card },
+  fill: { flex: 1 },
+  blank: { backgroundColor: stageColors.navy }
+})

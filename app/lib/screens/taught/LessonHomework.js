@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native'
+import { quickDueTimes } from '@reading/rules/assignments'
+import { withoutPrompts } from '@reading/rules/lessons/prompts'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { requirementsOf } from '../../activities/homework/requirements'
+import { Button } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { Card, Row } from '../../components/layout'
+import { ErrorNotice, Notice } from '../../components/Notice'
+import { Tag } from '../../components/Tag'
+import { Text } from '../../components/Text'
+import { now } from '../../data/clock'
+import { deployment } from '../../data/deployment'
+import { setHomework } from '../../data/taughtLessons'
+import { useAction } from '../../data/useAction'
+import { formatDayAndTime } from '../../i18n/format'
+
+function SetInOneTap ({ taught }) {
+  const { t } = useTranslation()
+  const [times] = useState(() => quickDueTimes(now().toISOString(), deployment.get().timeZone))
+  const [dueAt, setDueAt] = useState(times.find(({ name }) => name === 'tomorrow').time)
+  const setting = useAction(() => setHomework(taught, { dueAt }))
+  const options = times.map(({ name, time }) => ({ value: time, label: t(`taught.due.${name}`) }))
+  return (
+    <>
+      <Choices label={t('taught.dueAt', { time: formatDayAndTime(dueAt) })} options={options} value={dueAt} onChange={setDueAt} />
+      <ErrorNotice error={setting.error} />
+      <Button icon='paper-plane' title={t('taught.setHomework')} busy={setting.isBusy} onPress={setting.run} />
+    </>
+  )
+}
+
+/** @param {object} [props.write] the queued request to set it */
+export function LessonHomework ({ taught, write }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { homework, assignmentId, orgId, bookId } = taught
+  const requirements = homework && bookId ? requirementsOf(homework, t) : []
+  const isWaiting = Boolean(write) && !write.refusal
+  const isOpen = !assignmentId && !isWaiting
+  return (
+    <Card>
+      <Text variant='heading'>{t('slides.kinds.homework')}</Text>
+      {withoutPrompts(homework?.tasks ?? []).filter(Boolean).map((task, index) => <Text key={index}>{index + 1}. {task}</Text>)}
+      {requirements.length > 0
+        ? <Row wrap gap='xs'>{requirements.map(requirement => <Tag key={requirement.icon} tone='info' {...requirement} />)}</Row>
+        : <Text tone='plain'>{t('taught.noHomework')}</Text>}
+      {assignmentId && <Notice tone='good' icon='check-circle' text={t('taught.homeworkSetText')} action={{ title: t('taught.seeResults'), onPress: () => navigation.navigate('Assignment', { assignmentId }) }} />}
+      {!assignmentId && isWaiting && <Notice tone='accent' icon='clock' text={t('taught.homeworkWaiting')} />}
+      {isOpen && write && <Notice tone='bad' text={write.refusal.message} />}
+      {isOpen && requirements.length > 0 && <SetInOneTap taught={taught} />}
+      {isOpen && <Button small kind='quiet' title={t('taught.otherHomework')} onPress={() => navigation.navigate('AssignmentEditor', { orgId, ...(bookId && { bookId }) })} />}
+    </Card>
+  )
+}
