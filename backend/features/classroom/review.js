@@ -2,7 +2,7 @@ import { addMs, DAY_MS } from '@reading/rules/calendar'
 import { homeworkOf } from '@reading/rules/lessons/references'
 import { wordKey } from '@reading/rules/words'
 import { submissionsFor } from '../assignments/submissions.js'
-import { missedQuestionsOf } from '../quizzes/analysis.js'
+import { missedQuestionsOf } from '../teacherQuizzes/analysis.js'
 import { misreadWordsOf } from '../recordings/marking.js'
 
 // Long enough to bridge a week's holiday.

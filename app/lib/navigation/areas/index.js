@@ -6,6 +6,8 @@ export { community } from './community'
 
 export { homework } from './homework'
 
+export { classroom } from './classroom'
+
 export { reading } from './reading'
 
 export { recordings } from './recordings'
