@@ -1,7 +1,7 @@
-import { shownPages } from '@reading/rules/lessons/references'
 import { withWarmUp } from '@reading/teaching/drafts/index'
 import { detailsOf } from '../books/books.js'
 import { getVisibleBook } from '../books/visibility.js'
+import { pagesShown } from '../lessons/exports.js'
 import { documentsOf } from '../lessons/resources.js'
 import { locksOf } from '../lessons/visibility.js'
 import { pupilsOf } from '../orgs/pupils.js'
@@ -12,9 +12,7 @@ async function bookPartsOf (context, user, lesson, courseware) {
   if (!lesson.bookId) return { book: null, pages: [] }
   const { id, title } = await getVisibleBook(context, user.id, lesson.bookId)
   const { narration } = await detailsOf(context, id)
-  const indexes = shownPages(courseware)
-  const pages = indexes.length ? await context.db.selectFrom('book_pages').select(['pageIndex', 'wordCount', 'blocks']).where('bookId', '=', id).where('pageIndex', 'in', indexes).execute() : []
-  return { book: { id, title, narration }, pages }
+  return { book: { id, title, narration }, pages: [...(await pagesShown(context, id, courseware)).values()] }
 }
 
 /** All that the player needs to teach a lesson offline: for a class with its warm-up and names, or for none. */

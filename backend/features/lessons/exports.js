@@ -2,6 +2,7 @@ import { shownPages } from '@reading/rules/lessons/references'
 import { runOffThread } from '../../infrastructure/offThread.js'
 import { detailsOf } from '../books/books.js'
 import { bookFolder } from '../books/saveBook.js'
+import { reflectionsOf } from '../classroom/taught.js'
 import { lessonFolder } from './lessons.js'
 import { documentsOf } from './resources.js'
 
@@ -12,16 +13,17 @@ export const OFFICE_TYPES = {
   pptx: 'application/vnd.openxmlformats-officedocument.presentationml.presentation'
 }
 
-async function pagesShown ({ db }, bookId, courseware) {
+/** The pages that some courseware shows, by their index. */
+export async function pagesShown ({ db }, bookId, courseware) {
   const indexes = shownPages(courseware)
-  const rows = bookId && indexes.length ? await db.selectFrom('book_pages').select(['pageIndex', 'blocks']).where('bookId', '=', bookId).where('pageIndex', 'in', indexes).execute() : []
+  const rows = bookId && indexes.length ? await db.selectFrom('book_pages').select(['pageIndex', 'wordCount', 'blocks']).where('bookId', '=', bookId).where('pageIndex', 'in', indexes).execute() : []
   return new Map(rows.map(row => [row.pageIndex, row]))
 }
 
 /** The plan as a .docx. */
 export async function exportPlan (context, user, lesson) {
   const { plan, courseware } = await documentsOf(context, lesson.id)
-  return runOffThread(EXPORTS, 'planToDocx', plan, { courseware })
+  return runOffThread(EXPORTS, 'planToDocx', plan, { courseware, reflections: await reflectionsOf(context, user, lesson.id) })
 }
 
 /** The courseware as a .pptx. Its pictures can come only from the lesson's own book and folder. */
