@@ -3,6 +3,6 @@ export const canFillScreen = false
 
 export function toggleFullScreen () {}
 
-export function usePresenting () {}
+export function useFullScreen () {}
 
 export async function keepLoadedCode () {}

@@ -10,18 +10,11 @@ const leaveFullScreen = () => document.fullscreenElement && document.exitFullscr
 
 export const toggleFullScreen = () => document.fullscreenElement ? leaveFullScreen() : fillScreen()
 
-// A tapped button would keep the focus, and take the clicker's space bar for itself.
-const releaseButton = event => event.detail > 0 && document.activeElement?.matches('button') && document.activeElement.blur()
-
-/** Fills the screen for as long as the component is shown, and keeps the keys for the slides. */
-export function usePresenting () {
+/** Fills the screen for as long as the component is shown. */
+export function useFullScreen () {
   useEffect(() => {
     if (navigator.userActivation?.isActive) fillScreen()
-    window.addEventListener('click', releaseButton, true)
-    return () => {
-      window.removeEventListener('click', releaseButton, true)
-      leaveFullScreen()
-    }
+    return () => { leaveFullScreen() }
   }, [])
 }
 

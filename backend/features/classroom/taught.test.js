@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { png } from '@reading/library/testing/fixtures'
+import { unzipWithinLimits } from '@reading/library/zip'
 import { blankSlide } from '@reading/rules/activities/index'
-import { unzipSync } from 'fflate'
 import { DUE, NOW } from '../assignments/testing.js'
 import { classroomFor } from './testing.js'
 
@@ -75,7 +75,7 @@ test('a reflection written later is printed with the plan', async t => {
   await teacher.put(`/taught-lessons/${id}/reflection`, { reflection: ' 排序活动用时偏长。 ' })
   assert.equal((await teacher.get(`/taught-lessons?lessonId=${lessonId}`)).body.items[0].reflection, '排序活动用时偏长。')
   const { body: docx } = await teacher.get((await teacher.get(`/lessons/${lessonId}`)).body.plan.fileUrl)
-  assert.match(Buffer.from(unzipSync(docx)['word/document.xml']).toString(), /排序活动用时偏长。/)
+  assert.match(unzipWithinLimits(docx)['word/document.xml'].toString(), /排序活动用时偏长。/)
 })
 
 test('only a class’s staff reach its material and records, and only the teacher writes the reflection', async t => {

@@ -1,6 +1,6 @@
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native'
 import { fonts, shadow, stageColors, TOUCH } from '../../theme'
 import { useStage } from '../stage/context'
 import { Fit } from '../stage/Fit'
@@ -10,6 +10,8 @@ import { RevealButton } from '../stage/StageButton'
 import { StageText } from '../stage/StageText'
 
 const SIZE = 50
+
+const yieldToClicker = ({ nativeEvent }) => nativeEvent.key.startsWith('Page') && Keyboard.dismiss()
 
 /** The class's own words, typed or written over with the pen. The hidden copy makes the field grow. */
 function ClassAnswer ({ label, text, onChange }) {
@@ -29,6 +31,7 @@ function ClassAnswer ({ label, text, onChange }) {
         maxLength={LESSON_LIMITS.line}
         value={text}
         onChangeText={onChange}
+        onKeyPress={yieldToClicker}
         style={[StyleSheet.absoluteFill, styles.input, { fontSize: u(text ? SIZE : 30), lineHeight: u(SIZE * 1.32) }]}
       />
     </View>

@@ -9,7 +9,7 @@ import { Slide } from '../../activities/Slide'
 import { StageButton } from '../../activities/stage/StageButton'
 import { useBox } from '../../activities/stage/useBox'
 import { useKeys } from '../../device/keys'
-import { toggleFullScreen, usePresenting } from '../../device/presenting'
+import { toggleFullScreen, useFullScreen } from '../../device/presenting'
 import { stageColors } from '../../theme'
 import { Leaving } from './Leaving'
 import { NamePicker } from './NamePicker'
@@ -56,11 +56,11 @@ export function Player ({ material, sitting, onChange }) {
   }
 
   useAwake()
-  usePresenting()
+  useFullScreen()
   useKeys({
     ...keysFor(['PageDown', 'ArrowRight', 'ArrowDown', ' ', 'Enter'], step(1)),
     ...keysFor(['PageUp', 'ArrowLeft', 'ArrowUp'], step(-1)),
-    ...keysFor(['b', 'B', '.'], () => setIsBlank(!isBlank)),
+    ...keysFor(['b', '.'], () => setIsBlank(!isBlank)),
     // A clicker's "start the show" key would otherwise reload the page.
     ...keysFor(['F5', 'f'], toggleFullScreen),
     Escape: closePanel
