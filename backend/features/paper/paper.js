@@ -50,7 +50,7 @@ export async function paperOf (context, user, { assignment, org }) {
     ...assignment,
     orgName: org.name,
     isSent: isSent(context, assignment),
-    books: bookIds.length ? await context.db.selectFrom('books').select(['id', 'title', 'pageCount']).where('id', 'in', bookIds).execute() : [],
+    books: bookIds.length ? await context.db.selectFrom('books').select(['id', 'title', 'pageCount', 'wordCount']).where('id', 'in', bookIds).execute() : [],
     quizzes: quizzes.filter(quiz => rows.some(row => row.quizId === quiz.id)).map(quiz => quiz.locked ? { ...quiz, versions: [] } : quiz),
     rows
   }

@@ -5,6 +5,7 @@ export { account } from './account'
 export { community } from './community'
 
 export { homework } from './homework'
+export { quizTools } from './quizTools'
 
 export { classroom } from './classroom'
 

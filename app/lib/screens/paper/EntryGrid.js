@@ -1,0 +1,89 @@
+import { wordingOf } from '@reading/rules/quizCorrections'
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { ask } from '../../components/dialogs'
+import { Row, Section } from '../../components/layout'
+import { List } from '../../components/List'
+import { ErrorNotice } from '../../components/Notice'
+import { Select } from '../../components/Select'
+import { Text } from '../../components/Text'
+import { now } from '../../data/clock'
+import { formatDayAndTime } from '../../i18n/format'
+import { EntryRow } from './EntryRow'
+import { ticksOf, useEntering } from './useEntering'
+
+const wasRewritten = ({ versions }) => new Set(versions.map(({ questions }) => questions.map(wordingOf).join())).size > 1
+
+function TickAll ({ grid }) {
+  const { t } = useTranslation()
+  const entering = useEntering(grid)
+  const untickedOf = tick => grid.paper.rows.filter(row => !row.excused && !row.inApp[tick] && !row.entry?.[tick])
+  async function tickAll (tick) {
+    const rows = untickedOf(tick)
+    const title = t(`paper.tickAll.${tick}`)
+    if (await ask({ title, text: t('paper.tickAllAsk', { count: rows.length }), action: t('paper.tick') })) entering.mutate(rows.map(row => ({ row, [tick]: true })))
+  }
+  return (
+    <>
+      <Row wrap>
+        {ticksOf(grid.paper).map(tick => (
+          <Button key={tick} small kind='plain' icon='check-double' title={t(`paper.tickAll.${tick}`)} disabled={entering.isPending || !untickedOf(tick).length} onPress={() => tickAll(tick)} />
+        ))}
+      </Row>
+      <ErrorNotice error={entering.error} />
+    </>
+  )
+}
+
+/** A row for each pupil and book. Enter saves a row and moves to the next, as do the arrow keys. */
+export function EntryGrid ({ paper, reload }) {
+  const { t } = useTranslation()
+  const [isLate, setIsLate] = useState(false)
+  const [versions, setVersions] = useState({})
+  const inputs = useRef([])
+  const grid = { paper, isLate, reload, now: now().toISOString() }
+  const { rows } = paper
+
+  function moveFrom (index, step) {
+    const others = step > 0 ? inputs.current.slice(index + 1) : inputs.current.slice(0, index).reverse()
+    others.find(Boolean)?.focus()
+  }
+
+  const entered = <Text variant='small'>{t('paper.entered', { done: rows.filter(row => row.entry).length, total: rows.length })}</Text>
+  return (
+    <Section title={t('paper.enter')} action={entered}>
+      {paper.quizzes.length > 0 && <Text variant='small'>{t('paper.howToType')}</Text>}
+      {grid.now > paper.dueAt && (
+        <Choices label={t('paper.handedIn')} options={[{ value: false, label: t('paper.onTime') }, { value: true, label: t('paper.late') }]} value={isLate} onChange={setIsLate} />
+      )}
+      {paper.quizzes.filter(wasRewritten).map(quiz => (
+        <Select
+          key={quiz.id}
+          label={t('paper.whichVersion', { title: quiz.bookTitle })}
+          options={quiz.versions.map(({ version, createdAt }) => ({ value: version, label: `${t('paper.version', { version })} · ${formatDayAndTime(createdAt)}` }))}
+          value={versions[quiz.id] ?? quiz.versions[0].version}
+          onChange={version => setVersions({ ...versions, [quiz.id]: version })}
+        />
+      ))}
+      {ticksOf(paper).length > 0 && <TickAll grid={grid} />}
+      <List>
+        {rows.map((row, index) => {
+          const all = paper.quizzes.find(({ id }) => id === row.quizId)?.versions ?? []
+          const wanted = versions[row.quizId] ?? row.entry?.attempt?.version
+          return (
+            <EntryRow
+              key={`${row.userId} ${row.bookId}`}
+              grid={grid}
+              row={row}
+              printed={all.find(({ version }) => version === wanted) ?? all[0]}
+              inputRef={input => { inputs.current[index] = input }}
+              onMove={step => moveFrom(index, step)}
+            />
+          )
+        })}
+      </List>
+    </Section>
+  )
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { EmptyState } from '../../components/EmptyState'
+import { Card, Row } from '../../components/layout'
+import { Notice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { Text } from '../../components/Text'
+import { useServerData } from '../../data/useServerData'
+import { printDocument } from '../../device/print'
+import { keySheet } from '../../printing/paperSheets'
+import { EntryGrid } from './EntryGrid'
+import { PrintSheet } from './PrintSheet'
+
+function Printing ({ paper }) {
+  const { t } = useTranslation()
+  const [isChoosing, setIsChoosing] = useState(false)
+  const locked = paper.quizzes.filter(quiz => !quiz.versions.length)
+  return (
+    <Card>
+      <Text variant='small'>{paper.orgName}</Text>
+      <Text variant='heading'>{paper.title}</Text>
+      <Row wrap>
+        <Button small icon='print' title={t('paper.printSheets')} onPress={() => setIsChoosing(true)} />
+        {locked.length < paper.quizzes.length && <Button small kind='plain' icon='key' title={t('paper.printKey')} onPress={() => printDocument(keySheet(paper))} />}
+      </Row>
+      {locked.length > 0 && <Notice tone='accent' icon='lock' text={t('paper.locked', { titles: locked.map(quiz => quiz.bookTitle).join(', ') })} />}
+      {isChoosing && <PrintSheet paper={paper} onClose={() => setIsChoosing(false)} />}
+    </Card>
+  )
+}
+
+/** Homework without a device: print it, then enter what comes back. */
+export function PaperScreen ({ route }) {
+  const { t } = useTranslation()
+  const source = useServerData(`/assignments/${route.params.assignmentId}/paper`)
+  return (
+    <Screen title={t('paper.title')} width='wide' source={source}>
+      {paper => paper.rows.length
+        ? (
+          <>
+            <Printing paper={paper} />
+            {paper.isSent ? <EntryGrid paper={paper} reload={source.reload} /> : <Notice text={t('paper.notSent')} />}
+          </>
+          )
+        : <EmptyState icon='users' text={t('paper.noPupils')} />}
+    </Screen>
+  )
+}

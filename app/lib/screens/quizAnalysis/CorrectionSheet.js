@@ -1,0 +1,72 @@
+import { OPTION_LETTERS } from '@reading/rules/quiz'
+import { useMutation } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { toast } from '../../components/dialogs'
+import { Column, Row } from '../../components/layout'
+import { Spinner } from '../../components/Loaded'
+import { ErrorNotice, Notice } from '../../components/Notice'
+import { Sheet } from '../../components/Sheet'
+import { Tag } from '../../components/Tag'
+import { Text } from '../../components/Text'
+import { api } from '../../data/api'
+import { useAction } from '../../data/useAction'
+
+function Preview ({ changes, othersChanged, minScore }) {
+  const { t } = useTranslation()
+  return (
+    <Column gap='s'>
+      <Text variant='heading'>{changes.length ? t('quizAnalysis.willChange', { count: changes.length }) : t('quizAnalysis.nothingChanges')}</Text>
+      {othersChanged > 0 && <Notice tone='accent' text={t('quizAnalysis.othersChange', { count: othersChanged })} />}
+      {changes.map(({ userId, displayName, before, after }) => (
+        <Row key={userId}>
+          <Text style={styles.name}>{displayName}</Text>
+          {before < minScore && after >= minScore && <Tag tone='good' text={t('quizAnalysis.nowMeets')} />}
+          {before >= minScore && after < minScore && <Tag tone='bad' text={t('quizAnalysis.nowMisses')} />}
+          <Text variant='strong' tone={after > before ? 'good' : 'bad'}>{`${before} → ${after}`}</Text>
+        </Row>
+      ))}
+    </Column>
+  )
+}
+
+/** Fixes a question's key or credits everyone for it, after showing whose score that changes. */
+export function CorrectionSheet ({ assignmentId, minScore, question, onClose }) {
+  const { t } = useTranslation()
+  const path = `/assignments/${assignmentId}/corrections`
+  const bodyFor = correctIndex => ({ quizId: question.quizId, version: question.version, questionId: question.id, correctIndex })
+  const preview = useMutation({ mutationFn: correctIndex => api.post(`${path}/preview`, bodyFor(correctIndex)) })
+  const chosen = preview.variables
+  const apply = useAction(() => api.post(path, bodyFor(chosen)), {
+    onDone () {
+      toast(t('quizAnalysis.corrected'))
+      onClose()
+    }
+  })
+  const options = [
+    ...question.options.map((text, value) => ({ value, label: `${OPTION_LETTERS[value]}. ${text}` })),
+    { value: null, icon: 'users', label: t('quizAnalysis.creditEveryone') }
+  ]
+  const footer = (
+    <>
+      <ErrorNotice error={apply.error} />
+      <Button title={t('quizAnalysis.apply')} disabled={!preview.isSuccess} busy={apply.isBusy} onPress={apply.run} />
+    </>
+  )
+  return (
+    <Sheet title={t('quizAnalysis.correctNumber', { number: question.number })} onClose={onClose} footer={footer}>
+      <Text variant='reading' lang='en'>{question.text}</Text>
+      <Choices label={t('quizAnalysis.rightAnswer')} options={options} value={preview.isIdle ? question.correctIndex : chosen} onChange={preview.mutate} />
+      {preview.isPending && <Spinner />}
+      <ErrorNotice error={preview.error} onRetry={() => preview.mutate(chosen)} />
+      {preview.data && <Preview {...preview.data} minScore={minScore} />}
+      <Text variant='small'>{t(question.isSchoolQuiz ? 'quizAnalysis.reachesSchool' : 'quizAnalysis.reachesAssignment')}</Text>
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  name: { flex: 1 }
+})

@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button } from '../../components/Button'
+import { Field } from '../../components/Field'
+import { Row } from '../../components/layout'
+import { ErrorNotice } from '../../components/Notice'
+import { Sheet } from '../../components/Sheet'
+import { Text } from '../../components/Text'
+import { api } from '../../data/api'
+import { formOf } from '../../data/http'
+import { useKeptValue } from '../../data/useKeptValue'
+import { pickDocument } from '../../device/documents'
+import { ImportPreview } from './ImportPreview'
+
+/** Pasted text stays until all of it is in the quiz, so skipped questions can be mended and read again. */
+export function ImportSheet ({ bookId, existing, onAdd, onClose }) {
+  const { t } = useTranslation()
+  const [text, keepText] = useKeptValue(`quizPaste/${bookId}`)
+  const reading = useMutation({ mutationFn: ({ file }) => api.post('/quizzes/import', file ? formOf({}, file) : { text }) })
+
+  async function chooseFile () {
+    const file = await pickDocument()
+    if (file) reading.mutate({ file })
+  }
+  function add (questions) {
+    const isAllTaken = !reading.data.skipped.length && questions.length === reading.data.questions.length
+    if (isAllTaken && !reading.variables.file) keepText(null)
+    onAdd(questions)
+    onClose()
+  }
+
+  if (reading.data) return <ImportPreview {...reading.data} existing={existing} onAdd={add} onBack={reading.reset} onClose={onClose} />
+  const footer = (
+    <>
+      <ErrorNotice error={reading.error} />
+      <Row>
+        <Button grow kind='plain' icon='folder-open' title={t('quizImport.chooseFile')} disabled={reading.isPending} onPress={chooseFile} />
+        <Button grow title={t('quizImport.preview')} busy={reading.isPending} disabled={!text?.trim()} onPress={() => reading.mutate({})} />
+      </Row>
+    </>
+  )
+  return (
+    <Sheet title={t('quizImport.open')} onClose={onClose} footer={footer}>
+      <Field multiline autoCorrect={false} label={t('quizImport.paste')} placeholder={t('quizImport.example')} value={text ?? ''} onChangeText={keepText} style={styles.paste} />
+      <Text variant='small'>{t('quizImport.formats')}</Text>
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  paste: { height: 220 }
+})

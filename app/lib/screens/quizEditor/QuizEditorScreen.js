@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '../../components/EmptyState'
+import { Screen } from '../../components/Screen'
+import { useKeptValue } from '../../data/useKeptValue'
+import { useServerData } from '../../data/useServerData'
+import { newId } from '../../device/ids'
+import { blankQuestion } from './drafts'
+import { QuizEditor } from './QuizEditor'
+
+/** Every change is kept on the device, so a half-written quiz is there again after leaving or closing the app. */
+export function QuizEditorScreen ({ route }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { bookId, quizId } = route.params
+  const book = useServerData(`/books/${bookId}`)
+  const homes = useServerData('/quiz-homes')
+  const saved = useServerData(quizId && `/quizzes/${quizId}`)
+  const [kept, keep] = useKeptValue(`quizDraft/${quizId ?? bookId}`)
+  const [fresh] = useState(() => ({ id: newId(), bookId, author: 'teacher', version: 0, questions: [blankQuestion()] }))
+
+  const title = t(quizId ? 'quizEditor.edit' : 'quizEditor.write')
+  const waitingFor = [book, homes, quizId && saved, { isLoading: kept === undefined, data: kept }].find(source => source && source.data === undefined)
+  if (waitingFor) return <Screen title={title} source={waitingFor} />
+  if (!homes.data.items.length) {
+    const action = { title: t('quizEditor.toClasses'), onPress: () => navigation.popTo('Tabs', { screen: 'Groups' }) }
+    return <Screen title={title}><EmptyState icon='school' text={t('quizEditor.needsClass')} action={action} /></Screen>
+  }
+  const draft = kept ?? saved.data ?? { ...fresh, orgId: homes.data.items[0].id }
+  return <QuizEditor title={title} book={book.data} homes={homes.data.items} saved={saved} draft={draft} isChanged={Boolean(kept)} onChange={keep} />
+}

@@ -1,0 +1,10 @@
+import { isBlankQuestion } from '@reading/rules/quizWriting'
+import { newId } from '../../device/ids'
+
+export const blankQuestion = (optionCount = 3) => ({ id: newId(), text: '', options: Array(optionCount).fill(''), correctIndex: null })
+
+/** The questions that have something in them. Only these are checked and saved. */
+export const writtenOf = questions => questions.filter(question => !isBlankQuestion(question))
+
+/** The questions with the one at `index` and the one before it changed places. */
+export const movedUp = (questions, index) => [...questions.slice(0, index - 1), questions[index], questions[index - 1], ...questions.slice(index + 1)]
