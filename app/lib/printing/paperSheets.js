@@ -6,13 +6,13 @@ import { html, printable } from './html'
 
 const STYLE = `
   header { border-bottom: 2px solid; padding-bottom: 2mm; margin-bottom: 3mm }
-  .line { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 8mm }
+  .line { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline; gap: 0 8mm }
   .blank { display: inline-block; width: 36mm; border-bottom: 1px solid }
   .name { font-size: 13pt } .typed { white-space: pre-wrap } h2 { break-after: avoid }
   .tasks { list-style: none; margin: 0 0 3mm; padding: 0 }
   .tasks li::before { content: ""; display: inline-block; width: 3.6mm; height: 3.6mm; margin-right: 2.5mm; border: 1px solid; vertical-align: -0.5mm }
   .story { font-size: 12pt; margin-bottom: 3mm } .page { display: flex; gap: 3mm } .page p { margin-bottom: 1mm } .page > .soft { flex: none; width: 15mm; font-size: 9pt; line-height: 18pt }
-  .boxes { display: flex; flex-wrap: wrap; margin: 1mm 0 4mm; break-inside: avoid }
+  .boxes { display: flex; flex-wrap: wrap; margin: 1mm 0 4mm } .answers { break-inside: avoid; break-after: avoid }
   .box { width: 12mm; height: 13mm; border: 1px solid; margin: 0 -1px 2mm 0; padding: 0 1mm; font-size: 8pt } .box:nth-child(5n) { margin-right: 4mm }
   .question { display: flex; gap: 2mm; margin-bottom: 3mm; font-size: 12pt; break-inside: avoid } .question > b { flex: none; width: 8mm }
   .options { display: flex; flex-wrap: wrap; gap: 0 9mm }
@@ -22,10 +22,12 @@ const documentOf = (title, body) => printable({ title, locale: i18next.language,
 
 const quizHead = ({ author, versions: [{ version }] }) => [t(`quiz.authors.${author}`), t('paper.version', { version })].join(' ')
 
-const quizPart = quiz => html`
-  <h2>${t('paper.sheet.quiz')}</h2>
-  <p class="soft">${t('paper.sheet.fillBoxes')}</p>
-  <div class="boxes">${quiz.versions[0].questions.map((_, index) => html`<div class="box">${index + 1}</div>`)}</div>
+const quizPart = (quiz, name) => html`
+  <div class="answers">
+    <div class="line"><h2>${t('paper.sheet.quiz')}</h2>${name}</div>
+    <p class="soft">${t('paper.sheet.fillBoxes')}</p>
+    <div class="boxes">${quiz.versions[0].questions.map((_, index) => html`<div class="box">${index + 1}</div>`)}</div>
+  </div>
   ${quiz.versions[0].questions.map(({ text, options }, index) => html`
     <div class="question" lang="en"><b>${index + 1}.</b><div>
       <div class="typed">${text}</div>
@@ -36,7 +38,7 @@ const quizPart = quiz => html`
 const storyPart = pages => html`<div class="story" lang="en">${pages.map(({ blocks }, index) => blocks.some(block => block.text) && html`
   <div class="page"><span class="soft">${t('paper.sheet.page', { number: index + 1 })}</span><div>${blocks.map(({ text }) => text && html`<p class="typed">${text}</p>`)}</div></div>`)}</div>`
 
-function bookPart (paper, { bookId, quizId, recordPages }, texts) {
+function bookPart (paper, { bookId, quizId, recordPages }, { pages, name }) {
   const quiz = paper.quizzes.find(({ id }) => id === quizId)
   const tasks = [
     paper.needsRead && t('paper.sheet.read'),
@@ -46,22 +48,25 @@ function bookPart (paper, { bookId, quizId, recordPages }, texts) {
   return html`
     <h2 lang="en">${paper.books.find(({ id }) => id === bookId).title}</h2>
     <ul class="tasks">${tasks.map(task => task && html`<li>${task}</li>`)}</ul>
-    ${texts[bookId] && storyPart(texts[bookId])}
-    ${quiz?.versions.length > 0 && quizPart(quiz)}`
+    ${pages && storyPart(pages)}
+    ${quiz?.versions.length > 0 && quizPart(quiz, name)}`
 }
 
 function sheet (paper, rows, { isNamed, texts }) {
   const [{ displayName, number, dueAt }] = rows
   const filled = value => isNamed && value ? html`<b>${value}</b>` : html`<span class="blank"></span>`
+  const name = html`<span>${t('paper.sheet.name')} ${filled(displayName)}</span>`
+  // A quiz that may start on a later page is handed in by itself, so it repeats the name.
+  const part = (row, index) => bookPart(paper, row, { pages: texts[row.bookId], name: (index > 0 || texts[row.bookId]) && name })
   return html`
     <section class="sheet">
       <header>
         <div class="line soft"><span>${paper.orgName}</span><span>${t('paper.sheet.due', { time: formatDayAndTime(isNamed ? dueAt : paper.dueAt) })}</span></div>
         <h1>${paper.title}</h1>
-        <div class="line name"><span>${t('paper.sheet.name')} ${filled(displayName)}</span><span>${t('paper.sheet.number')} ${filled(number)}</span><span>${t('paper.sheet.signature')} ${filled()}</span></div>
+        <div class="line name">${name}<span>${t('paper.sheet.number')} ${filled(number)}</span><span>${t('paper.sheet.signature')} ${filled()}</span></div>
       </header>
       ${paper.instructions && html`<p class="typed">${paper.instructions}</p>`}
-      ${rows.map(row => bookPart(paper, row, texts))}
+      ${rows.map(part)}
     </section>`
 }
 

@@ -1,6 +1,7 @@
 import { isOwed } from '@reading/rules/submissions'
 import { groupedBy } from '../assignments/groupedBy.js'
 import { submissionsOf } from '../assignments/submissions.js'
+import { booksWithIds } from '../books/books.js'
 import { pupilsOf } from '../orgs/pupils.js'
 import { quizzesSetIn, withQuizLocks } from '../teacherQuizzes/setQuizzes.js'
 
@@ -50,7 +51,7 @@ export async function paperOf (context, user, { assignment, org }) {
     ...assignment,
     orgName: org.name,
     isSent: isSent(context, assignment),
-    books: bookIds.length ? await context.db.selectFrom('books').select(['id', 'title', 'pageCount', 'wordCount']).where('id', 'in', bookIds).execute() : [],
+    books: await booksWithIds(context, user.id, bookIds),
     quizzes: quizzes.filter(quiz => rows.some(row => row.quizId === quiz.id)).map(quiz => quiz.locked ? { ...quiz, versions: [] } : quiz),
     rows
   }

@@ -51,7 +51,7 @@ export const Paper = z.object({
   needsRecording: z.boolean(),
   dueAt: StoredTime,
   isSent: z.boolean(),
-  books: z.array(z.object({ id: z.string(), title: z.string(), pageCount: z.int(), wordCount: z.int() })),
+  books: z.array(z.object({ id: z.string(), title: z.string(), pageCount: z.int(), wordCount: z.int(), locked: z.boolean() })),
   quizzes: z.array(z.object({
     id: z.string(),
     bookTitle: z.string(),

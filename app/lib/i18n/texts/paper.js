@@ -18,7 +18,7 @@ export const paper = {
   withTextHint: { en: 'Text only, for books of up to {{words}} words.', zh: '只印文字，限 {{words}} 词以内的图书。' },
   enter: { en: 'Enter results', zh: '录入结果' },
   entered: { en: '{{done}} of {{total}} entered', zh: '已录入 {{done}} / {{total}}' },
-  howToType: { en: 'Type a pupil’s answers, such as ABDCA or 12431, and press Enter. A dash is a blank. To correct a row, type it again; to withdraw it, clear it.', zh: '输入学生的答案（如 ABDCA 或 12431），按回车保存并跳到下一位。未作答输入“-”。输错了重新输入即可，清空则撤回。' },
+  howToType: { en: 'Type a pupil’s answers, such as ABDCA or 12431, and press Enter. It skips those who answered in the app. A dash is a blank. To correct a row, type it again; to withdraw it, clear it.', zh: '输入学生的答案（如 ABDCA 或 12431），按回车保存并跳到下一位（线上已答的会跳过）。未作答输入“-”。输错了重新输入即可，清空则撤回。' },
   handedIn: { en: 'The papers that you enter now were handed in', zh: '接下来录入的作业是' },
   onTime: { en: 'On time', zh: '按时交的' },
   late: { en: 'Late', zh: '迟交的' },
@@ -29,6 +29,7 @@ export const paper = {
     notAnOption: { en: 'Question {{number}} has no option {{mark}}.', zh: '第 {{number}} 题没有选项 {{mark}}。' },
     wrongCount: { en: '{{typed}} typed, but there are {{total}} questions.', zh: '共 {{total}} 道题，输入了 {{typed}} 个答案。' }
   },
+  retakeHint: { en: 'A retake, if any', zh: '如有纸上重做，可录入' },
   unsaved: { en: 'Unsaved', zh: '未保存' },
   scored: { en: 'Score {{score}}', zh: '{{score}} 分' },
   scoredRetake: { en: 'Retake {{score}}', zh: '重做 {{score}}' },
@@ -37,10 +38,10 @@ export const paper = {
   ticks: {
     isRead: { en: 'Read', zh: '已读完' },
     isHeard: { en: 'Heard aloud', zh: '已当面朗读' },
-    isLate: { en: 'Handed in late', zh: '迟交' }
+    isLate: { en: 'Late', zh: '迟交' }
   },
   inApp: {
-    isRead: { en: 'Read in the app', zh: '线上已读' },
+    isRead: { en: 'Read online', zh: '线上已读' },
     isHeard: { en: 'Recorded', zh: '已交录音' }
   },
   tick: { en: 'Tick them', zh: '全部勾选' },

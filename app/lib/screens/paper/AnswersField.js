@@ -10,6 +10,8 @@ import { useKeptValue } from '../../data/useKeptValue'
 import { colors } from '../../theme'
 import { useEntering } from './useEntering'
 
+// In a browser `selectTextOnFocus` selects after a timer, which swallows a fast typist's first letters.
+const IS_WEB = Platform.OS === 'web'
 const STEPS = { ArrowDown: 1, ArrowUp: -1 }
 // These keyboards type Latin letters straight in, with no Chinese candidates to confirm.
 const KEYBOARD = Platform.select({ ios: 'ascii-capable', android: 'visible-password' })
@@ -24,7 +26,7 @@ function Outcome ({ attempt, minScore, isTyped, entering, onRetry }) {
 }
 
 /** A row's answers. What is typed stays on the device until the server shows the same. */
-export function AnswersField ({ grid, row, who, printed: { version, questions }, inputRef, onMove }) {
+export function AnswersField ({ grid, row, who, printed: { version, questions }, inputRef, onMove, onFocusChange }) {
   const { t } = useTranslation()
   const [typed, keep] = useKeptValue(`paper/${grid.paper.id}/${row.userId}/${row.bookId}`)
   const [isJudged, setIsJudged] = useState(false)
@@ -66,7 +68,12 @@ export function AnswersField ({ grid, row, who, printed: { version, questions },
 
   function submit () {
     commit()
-    if (!reading.fault && !(isCleared && attempt)) onMove(1)
+    if (!reading.fault && !(isCleared && attempt)) onMove(1, { expectedOnly: true })
+  }
+
+  function leave () {
+    onFocusChange(false)
+    commit()
   }
 
   function moveByArrow (event) {
@@ -82,15 +89,16 @@ export function AnswersField ({ grid, row, who, printed: { version, questions },
       hideLabel
       ref={inputRef}
       label={t('paper.answersOf', { who })}
-      placeholder={t('quizEditor.questionCount', { count: questions.length })}
+      placeholder={row.inApp.score === null ? t('quizEditor.questionCount', { count: questions.length }) : t('paper.retakeHint')}
       value={typed ?? saved}
       error={isFaultShown ? t(`paper.faults.${reading.fault}`, reading) : entering.error?.message}
       onChangeText={type}
       onSubmitEditing={submit}
-      onBlur={commit}
+      onFocus={() => onFocusChange(true)}
+      onBlur={leave}
       onKeyPress={moveByArrow}
       blurOnSubmit={false}
-      selectTextOnFocus
+      selectTextOnFocus={!IS_WEB}
       autoCapitalize='characters'
       autoCorrect={false}
       autoComplete='off'
@@ -103,6 +111,6 @@ export function AnswersField ({ grid, row, who, printed: { version, questions },
 }
 
 const styles = StyleSheet.create({
-  letters: { fontWeight: '700', letterSpacing: 1.5 },
+  letters: { fontWeight: '700', letterSpacing: 1.5, ...(IS_WEB && { textTransform: 'uppercase' }) },
   outcome: { width: 84, alignItems: 'flex-start' }
 })

@@ -16,6 +16,8 @@ import { ticksOf, useEntering } from './useEntering'
 
 const wasRewritten = ({ versions }) => new Set(versions.map(({ questions }) => questions.map(wordingOf).join())).size > 1
 
+const isExpected = row => !row.excused && row.inApp.score === null
+
 function TickAll ({ grid }) {
   const { t } = useTranslation()
   const entering = useEntering(grid)
@@ -37,7 +39,7 @@ function TickAll ({ grid }) {
   )
 }
 
-/** A row for each pupil and book. Enter saves a row and moves to the next, as do the arrow keys. */
+/** A row for each pupil and book. Enter saves a row and moves to the next pupil who should have a paper; the arrow keys reach every row. */
 export function EntryGrid ({ paper, reload }) {
   const { t } = useTranslation()
   const [isLate, setIsLate] = useState(false)
@@ -46,9 +48,11 @@ export function EntryGrid ({ paper, reload }) {
   const grid = { paper, isLate, reload, now: now().toISOString() }
   const { rows } = paper
 
-  function moveFrom (index, step) {
-    const others = step > 0 ? inputs.current.slice(index + 1) : inputs.current.slice(0, index).reverse()
-    others.find(Boolean)?.focus()
+  function moveFrom (index, step, { expectedOnly } = {}) {
+    const stops = rows.map((row, at) => (!expectedOnly || isExpected(row)) && inputs.current[at])
+    const input = (step > 0 ? stops.slice(index + 1) : stops.slice(0, index).reverse()).find(Boolean)
+    input?.focus()
+    input?.select?.()
   }
 
   const entered = <Text variant='small'>{t('paper.entered', { done: rows.filter(row => row.entry).length, total: rows.length })}</Text>
@@ -79,7 +83,7 @@ export function EntryGrid ({ paper, reload }) {
               row={row}
               printed={all.find(({ version }) => version === wanted) ?? all[0]}
               inputRef={input => { inputs.current[index] = input }}
-              onMove={step => moveFrom(index, step)}
+              onMove={(step, options) => moveFrom(index, step, options)}
             />
           )
         })}

@@ -1,13 +1,16 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { Chip } from '../../components/Choices'
+import { StyleSheet, View } from 'react-native'
+import { Checkbox } from '../../components/Choices'
 import { Column, Row } from '../../components/layout'
 import { ErrorNotice } from '../../components/Notice'
 import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
-import { space, useIsWide } from '../../theme'
+import { colors, radius, space, useIsWide } from '../../theme'
 import { AnswersField } from './AnswersField'
 import { ticksOf, useEntering } from './useEntering'
+
+const TICK_WIDTH = 140
 
 function Pupil ({ row, bookTitle }) {
   const { t } = useTranslation()
@@ -29,6 +32,7 @@ export function EntryRow ({ grid, row, printed, ...field }) {
   const { t } = useTranslation()
   const isWide = useIsWide()
   const ticking = useEntering(grid)
+  const [isCurrent, setIsCurrent] = useState(false)
   const { paper } = grid
   const bookTitle = paper.books.length > 1 && paper.books.find(({ id }) => id === row.bookId).title
   const who = [row.number, row.displayName, bookTitle].filter(Boolean).join(' ')
@@ -36,15 +40,19 @@ export function EntryRow ({ grid, row, printed, ...field }) {
   const ticks = [...ticksOf(paper), ...row.entry && grid.now > row.dueAt ? ['isLate'] : []]
   const Frame = isWide ? Row : Column
   return (
-    <Column gap='xs' role='group' aria-label={who} style={styles.row}>
+    <Column gap='xs' role='group' aria-label={who} style={[styles.row, isCurrent && styles.current]}>
       <Frame gap='s'>
         <Column grow={isWide}><Pupil row={row} bookTitle={bookTitle} /></Column>
-        {printed && <Column grow={isWide}><AnswersField grid={grid} row={row} who={who} printed={printed} {...field} /></Column>}
+        {printed && <Column grow={isWide}><AnswersField grid={grid} row={row} who={who} printed={printed} onFocusChange={setIsCurrent} {...field} /></Column>}
         {(isWide || ticks.length > 0) && (
-          <Row wrap grow={isWide}>
-            {ticks.map(tick => row.inApp[tick]
-              ? <Tag key={tick} tone='good' icon='check' text={t(`paper.inApp.${tick}`)} />
-              : <Chip key={tick} icon={shown[tick] ? 'check' : undefined} label={t(`paper.ticks.${tick}`)} isOn={Boolean(shown[tick])} onPress={() => ticking.mutate([{ row, [tick]: !shown[tick] }])} />)}
+          <Row wrap gap='xs' style={isWide && styles.wideTicks}>
+            {ticks.map(tick => (
+              <View key={tick} style={styles.tick}>
+                {row.inApp[tick]
+                  ? <Row><Tag tone='good' icon='check' text={t(`paper.inApp.${tick}`)} /></Row>
+                  : <Checkbox label={t(`paper.ticks.${tick}`)} value={Boolean(shown[tick])} onChange={value => ticking.mutate([{ row, [tick]: value }])} />}
+              </View>
+            ))}
           </Row>
         )}
       </Frame>
@@ -54,7 +62,10 @@ export function EntryRow ({ grid, row, printed, ...field }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.s },
+  row: { padding: space.s, marginHorizontal: -space.s, borderRadius: radius.s },
+  current: { backgroundColor: colors.ground },
+  wideTicks: { width: 3 * TICK_WIDTH + 2 * space.xs },
+  tick: { width: TICK_WIDTH },
   pupil: { gap: 0 },
   name: { flexShrink: 1 }
 })

@@ -29,7 +29,7 @@ export function PrintSheet ({ paper, onClose }) {
   const { isNamed, takes } = AUDIENCES[audience]
   const rows = paper.rows.filter(takes)
   const count = sheetsOf(rows, { isNamed }).length
-  const shortBooks = paper.books.filter(book => book.pageCount > 0 && book.wordCount <= MOST_PRINTED_WORDS && rows.some(row => row.bookId === book.id))
+  const shortBooks = paper.books.filter(book => book.pageCount > 0 && !book.locked && book.wordCount <= MOST_PRINTED_WORDS && rows.some(row => row.bookId === book.id))
   const printing = useMutation({
     mutationFn: async () => printDocument(pupilSheets(paper, rows, { isNamed, texts: await textsOf(withText ? shortBooks : []) })),
     onSuccess: onClose

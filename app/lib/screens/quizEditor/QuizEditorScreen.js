@@ -27,6 +27,8 @@ export function QuizEditorScreen ({ route }) {
     const action = { title: t('quizEditor.toClasses'), onPress: () => navigation.popTo('Tabs', { screen: 'Groups' }) }
     return <Screen title={title}><EmptyState icon='school' text={t('quizEditor.needsClass')} action={action} /></Screen>
   }
-  const draft = kept ?? saved.data ?? { ...fresh, orgId: homes.data.items[0].id }
+  const begun = kept ?? saved.data ?? fresh
+  // A new quiz goes to the first school, also when the one chosen for it has since been left or archived.
+  const draft = quizId || homes.data.items.some(({ id }) => id === begun.orgId) ? begun : { ...begun, orgId: homes.data.items[0].id }
   return <QuizEditor title={title} book={book.data} homes={homes.data.items} saved={saved} draft={draft} isChanged={Boolean(kept)} onChange={keep} />
 }
