@@ -32,7 +32,8 @@ async function printed (device, button) {
 browserTest('a quiz typed in Word is previewed, survives a closed app and a failed save, and is saved for the class', { now: NOW }, async site => {
   const { teacher, book } = await classOn(site)
   const path = `books/${book.id}/write-quiz`
-  const device = await site.open({ as: teacher, path, size: 'desktop' })
+  const device = await site.open({ as: teacher, path: `books/${book.id}`, size: 'desktop' })
+  await device.press('Write a quiz')
   await device.press('Paste or import questions')
   await device.field('Paste from Word or Excel').fill('1．Who is Tom？\nA．A cat　B．A dog　C．A boy\n答案：b\n2．Where is Tom？\nA．At home　B．At school')
   await device.press('Preview')
@@ -64,8 +65,17 @@ browserTest('a quiz typed in Word is previewed, survives a closed app and a fail
   await device.sees(/^Saved\./)
 
   const [{ id }] = (await teacher.get(`/books/${book.id}/quizzes`)).body.items
-  const { questions } = (await teacher.get(`/quizzes/${id}`)).body
+  const { questions, ...saved } = (await teacher.get(`/quizzes/${id}`)).body
   assert.deepEqual(questions.map(({ options, correctIndex }) => [options.length, options[correctIndex]]), [[3, 'A dog'], [2, 'Yes'], [2, 'A fox'], [2, 'A fox'], [2, 'A fox']])
+
+  await device.press('Our quizzes')
+  await device.press(/5 questions/)
+  await device.press('Move question 2 up')
+  await teacher.put(`/quizzes/${id}`, { ...saved, baseVersion: 1, questions: [...questions].reverse() })
+  await device.press('Save quiz')
+  await device.press('Save mine')
+  await device.sees('Saved')
+  assert.equal((await teacher.get(`/quizzes/${id}`)).body.questions[0].text, 'Is the fox small?')
 })
 
 browserTest('a teacher sees who missed a question, credits everyone after a preview, and the next pupil is told', { now: NOW }, async site => {

@@ -7,8 +7,6 @@ import { SpeakButton } from './SpeakButton'
 import { Tap } from './Tap'
 import { Text } from './Text'
 
-export { OPTION_LETTERS }
-
 /**
  * An option of a question. Without `onPress` it only shows.
  * @param {keyof tones} [props.tone] marks it as chosen, right or wrong

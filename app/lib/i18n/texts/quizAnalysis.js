@@ -1,5 +1,5 @@
 export const quizAnalysis = {
-  title: { en: 'Quiz answers', zh: '答题分析' },
+  title: { en: 'Quiz analysis', zh: '错题分析' },
   book: { en: 'Book', zh: '图书' },
   bookWithCount: { en: '{{title}} ({{count}} answered)', zh: '{{title}}（{{count}} 人已答）' },
   answered: { en: 'Answered', zh: '已作答' },

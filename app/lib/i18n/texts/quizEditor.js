@@ -8,7 +8,7 @@ export const quizEditor = {
   toClasses: { en: 'Go to classes', zh: '去创建班级' },
   home: { en: 'Keep it in', zh: '保存到' },
   staysIn: { en: 'Only {{name}} can use this quiz. Pupils get it when it is set as homework.', zh: '这份测验仅供“{{name}}”使用，布置为作业后学生就能作答。' },
-  alreadyTaken: { en: 'Pupils have taken this quiz. Editing it changes no score. To regrade, open the homework’s answers.', zh: '已有学生作答。在这里修改不会改变已有成绩；如需重新判分，请打开作业的“答题分析”。' },
+  alreadyTaken: { en: 'Pupils have taken this quiz. Editing it changes no score. To regrade, open the homework’s Quiz analysis.', zh: '已有学生作答。在这里修改不会改变已有成绩；如需重新判分，请打开作业的“错题分析”。' },
   author: { en: 'Who wrote the questions? Pupils see this.', zh: '题目来源（学生可见）' },
   authors: {
     teacher: { en: 'A teacher', zh: '老师编写' },

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Row } from '../../components/layout'
+import { SchoolQuizzesButton } from '../../components/quizzes/SchoolQuizzesButton'
 import { isStaff, useUser } from '../../data/session'
 
 /** What a teacher can do with a book. */
@@ -13,6 +14,7 @@ export function TeacherButtons ({ book }) {
   return (
     <Row wrap>
       <Button small kind='plain' icon='clipboard-list' title={t('assignments.setThisBook')} onPress={() => navigation.navigate('AssignmentEditor', { bookId: book.id })} />
+      <SchoolQuizzesButton book={book} />
     </Row>
   )
 }
