@@ -15,7 +15,7 @@ const shortlist = (db, org, levelMax) => db.selectFrom(
 ).selectAll().where('place', '<=', SHORTLIST_PER_LEVEL).orderBy('level').orderBy('place').execute()
 
 /** The books that these pupils have finished or been quizzed on, or have been set in work that is not yet due. */
-const spentBooks = ({ db, clock }, userIds) => db.selectFrom('shelf_items').select(['userId', 'bookId']).where('userId', 'in', userIds).where('status', '=', 'finished')
+export const spentBooks = ({ db, clock }, userIds) => db.selectFrom('shelf_items').select(['userId', 'bookId']).where('userId', 'in', userIds).where('status', '=', 'finished')
   .union(db.selectFrom('attempts').select(['userId', 'bookId']).where('userId', 'in', userIds))
   .union(db.selectFrom('submissions').innerJoin('submission_books', 'submissionId', 'submissions.id').innerJoin('assignments', 'assignments.id', 'assignmentId')
     .select(['userId', 'bookId']).where('userId', 'in', userIds).where('startsAt', 'is not', null).where('dueAt', '>', clock.now()))

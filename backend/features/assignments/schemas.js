@@ -113,6 +113,7 @@ export const Proposal = z.object({
     number: Text,
     ability: z.number(),
     entitlement: z.object({ memberActive: z.boolean(), packs: z.array(z.string()) }),
+    spentBookIds: z.array(z.string()).describe('Finished, quizzed on, or set in work that is not yet due'),
     proposedBookId: Text
   }))
 })

@@ -6,7 +6,7 @@ import { taughtOrgIds } from '../orgs/permissions.js'
 import { pupilsOf } from '../orgs/pupils.js'
 import { entitlementsOf } from './entitlements.js'
 import { groupedBy } from './groupedBy.js'
-import { proposeBooks } from './proposals.js'
+import { proposeBooks, spentBooks } from './proposals.js'
 import { submissionsFor, submissionsOf } from './submissions.js'
 
 const NAMES_SHOWN = 5
@@ -46,14 +46,21 @@ export async function detailOf (context, user, org, assignment) {
   return { ...assignment, orgName: org.name, submissions, books: await booksWithIds(context, user.id, bookIds) }
 }
 
-/** What the editor needs to know of these classes' pupils: ability, what they may open, and a book at their level. */
+/** What the editor needs to know of these classes' pupils: ability, what they may open and have read, and a book at their level. */
 export async function proposalFor (context, user, orgs) {
   const pupils = []
   for (const org of orgs) {
     const members = await pupilsOf(context, org.id)
     const userIds = members.map(({ id }) => id)
     const [proposed, entitlementOf] = [await proposeBooks(context, org, userIds), await entitlementsOf(context, userIds)]
-    pupils.push(...members.map(pupil => ({ ...pupil, orgId: org.id, entitlement: entitlementOf(pupil.id), proposedBookId: proposed.get(pupil.id) ?? null })))
+    const spentBy = groupedBy(userIds.length ? await spentBooks(context, userIds) : [], 'userId')
+    pupils.push(...members.map(pupil => ({
+      ...pupil,
+      orgId: org.id,
+      entitlement: entitlementOf(pupil.id),
+      spentBookIds: spentBy(pupil.id).map(row => row.bookId),
+      proposedBookId: proposed.get(pupil.id) ?? null
+    })))
   }
   return { pupils, books: await booksWithIds(context, user.id, [...new Set(pupils.map(pupil => pupil.proposedBookId).filter(Boolean))]) }
 }

@@ -73,6 +73,7 @@ export const assignments = {
     flags: {
       none: { en: 'No suitable book: choose one', zh: '没有合适的书，请选一本' },
       locked: { en: 'Locked', zh: '未解锁' },
+      repeat: { en: 'Already read or set', zh: '已读过或已布置' },
       easier: { en: 'Easier than their level', zh: '偏简单' },
       harder: { en: 'Above their level', zh: '偏难' },
       tooHard: { en: 'Far too hard', zh: '太难' }

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/List'
 /** The arguments to `navigate` that lead straight into a task. */
 export function screenOf ({ kind, bookId, pageIndex, isLocked }, homework) {
   if (isLocked) return ['Book', { bookId }]
-  if (kind === 'record') return ['ReadAloud', { bookId, pageIndex: pageIndex ?? 0, assignmentId: homework.id }]
+  if (kind === 'record') return ['ReadAloud', { bookId, pageIndex: pageIndex ?? undefined, assignmentId: homework.id }]
   return [kind === 'read' ? 'Reader' : 'Quiz', { bookId }]
 }
 

@@ -28,10 +28,9 @@ export function Editor ({ title, form, classes, editing, onChange, onSaved, onSt
   const isWide = useIsWide()
   const [isReviewing, setIsReviewing] = useState(false)
   const [hasTried, setHasTried] = useState(false)
-  const time = now().toISOString()
-  const isOut = Boolean(editing) && isSent(editing, time)
+  const isOut = Boolean(editing) && isSent(editing, now().toISOString())
   const proposal = useServerData(form.orgIds.length > 0 && `/assignments/proposal?orgIds=${form.orgIds.join(',')}`)
-  const recipients = recipientsOf(form, proposal.data, isOut && form.dueAt <= time ? editing : undefined)
+  const recipients = recipientsOf(form, proposal.data, isOut ? editing : undefined)
   const save = useSaveAssignment({ form, recipients, editing, onSaved })
   const withdraw = useWithdraw(editing)
 

@@ -14,11 +14,12 @@ import { formatAbility, formatCount } from '../../../i18n/format'
 import { colors, space } from '../../../theme'
 import { BookPicker } from './BookPicker'
 
-const FLAG_TONES = { none: 'bad', locked: 'bad', tooHard: 'bad', harder: 'accent', easier: 'accent' }
+const FLAG_TONES = { none: 'bad', locked: 'bad', tooHard: 'bad', repeat: 'accent', harder: 'accent', easier: 'accent' }
 
-function flagOf ({ books: [book], ability, entitlement }) {
+function flagOf ({ books: [book], ability, entitlement, isRepeat }) {
   if (!book) return 'none'
   if (isLocked(book, entitlement)) return 'locked'
+  if (isRepeat) return 'repeat'
   const fit = fitOf(book.level, ability)
   return fit === 'inBand' ? null : fit
 }

@@ -47,13 +47,17 @@ export function copyOf (assignment) {
 }
 
 /**
- * The pupils who will get it, each with their `books`.
- * @param {object} [closed] the assignment being edited, if it is past due and stays so: nobody new gets that
+ * The pupils who will get it, each with their `books`, and `isRepeat` if one of those is not new to them.
+ * @param {object} [sent] the assignment being edited, if pupils have it. While it stays past due, nobody new gets it.
  */
-export function recipientsOf (form, proposal, closed) {
-  const isIncluded = ({ id }) => form.pupilIds?.includes(id) ?? (!closed || closed.submissions.some(({ userId }) => userId === id))
+export function recipientsOf (form, proposal, sent) {
+  const givenTo = id => sent?.submissions.find(({ userId }) => userId === id)
+  const isClosed = Boolean(sent) && form.dueAt <= now().toISOString()
   const ownBooksOf = ({ id, proposedBookId }) => form.ownBooks[id] ?? (proposedBookId ? [bookOf(proposal, proposedBookId)] : [])
-  return (proposal?.pupils ?? []).filter(isIncluded).map(pupil => ({ ...pupil, books: form.byLevel ? ownBooksOf(pupil) : form.books }))
+  return (proposal?.pupils ?? []).filter(({ id }) => form.pupilIds?.includes(id) ?? (!isClosed || givenTo(id))).map(pupil => {
+    const books = form.byLevel ? ownBooksOf(pupil) : form.books
+    return { ...pupil, books, isRepeat: books.some(({ id }) => pupil.spentBookIds.includes(id) && !givenTo(pupil.id)?.bookIds.includes(id)) }
+  })
 }
 
 export const defaultTitle = ({ byLevel, books, dueAt }) => byLevel

@@ -14,7 +14,7 @@ import { deployment } from '../../../data/deployment'
 import { TimeField } from '../TimeField'
 import { defaultTitle, toggled, usualDeadlines } from './form'
 
-const USUAL_SCORES = [0, 60, 70, 80, 90, 100]
+const USUAL_SCORES = [0, 60, 70, 80, 90]
 const END_OF_SCHOOL = '16:00'
 
 /** One card of the form. */

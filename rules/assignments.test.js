@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { chooseBook, fitOf, quickDueTimes } from './assignments.js'
+
+const book = (level, fields) => ({ level, wordCount: 300, gradeMin: 1, gradeMax: 12, ...fields })
+
+test('the band includes its ends, and two levels above is the most that is only harder', () => {
+  assert.deepEqual([7.7, 7.8, 9.3, 9.4, 10.3, 10.4].map(level => fitOf(level, 8.3)), ['easier', 'inBand', 'inBand', 'harder', 'harder', 'tooHard'])
+})
+
+test('a book is chosen in the band, else the nearest easier, and never a harder one', () => {
+  const pupil = { ability: 5, grade: 5 }
+  assert.equal(chooseBook([book(4.4), book(6), book(6.1)], pupil).level, 6)
+  assert.equal(chooseBook([book(2), book(4.4), book(6.1)], pupil).level, 4.4)
+  assert.equal(chooseBook([book(6.1)], pupil), undefined)
+})
+
+test("within the band an evening's length comes before the grade, and the grade before the level", () => {
+  const books = [book(5, { wordCount: 40_000 }), book(5.1, { gradeMin: 9 }), book(5.9)]
+  assert.equal(chooseBook(books, { ability: 5, grade: 5 }).level, 5.9)
+  assert.equal(chooseBook(books.slice(0, 2), { ability: 5, grade: 5 }).level, 5.1)
+})
+
+test("quick deadlines fall at 20:30 on the school's clock, without repeats or one that is too near", () => {
+  assert.deepEqual(quickDueTimes('2027-03-09T16:30:00Z', 'Asia/Shanghai'), [
+    { name: 'tonight', time: '2027-03-10T12:30:00.000Z' },
+    { name: 'tomorrow', time: '2027-03-11T12:30:00.000Z' },
+    { name: 'sunday', time: '2027-03-14T12:30:00.000Z' },
+    { name: 'inAWeek', time: '2027-03-17T12:30:00.000Z' }
+  ])
+  assert.deepEqual(quickDueTimes('2027-03-13T12:00:00Z', 'Asia/Shanghai').map(({ name }) => name), ['tomorrow', 'inAWeek'])
+})
