@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { catchUpOnCorrections } from '../quizzes/regrade.js'
 
 // Keeps a statement under both databases' limits on bound values.
 const ROWS_PER_INSERT = 1000
@@ -20,7 +21,8 @@ export async function booksHandedOut ({ db }, assignmentId) {
  * Gives each pupil in `booksByPupil` a submission with exactly those books. Extensions, comments and
  * accepted retakes stay as they were.
  */
-export async function handOut ({ db }, { id: assignmentId, quizIds, recordPages }, booksByPupil) {
+export async function handOut (context, { id: assignmentId, quizIds, recordPages }, booksByPupil) {
+  const { db } = context
   const userIds = [...booksByPupil.keys()]
   if (!userIds.length) return
   await insertAll(db, 'submissions', userIds.map(userId => ({ id: randomUUID(), assignmentId, userId })), conflict => conflict.doNothing())
@@ -36,4 +38,5 @@ export async function handOut ({ db }, { id: assignmentId, quizIds, recordPages 
     retakeAccepted: accepted.some(row => row.submissionId === id && row.quizId === quizIds[bookId])
   })))
   await insertAll(db, 'submission_books', rows, conflict => conflict.doNothing())
+  await catchUpOnCorrections(context, assignmentId, userIds)
 }

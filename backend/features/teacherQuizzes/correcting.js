@@ -1,11 +1,8 @@
-import { isDeepStrictEqual } from 'node:util'
-import { gradeWithCorrections, wordingOf } from '@reading/rules/quizCorrections'
-import { lock, lockUser } from '../../infrastructure/database/transact.js'
-import { groupedBy } from '../assignments/groupedBy.js'
+import { wordingOf } from '@reading/rules/quizCorrections'
+import { lock } from '../../infrastructure/database/transact.js'
 import { errors as membershipErrors } from '../membership/errors.js'
-import { correctionsFor } from '../quizzes/corrections.js'
 import { errors as quizErrors } from '../quizzes/errors.js'
-import { attemptsWithQuestions, storeGrades } from '../quizzes/regrade.js'
+import { outdatedGrades, regrade } from '../quizzes/regrade.js'
 import { saveQuiz } from '../quizzes/saveQuiz.js'
 import { sittingsOf } from './analysis.js'
 import { errors } from './errors.js'
@@ -30,27 +27,14 @@ async function draftCorrection (context, user, assignment, { quizId, version, qu
   }
 }
 
-/** A query of the users whose attempts a correction reaches, now or when they sync. */
-function reachedUsers (db, { quizId, assignmentId }) {
+/** The users whose attempts a correction reaches, now or when they sync. */
+async function reachedUserIds ({ db }, { quizId, assignmentId }) {
   const setFor = db.selectFrom('submissions').innerJoin('submission_books', 'submission_books.submissionId', 'submissions.id')
     .select('submissions.userId').where('submission_books.quizId', '=', quizId)
-  return assignmentId
+  const reached = assignmentId
     ? setFor.where('submissions.assignmentId', '=', assignmentId)
     : setFor.union(db.selectFrom('attempts').select('attempts.userId').where('attempts.quizId', '=', quizId))
-}
-
-/** The attempts whose grade the correction changes, as `{ userId, attempt, grade }`. */
-async function regradingBy (context, correction) {
-  const { db } = context
-  const { quizId } = correction
-  const attempts = await attemptsWithQuestions(db).where('attempts.quizId', '=', quizId).where('attempts.userId', 'in', reachedUsers(db, correction)).execute()
-  const regraded = []
-  for (const attempt of attempts) {
-    const { userId } = attempt
-    const grade = gradeWithCorrections(attempt, attempt.answers, [...await correctionsFor(context, { userId, quizId }), correction])
-    if (!isDeepStrictEqual(grade.correctedKey, attempt.correctedKey)) regraded.push({ userId, attempt, grade })
-  }
-  return regraded
+  return (await reached.execute()).map(({ userId }) => userId)
 }
 
 /** Names only this assignment's present pupils. */
@@ -63,8 +47,10 @@ async function describe (context, assignment, regraded) {
 }
 
 /** What `applyCorrection` would change. */
-export const previewCorrection = async (context, user, assignment, body) =>
-  describe(context, assignment, await regradingBy(context, await draftCorrection(context, user, assignment, body)))
+export async function previewCorrection (context, user, assignment, body) {
+  const correction = await draftCorrection(context, user, assignment, body)
+  return describe(context, assignment, await outdatedGrades(context, body.quizId, await reachedUserIds(context, correction), [correction]))
+}
 
 /** Gives the latest version of a school's quiz the right key, so the editor shows it and no edit brings the wrong one back. */
 async function mendLatestVersion (context, { quizId, wording, correctIndex }) {
@@ -77,15 +63,7 @@ export async function applyCorrection (context, user, assignment, body) {
   const { db, clock } = context
   await lock(context, `quiz:${body.quizId}`)
   const correction = await draftCorrection(context, user, assignment, body)
-  // An attempt that is being handed in just now is either regraded here, or waits and then finds the correction.
-  const userIds = (await reachedUsers(db, correction).execute()).map(({ userId }) => userId).sort()
-  for (const userId of userIds) await lockUser(context, userId)
-
-  const regraded = await regradingBy(context, correction)
   await db.insertInto('quiz_corrections').values({ ...correction, authorId: user.id, createdAt: clock.now() }).execute()
   if (correction.lastVersion) await mendLatestVersion(context, correction)
-  const book = await db.selectFrom('books').innerJoin('quizzes', 'quizzes.bookId', 'books.id').selectAll('books').where('quizzes.id', '=', body.quizId).executeTakeFirst()
-  const regradedOf = groupedBy(regraded, 'userId')
-  for (const userId of userIds) await storeGrades(context, userId, book, regradedOf(userId))
-  return describe(context, assignment, regraded)
+  return describe(context, assignment, await regrade(context, body.quizId, await reachedUserIds(context, correction)))
 }

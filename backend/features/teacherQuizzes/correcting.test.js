@@ -50,6 +50,17 @@ test("on the catalog's quiz a correction reaches only that assignment's attempts
   assert.deepEqual([stranger.score, stranger.correctIndexes], [60, [0, 1, 2, 0, 1]])
 })
 
+test('a pupil who joins after a correction has it applied to the attempt that they bring', async t => {
+  const { org, book, set, correct, addUser, submissionOf } = await schoolClassFor(t)
+  const assignment = await set({ minScore: 80 })
+  const newcomer = await addUser()
+  const attempt = await takeQuiz(newcomer, book, { answers: THREE_OF_FIVE })
+  await correct(assignment, book)
+  assert.equal(await scoreOf(newcomer, attempt), 60)
+  await newcomer.post('/orgs/join', { code: org.joinCode })
+  assert.deepEqual([await scoreOf(newcomer, attempt), (await submissionOf(assignment, newcomer)).state], [80, 'done'])
+})
+
 test("a key fix on the school's quiz reaches other classes without naming them, and mends the quiz itself", async t => {
   const { teacher, pupils: [lucky, unlucky, offline], setOwnQuiz, correct, addClass, write, addUser, org } = await schoolClassFor(t, [5, 5, 5])
   const { own, assignment } = await setOwnQuiz()
