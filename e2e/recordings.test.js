@@ -162,6 +162,23 @@ browserTest('Silent upload: WebM and M4A both show 0:07 and play, and a sitting 
   ])
 })
 
+browserTest('on a phone, a teacher saves a comment and marks with it while offline', async site => {
+  const { pupils: [pupil], book, assignment, queue, openMarking } = await homeworkFor(site)
+  await sendRecording(pupil, { bookId: book.id, assignmentId: assignment.id })
+  const phone = await openMarking('phone')
+  await phone.field('Comment').fill('Mind the th sound.')
+  await phone.press('Saved comments')
+  await phone.press('Save')
+  await phone.role('checkbox', 'Mind the th sound.').waitFor()
+  await phone.goOffline()
+  await phone.role('checkbox', 'Good progress.').click()
+  await phone.press('Save and next')
+  await phone.sees('All marked')
+  await phone.goOnline()
+  await phone.untilSent()
+  assert.equal((await queue())[0].comment, 'Mind the th sound. Good progress.')
+})
+
 browserTest('45 good recordings take 45 keys', async site => {
   const names = Array.from({ length: 45 }, (_, index) => `Pupil ${index + 10}`)
   const { pupils, book, assignment, queue, openMarking } = await homeworkFor(site, { names })

@@ -19,12 +19,12 @@ export const wordsAt = (words, places) => words.filter(word => places.some(place
 
 /**
  * A running record's percentage of words read rightly, and words correct per minute; both null for a page with no words.
- * Accuracy is rounded down, so 100 means no slip and 94.9 does not pass for 95.
+ * Accuracy is rounded down, so 100 means no slip and 94.9 does not pass for 95. A recording too short for its page has no pace.
  */
 export function runningRecord ({ wordCount, misreadCount, durationSec }) {
   if (!wordCount) return { accuracy: null, wcpm: null }
   const correct = wordCount - misreadCount
-  return { accuracy: Math.floor(100 * correct / wordCount), wcpm: Math.round(60 * correct / durationSec) }
+  return { accuracy: Math.floor(100 * correct / wordCount), wcpm: isTooShortFor({ wordCount, durationSec }) ? null : Math.round(60 * correct / durationSec) }
 }
 
 /** What an accuracy says of the text: the pupil can read it alone, needs help, or finds it too hard. */

@@ -9,7 +9,7 @@ const SEEDED = { seed: 2027, numRuns: 500 }
 const readings = fc.integer({ min: 1, max: 600 }).chain(wordCount => fc.record({
   wordCount: fc.constant(wordCount),
   misreadCount: fc.oneof(fc.nat(wordCount), fc.nat(Math.ceil(wordCount / 10))),
-  durationSec: fc.integer({ min: 1, max: 300 })
+  durationSec: fc.integer({ min: Math.ceil(wordCount / 4), max: 300 })
 }))
 
 test('three slips in fifty words, read in forty seconds', () => {
@@ -24,6 +24,7 @@ test('a page with no words has no figures', () => {
 
 test('two seconds cannot hold fifty words', () => {
   assert.deepEqual([2, 20].map(durationSec => isTooShortFor({ wordCount: 50, durationSec })), [true, false])
+  assert.equal(runningRecord({ wordCount: 50, misreadCount: 0, durationSec: 2 }).wcpm, null)
 })
 
 test('rounding never moves a reading into another band, or hides a slip', () => {

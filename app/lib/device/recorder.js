@@ -52,6 +52,7 @@ export function useRecorder ({ maxSeconds, onTake, onError }) {
       const seconds = Math.max(take.seconds, recorder.getStatus().durationMillis / 1000)
       await recorder.stop()
       await onTake({ uri: recorder.uri, seconds, isQuiet: take.isQuiet })
+      await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false })
     } catch (error) {
       onError(error)
     }

@@ -20,8 +20,7 @@ function stateOf ({ assignmentId, visibility, markedAt, returnedAt, replacedAt }
   return visibility === 'space' ? 'space' : 'private'
 }
 
-/** Where a Recording is, or what became of it. */
-export function RecordingTag ({ recording }) {
+function RecordingTag ({ recording }) {
   const { t } = useTranslation()
   const state = stateOf(recording)
   return <Tag tone={TONES[state]} text={t(`recordings.states.${state}`)} />

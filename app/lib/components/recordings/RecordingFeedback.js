@@ -19,16 +19,16 @@ export function RecordingFeedback ({ recording }) {
     <Column gap='s' style={styles.feedback}>
       {Boolean(comment) && <Text>{t('recordings.teacherSays', { comment })}</Text>}
       {rubric && (
-        <Row wrap gap='l' style={styles.rubric}>
+        <Row top>
           {RUBRIC.map(part => (
-            <Row key={part} gap='xs'>
+            <Column key={part} grow gap='xs'>
               <Text variant='small'>{t(`recordings.rubric.${part}`)}</Text>
               <Stars label={t(`recordings.rubric.${part}`)} value={rubric[part]} />
-            </Row>
+            </Column>
           ))}
         </Row>
       )}
-      {accuracy !== null && <Text variant='small'>{t('recordings.figures', { accuracy, wcpm })}</Text>}
+      {accuracy !== null && <Text variant='small'>{t('recordings.accuracy', { accuracy })}{wcpm !== null && ` · ${t('recordings.wcpm', { wcpm })}`}</Text>}
       {misread.length > 0 && (
         <Row wrap gap='xs'>
           <Text variant='small'>{t('recordings.toPractise')}</Text>
@@ -41,6 +41,5 @@ export function RecordingFeedback ({ recording }) {
 }
 
 const styles = StyleSheet.create({
-  feedback: { backgroundColor: colors.ground, borderRadius: radius.m, padding: space.m },
-  rubric: { rowGap: space.xs }
+  feedback: { backgroundColor: colors.ground, borderRadius: radius.m, padding: space.m }
 })

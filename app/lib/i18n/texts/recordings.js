@@ -10,7 +10,8 @@ export const recordings = {
   deleteTitle: { en: 'Delete this recording for good?', zh: '确定删除这条录音吗？' },
   stars: { en: ['{{part}}: {{count}} star', '{{part}}: {{count}} stars'], zh: '{{part}}：{{count}} 颗星' },
   teacherSays: { en: 'Teacher: {{comment}}', zh: '老师说：{{comment}}' },
-  figures: { en: '{{accuracy}}% read correctly · {{wcpm}} words correct a minute', zh: '正确率 {{accuracy}}% · 每分钟读对 {{wcpm}} 词' },
+  accuracy: { en: '{{accuracy}}% read correctly', zh: '正确率 {{accuracy}}%' },
+  wcpm: { en: '{{wcpm}} words correct a minute', zh: '每分钟读对 {{wcpm}} 词' },
   toPractise: { en: 'Words to practise:', zh: '再练练这些词：' },
   tryAgain: { en: 'Returned for another try.', zh: '老师请你再录一次。' },
   rubric: {

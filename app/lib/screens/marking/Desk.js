@@ -11,7 +11,6 @@ import { useRecordingSound } from '../../components/recordings/useRecordingSound
 import { useKeys } from '../../device/keys'
 import { space, useIsWide } from '../../theme'
 import { CommentBox } from './CommentBox'
-import { KeyHints } from './KeyHints'
 import { Heading, Script } from './Script'
 import { Scores } from './Scores'
 import { usePageOf } from './usePreload'
@@ -90,7 +89,6 @@ export function Desk ({ recording, draft, speed, autoPlay, onChange, onSave }) {
         <Column grow>
           <Card><Heading recording={recording} />{player}</Card>
           <Card style={styles.fill}><ScrollView contentContainerStyle={styles.stack}>{script}</ScrollView></Card>
-          <KeyHints />
         </Column>
         <Card style={styles.panel}>
           <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.stack}>{mark}</ScrollView>

@@ -12,7 +12,7 @@ export function KeyHints () {
   const { t } = useTranslation()
   if (Platform.OS !== 'web') return null
   return (
-    <Row wrap gap='m' style={styles.hints}>
+    <Row wrap style={styles.hints}>
       {Object.entries(KEYS).map(([name, keys]) => (
         <Row key={name} gap='xs'>
           <Tag text={keys} ink={colors.ink} ground={colors.line} />
@@ -24,5 +24,5 @@ export function KeyHints () {
 }
 
 const styles = StyleSheet.create({
-  hints: { rowGap: space.xs }
+  hints: { justifyContent: 'center', columnGap: space.l }
 })

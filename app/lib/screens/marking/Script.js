@@ -11,12 +11,13 @@ import { registerName, stateOfMark } from './Queue'
 /** Whose recording this is, and of what. */
 export function Heading ({ recording }) {
   const { t } = useTranslation()
-  const { mark, tries, bookTitle, pageIndex, createdAt } = recording
+  const { mark, unsaved, tries, bookTitle, pageIndex, createdAt } = recording
   return (
     <Column gap='xs'>
       <Row wrap>
         <Text variant='heading' aria-live='polite'>{registerName(recording)}</Text>
         {mark && <Tag tone={mark.isReturned ? 'accent' : 'good'} text={t(`recordings.states.${stateOfMark(mark)}`)} />}
+        {mark && unsaved && <Tag tone='bad' text={t('marking.unsaved')} />}
         {tries > 1 && <Tag tone='info' text={t('marking.try', { tries })} />}
         {recording.demoVoice && <Tag text={t('recordings.demoVoice')} />}
       </Row>

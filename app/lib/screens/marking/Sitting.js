@@ -1,32 +1,36 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { IconButton } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
-import { Card, Column, Row } from '../../components/layout'
+import { Card, Row } from '../../components/layout'
 import { Screen } from '../../components/Screen'
 import { Sheet } from '../../components/Sheet'
 import { useKeys } from '../../device/keys'
 import { space, useIsWide } from '../../theme'
 import { Desk } from './Desk'
+import { KeyHints } from './KeyHints'
 import { Queue } from './Queue'
 import { usePreload } from './usePreload'
 import { useSitting } from './useSitting'
 import { useSpeed } from './useSpeed'
+
+const THREE_COLUMNS_FROM = 1120
 
 function AllMarked ({ items }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const returned = items.filter(item => item.mark.isReturned).length
   const text = t('marking.allMarkedText', { marked: items.length - returned, returned })
-  return <Column grow><EmptyState icon='check' tone='good' title={t('marking.allMarked')} text={text} action={{ title: t('common.done'), onPress: navigation.goBack }} /></Column>
+  return <EmptyState icon='check' tone='good' title={t('marking.allMarked')} text={text} action={{ title: t('common.done'), onPress: navigation.goBack }} />
 }
 
 /** The queue and the recording in hand: side by side on a desktop, and the queue in a sheet on a phone. */
 export function Sitting ({ recordings, kept }) {
   const { t } = useTranslation()
   const isWide = useIsWide()
+  const showsQueue = useWindowDimensions().width >= THREE_COLUMNS_FROM
   const sitting = useSitting(recordings, kept)
   const { items, current, upcoming, goTo, step } = sitting
   const speed = useSpeed()
@@ -41,11 +45,11 @@ export function Sitting ({ recordings, kept }) {
 
   const queue = <Queue items={items} current={current} onPick={pick} />
   const progress = { done: items.filter(item => item.mark).length, total: items.length }
-  const queueButton = !isWide && <IconButton icon='list-ul' label={t('marking.queue')} onPress={() => setIsQueueOpen(true)} />
+  const queueButton = !showsQueue && <IconButton icon='list-ul' label={t('marking.queue')} onPress={() => setIsQueueOpen(true)} />
   return (
-    <Screen scroll={false} width='wide' title={t('marking.title')} progress={progress} actions={queueButton}>
+    <Screen scroll={false} width='wide' title={t('marking.title')} progress={progress} actions={queueButton} footer={isWide && <KeyHints />}>
       <Row grow gap='l' style={[styles.room, isWide && styles.wideRoom]}>
-        {isWide && <Card style={styles.queue}>{queue}</Card>}
+        {showsQueue && <Card style={styles.queue}>{queue}</Card>}
         {current
           ? <Desk key={current.id} recording={current} draft={sitting.draft} speed={speed} autoPlay={sitting.hasMoved} onChange={sitting.change} onSave={sitting.save} />
           : <ScrollView><AllMarked items={items} /></ScrollView>}
@@ -57,6 +61,6 @@ export function Sitting ({ recordings, kept }) {
 
 const styles = StyleSheet.create({
   room: { alignItems: 'stretch', minHeight: 0 },
-  wideRoom: { padding: space.l, paddingTop: space.s },
+  wideRoom: { paddingHorizontal: space.l, paddingTop: space.s },
   queue: { width: 236, padding: 0, overflow: 'hidden' }
 })

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useEffect, useState } from 'react'
 import { queueWrite, useUnsentWrites } from '../../data/queue'
 
 const markPathOf = recording => `/recordings/${recording.id}/mark`
@@ -15,13 +16,15 @@ const nextWaiting = (items, index) => [...items.slice(index + 1), ...items.slice
 export function useSitting (recordings, [kept, keep]) {
   const { currentId, drafts = {} } = kept ?? {}
   const writes = useUnsentWrites()
+  // Covers the moment between a mark leaving the write queue and the list reloading.
   const [saved, setSaved] = useState({})
+  useFocusEffect(useCallback(() => () => setSaved({}), []))
   const [hasMoved, setHasMoved] = useState(false)
 
   const items = recordings.map(recording => {
     const write = writes.filter(({ path }) => path === markPathOf(recording)).pop()
     const pending = write ? !write.refusal && write.body : saved[recording.id]
-    return { ...recording, mark: pending || storedMarkOf(recording) }
+    return { ...recording, mark: pending || storedMarkOf(recording), unsaved: drafts[recording.id] ?? (write?.refusal && write.body) }
   })
   const current = items.find(({ id }) => id === currentId) ?? nextWaiting(items, -1)
   const index = items.indexOf(current)
@@ -35,7 +38,7 @@ export function useSitting (recordings, [kept, keep]) {
     keep({ currentId: item?.id, drafts: nextDrafts })
   }
 
-  const draft = current && (drafts[current.id] ?? current.mark ?? { misread: [], comment: '' })
+  const draft = current && (current.unsaved ?? current.mark ?? { misread: [], comment: '' })
   return {
     items,
     current,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { HearPageButton } from '../../components/books/HearPageButton'
 import { PageView } from '../../components/books/PageView'
 import { Button, IconButton } from '../../components/Button'
-import { Card, Row } from '../../components/layout'
+import { Card, Column, Row } from '../../components/layout'
 import { Spinner } from '../../components/Loaded'
 import { ErrorNotice, Notice } from '../../components/Notice'
 import { RecordingCard } from '../../components/recordings/RecordingCard'
@@ -22,6 +22,8 @@ import { usePageHomework } from './usePageHomework'
 import { useTake } from './useTake'
 
 const BUTTON_SIZE = 52
+// Above this level pictures make way while recording, so that nobody scrolls in the middle of a sentence.
+const PICTURES_LEAD_BELOW = 2
 
 /** Leaving in the middle of a recording ends it and keeps it first. */
 function useStopOnLeaving ({ progress, stop }) {
@@ -69,7 +71,7 @@ export function ReadAloud ({ book, pageAt, textError, reloadText, pageIndex, ass
         {access === 'granted' && (take || isDone
           ? <IconButton kind='plain' size={BUTTON_SIZE} icon='redo' label={t('readAloud.again')} onPress={record} />
           : <Button grow icon='microphone' title={t('readAloud.record')} disabled={!page || take === undefined} onPress={record} />)}
-        {access !== 'granted' && !take && !isDone && <Text variant='small' style={{ flex: 1 }}>{t(access === 'asking' ? 'readAloud.asking' : 'readAloud.canStillHear')}</Text>}
+        {access !== 'granted' && !take && !isDone && <Column grow><Text variant='small'>{t(access === 'asking' ? 'readAloud.asking' : 'readAloud.canStillHear')}</Text></Column>}
         {take && <Button grow icon='paper-plane' title={t(assignmentId ? 'readAloud.forMarking' : 'readAloud.submit')} onPress={() => assignmentId ? sendTo({ assignmentId, visibility: 'assignment' }) : setIsChoosing(true)} />}
         {isDone && (next
           ? <Button grow icon='arrow-right' title={t('readAloud.nextPage')} onPress={() => onTurn({ ...next, assignmentId: homework.id })} />
@@ -93,8 +95,8 @@ export function ReadAloud ({ book, pageAt, textError, reloadText, pageIndex, ass
       {access !== 'granted' && access !== 'asking' && <MicrophoneGuidance access={access} onAskAgain={askAgain} />}
       {lastHandedIn?.markedAt && earlier}
       <Card>
-        <Text variant='small'>{[book.title, homework?.title].filter(Boolean).join(' · ')}</Text>
-        {page && <PageView bookId={book.id} page={page} fontSize={fontSize} misread={lastHandedIn?.misread} />}
+        <Text variant='small'>{book.title}</Text>
+        {page && <PageView bookId={book.id} page={page} fontSize={fontSize} textOnly={Boolean(recorder.progress) && book.level >= PICTURES_LEAD_BELOW} misread={lastHandedIn?.misread} />}
         {!page && (textError ? <ErrorNotice error={textError} onRetry={reloadText} /> : <Spinner />)}
       </Card>
       {!lastHandedIn?.markedAt && earlier}
