@@ -2,7 +2,7 @@ import { pageOf } from '../../infrastructure/http/schemas.js'
 import { giveOpenAssignments } from '../assignments/joining.js'
 import { errors } from './errors.js'
 import { assertActive, assertStaffOf } from './permissions.js'
-import { findIssuedAccount, inRegisterOrder, issuerIdOf, joinNumbers, TEACHING_ROLES } from './pupils.js'
+import { findIssuedAccount, followClassGrade, inRegisterOrder, issuerIdOf, joinNumbers, TEACHING_ROLES } from './pupils.js'
 
 const MEMBERS_PAGE_SIZE = 100
 
@@ -56,6 +56,7 @@ export async function moveMember (context, user, org, { userId, toOrgId }) {
   if (!target.parentId && await isEnrolled(context, org, userId)) throw errors.badMove()
   await dropMember(context, org.id, userId)
   await addMember(context, target.id, userId)
+  await followClassGrade(context, target)
 }
 
 /** Enough of a phone or e-mail for an owner to tell a colleague from a stranger who took their name. */

@@ -6,7 +6,7 @@ import { errors } from './errors.js'
 import { unusedJoinCode } from './joinCodes.js'
 import { addMember, findMember, isEnrolled } from './members.js'
 import { assertActive, assertStaffOf, getOrg, orgsSeenBy, taughtOrgIds, withStanding } from './permissions.js'
-import { pupilMemberships } from './pupils.js'
+import { followClassGrade, pupilMemberships } from './pupils.js'
 
 const ORGS_PAGE_SIZE = 100
 
@@ -63,6 +63,7 @@ export async function changeOrg (context, org, changes) {
   if (('ownerId' in changes || 'forumOpen' in changes) && !org.isOwner) throw errors.notOwner()
   if (changes.ownerId && !(await findMember(context, org.id, changes.ownerId))?.isStaff) throw errors.ownerNotStaff()
   if (Object.keys(changes).length) await updateOrg(context, org.id, changes)
+  if (changes.grade) await followClassGrade(context, { ...org, ...changes })
 }
 
 /** Archiving hides an org from its pupils and keeps its records for its teachers. An archived school holds no active class. */

@@ -134,10 +134,9 @@ test('classmates see names and weekly words, and nothing else', async t => {
   assert.deepEqual((await namesIn(me, `${path}/ranking?nearMyLevel=true`)).sort(), ['Me', 'Near'])
   assert.doesNotMatch(JSON.stringify((await me.get(`${path}/members`)).body), /"007"|@|ability/)
 
-  assert.equal((await me.get(`/orgs/${school.id}/ranking`)).body.total, 4)
+  assert.deepEqual([await namesIn(me, `/orgs/${school.id}/ranking`), (await namesIn(me, `/orgs/${school.id}/members`)).sort()], [[], ['Head', 'Ms Wang']])
   await teacher.patch(path, { showsRanking: false })
   assert.equal(outcome(await me.get(`${path}/ranking`)), 'rankingOff')
-  assert.equal((await me.get(`/orgs/${school.id}/ranking`)).body.total, 0)
 })
 
 test('a class’s feed carries its school’s announcements, which only the school takes down', async t => {

@@ -2,20 +2,14 @@ import { roundAbility } from '@reading/rules/ability'
 import { PAGE_SIZE } from '@reading/rules/limits'
 import { summariesOf } from '../stats/summaries.js'
 import { errors } from './errors.js'
-import { pupilMemberships } from './pupils.js'
+import { pupilsOf } from './pupils.js'
 
 const NEAR_LEVELS = 1
-
-/** A school's ranking takes in its classes and groups, except those that turned theirs off. */
-const rankedPupils = ({ db }, orgId) => pupilMemberships(db).innerJoin('orgs', 'orgs.id', 'org_members.orgId')
-  .select(['users.id', 'users.displayName', 'users.ability']).distinct()
-  .where(eb => eb.or({ 'orgs.id': orgId, 'orgs.parentId': orgId })).where('orgs.showsRanking', '=', true).where('orgs.archivedAt', 'is', null)
-  .orderBy('users.id').execute()
 
 /** Pupils by this week's words. Equal totals share a rank, and nobody is ranked last for having read nothing yet. */
 export async function rankingOf (context, user, org, { page, nearMyLevel }) {
   if (!org.showsRanking) throw errors.rankingOff()
-  const pupils = (await rankedPupils(context, org.id)).filter(({ ability }) => !nearMyLevel || roundAbility(Math.abs(ability - user.ability)) <= NEAR_LEVELS)
+  const pupils = (await pupilsOf(context, org.id)).filter(({ ability }) => !nearMyLevel || roundAbility(Math.abs(ability - user.ability)) <= NEAR_LEVELS)
   const summaries = await summariesOf(context, pupils.map(pupil => pupil.id))
   const sorted = pupils.map(pupil => ({ ...pupil, weeklyWords: summaries.get(pupil.id).weeklyWords })).sort((a, b) => b.weeklyWords - a.weeklyWords)
   const withRank = pupil => ({ ...pupil, rank: pupil.weeklyWords ? sorted.findIndex(other => other.weeklyWords === pupil.weeklyWords) + 1 : null })

@@ -2,7 +2,7 @@ import { pupilNumberKey } from '@reading/teaching/roster/pupil'
 import { lock, transact } from '../../infrastructure/database/transact.js'
 import { createUser, updateUser } from '../accounts/users.js'
 import { addMember } from '../orgs/members.js'
-import { issuerIdOf } from '../orgs/pupils.js'
+import { followClassGrade, issuerIdOf } from '../orgs/pupils.js'
 import { errors } from './errors.js'
 
 const isSameName = (a, b) => a.normalize('NFKC').toLowerCase() === b.normalize('NFKC').toLowerCase()
@@ -51,6 +51,7 @@ export const importRoster = (context, teacher, org, pupils) => transact(context,
     if (pupil.status === 'conflict') await updateUser(context, pupil.id, { displayName: pupil.displayName })
     await addMember(context, org.id, pupil.id)
   }
+  await followClassGrade(context, org)
   const count = (...statuses) => compared.filter(pupil => statuses.includes(pupil.status)).length
   return { created: count('new'), unchanged: count('unchanged', 'joining'), renamed: count('conflict'), pupils: compared }
 })

@@ -78,6 +78,16 @@ test('a known number with another name stops the whole import until the teacher 
   assert.deepEqual(await register(klass), [['9', '林乐'], ['10', '何洋']])
 })
 
+test('in a new school year pupils take their class’s grade and keep their ability', async t => {
+  const { context, teacher, school, klass } = await setUp(t)
+  await enrol(teacher, klass, { 1: 'Lele' })
+  const standing = async () => (await pupilsOf(context, klass.id)).map(({ grade, ability }) => [grade, ability])
+  await teacher.patch(`/orgs/${klass.id}`, { grade: 4 })
+  assert.deepEqual(await standing(), [[4, 3]])
+  await enrol(teacher, (await teacher.post('/orgs', { type: 'class', name: 'Class 5A', parentId: school.id, grade: 5 })).body, { 1: 'Lele' })
+  assert.deepEqual(await standing(), [[5, 3]])
+})
+
 test('two teachers who import one number at once make one account', async t => {
   const { head, teacher, klass, openClass } = await setUp(t)
   const other = await openClass(head, 'Class 3B')

@@ -18,7 +18,7 @@ export const schoolAdmin = {
   },
   noSchool: { en: 'No school', zh: '不属于任何学校' },
   noGrade: { en: 'None (adults or mixed)', zh: '不设年级（成人或混龄）' },
-  gradeHint: { en: 'Pupils imported from a roster start at this reading ability.', zh: '从名单导入的学生，阅读能力值从这个年级起步。' },
+  gradeHint: { en: 'Pupils from a roster start at this reading ability. Changing it later leaves their ability alone.', zh: '从名单导入的学生，阅读能力值从这个年级起步。以后升年级不会改变能力值。' },
   showsRanking: { en: 'Show the weekly ranking', zh: '显示每周排行榜' },
   rankingHint: { en: 'It shows names and words read, never scores or ability.', zh: '只显示姓名和阅读词数，不显示成绩和能力值。' },
   forumOpen: { en: 'Let card accounts use the forum', zh: '允许登录卡账号使用论坛' },

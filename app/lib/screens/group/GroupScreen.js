@@ -9,7 +9,7 @@ import { Text } from '../../components/Text'
 import { isStaff, useUser } from '../../data/session'
 import { useServerData } from '../../data/useServerData'
 import { useIsWide } from '../../theme'
-import { describeOrg } from '../groups/OrgRow'
+import { describeOrg, holdsPupils } from '../groups/OrgRow'
 import { Announcements } from './Announcements'
 import { Members } from './Members'
 import { Ranking } from './Ranking'
@@ -19,7 +19,7 @@ import { StaffLinks } from './StaffLinks'
 const PARTS = [
   { name: 'classes', Part: SchoolClasses, column: 0, when: org => org.type === 'school' && org.isStaff },
   { name: 'announcements', Part: Announcements, column: 0 },
-  { name: 'ranking', Part: Ranking, column: 0, when: org => org.showsRanking && !org.archivedAt },
+  { name: 'ranking', Part: Ranking, column: 0, when: org => org.showsRanking && holdsPupils(org) && !org.archivedAt },
   { name: 'members', Part: Members, column: 1 }
 ]
 

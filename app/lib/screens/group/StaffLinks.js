@@ -6,9 +6,10 @@ import { Card, Row } from '../../components/layout'
 import { Notice } from '../../components/Notice'
 import { Text } from '../../components/Text'
 import { space } from '../../theme'
+import { holdsPupils } from '../groups/OrgRow'
 
 const LINKS = [
-  { screen: 'Dashboard', icon: 'chart-line', tone: 'info', when: org => org.type !== 'school' || org.pupilCount > 0 },
+  { screen: 'Dashboard', icon: 'chart-line', tone: 'info', when: holdsPupils },
   { screen: 'Roster', icon: 'file-import', tone: 'good', when: org => org.type === 'class' && !org.archivedAt },
   { screen: 'Cards', icon: 'id-card', tone: 'accent', when: org => (org.type === 'class' || (org.type === 'school' && org.isOwner)) && !org.archivedAt },
   { screen: 'Invite', icon: 'qrcode', tone: 'bad', when: org => !org.archivedAt }

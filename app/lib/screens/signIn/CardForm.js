@@ -2,10 +2,10 @@ import { CARD_CODE_LENGTH, groupCardCode, normalizeCode } from '@reading/rules/s
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Button } from '../../components/Button'
 import { CodeScanner } from '../../components/CodeScanner'
 import { Field } from '../../components/Field'
 import { Card } from '../../components/layout'
+import { Spinner } from '../../components/Loaded'
 import { ErrorNotice } from '../../components/Notice'
 import { request } from '../../data/http'
 import { startSession } from '../../data/session'
@@ -19,8 +19,11 @@ export function CardForm () {
   const submit = text => signIn.run(normalizeCode(text).slice(0, CARD_CODE_LENGTH + 1))
 
   function type (text) {
-    signIn.reset()
-    setDigits(normalizeCode(text).replace(/\D/g, '').slice(0, CARD_CODE_LENGTH))
+    const typed = normalizeCode(text).replace(/\D/g, '').slice(0, CARD_CODE_LENGTH)
+    setDigits(typed)
+    // A number pad has no Go key, so the last digit signs in.
+    if (typed.length === CARD_CODE_LENGTH) submit(typed)
+    else signIn.reset()
   }
 
   const left = CARD_CODE_LENGTH - digits.length
@@ -33,14 +36,12 @@ export function CardForm () {
         placeholder={groupCardCode('0'.repeat(CARD_CODE_LENGTH))}
         value={groupCardCode(digits)}
         onChangeText={type}
-        onSubmitEditing={() => !left && submit(digits)}
         inputMode='numeric'
         autoComplete='off'
-        returnKeyType='go'
         style={styles.digits}
       />
-      <ErrorNotice error={signIn.error} />
-      <Button kind={left ? 'plain' : 'main'} title={t('signIn.submit')} disabled={left > 0 && !signIn.isBusy} busy={signIn.isBusy} onPress={() => submit(digits)} />
+      <ErrorNotice error={signIn.error} onRetry={left ? undefined : () => submit(digits)} />
+      {signIn.isBusy && <Spinner />}
     </Card>
   )
 }

@@ -12,8 +12,8 @@ const STYLE = `
   .card { display: flex; flex-direction: column; justify-content: space-between; min-width: 0; padding: 4mm 5mm; border: 0.2mm dashed #888; overflow: hidden }
   .top { display: flex; gap: 2mm } .who { flex: 1; min-width: 0 } .who p { margin: 0 0 1mm }
   .qr { flex: none; width: 33mm; height: 33mm } .qr svg { display: block }
-  .name { font-size: 20pt; font-weight: 800; line-height: 1.25 } .name.long { font-size: 11pt }
-  .code { padding: 1mm 0; border: 0.4mm solid; border-radius: 2mm; font-size: 15pt; font-weight: 700; text-align: center; white-space: nowrap; font-variant-numeric: tabular-nums }
+  .name { font-size: 17pt; font-weight: 800; line-height: 1.25 } .name.long { font-size: 11pt }
+  .code { padding: 1mm 0; border: 0.4mm solid; border-radius: 2mm; font-size: 13.5pt; font-weight: 700; text-align: center; white-space: nowrap; font-variant-numeric: tabular-nums }
   .soft { margin: 0; font-size: 8pt; line-height: 1.35 }`
 
 async function cardMarkup (org, { displayName, number, code }) {

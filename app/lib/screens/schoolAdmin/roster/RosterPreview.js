@@ -49,8 +49,8 @@ export function RosterPreview ({ title, org, preview: { pupils, problems }, conf
 
   const columns = [
     { key: 'number', title: t('roster.number'), width: 90, render: pupil => pupil.number },
-    { key: 'name', title: t('roster.name'), width: 100, render: pupil => pupil.displayName },
-    { key: 'status', title: t('roster.result'), width: 130, render: ({ status }) => <Tag tone={TONES[status]} text={t(`roster.statuses.${status}`)} /> }
+    { key: 'name', title: t('roster.name'), width: 120, render: pupil => pupil.displayName },
+    { key: 'status', title: t('roster.result'), width: 128, render: ({ status }) => <Tag tone={TONES[status]} text={t(`roster.statuses.${status}`)} /> }
   ]
   const footer = (
     <>
