@@ -51,6 +51,13 @@ browserTest('Acceptance check 5: a student who enters the join code is in the da
   })
 
   await teacher.press('Back')
+  await teacher.role('radio', 'News').click()
+  await teacher.field('New announcement').fill('Bring a book')
+  await teacher.press('Send')
+  await teacher.button('Delete').waitFor()
+  await student.text('Class 5A').click()
+  await student.sees('Bring a book')
+
   await teacher.press('Dashboard')
   await teacher.sees('Xiaoyu')
   await teacher.sees('Haoran')
@@ -148,9 +155,9 @@ browserTest('the scanner says when the camera is refused or the page is not on H
   await tablet.page.getByText('only on an HTTPS address').waitFor()
 })
 
-browserTest('an owner adds a teacher, moves a pupil and archives a class', async site => {
+browserTest('an owner adds a teacher, renumbers a list, moves a pupil and archives a class', async site => {
   const { head, teacher, school, klass, openClass } = await addSchool(site)
-  await enrol(teacher, klass, { 1: 'Lele' })
+  await enrol(teacher, klass, { 1: 'Lele', 2: 'Anan' })
   const next = await openClass(head, 'Class 3B')
   await (await site.addUser({ role: 'teacher', displayName: 'Mr Li', address: 'lihua@example.test' })).post('/orgs/join', { code: school.joinCode })
 
@@ -159,13 +166,24 @@ browserTest('an owner adds a teacher, moves a pupil and archives a class', async
   await desk.press('Add Mr Li')
   await desk.sees('Teacher · lih***@example.test')
   await desk.press('Close')
-  await desk.text('Class 3A').click()
+
+  await desk.goTo(`groups/${next.id}/roster`)
+  await desk.field('Or paste from Excel, or type').fill('1\tDuoduo\n2\tYouyou')
+  await desk.press('Preview')
+  await desk.field('This class’s prefix').fill('302')
+  await desk.press('Use it')
+  await desk.sees('302-2')
+  await desk.role('checkbox', 'Each pupil’s parent or guardian has agreed').click()
+  await desk.press('Import 2 pupils')
+  await desk.sees('The roster is in')
+
+  await desk.goTo(`groups/${klass.id}`)
   await desk.press('Manage Lele')
   await desk.press('Move')
   await desk.role('radio', 'Class 3B').click()
   await desk.press('Move')
-  await desk.sees('Riverside Primary · Grade 3 · 0 pupils')
-  assert.equal((await head.get(`/orgs/${next.id}`)).body.pupilCount, 1)
+  await desk.sees('Riverside Primary · Grade 3 · 1 pupil')
+  assert.equal((await head.get(`/orgs/${next.id}`)).body.pupilCount, 3)
 
   await desk.press('Settings')
   await desk.press('Archive')

@@ -11,3 +11,6 @@ export const normalizeCode = typed => typed.normalize('NFKC').toUpperCase().repl
 
 /** A card's code in the groups of four that are printed on it. */
 export const groupCardCode = code => code.replace(/(.{4})(?=.)/g, '$1 ')
+
+/** Whether a pupil's number is short enough to count within one class, as in a school where every class starts from 1. */
+export const isSeatNumber = number => /^0*\d{1,3}$/.test(number)

@@ -6,7 +6,7 @@ import { errors } from './errors.js'
 import { unusedJoinCode } from './joinCodes.js'
 import { addMember, findMember, isEnrolled } from './members.js'
 import { assertActive, assertStaffOf, getOrg, orgsSeenBy, taughtOrgIds, withStanding } from './permissions.js'
-import { followClassGrade, pupilMemberships } from './pupils.js'
+import { followClassGrade, pupilMemberships, pupilsOf } from './pupils.js'
 
 const ORGS_PAGE_SIZE = 100
 
@@ -58,10 +58,12 @@ export async function listOrgs (context, user, { page, archived = false, parentI
   return { ...list, items: await describe(context, list.items.map(row => withStanding(row, user.id))) }
 }
 
-/** Any of its teachers may change the name, grade and ranking; only the owner the rest. */
+/** Any of its teachers may change the name, grade, prefix and ranking; only the owner the rest. */
 export async function changeOrg (context, org, changes) {
   if (('ownerId' in changes || 'forumOpen' in changes) && !org.isOwner) throw errors.notOwner()
   if (changes.ownerId && !(await findMember(context, org.id, changes.ownerId))?.isStaff) throw errors.ownerNotStaff()
+  // With another prefix, importing the same list again would give every pupil a second account.
+  if ('numberPrefix' in changes && (await pupilsOf(context, org.id)).some(pupil => pupil.number)) throw errors.prefixFixed()
   if (Object.keys(changes).length) await updateOrg(context, org.id, changes)
   if (changes.grade) await followClassGrade(context, { ...org, ...changes })
 }

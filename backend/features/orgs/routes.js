@@ -42,7 +42,7 @@ export const routes = [{
 }, {
   method: 'PATCH',
   url: '/orgs/:id',
-  summary: 'Change its name, grade or ranking; its owner also the forum switch and the owner',
+  summary: 'Change its name, grade, number prefix or ranking; its owner also the forum switch and the owner',
   permission: isStaffOf('params.id'),
   params: OrgParams,
   body: OrgChange,

@@ -1,4 +1,4 @@
-import { Grade, Id, Name } from '@reading/rules/fields'
+import { complaint, Grade, Id, Name } from '@reading/rules/fields'
 import { z } from 'zod'
 import { StoredTime } from '../../infrastructure/http/schemas.js'
 
@@ -12,7 +12,17 @@ export const TypedCode = z.string().max(100)
 
 export const NewOrg = z.object({ type: OrgType, name: Name, parentId: Id.nullish(), grade: Grade.nullish() })
 
-export const OrgChange = z.object({ name: Name, grade: Grade.nullable(), showsRanking: z.boolean(), forumOpen: z.boolean(), ownerId: Id }).partial()
+const NumberPrefix = z.string().normalize('NFKC').trim().toUpperCase()
+  .refine(prefix => /^[A-Z\d]{1,10}$/.test(prefix), complaint('Use up to ten digits or English letters.', '请使用数字或英文字母，最多 10 位。'))
+
+export const OrgChange = z.object({
+  name: Name,
+  grade: Grade.nullable(),
+  numberPrefix: NumberPrefix.nullable(),
+  showsRanking: z.boolean(),
+  forumOpen: z.boolean(),
+  ownerId: Id
+}).partial()
 
 export const Org = z.object({
   id: z.string(),
@@ -24,6 +34,7 @@ export const Org = z.object({
   joinCode: z.string().nullable().describe('Only for its staff'),
   memberIds: z.array(z.string()),
   grade: Grade.nullable(),
+  numberPrefix: z.string().nullable().describe('Goes before the roster’s numbers of up to three digits'),
   pupilCount: z.int(),
   showsRanking: z.boolean(),
   forumOpen: z.boolean().describe('Whether the accounts that it issued may use the forum'),

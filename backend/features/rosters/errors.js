@@ -5,6 +5,7 @@ export const errors = defineErrors({
   consentNeeded: { status: 400, field: 'guardianConsent', en: 'Confirm that each pupil’s parent or guardian has agreed.', zh: '请确认已征得每名学生家长或监护人的同意。' },
   unreadableRoster: messages => ({ status: 400, field: 'file', en: messages.en, zh: messages['zh-Hans'] }),
   tooManyPupils: most => ({ status: 400, field: 'file', en: `Import at most ${most} pupils at a time, one class’s list into each class.`, zh: `一次最多导入 ${most} 名学生，请按班级分别导入。` }),
+  repeatedNumber: { status: 400, en: 'Two pupils have the same number.', zh: '有两名学生的学号相同。' },
   numberTaken: ({ number, displayName, knownName }) => ({
     status: 409,
     en: `Number ${number} belongs to ${knownName}, but this list says ${displayName}. Nothing was imported. Correct the list, or confirm the new name in the preview.`,

@@ -1,3 +1,4 @@
+import { isSeatNumber } from '@reading/rules/schoolCodes'
 import { pupilNumberKey } from '@reading/teaching/roster/pupil'
 import { lock, transact } from '../../infrastructure/database/transact.js'
 import { createUser, updateUser } from '../accounts/users.js'
@@ -6,6 +7,9 @@ import { followClassGrade, issuerIdOf } from '../orgs/pupils.js'
 import { errors } from './errors.js'
 
 const isSameName = (a, b) => a.normalize('NFKC').toLowerCase() === b.normalize('NFKC').toLowerCase()
+
+/** Many schools count from 1 in every class. A class's prefix makes such a number the school's: 7 becomes 301-7. */
+const withPrefix = ({ numberPrefix }, number) => numberPrefix && isSeatNumber(number) ? `${numberPrefix}-${pupilNumberKey(number)}` : number
 
 function statusOf (pupil, known) {
   if (!known) return 'new'
@@ -17,8 +21,9 @@ function statusOf (pupil, known) {
  * What importing would do to each pupil, matched by number: `new`, `unchanged`, `joining` from elsewhere
  * in the school, or a `conflict` with the `knownName` under that number.
  */
-export async function compareRoster ({ db }, org, pupils) {
-  if (!pupils.length) return []
+export async function compareRoster ({ db }, org, listed) {
+  if (!listed.length) return []
+  const pupils = listed.map(pupil => ({ ...pupil, number: withPrefix(org, pupil.number) }))
   const accounts = await db.selectFrom('issued_accounts as issued').innerJoin('users', 'users.id', 'issued.userId')
     .leftJoin('org_members', join => join.onRef('org_members.userId', '=', 'users.id').on('org_members.orgId', '=', org.id))
     .select(['users.id', 'users.displayName', 'issued.numberKey', 'org_members.joinedAt'])
@@ -43,6 +48,7 @@ async function issueAccount (context, teacher, org, { number, displayName }) {
 export const importRoster = (context, teacher, org, pupils) => transact(context, async context => {
   await lock(context, `roster:${issuerIdOf(org)}`)
   const compared = await compareRoster(context, org, pupils)
+  if (new Set(compared.map(({ number }) => pupilNumberKey(number))).size < compared.length) throw errors.repeatedNumber()
   const undecided = compared.find(pupil => pupil.status === 'conflict' && pupil.replacesName !== pupil.knownName)
   if (undecided) throw errors.numberTaken(undecided)
 

@@ -88,6 +88,19 @@ test('in a new school year pupils take their class’s grade and keep their abil
   assert.deepEqual(await standing(), [[5, 3]])
 })
 
+test('classes that each count from 1 are kept apart by a prefix, which is then fixed', async t => {
+  const { teacher, klass, openClass, register } = await setUp(t)
+  await upload(teacher, klass, '学号,姓名\n1,林乐\n2,何阳')
+  const other = await openClass(teacher, 'Class 3B')
+  const list = '学号,姓名\n01,郭朵\n02,马佑\n20270003,罗安'
+  assert.equal((await upload(teacher, other, list)).status, 409)
+  await teacher.patch(`/orgs/${other.id}`, { numberPrefix: '３０２' })
+  assert.equal((await upload(teacher, other, list)).body.created, 3)
+  assert.deepEqual(await register(other), [['302-1', '郭朵'], ['302-2', '马佑'], ['20270003', '罗安']])
+  assert.equal((await upload(teacher, other, '学号,姓名\n1,郭朵\n302-2,马佑')).body.unchanged, 2)
+  assert.equal((await teacher.patch(`/orgs/${other.id}`, { numberPrefix: null })).body.code, 'prefixFixed')
+})
+
 test('two teachers who import one number at once make one account', async t => {
   const { head, teacher, klass, openClass } = await setUp(t)
   const other = await openClass(head, 'Class 3B')

@@ -1,5 +1,5 @@
 import { complaint } from '@reading/rules/fields'
-import { cleanName, cleanNumber, faultOf, pupilNumberKey } from '@reading/teaching/roster/pupil'
+import { cleanName, cleanNumber, faultOf } from '@reading/teaching/roster/pupil'
 import { MAX_FILE_BYTES, MAX_TEXT_LENGTH, MEGABYTE } from '@reading/teaching/tables/limits'
 import { z } from 'zod'
 import { commonErrors } from '../../infrastructure/errors.js'
@@ -19,7 +19,6 @@ const Cell = z.string().max(200)
 const ConfirmedPupil = z.object({ number: Cell.overwrite(cleanNumber), displayName: Cell.overwrite(name => cleanName(name)), replacesName: Cell.optional() })
   .refine(pupil => !faultOf(pupil), complaint('Each pupil needs a number and a name.', '每名学生都需要正确的学号和姓名。'))
 const ConfirmedPupils = z.array(ConfirmedPupil).min(1).max(MOST_PUPILS)
-  .refine(pupils => new Set(pupils.map(({ number }) => pupilNumberKey(number))).size === pupils.length, complaint('Two pupils have the same number.', '有两名学生的学号相同。'))
 
 const Pupil = z.object({ number: z.string(), displayName: z.string() })
 const Problems = z.array(z.object({ line: z.int(), code: z.string(), message: z.string() })).describe('The lines that were left out')

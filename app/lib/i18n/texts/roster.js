@@ -1,6 +1,6 @@
 export const roster = {
   title: { en: 'Import a roster', zh: '导入名单' },
-  intro: { en: 'Use the class list that you already have. It needs each pupil’s name and a number that is unique in the school.', zh: '用手头现成的名单就行，只要有“学号”和“姓名”两列。学号在全校不能重复。' },
+  intro: { en: 'Use the class list that you already have. It needs each pupil’s name and number.', zh: '用手头现成的名单就行，只要有“学号”和“姓名”两列。' },
   chooseFile: { en: 'Choose an Excel or CSV file', zh: '选择 Excel 或 CSV 文件' },
   paste: { en: 'Or paste from Excel, or type', zh: '或者从 Excel 粘贴，也可以直接输入' },
   example: { en: '3101 Zhang Wei\n3102 Li Na', zh: '3101 张伟\n3102 李娜' },
@@ -17,6 +17,10 @@ export const roster = {
   },
   noGrade: { en: 'This class has no grade, so new pupils would start at an adult’s ability of 6.', zh: '这个班还没有设年级，新学生会按成人的能力值 6 起步。' },
   conflict: { en: 'Number {{number}} belongs to {{knownName}}, but your list says {{displayName}}. If this is another child, leave them out and give them a number of their own.', zh: '学号 {{number}} 已属于“{{knownName}}”，名单中却是“{{displayName}}”。如果是另一名学生，请先跳过，换一个学号再导入。' },
+  prefixAdvice: { en: 'Does every class in your school count from 1? Give this class a prefix of its own, such as 302. Its pupil 7 then becomes 302-7.', zh: '你们学校每个班的学号都从 1 开始吗？给本班设一个前缀就行，如 302，7 号就会记为 302-7。' },
+  prefix: { en: 'This class’s prefix', zh: '本班学号前缀' },
+  usePrefix: { en: 'Use it', zh: '使用' },
+  moreProblems: { en: 'These are the first {{shown}}. Fix them and preview again to see the rest.', zh: '这里只列出前 {{shown}} 行，修改后重新预览可以看到其余的。' },
   rename: { en: 'Same child: rename', zh: '是同一个人，改名' },
   skip: { en: 'Leave out', zh: '跳过' },
   leftOut: { en: ['{{count}} line will be left out', '{{count}} lines will be left out'], zh: '有 {{count}} 行不会导入' },

@@ -33,6 +33,7 @@ export const schoolAdmin = {
   copyInvitation: { en: 'Copy an invitation', zh: '复制邀请语' },
   invitation: { en: 'Join {{name}} with the code {{code}}: {{link}}', zh: '请加入“{{name}}”，加入码 {{code}}：{{link}}' },
   copied: { en: 'Copied. You can paste it into WeChat.', zh: '已复制，可以粘贴到微信。' },
+  notCopied: { en: 'This could not be copied', zh: '无法自动复制' },
   renew: { en: 'Change the code', zh: '更换加入码' },
   renewTitle: { en: 'Change the join code?', zh: '更换加入码？' },
   renewText: { en: 'The old code and its QR code stop working. Members stay.', zh: '旧的加入码和二维码会立即失效，已加入的成员不受影响。' },

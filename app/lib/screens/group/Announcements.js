@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { Button, IconButton } from '../../components/Button'
+import { IconButton } from '../../components/Button'
+import { Composer } from '../../components/Composer'
 import { ask } from '../../components/dialogs'
-import { Field } from '../../components/Field'
 import { Card, Column, Row } from '../../components/layout'
 import { Loaded } from '../../components/Loaded'
 import { ErrorNotice } from '../../components/Notice'
@@ -10,22 +10,10 @@ import { Text } from '../../components/Text'
 import { api } from '../../data/api'
 import { useUser } from '../../data/session'
 import { useAction } from '../../data/useAction'
-import { useKeptValue } from '../../data/useKeptValue'
+import { useDraft } from '../../data/useDraft'
 import { useServerList } from '../../data/useServerData'
 import { formatDayAndTime } from '../../i18n/format'
 import { colors } from '../../theme'
-
-function Composer ({ path }) {
-  const { t } = useTranslation()
-  const [draft, keepDraft] = useKeptValue(`draft:${path}`)
-  const post = useAction(() => api.post(path, { body: draft }), { onDone: () => keepDraft(null) })
-  return (
-    <Card>
-      <Field multiline label={t('groups.newAnnouncement')} value={draft ?? ''} onChangeText={keepDraft} error={post.error?.message} />
-      {Boolean(draft?.trim()) && <Button small icon='bullhorn' title={t('groups.post')} busy={post.isBusy} onPress={post.run} />}
-    </Card>
-  )
-}
 
 function Announcement ({ announcement: { id, orgId, authorId, authorName, body, createdAt }, org }) {
   const { t } = useTranslation()
@@ -53,9 +41,10 @@ function Announcement ({ announcement: { id, orgId, authorId, authorName, body, 
 export function Announcements ({ org }) {
   const { t } = useTranslation()
   const path = `/orgs/${org.id}/announcements`
+  const draft = useDraft(path, {})
   return (
     <>
-      {org.isStaff && !org.archivedAt && <Composer path={path} />}
+      {org.isStaff && !org.archivedAt && <Composer label={t('groups.newAnnouncement')} draft={draft} />}
       <Loaded source={useServerList(path)} empty={{ icon: 'bullhorn', text: t('groups.noAnnouncements') }}>
         {items => items.map(item => <Announcement key={item.id} announcement={item} org={org} />)}
       </Loaded>

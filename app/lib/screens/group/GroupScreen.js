@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '../../components/Button'
 import { Choices } from '../../components/Choices'
+import { OrgAssignments } from '../../components/homework/OrgAssignments'
 import { Column, Row, Section } from '../../components/layout'
 import { Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
@@ -18,7 +19,8 @@ import { StaffLinks } from './StaffLinks'
 
 const PARTS = [
   { name: 'classes', Part: SchoolClasses, column: 0, when: org => org.type === 'school' && org.isStaff },
-  { name: 'announcements', Part: Announcements, column: 0 },
+  { name: 'homework', Part: OrgAssignments, column: 0, when: holdsPupils },
+  { name: 'announcements', Part: Announcements, column: 1 },
   { name: 'ranking', Part: Ranking, column: 0, when: org => org.showsRanking && holdsPupils(org) && !org.archivedAt },
   { name: 'members', Part: Members, column: 1 }
 ]

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -21,6 +22,7 @@ function Place ({ rank }) {
 
 export function Ranking ({ org }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const user = useUser()
   const [nearMyLevel, setNearMyLevel] = useState(false)
   const ranking = useServerList(`/orgs/${org.id}/ranking?nearMyLevel=${nearMyLevel}`)
@@ -30,6 +32,9 @@ export function Ranking ({ org }) {
       <Text>{t('groups.words', { count: weeklyWords, words: formatCount(weeklyWords) })}</Text>
     </Row>
   )
+  const rowOf = pupil => (
+    <ListRow key={pupil.id} start={<Place rank={pupil.rank} />} title={pupil.displayName} end={figuresOf(pupil)} onPress={() => navigation.navigate('Space', { userId: pupil.id })} />
+  )
   return (
     <>
       <Row wrap spread>
@@ -37,7 +42,7 @@ export function Ranking ({ org }) {
         {user.role === 'student' && <Chip icon='equals' label={t('groups.nearMyLevel')} isOn={nearMyLevel} onPress={() => setNearMyLevel(!nearMyLevel)} />}
       </Row>
       <Loaded source={ranking} empty={{ icon: 'trophy', text: t('groups.noRanking') }}>
-        {pupils => <List>{pupils.map(pupil => <ListRow key={pupil.id} start={<Place rank={pupil.rank} />} title={pupil.displayName} end={figuresOf(pupil)} />)}</List>}
+        {pupils => <List>{pupils.map(rowOf)}</List>}
       </Loaded>
     </>
   )

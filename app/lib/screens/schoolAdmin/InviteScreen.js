@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
 import { Button } from '../../components/Button'
-import { ask, toast } from '../../components/dialogs'
+import { ask } from '../../components/dialogs'
 import { EmptyState } from '../../components/EmptyState'
 import { Card } from '../../components/layout'
 import { ErrorNotice } from '../../components/Notice'
@@ -14,6 +13,7 @@ import { urlOf } from '../../data/http'
 import { useAction } from '../../data/useAction'
 import { useServerData } from '../../data/useServerData'
 import { colors, radius, space, useIsWide } from '../../theme'
+import { copyText } from './copyText'
 
 function Invitation ({ org: { id, type, name, joinCode: code, isOwner } }) {
   const { t } = useTranslation()
@@ -21,10 +21,6 @@ function Invitation ({ org: { id, type, name, joinCode: code, isOwner } }) {
   const renew = useAction(() => api.post(`/orgs/${id}/join-code`, {}))
   const link = urlOf(`/app/join?code=${code}`)
   const confirmRenewal = async () => await ask({ title: t('schoolAdmin.renewTitle'), text: t('schoolAdmin.renewText'), action: t('schoolAdmin.renew') }) && renew.run()
-  async function copy () {
-    await setStringAsync(t('schoolAdmin.invitation', { name, code, link }))
-    toast(t('schoolAdmin.copied'))
-  }
   return (
     <>
       <Card style={styles.poster}>
@@ -33,7 +29,7 @@ function Invitation ({ org: { id, type, name, joinCode: code, isOwner } }) {
         <Text selectable testID='joinCode' style={[styles.code, isWide && styles.projected]}>{code}</Text>
         <Text variant='small' center>{t(type === 'school' ? 'schoolAdmin.inviteToSchool' : 'schoolAdmin.inviteToClass')}</Text>
       </Card>
-      <Button icon='copy' title={t('schoolAdmin.copyInvitation')} onPress={copy} />
+      <Button icon='copy' title={t('schoolAdmin.copyInvitation')} onPress={() => copyText(t('schoolAdmin.invitation', { name, code, link }))} />
       <ErrorNotice error={renew.error} />
       {isOwner && <Button kind='quiet' icon='sync-alt' title={t('schoolAdmin.renew')} busy={renew.isBusy} onPress={confirmRenewal} />}
     </>

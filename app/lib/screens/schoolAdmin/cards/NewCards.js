@@ -1,8 +1,7 @@
 import { groupCardCode } from '@reading/rules/schoolCodes'
-import { setStringAsync } from 'expo-clipboard'
 import { useTranslation } from 'react-i18next'
 import { Button, IconButton } from '../../../components/Button'
-import { ask, toast } from '../../../components/dialogs'
+import { ask } from '../../../components/dialogs'
 import { Row } from '../../../components/layout'
 import { List, ListRow } from '../../../components/List'
 import { ErrorNotice, Notice } from '../../../components/Notice'
@@ -10,17 +9,14 @@ import { Screen } from '../../../components/Screen'
 import { api } from '../../../data/api'
 import { urlOf } from '../../../data/http'
 import { useAction } from '../../../data/useAction'
+import { copyText } from '../copyText'
 
 /** Cards that were just made. Their codes exist only here, until this closes. */
 export function NewCards ({ org, cards, onPrint, onClose }) {
   const { t } = useTranslation()
   const finish = useAction(() => api.post(`/orgs/${org.id}/cards/printed`, { userIds: cards.map(card => card.id) }), { onDone: onClose })
   const leave = async () => await ask({ title: t('cards.leaveTitle'), text: t('cards.leaveText'), action: t('cards.leave') }) && onClose()
-
-  async function copy ({ displayName, code }) {
-    await setStringAsync(t('cards.note', { name: displayName, code: groupCardCode(code), address: urlOf('') }))
-    toast(t('schoolAdmin.copied'))
-  }
+  const copy = ({ displayName, code }) => copyText(t('cards.note', { name: displayName, code: groupCardCode(code), address: urlOf('') }))
 
   const footer = (
     <>

@@ -1,3 +1,4 @@
+import { isSeatNumber } from '@reading/rules/schoolCodes'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../../components/Button'
@@ -11,7 +12,10 @@ import { Text } from '../../../components/Text'
 import { api } from '../../../data/api'
 import { useAction } from '../../../data/useAction'
 import { GradeSelect } from '../GradeSelect'
+import { NumberPrefix } from './NumberPrefix'
 
+const PROBLEMS_SHOWN = 30
+const ROWS_SHOWN = 100
 const TONES = { new: 'good', joining: 'info', unchanged: 'plain', conflict: 'bad' }
 
 /** Asked here because a class with no grade would start six-year-olds at an adult's level. */
@@ -37,12 +41,13 @@ function Conflict ({ pupil, ...choice }) {
   )
 }
 
-export function RosterPreview ({ title, org, preview: { pupils, problems }, confirm, onBack }) {
+export function RosterPreview ({ title, org, preview: { pupils, problems }, confirm, onRenumbered, onBack }) {
   const { t } = useTranslation()
   const [hasConsent, setHasConsent] = useState(false)
   const [decisions, setDecisions] = useState({})
   const withStatus = status => pupils.filter(pupil => pupil.status === status)
   const conflicts = withStatus('conflict')
+  const offersPrefix = org.numberPrefix ? !org.pupilCount : conflicts.filter(({ number }) => isSeatNumber(number)).length > 1
   const undecided = conflicts.filter(({ number }) => !decisions[number]).length
   const chosen = pupils.filter(({ number }) => decisions[number] !== 'skip')
     .map(({ number, displayName, knownName }) => ({ number, displayName, ...(decisions[number] === 'rename' && { replacesName: knownName }) }))
@@ -70,13 +75,15 @@ export function RosterPreview ({ title, org, preview: { pupils, problems }, conf
         {Object.entries(TONES).map(([status, tone]) => withStatus(status).length > 0 && <Tag key={status} tone={tone} text={`${t(`roster.statuses.${status}`)} ${withStatus(status).length}`} />)}
       </Row>
       {org.grade === null && withStatus('new').length > 0 && <MissingGrade org={org} />}
+      {offersPrefix && <NumberPrefix org={org} onSaved={onRenumbered} />}
       {conflicts.map(pupil => <Conflict key={pupil.number} pupil={pupil} value={decisions[pupil.number]} onChange={decision => setDecisions({ ...decisions, [pupil.number]: decision })} />)}
       {problems.length > 0 && (
         <Section title={t('roster.leftOut', { count: problems.length })} action={<Button small kind='plain' title={t('roster.fix')} onPress={onBack} />}>
-          {problems.map(({ message }, index) => <Notice key={index} tone='accent' icon='exclamation-triangle' text={message} />)}
+          {problems.slice(0, PROBLEMS_SHOWN).map(({ message }, index) => <Notice key={index} tone='accent' icon='exclamation-triangle' text={message} />)}
+          {problems.length > PROBLEMS_SHOWN && <Text variant='small'>{t('roster.moreProblems', { shown: PROBLEMS_SHOWN })}</Text>}
         </Section>
       )}
-      {pupils.length > 0 && <Table label={t('roster.title')} columns={columns} rows={pupils} keyOf={pupil => pupil.number} />}
+      {pupils.length > 0 && <Table label={t('roster.title')} columns={columns} rows={pupils} pageSize={ROWS_SHOWN} keyOf={pupil => pupil.number} />}
     </Screen>
   )
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../../components/Button'
 import { EmptyState } from '../../../components/EmptyState'
@@ -19,7 +20,8 @@ export function RosterScreen ({ navigation, route: { params: { orgId } } }) {
   const { t } = useTranslation()
   const org = useServerData(`/orgs/${orgId}`)
   const [pasted, keepPasted] = useKeptValue(`draft:roster:${orgId}`)
-  const preview = useAction(body => api.post(`/orgs/${orgId}/roster/preview`, body))
+  const [previewed, setPreviewed] = useState()
+  const preview = useAction(list => api.post(`/orgs/${orgId}/roster/preview`, list), { onDone: (result, list) => setPreviewed(list) })
   const confirm = useAction(body => api.post(`/orgs/${orgId}/roster`, body), { onDone: () => keepPasted(null) })
   const title = [t('roster.title'), org.data?.name].filter(Boolean).join(' · ')
 
@@ -40,7 +42,9 @@ export function RosterScreen ({ navigation, route: { params: { orgId } } }) {
       </Screen>
     )
   }
-  if (preview.result && org.data) return <RosterPreview title={title} org={org.data} preview={preview.result} confirm={confirm} onBack={startAgain} />
+  if (preview.result && org.data) {
+    return <RosterPreview title={title} org={org.data} preview={preview.result} confirm={confirm} onRenumbered={() => preview.run(previewed)} onBack={startAgain} />
+  }
 
   const hasText = Boolean(pasted?.trim())
   return (
