@@ -18,7 +18,7 @@ export function PupilHome ({ navigation }) {
   const facts = ['weeklyWords', 'booksFinished', 'streak'].map(name => ({ label: t(`home.${name}`), value: stats ? formatCount(stats[name]) : DASH }))
   const actions = <>{user.address === null && <SwitchUserButton small />}<MessagesButton /></>
   return (
-    <Screen width='wide' title={t('home.greeting', { name: user.displayName })} actions={actions}>
+    <Screen width='wide' title={user.address === null ? user.displayName : t('home.greeting', { name: user.displayName })} actions={actions}>
       <AbilityCard ability={user.ability} facts={facts} />
       <DueHomework />
       {user.placementOpen && <Notice icon='compass' text={t('home.placement')} action={{ title: t('home.takePlacement'), onPress: () => navigation.navigate('Placement') }} />}
