@@ -18,7 +18,6 @@ const FAULTS = {
   tooManyEntries: ({ limit }) => [`The file holds more than ${limit} files.`, `压缩包内的文件超过 ${limit} 个。`],
   tooDeep: ({ name, limit }) => [`"${name}" nests its tags more than ${limit} deep.`, `“${name}”的标签嵌套超过 ${limit} 层。`],
   tooManyPixels: ({ name, limit }) => [`The picture "${name}" is too large: the limit is ${limit} million pixels.`, `图片“${name}”太大：上限为 ${limit * 100} 万像素。`],
-  tooHeavy: () => ['The book needs too much time or memory to read. Cut it into smaller books.', '读取这本书所需的时间或内存过多，请把它拆成几本。'],
   notText: ({ name }) => [`"${name}" is not a text file. Save it as UTF-8 text.`, `“${name}”不是文本文件，请另存为 UTF-8 文本。`],
   brokenZip: () => ['The file is broken: it is cut short or is not a zip archive. Download it again.', '文件已损坏：内容不完整或不是 zip 压缩包，请重新下载。'],
   brokenEpub: ({ name }) => [`The EPUB is broken: it lacks "${name}".`, `EPUB 已损坏：缺少“${name}”。`],

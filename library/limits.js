@@ -8,9 +8,7 @@ export const LIMITS = {
   unzippedBytes: 400 * MB,
   entries: 10_000,
   nesting: 100,
-  picturePixels: 50_000_000,
-  uploadSeconds: 120,
-  uploadHeapMb: 1024
+  picturePixels: 50_000_000
 }
 
 /** A size as a message shows it. */

@@ -3,7 +3,6 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 import { BookError } from './BookError.js'
 import { openBook } from './readBook.js'
-import { readUpload } from './readUpload.js'
 import { collectionOf, epubFiles, epubOf, outline, png, prose, readContent, zipOf } from './testing/fixtures.js'
 
 const split = upload => openBook('book.epub', { upload, split: true }).read()
@@ -18,13 +17,6 @@ test('a collection gives a book for each tale, and none for its introduction', a
 
 test('a novel is not split', async () => {
   assert.equal((await split(collectionOf(['Chapter One', 'II: The Crab', '3. The Goat', 'Epilogue']))).length, 1)
-})
-
-test('an upload is read in another thread, to the same record', async () => {
-  const bytes = epubOf({ pages: [`<img src="a.png"/><p>${prose(20)}</p>`], files: { 'book/a.png': await png() } })
-  assert.deepEqual(await readUpload({ name: 'a.epub', bytes }), await readContent('a.epub', bytes))
-  await assert.rejects(readUpload({ name: 'a.epub', bytes: bytes.subarray(9, 99) }), error => error instanceof BookError && error.code === 'brokenZip')
-  await assert.rejects(readUpload({ name: 'a.epub', bytes }, { seconds: 0 }), { code: 'tooHeavy' })
 })
 
 test('an upload reads nothing from the disk', async () => {

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict'
+import { join } from 'node:path'
 import { test } from 'node:test'
+import { readBook } from '@reading/library/readBook'
 import { SLIDE_KINDS } from '@reading/rules/activities/index'
 import { countPrompts } from '@reading/rules/lessons/prompts'
 import { shownPages } from '@reading/rules/lessons/references'
@@ -9,7 +11,7 @@ import { pageText } from '@reading/rules/pages'
 import { assertTeachable } from '@reading/teaching/drafts/testing/assertSound'
 import { readyLessons } from './index.js'
 
-const lessons = await readyLessons()
+const lessons = await readyLessons(({ slug }) => readBook(join(import.meta.dirname, '../built/books', slug, `${slug}.md`)))
 
 test('eight lessons span the levels, the methods and the kinds of slide', () => {
   const plans = lessons.map(lesson => lesson.plan)

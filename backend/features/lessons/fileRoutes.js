@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { Id, optionalText } from '@reading/rules/fields'
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { METHODS } from '@reading/rules/lessons/terms'
+import { worksheetOf } from '@reading/teaching/exports/worksheet'
 import { z } from 'zod'
 import { commonErrors } from '../../infrastructure/errors.js'
 import { Empty, FileResponse } from '../../infrastructure/http/schemas.js'
@@ -23,6 +24,12 @@ const NewResource = z.object({
   method: z.enum(METHODS).optional(),
   bookId: Id.optional()
 })
+
+async function coursewareOf (context, lesson) {
+  const { courseware } = await documentsOf(context, lesson.id)
+  if (!courseware) throw commonErrors.notFound()
+  return courseware
+}
 
 function asDownload (reply, name) {
   const encoded = encodeURIComponent(name.toWellFormed().replace(/[\\/]/g, ' ')).replace(/['()*]/g, mark => `%${mark.charCodeAt(0).toString(16)}`)
@@ -46,15 +53,19 @@ export const fileRoutes = [{
 }, {
   method: 'GET',
   url: '/lessons/:id/worksheet',
-  summary: "The courseware's activities as a .docx worksheet with its key",
+  summary: "The courseware's activities and their key, for printing",
+  permission: canOpenLesson('params.id'),
+  params: IdParams,
+  response: z.looseObject({ title: z.string(), tasks: z.array(z.looseObject({})) }),
+  handler: async (context, { lesson }) => worksheetOf(await coursewareOf(context, lesson))
+}, {
+  method: 'GET',
+  url: '/lessons/:id/worksheet/file',
+  summary: 'The same worksheet as a .docx',
   permission: canOpenLesson('params.id'),
   params: IdParams,
   response: FileResponse,
-  async handler (context, { lesson, reply }) {
-    const { courseware } = await documentsOf(context, lesson.id)
-    if (!courseware) throw commonErrors.notFound()
-    return sendExport(reply, `${lesson.title}.docx`, await exportWorksheet(courseware))
-  }
+  handler: async (context, { lesson, reply }) => sendExport(reply, `${lesson.title}.docx`, await exportWorksheet(await coursewareOf(context, lesson)))
 }, {
   method: 'POST',
   url: '/resources',

@@ -1,30 +1,15 @@
-import { complaint, Id, Locale, optionalText } from '@reading/rules/fields'
-import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
+import { complaint, Id, optionalText } from '@reading/rules/fields'
 import { LESSON_STEPS, powersOver } from '@reading/rules/lessons/sharing'
-import { METHODS } from '@reading/rules/lessons/terms'
 import { LIMITS } from '@reading/rules/limits'
 import { z } from 'zod'
 import { commonErrors } from '../../infrastructure/errors.js'
 import { Empty, listOf } from '../../infrastructure/http/schemas.js'
 import { browseLessons, BrowseQuery } from './browse.js'
 import { copyFiles, copyLesson } from './copy.js'
-import { draftFromBook, saveLesson } from './draft.js'
 import { deleteLesson, readLesson } from './lessons.js'
-import { canDraftFrom, canOpenLesson, canSeeLesson, isEducator, seeLesson } from './permissions.js'
+import { canOpenLesson, canSeeLesson, isEducator, seeLesson } from './permissions.js'
 import { takeStep } from './review.js'
 import { IdParams, Lesson, LessonSummary } from './schemas.js'
-
-const SHORTEST_PERIOD = 10
-
-const DraftRequest = z.object({
-  bookId: Id,
-  minutes: z.int().min(SHORTEST_PERIOD).max(LESSON_LIMITS.minutes).optional(),
-  chapterIndex: z.int().min(0).optional(),
-  period: z.int().min(1).max(LESSON_LIMITS.periods).optional(),
-  method: z.enum(METHODS).optional(),
-  orgId: Id.optional(),
-  locale: Locale.optional()
-})
 
 const Step = z.object({
   step: z.enum(Object.keys(LESSON_STEPS)),
@@ -41,15 +26,6 @@ export const lessonRoutes = [{
   query: BrowseQuery,
   response: listOf(LessonSummary),
   handler: (context, { user, query }) => browseLessons(context, user.id, query)
-}, {
-  method: 'POST',
-  url: '/lessons/draft',
-  summary: 'Draft a private lesson from a book or one of its chapters, for a class or for none',
-  permission: canDraftFrom('body.bookId'),
-  body: DraftRequest,
-  response: Lesson,
-  prepare: async (context, { user, book, body }) => ({ documents: await draftFromBook(context, user, book, { locale: user.locale, ...body }) }),
-  handler: async (context, { user, book, body, documents }) => readLesson(context, user, await saveLesson(context, user, book, documents, { draftedWith: body }))
 }, {
   method: 'GET',
   url: '/lessons/:id',

@@ -3,10 +3,11 @@ import { lock } from '../../infrastructure/database/transact.js'
 import { hasRole, permission, valueAt } from '../../infrastructure/http/permissions.js'
 import { canOpenBook } from '../books/permissions.js'
 import { assertUnlocked } from '../membership/entitlement.js'
+import { TEACHING_ROLES } from '../orgs/pupils.js'
 import { errors } from './errors.js'
 import { getVisibleLesson, locksOf } from './visibility.js'
 
-export const isEducator = hasRole('teacher', 'institution')
+export const isEducator = hasRole(...TEACHING_ROLES)
 
 const forEducators = (name, check) => permission(name, (context, input) => {
   isEducator.check(context, input)

@@ -1,5 +1,6 @@
+import { draftRoutes } from './draftRoutes.js'
 import { fileRoutes } from './fileRoutes.js'
 import { lessonRoutes } from './lessonRoutes.js'
 import { resourceRoutes } from './resourceRoutes.js'
 
-export const routes = [...lessonRoutes, ...resourceRoutes, ...fileRoutes]
+export const routes = [...draftRoutes, ...lessonRoutes, ...resourceRoutes, ...fileRoutes]

@@ -1,8 +1,6 @@
 import { letterAt } from '@reading/rules/activities/cards'
 import { columns, equalRows, rows } from '../slides/layout.js'
 
-const ROOM_TO_WRITE = 760
-
 const lettered = options => options.map((option, index) => `${letterAt(index)}. ${option}`)
 
 export const question = {
@@ -27,7 +25,7 @@ export const choice = {
     texts(options, boxes.map(([option]) => option), { look: 'card' })
     if (boxes[slide.correctIndex]) text('✓', boxes[slide.correctIndex][1], { look: 'answer', align: 'center', click: 1 })
   },
-  task: (slide, { text }) => [...text(`(      )  ${slide.question}`), ...text(lettered(slide.options).join('\n'), { indent: { left: 720 } })],
+  task: (slide, { text }) => [...text(`(      )  ${slide.question}`), ...text(lettered(slide.options).join('\n'), 'indented')],
   key: slide => lettered(slide.options)[slide.correctIndex]
 }
 
@@ -37,6 +35,6 @@ export const storyMap = {
     texts(parts.map(part => part.label), boxes.map(([label]) => label), { size: 24, look: 'accent', align: 'right' })
     texts(parts.map(part => part.text), boxes.map(([, told]) => told), { size: 28, look: 'card' }, index => ({ click: parts[index].text && index + 1 }))
   },
-  task: (slide, { grid }) => grid([1, 3], slide.parts.map(part => [part.label, '']), ROOM_TO_WRITE),
+  task: (slide, { grid }) => grid([1, 3], slide.parts.map(part => [part.label, '']), 'roomy'),
   key: slide => slide.parts.filter(part => part.text).map(part => `${part.label} — ${part.text}`).join('\n')
 }

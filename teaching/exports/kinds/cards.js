@@ -46,6 +46,6 @@ export const gap = {
     texts(gapped(slide), column(boxes, 0), { size: 28, look: 'card' })
     texts(ACTIVITIES.gap.answers(slide), column(boxes, 1), { ...ANSWER, size: 26 }, oneByOne)
   },
-  task: (slide, { text, grid }) => [...grid([1], [[wordBank(slide)]]), ...text(gapped(slide).join('\n'), { spacing: { before: 160, after: 40 } })],
+  task: (slide, { text, grid }) => [...grid([1], [[wordBank(slide)]]), ...text(gapped(slide).join('\n'), 'spaced')],
   key: slide => inOneLine(ACTIVITIES.gap.answers(slide))
 }

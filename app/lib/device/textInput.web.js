@@ -1,0 +1,4 @@
+export function selectText (input, start, end) {
+  input.focus({ preventScroll: true })
+  input.setSelectionRange(start, end)
+}

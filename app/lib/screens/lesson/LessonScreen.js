@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button, IconButton } from '../../components/Button'
+import { ask, toast } from '../../components/dialogs'
+import { Column, Grid, Row } from '../../components/layout'
+import { LessonCover, LessonTags } from '../../components/lessons/LessonRow'
+import { ErrorNotice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { Tap } from '../../components/Tap'
+import { Text } from '../../components/Text'
+import { api } from '../../data/api'
+import { useAction } from '../../data/useAction'
+import { useServerData } from '../../data/useServerData'
+import { formatDayAndTime } from '../../i18n/format'
+import { CoursewareCard, FilesCard, PlanCard } from './ResourceCards'
+import { PlanView } from './PlanView'
+import { Sharing } from './Sharing'
+
+function hasSequel ({ draftedWith, book, plan }) {
+  const pages = draftedWith && plan.document.book.pages
+  return Boolean(pages) && pages.to + 1 < book.pageCount
+}
+
+function Heading ({ lesson }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const cover = <LessonCover lesson={lesson} width={78} />
+  return (
+    <Row top gap='l'>
+      {lesson.book ? <Tap label={lesson.book.title} onPress={() => navigation.navigate('Book', { bookId: lesson.bookId })}>{cover}</Tap> : cover}
+      <Column grow gap='s' style={styles.heading}>
+        <Text variant='title' style={styles.title}>{lesson.title}</Text>
+        <LessonTags lesson={lesson} />
+        {lesson.state !== 'catalog' && <Text variant='small'>{[lesson.authorName, lesson.schoolName, formatDayAndTime(lesson.updatedAt)].filter(Boolean).join(' · ')}</Text>}
+        {hasSequel(lesson) && <Button small kind='plain' icon='forward' title={t('lesson.draft.next')} onPress={() => navigation.push('Draft', { bookId: lesson.bookId, after: lesson.id })} />}
+      </Column>
+    </Row>
+  )
+}
+
+export function LessonScreen ({ route: { params: { lessonId } }, navigation }) {
+  const { t } = useTranslation()
+  const path = `/lessons/${lessonId}`
+  const source = useServerData(path)
+  const copy = useAction(() => api.post(`${path}/copy`, {}), {
+    onDone (copied) {
+      toast(t('lesson.copied'))
+      navigation.push('Lesson', { lessonId: copied.id })
+    }
+  })
+  const remove = useAction(() => api.delete(path), { onDone: () => navigation.goBack() })
+
+  async function confirmRemoval () {
+    if (await ask({ title: t('lesson.delete'), text: t('lesson.deleteText'), action: t('common.delete'), danger: true })) remove.run()
+  }
+
+  const footer = source.data && (
+    <>
+      <ErrorNotice error={copy.error ?? remove.error} />
+      <Row>
+        <Button grow kind='plain' icon='copy' title={t('lesson.copy')} busy={copy.isBusy} onPress={copy.run} />
+        {source.data.courseware && <Button grow icon='play' title={t('lesson.teach')} onPress={() => navigation.navigate('Player', { lessonId })} />}
+      </Row>
+    </>
+  )
+  const actions = source.data?.canDelete && <IconButton icon='trash-alt' label={t('lesson.delete')} onPress={confirmRemoval} />
+  return (
+    <Screen width='wide' title={t('lesson.title')} source={source} actions={actions} footer={footer}>
+      {lesson => (
+        <>
+          <Heading lesson={lesson} />
+          <Grid minWidth={420}>
+            {lesson.plan && <PlanCard lesson={lesson} />}
+            {lesson.courseware && <CoursewareCard lesson={lesson} />}
+            {lesson.state !== 'catalog' && <Sharing lesson={lesson} />}
+            {(lesson.canEdit || lesson.resources.some(resource => resource.isUpload)) && <FilesCard lesson={lesson} />}
+          </Grid>
+          {lesson.plan && <PlanView plan={lesson.plan.document} slides={lesson.courseware.document.slides} />}
+        </>
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'flex-start' },
+  title: { fontSize: 22, lineHeight: 28 }
+})

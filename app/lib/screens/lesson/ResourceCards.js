@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native'
+import { countPrompts } from '@reading/rules/lessons/prompts'
+import { coursewareWarnings } from '@reading/rules/lessons/warnings'
+import { useTranslation } from 'react-i18next'
+import { Button, IconButton } from '../../components/Button'
+import { ask } from '../../components/dialogs'
+import { Row } from '../../components/layout'
+import { pickAndUpload } from '../../components/lessons/upload'
+import { ListRow } from '../../components/List'
+import { ErrorNotice } from '../../components/Notice'
+import { Tag } from '../../components/Tag'
+import { api } from '../../data/api'
+import { downloadDocument } from '../../data/documents'
+import { useAction } from '../../data/useAction'
+import { printDocument } from '../../device/print'
+import { worksheetDocument } from '../../printing/worksheet'
+import { PartCard } from './PartCard'
+
+/** A small button for slow work, which says why if it fails. */
+function TaskButton ({ perform, ...button }) {
+  const task = useAction(perform, { onError: error => ask({ title: button.title, text: error.message }) })
+  return <Button small kind='plain' busy={task.isBusy} onPress={task.run} {...button} />
+}
+
+function EditButton ({ lesson, screen, title }) {
+  const navigation = useNavigation()
+  return lesson.canEdit && <Button small kind='plain' icon='pen' title={title} onPress={() => navigation.navigate(screen, { lessonId: lesson.id })} />
+}
+
+const download = resource => () => downloadDocument(resource.fileUrl, resource.fileName)
+
+export function PlanCard ({ lesson }) {
+  const { t } = useTranslation()
+  const plan = lesson.plan.document
+  const count = countPrompts(plan)
+  const subtitle = `${t('plan.stageCount', { count: plan.stages.length })} · ${t('plan.minutes', { count: plan.minutes })}`
+  return (
+    <PartCard icon='file-alt' tone='info' title={t('lesson.kinds.lessonPlan')} subtitle={subtitle} end={count > 0 && <Tag tone='accent' text={t('plan.toWrite', { count })} />}>
+      <Row wrap>
+        <EditButton lesson={lesson} screen='PlanEditor' title={t('lesson.editPlan')} />
+        <TaskButton icon='file-word' title={t('lesson.exportPlan')} perform={download(lesson.plan)} />
+      </Row>
+    </PartCard>
+  )
+}
+
+export function CoursewareCard ({ lesson }) {
+  const { t } = useTranslation()
+  const courseware = lesson.courseware.document
+  const count = coursewareWarnings(courseware).length
+  const path = `/lessons/${lesson.id}/worksheet`
+
+  async function print () {
+    const worksheet = await api.get(path)
+    return worksheet.tasks.length ? printDocument(worksheetDocument(worksheet)) : ask({ title: t('lesson.printWorksheet'), text: t('lesson.noActivities') })
+  }
+
+  return (
+    <PartCard icon='desktop' title={t('lesson.kinds.courseware')} subtitle={t('lesson.slideCount', { count: courseware.slides.length })} end={count > 0 && <Tag tone='accent' text={t('lesson.unfinished', { count })} />}>
+      <Row wrap>
+        <EditButton lesson={lesson} screen='CoursewareEditor' title={t('lesson.editCourseware')} />
+        <TaskButton icon='file-powerpoint' title={t('lesson.exportCourseware')} perform={download(lesson.courseware)} />
+        <TaskButton icon='print' title={t('lesson.printWorksheet')} perform={print} />
+        <TaskButton icon='file-word' title={t('lesson.exportWorksheet')} perform={() => downloadDocument(`${path}/file`, `${lesson.title} ${t('lesson.worksheet')}.docx`)} />
+      </Row>
+    </PartCard>
+  )
+}
+
+export function FilesCard ({ lesson }) {
+  const { t } = useTranslation()
+  const add = useAction(() => pickAndUpload(`/lessons/${lesson.id}/files`))
+  const act = useAction(perform => perform())
+
+  async function confirmRemoval ({ id, fileName }) {
+    if (await ask({ title: t('lesson.removeNamed', { name: fileName }), action: t('common.delete'), danger: true })) act.run(() => api.delete(`/resources/${id}`))
+  }
+
+  const actionsFor = file => (
+    <>
+      <IconButton icon='download' label={t('lesson.downloadNamed', { name: file.fileName })} disabled={act.isBusy} onPress={() => act.run(download(file))} />
+      {lesson.canEdit && <IconButton icon='trash-alt' label={t('lesson.removeNamed', { name: file.fileName })} onPress={() => confirmRemoval(file)} />}
+    </>
+  )
+  return (
+    <PartCard icon='paperclip' tone='plain' title={t('lesson.files')} subtitle={t('lesson.filesText')}>
+      {lesson.resources.filter(resource => resource.isUpload).map(file => <ListRow key={file.id} title={file.fileName} actions={actionsFor(file)} />)}
+      <ErrorNotice error={add.error ?? act.error} />
+      {lesson.canEdit && <Row><Button small kind='plain' icon='upload' title={t('lesson.attach')} busy={add.isBusy} onPress={add.run} /></Row>}
+    </PartCard>
+  )
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { Field } from '../../components/Field'
+import { Row } from '../../components/layout'
+import { useTaughtOrgs } from '../../components/lessons/useTaughtOrgs'
+import { ErrorNotice, Notice } from '../../components/Notice'
+import { Sheet } from '../../components/Sheet'
+import { api } from '../../data/api'
+import { refreshServerData } from '../../data/queryClient'
+import { useAction } from '../../data/useAction'
+import { useKeptValue } from '../../data/useKeptValue'
+import { formatDay } from '../../i18n/format'
+import { PartCard } from './PartCard'
+
+const STEP_ICONS = { share: 'users', unshare: 'user', submit: 'paper-plane', withdraw: 'undo', approve: 'check', return: 'undo' }
+const VERDICT_TONES = { approved: 'good', returned: 'bad' }
+
+const useStep = (lesson, onDone) => useAction(body => api.post(`/lessons/${lesson.id}/steps`, { revision: lesson.revision, ...body }), { onDone, onError: refreshServerData })
+
+function VerdictSheet ({ lesson, step, onClose }) {
+  const { t } = useTranslation()
+  const [note, setNote] = useKeptValue(`draft:verdict:${lesson.id}`)
+  const send = useStep(lesson, () => {
+    setNote(null)
+    onClose()
+  })
+  const noteError = send.error?.field === 'note' && send.error.message
+  return (
+    <Sheet title={t(`lesson.steps.${step}`)} onClose={onClose} footer={<Button title={t(`lesson.confirm.${step}`)} busy={send.isBusy} onPress={() => send.run({ step, note: note ?? '' })} />}>
+      <Field multiline label={t(`lesson.notes.${step}`)} value={note ?? ''} onChangeText={setNote} error={noteError} />
+      {!noteError && <ErrorNotice error={send.error} />}
+    </Sheet>
+  )
+}
+
+/** Who can see a lesson, the head's last word on it, and the steps that this user may take. */
+export function Sharing ({ lesson }) {
+  const { t } = useTranslation()
+  const { schools: taught, isLoading } = useTaughtOrgs()
+  const [chosenId, setChosenId] = useState()
+  const [verdict, setVerdict] = useState(null)
+  const send = useStep(lesson)
+  const schools = taught.filter(school => school.id === (lesson.book?.orgId ?? school.id))
+  const orgId = lesson.orgId ?? chosenId ?? schools[0]?.id
+  const press = step => () => step === 'approve' || step === 'return' ? setVerdict(step) : send.run({ step, orgId })
+  const reviewer = [lesson.reviewerName, formatDay(lesson.reviewedAt)].filter(Boolean).join(' · ')
+  return (
+    <PartCard icon='users' tone='good' title={t('lesson.sharing')} subtitle={t(orgId || isLoading ? `lesson.stateTexts.${lesson.state}` : 'lesson.noSchool')}>
+      {lesson.reviewNote && <Notice tone={VERDICT_TONES[lesson.state] ?? 'plain'} icon='comment' text={`${reviewer}\n${lesson.reviewNote}`} />}
+      {!lesson.orgId && schools.length > 1 && <Choices label={t('lesson.school')} options={schools.map(({ id, name }) => ({ value: id, label: name }))} value={orgId} onChange={setChosenId} />}
+      <ErrorNotice error={send.error} />
+      {orgId && <Row wrap>{lesson.steps.map(step => <Button key={step} small kind='plain' icon={STEP_ICONS[step]} title={t(`lesson.steps.${step}`)} disabled={send.isBusy} onPress={press(step)} />)}</Row>}
+      {verdict && <VerdictSheet lesson={lesson} step={verdict} onClose={() => setVerdict(null)} />}
+    </PartCard>
+  )
+}

@@ -1,0 +1,49 @@
+import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
+import { useTranslation } from 'react-i18next'
+import { BookRow } from '../../components/books/BookRow'
+import { Button, IconButton } from '../../components/Button'
+import { ask, toast } from '../../components/dialogs'
+import { pickAndUpload } from '../../components/lessons/upload'
+import { List } from '../../components/List'
+import { ErrorNotice } from '../../components/Notice'
+import { Screen } from '../../components/Screen'
+import { Text } from '../../components/Text'
+import { api } from '../../data/api'
+import { useAction } from '../../data/useAction'
+import { useServerList } from '../../data/useServerData'
+
+export function SchoolBooksScreen ({ route, navigation }) {
+  const { t } = useTranslation()
+  const path = `/orgs/${route.params.orgId}/books`
+  const add = useAction(() => pickAndUpload(path), { onDone: saved => saved && toast(t(saved.status === 'unchanged' ? 'resources.books.known' : 'resources.books.added')) })
+  const remove = useAction(book => api.delete(`${path}/${book.id}`), { onError: error => ask({ title: t('resources.books.kept'), text: error.message }) })
+
+  async function confirmRemoval (book) {
+    if (await ask({ title: t('lesson.removeNamed', { name: book.title }), action: t('common.delete'), danger: true })) remove.run(book)
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={add.error} />
+      <Text variant='small'>{t('resources.books.hint', { megabytes: LESSON_LIMITS.uploadMegabytes })}</Text>
+      <Button icon='upload' title={t('resources.books.add')} busy={add.isBusy} onPress={add.run} />
+    </>
+  )
+  return (
+    <Screen title={t('resources.books.title')} source={useServerList(path)} empty={{ text: t('resources.books.empty') }} footer={footer}>
+      {books => (
+        <List>
+          {books.map(book => (
+            <BookRow
+              key={book.id}
+              book={book}
+              subtitle={book.author}
+              onPress={() => navigation.navigate('Book', { bookId: book.id })}
+              actions={<IconButton icon='trash-alt' label={t('lesson.removeNamed', { name: book.title })} onPress={() => confirmRemoval(book)} />}
+            />
+          ))}
+        </List>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native'
+import { LIMITS } from '@reading/rules/limits'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { toast } from '../../components/dialogs'
+import { Field } from '../../components/Field'
+import { Card, Grid, Section } from '../../components/layout'
+import { List, ListRow } from '../../components/List'
+import { Loaded } from '../../components/Loaded'
+import { ErrorNotice } from '../../components/Notice'
+import { Tag } from '../../components/Tag'
+import { api } from '../../data/api'
+import { useAction } from '../../data/useAction'
+import { useKeptValue } from '../../data/useKeptValue'
+import { useServerList } from '../../data/useServerData'
+import { formatDay } from '../../i18n/format'
+
+const STATE_TONES = { new: 'accent', contacted: 'good', closed: 'plain' }
+
+function Articles () {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <Section title={t('resources.articles')} action={<Tag icon='robot' text={t('lesson.modelWritten')} />}>
+      <Loaded source={useServerList('/articles')}>
+        {articles => <List>{articles.map(({ id, title, summary }) => <ListRow key={id} icon='lightbulb' title={title} subtitle={summary} onPress={() => navigation.navigate('Article', { articleId: id })} />)}</List>}
+      </Loaded>
+    </Section>
+  )
+}
+
+function RequestForm () {
+  const { t } = useTranslation()
+  const [topic, setTopic] = useState('consulting')
+  const [note, setNote] = useKeptValue('draft:consultRequest')
+  const send = useAction(() => api.post('/consult-requests', { topic, note: note ?? '' }), {
+    onDone () {
+      setNote(null)
+      toast(t('resources.consult.sent'))
+    }
+  })
+  const noteError = send.error?.field === 'note' && send.error.message
+  const topics = ['consulting', 'training'].map(value => ({ value, label: t(`resources.consult.topics.${value}`) }))
+  return (
+    <Card>
+      <Choices label={t('resources.consult.topic')} options={topics} value={topic} onChange={setTopic} />
+      <Field multiline label={t('resources.consult.note')} hint={t('resources.consult.hint', { limit: LIMITS.bodyLength })} error={noteError} value={note ?? ''} onChangeText={setNote} />
+      {!noteError && <ErrorNotice error={send.error} />}
+      <Button kind='plain' icon='paper-plane' title={t('resources.consult.send')} busy={send.isBusy} onPress={send.run} />
+    </Card>
+  )
+}
+
+function Requests () {
+  const { t } = useTranslation()
+  const row = ({ id, topic, note, state, createdAt }) => (
+    <ListRow key={id} title={`${t(`resources.consult.topics.${topic}`)} · ${formatDay(createdAt)}`} subtitle={note} end={<Tag tone={STATE_TONES[state]} text={t(`resources.consult.states.${state}`)} />} />
+  )
+  return <Loaded source={useServerList('/consult-requests')}>{requests => requests.length > 0 && <List>{requests.map(row)}</List>}</Loaded>
+}
+
+/** Articles on teaching, and requests for consulting and training. */
+export function Support () {
+  const { t } = useTranslation()
+  return (
+    <Grid minWidth={380} gap='xl'>
+      <Articles />
+      <Section title={t('resources.consult.title')}><RequestForm /><Requests /></Section>
+    </Grid>
+  )
+}

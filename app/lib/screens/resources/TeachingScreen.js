@@ -1,0 +1,49 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Choices } from '../../components/Choices'
+import { LessonRow } from '../../components/lessons/LessonRow'
+import { List, ListRow } from '../../components/List'
+import { Loaded } from '../../components/Loaded'
+import { Screen } from '../../components/Screen'
+import { Tag } from '../../components/Tag'
+import { Text } from '../../components/Text'
+import { useServerList } from '../../data/useServerData'
+import { formatDay } from '../../i18n/format'
+
+const joined = (...parts) => parts.filter(Boolean).join(' · ')
+
+/** What a school's head watches: lessons that await review, lessons taught, and recordings that nobody has marked. */
+export function TeachingScreen ({ route: { params: { orgId } }, navigation }) {
+  const { t } = useTranslation()
+  const [shown, setShown] = useState('review')
+  const lists = {
+    review: useServerList(`/lessons?orgId=${orgId}&state=submitted`),
+    taught: useServerList(`/orgs/${orgId}/teaching/taught`),
+    unmarked: useServerList(`/orgs/${orgId}/teaching/unmarked`)
+  }
+  const rows = {
+    review: lesson => <LessonRow key={lesson.id} lesson={lesson} />,
+    taught: ({ id, title, className, teacherName, taughtAt, reflection, assignmentId }) => (
+      <ListRow key={id} icon='chalkboard-teacher' tone='good' title={title} subtitle={joined(className, teacherName, formatDay(taughtAt))} onPress={assignmentId && (() => navigation.navigate('Assignment', { assignmentId }))}>
+        {reflection ? <Text>{reflection}</Text> : <Text variant='small' tone='accent'>{t('resources.teaching.noReflection')}</Text>}
+      </ListRow>
+    ),
+    unmarked: ({ assignmentId, title, className, teacherName, count, oldestAt }) => (
+      <ListRow
+        key={assignmentId}
+        icon='microphone'
+        title={title}
+        subtitle={joined(className, teacherName, t('resources.teaching.since', { day: formatDay(oldestAt) }))}
+        end={<Tag tone='accent' text={t('resources.teaching.recordings', { count })} />}
+        onPress={() => navigation.navigate('Marking', { assignmentId })}
+      />
+    )
+  }
+  const options = Object.entries(lists).map(([value, { total }]) => ({ value, label: [t(`resources.teaching.lists.${value}`), total].filter(Boolean).join(' ') }))
+  return (
+    <Screen title={t('resources.teaching.title')}>
+      <Choices hideLabel label={t('resources.teaching.title')} options={options} value={shown} onChange={setShown} />
+      <Loaded source={lists[shown]} empty={{ icon: 'clipboard-check', text: t(`resources.teaching.empty.${shown}`) }}>{items => <List>{items.map(rows[shown])}</List>}</Loaded>
+    </Screen>
+  )
+}

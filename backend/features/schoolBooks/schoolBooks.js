@@ -1,0 +1,32 @@
+import { runOffThread } from '../../infrastructure/offThread.js'
+import { errors as bookErrors } from '../books/errors.js'
+import { bookFolder, saveBook } from '../books/saveBook.js'
+import { TEACHING_ROLES } from '../orgs/pupils.js'
+import { errors } from './errors.js'
+
+/** Reads a book with the importer and stores it for one school. It is keyed by its content, so it never replaces another of the same title. */
+export async function addSchoolBook (context, school, { name, data }) {
+  if (school.type !== 'school') throw errors.notASchool()
+  const record = await runOffThread('@reading/library/readBook', 'readBook', name, { upload: data })
+  return saveBook(context, { ...record, key: record.fingerprint, memberOnly: false, pack: null, buyUrl: null }, { orgId: school.id })
+}
+
+/** Deleting a book would take pupils' records with it, so only one that nothing uses can go. */
+async function isInUse ({ db }, orgId, bookId) {
+  const rowsOf = table => db.selectFrom(table).select('bookId').where('bookId', '=', bookId)
+  const pupilsRowsOf = table => rowsOf(table).innerJoin('users', 'users.id', 'userId').where('users.role', 'not in', TEACHING_ROLES)
+  for (const uses of [rowsOf('lessons'), rowsOf('attempts'), pupilsRowsOf('shelf_items'), rowsOf('recordings'), rowsOf('submission_books')]) {
+    if (await uses.limit(1).executeTakeFirst()) return true
+  }
+  const assignments = await db.selectFrom('assignments').innerJoin('orgs', 'orgs.id', 'orgId').select('bookIds')
+    .where(eb => eb.or({ 'orgs.id': orgId, 'orgs.parentId': orgId })).execute()
+  return assignments.some(assignment => assignment.bookIds.includes(bookId))
+}
+
+export async function removeSchoolBook (context, school, bookId) {
+  const book = await context.db.selectFrom('books').select('id').where('id', '=', bookId).where('orgId', '=', school.id).executeTakeFirst()
+  if (!book) throw bookErrors.bookNotFound()
+  if (await isInUse(context, school.id, bookId)) throw errors.bookInUse()
+  await context.db.deleteFrom('books').where('id', '=', bookId).execute()
+  await context.files.remove(bookFolder(bookId))
+}
