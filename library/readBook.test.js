@@ -3,7 +3,7 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 import { BookError } from './BookError.js'
 import { openBook } from './readBook.js'
-import { collectionOf, epubFiles, epubOf, outline, png, prose, readContent, zipOf } from './testing/fixtures.js'
+import { collectionOf, epubFiles, epubOf, outline, prose, readContent, zipOf } from './testing/fixtures.js'
 
 const split = upload => openBook('book.epub', { upload, split: true }).read()
 

@@ -18,5 +18,7 @@ export async function copyFiles ({ files }, lesson) {
 export async function copyLesson (context, user, master, fields) {
   const { bookId, title, level, method, draftedWith, modelWritten, memberOnly, pack } = master
   const resources = await wholeResources(context.db).where('lessonId', '=', master.id).execute()
-  return createLesson(context, user, { bookId, title, level, method, draftedWith, modelWritten, memberOnly, pack, ...fields }, resources)
+  // The copier signs the copy, but a model-written plan goes on saying so.
+  const signed = resource => user && !modelWritten && resource.document?.author ? { ...resource, document: { ...resource.document, author: user.displayName } } : resource
+  return createLesson(context, user, { bookId, title, level, method, draftedWith, modelWritten, memberOnly, pack, ...fields }, resources.map(signed))
 }

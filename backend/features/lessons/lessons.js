@@ -37,11 +37,6 @@ export async function deleteLesson ({ db, files }, lessonId) {
   await files.remove(lessonFolder(lessonId))
 }
 
-/** Deletes a user's private lessons with their files. What they shared stays with the school. */
-export async function deletePrivateLessons (context, userId) {
-  for (const { id } of await context.db.selectFrom('lessons').select('id').where('ownerId', '=', userId).execute()) await deleteLesson(context, id)
-}
-
 /** Rows of `visibleLessons` as the API's LessonSummary, in a fixed number of queries. */
 export async function presentLessons (context, userId, rows) {
   const entitlement = await entitlementOf(context, userId)

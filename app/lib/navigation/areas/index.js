@@ -9,6 +9,8 @@ export { quizTools } from './quizTools'
 
 export { classroom } from './classroom'
 
+export { lessons } from './lessons'
+
 export { reading } from './reading'
 
 export { recordings } from './recordings'

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button'
 import { Row } from '../../components/layout'
 import { SchoolQuizzesButton } from '../../components/quizzes/SchoolQuizzesButton'
 import { isStaff, useUser } from '../../data/session'
+import { DraftButton } from './DraftButton'
 
 /** What a teacher can do with a book. */
 export function TeacherButtons ({ book }) {
@@ -13,6 +14,7 @@ export function TeacherButtons ({ book }) {
   if (!user || !isStaff(user)) return null
   return (
     <Row wrap>
+      <DraftButton book={book} />
       <Button small kind='plain' icon='clipboard-list' title={t('assignments.setThisBook')} onPress={() => navigation.navigate('AssignmentEditor', { bookId: book.id })} />
       <SchoolQuizzesButton book={book} />
     </Row>

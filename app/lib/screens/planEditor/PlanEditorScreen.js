@@ -28,7 +28,10 @@ function PlanEditor ({ lesson }) {
   const autosave = useAutosavedDocument(lesson.plan)
   const editing = useNewEditing(autosave.change)
   const [showsOutline, setShowsOutline] = useState(false)
-  const [scroller, content, lastPrompt, sectionViews] = [useRef(), useRef(), useRef(), useRef({})]
+  const scroller = useRef()
+  const content = useRef()
+  const sectionViews = useRef({})
+  const lastPrompt = useRef()
   const plan = autosave.document
   const { slides } = lesson.courseware.document
   const [promptCount, faultCount] = [countPrompts(plan), faultsOf(plan, slides).length]
