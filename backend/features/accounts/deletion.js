@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 import { transact } from '../../infrastructure/database/transact.js'
+import { forgetAuthor } from '../lessons/forgetAuthor.js'
 import { handOnOrgsOf } from '../orgs/staff.js'
 
 /** The stored answers to other users' writes may name the user. */
@@ -12,6 +13,7 @@ const forgetAnswersAbout = ({ db }, userId) => db.deleteFrom('applied_writes')
  */
 export const deleteAccount = (context, userId) => transact(context, async context => {
   await handOnOrgsOf(context, userId)
+  await forgetAuthor(context, userId)
   await context.db.deleteFrom('users').where('id', '=', userId).execute()
   await forgetAnswersAbout(context, userId)
   await context.files.remove(`recordings/${userId}`)

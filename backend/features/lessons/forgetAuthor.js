@@ -1,3 +1,4 @@
+import { findUser } from '../accounts/users.js'
 import { deleteLesson } from './lessons.js'
 
 async function unsignPlans ({ db }, user) {
@@ -15,7 +16,7 @@ async function unsignPlans ({ db }, user) {
 }
 
 /** Before an account is deleted: its private lessons and their files go, and what it shared stays with the school, unsigned. */
-export async function forgetAuthor (context, user) {
-  for (const { id } of await context.db.selectFrom('lessons').select('id').where('ownerId', '=', user.id).execute()) await deleteLesson(context, id)
-  await unsignPlans(context, user)
+export async function forgetAuthor (context, userId) {
+  for (const { id } of await context.db.selectFrom('lessons').select('id').where('ownerId', '=', userId).execute()) await deleteLesson(context, id)
+  await unsignPlans(context, await findUser(context, userId))
 }

@@ -1,6 +1,7 @@
 export const lesson = {
   title: { en: 'Lesson', zh: '课程详情' },
   kinds: { lessonPlan: { en: 'Plan', zh: '教案' }, courseware: { en: 'Courseware', zh: '课件' } },
+  parts: { plan: { en: 'The plan', zh: '教案全文' }, slides: { en: 'The slides', zh: '课件预览' }, taught: { en: 'Taught', zh: '上课记录' } },
   modelWritten: { en: 'Model-written', zh: 'AI 编写' },
   fromModel: { en: 'From a model-written lesson', zh: '改编自 AI 课例' },
   teach: { en: 'Teach', zh: '上课' },

@@ -56,10 +56,8 @@ export const resources = {
     lists: { review: { en: 'To review', zh: '待审核' }, taught: { en: 'Taught', zh: '已上课' }, unmarked: { en: 'Unmarked', zh: '待批改' } },
     empty: {
       review: { en: 'Nothing awaits review. Lessons that teachers submit come here.', zh: '没有待审核的课。老师提交后会显示在这里。' },
-      taught: { en: 'A lesson appears here when its teacher ends it in class.', zh: '老师在课堂上点“下课”后，记录会显示在这里。' },
       unmarked: { en: 'No recording is waiting to be marked.', zh: '没有等待批改的朗读录音。' }
     },
-    noReflection: { en: 'No reflection yet', zh: '还没有写教学反思' },
     since: { en: 'since {{day}}', zh: '最早 {{day}}' },
     recordings: { en: ['{{count}} recording', '{{count}} recordings'], zh: '{{count}} 条录音' }
   }

@@ -13,8 +13,8 @@ import { api } from '../../data/api'
 import { useAction } from '../../data/useAction'
 import { useServerData } from '../../data/useServerData'
 import { formatDayAndTime } from '../../i18n/format'
+import { Contents } from './Contents'
 import { CoursewareCard, FilesCard, PlanCard } from './ResourceCards'
-import { PlanView } from './PlanView'
 import { Sharing } from './Sharing'
 
 function hasSequel ({ draftedWith, book, plan }) {
@@ -76,7 +76,7 @@ export function LessonScreen ({ route: { params: { lessonId } }, navigation }) {
             {lesson.state !== 'catalog' && <Sharing lesson={lesson} />}
             {(lesson.canEdit || lesson.resources.some(resource => resource.isUpload)) && <FilesCard lesson={lesson} />}
           </Grid>
-          {lesson.plan && <PlanView plan={lesson.plan.document} slides={lesson.courseware.document.slides} />}
+          {lesson.courseware && <Contents lesson={lesson} />}
         </>
       )}
     </Screen>

@@ -1,8 +1,8 @@
 import { withToggled } from '@reading/rules/lessons/editing'
-import { withoutPrompts } from '@reading/rules/lessons/prompts'
 import { numberRuns } from '@reading/rules/lessons/references'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { slideLabel } from '../../activities'
 import { Button } from '../../components/Button'
 import { Checkbox } from '../../components/Choices'
 import { Sheet } from '../../components/Sheet'
@@ -13,12 +13,11 @@ export const placesOf = (ids, entries) => numberRuns(ids.map(id => entries.findI
 /** Chooses the slides that a stage uses. */
 export function SlideLinks ({ slides, slideIds, onChange, onClose }) {
   const { t } = useTranslation()
-  const gistOf = slide => slide.kind === 'page' ? t('plan.pages', { pages: slide.pageIndex + 1 }) : withoutPrompts(slide.word || slide.question || slide.title)
   const toggle = id => onChange(slides.map(slide => slide.id).filter(other => withToggled(slideIds, id).includes(other)))
   return (
     <Sheet title={t('plan.linkSlides')} onClose={onClose} footer={<Button title={t('common.done')} onPress={onClose} />}>
       <View>
-        {slides.map((slide, index) => <Checkbox key={slide.id} label={`${index + 1}. ${gistOf(slide)}`} value={slideIds.includes(slide.id)} onChange={() => toggle(slide.id)} />)}
+        {slides.map((slide, index) => <Checkbox key={slide.id} label={`${index + 1}. ${slideLabel(slide, t)}`} value={slideIds.includes(slide.id)} onChange={() => toggle(slide.id)} />)}
       </View>
     </Sheet>
   )

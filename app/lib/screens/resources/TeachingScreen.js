@@ -1,12 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Choices } from '../../components/Choices'
+import { TaughtLessons } from '../../components/classroom/TaughtLessons'
 import { LessonRow } from '../../components/lessons/LessonRow'
 import { List, ListRow } from '../../components/List'
 import { Loaded } from '../../components/Loaded'
 import { Screen } from '../../components/Screen'
 import { Tag } from '../../components/Tag'
-import { Text } from '../../components/Text'
 import { useServerList } from '../../data/useServerData'
 import { formatDay } from '../../i18n/format'
 
@@ -18,16 +18,10 @@ export function TeachingScreen ({ route: { params: { orgId } }, navigation }) {
   const [shown, setShown] = useState('review')
   const lists = {
     review: useServerList(`/lessons?orgId=${orgId}&state=submitted`),
-    taught: useServerList(`/orgs/${orgId}/teaching/taught`),
-    unmarked: useServerList(`/orgs/${orgId}/teaching/unmarked`)
+    unmarked: useServerList(`/orgs/${orgId}/unmarked`)
   }
   const rows = {
     review: lesson => <LessonRow key={lesson.id} lesson={lesson} />,
-    taught: ({ id, title, className, teacherName, taughtAt, reflection, assignmentId }) => (
-      <ListRow key={id} icon='chalkboard-teacher' tone='good' title={title} subtitle={joined(className, teacherName, formatDay(taughtAt))} onPress={assignmentId && (() => navigation.navigate('Assignment', { assignmentId }))}>
-        {reflection ? <Text>{reflection}</Text> : <Text variant='small' tone='accent'>{t('resources.teaching.noReflection')}</Text>}
-      </ListRow>
-    ),
     unmarked: ({ assignmentId, title, className, teacherName, count, oldestAt }) => (
       <ListRow
         key={assignmentId}
@@ -39,11 +33,13 @@ export function TeachingScreen ({ route: { params: { orgId } }, navigation }) {
       />
     )
   }
-  const options = Object.entries(lists).map(([value, { total }]) => ({ value, label: [t(`resources.teaching.lists.${value}`), total].filter(Boolean).join(' ') }))
+  const options = ['review', 'taught', 'unmarked'].map(value => ({ value, label: [t(`resources.teaching.lists.${value}`), lists[value]?.total].filter(Boolean).join(' ') }))
   return (
     <Screen title={t('resources.teaching.title')}>
       <Choices hideLabel label={t('resources.teaching.title')} options={options} value={shown} onChange={setShown} />
-      <Loaded source={lists[shown]} empty={{ icon: 'clipboard-check', text: t(`resources.teaching.empty.${shown}`) }}>{items => <List>{items.map(rows[shown])}</List>}</Loaded>
+      {shown === 'taught'
+        ? <TaughtLessons orgId={orgId} />
+        : <Loaded source={lists[shown]} empty={{ icon: 'clipboard-check', text: t(`resources.teaching.empty.${shown}`) }}>{items => <List>{items.map(rows[shown])}</List>}</Loaded>}
     </Screen>
   )
 }

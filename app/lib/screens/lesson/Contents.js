@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { slideLabel } from '../../activities'
+import { SlidePreview } from '../../activities/SlidePreview'
+import { Button } from '../../components/Button'
+import { Choices } from '../../components/Choices'
+import { TaughtLessons } from '../../components/classroom/TaughtLessons'
+import { Grid } from '../../components/layout'
+import { Tap } from '../../components/Tap'
+import { Text } from '../../components/Text'
+import { space } from '../../theme'
+import { PlanView } from './PlanView'
+
+const SLIDES_AT_ONCE = 12
+
+/** Every slide, small. Pressing one plays the courseware from there, with no class. */
+function Slides ({ lesson: { id: lessonId, bookId, courseware: { document: { slides } } } }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const [count, setCount] = useState(SLIDES_AT_ONCE)
+  return (
+    <>
+      <Grid minWidth={260}>
+        {slides.slice(0, count).map((slide, index) => (
+          <Tap key={slide.id} style={styles.slide} onPress={() => navigation.navigate('Player', { lessonId, rehearse: 'yes', slideId: slide.id })}>
+            <SlidePreview slide={slide} lessonId={lessonId} bookId={bookId} />
+            <Text variant='small' numberOfLines={1}>{index + 1}. {slideLabel(slide, t)}</Text>
+          </Tap>
+        ))}
+      </Grid>
+      {count < slides.length && <Button kind='plain' title={t('common.showMore')} onPress={() => setCount(count + SLIDES_AT_ONCE)} style={styles.more} />}
+    </>
+  )
+}
+
+/** A lesson's plan, slides and records of teaching, to read. */
+export function Contents ({ lesson }) {
+  const { t } = useTranslation()
+  const [part, setPart] = useState(lesson.plan ? 'plan' : 'slides')
+  const options = [...(lesson.plan ? ['plan'] : []), 'slides', 'taught'].map(value => ({ value, label: t(`lesson.parts.${value}`) }))
+  return (
+    <>
+      <Choices hideLabel label={t('lesson.title')} options={options} value={part} onChange={setPart} />
+      {part === 'plan' && <PlanView plan={lesson.plan.document} slides={lesson.courseware.document.slides} />}
+      {part === 'slides' && <Slides lesson={lesson} />}
+      {part === 'taught' && <TaughtLessons lessonId={lesson.id} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  slide: { gap: space.xs },
+  more: { alignSelf: 'center' }
+})
