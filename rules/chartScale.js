@@ -18,3 +18,11 @@ export function axisFor (low, high, leastStep) {
 export const abilityAxis = values => axisFor(Math.max(0, Math.min(...values) - 0.1), Math.max(...values) + 0.1, 0.1)
 
 export const wordsAxis = values => axisFor(0, Math.max(...values), 50)
+
+const TICK_UNITS = { en: [1000, 'k'], 'zh-Hans': [10_000, '万'] }
+
+/** A tick of a words axis, short enough for its margin even in the week that a long novel was finished. */
+export function formatWordsTick (words, locale) {
+  const [size, unit] = TICK_UNITS[locale]
+  return words < 10_000 ? String(words) : `${words / size}${unit}`
+}

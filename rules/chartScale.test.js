@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { abilityAxis, wordsAxis } from './chartScale.js'
+import { abilityAxis, formatWordsTick, wordsAxis } from './chartScale.js'
 
 test('an axis holds every value in a few ticks that print exactly', () => {
   const holds = (axisOf, digits) => values => {
@@ -17,4 +17,8 @@ test('an axis holds every value in a few ticks that print exactly', () => {
 
 test('a steady ability sits in the middle, and no words still give an axis', () => {
   assert.deepEqual([abilityAxis([5]).ticks, wordsAxis([0]).ticks], [[4.9, 5, 5.1], [0, 50, 100]])
+})
+
+test('a large tick is short in both languages', () => {
+  assert.deepEqual([[5000, 'en'], [150_000, 'en'], [15_000, 'zh-Hans']].map(tick => formatWordsTick(...tick)), ['5000', '150k', '1.5万'])
 })

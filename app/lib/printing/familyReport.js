@@ -9,7 +9,10 @@ import { homeAdvice, readAloudLine, summaryOf } from './reportWording'
 
 // The report is for families, so it is in Chinese whatever the teacher's language.
 
+// A longer comment takes the room of two books, and then a smaller type.
+const SHORT_COMMENT = 100
 const LONG_COMMENT = 180
+const BOOKS_BESIDE_COMMENT = 4
 
 const monthAndDay = day => `${Number(day.slice(5, 7))}月${Number(day.slice(8))}日`
 const fullDay = day => `${day.slice(0, 4)}年${monthAndDay(day)}`
@@ -23,7 +26,7 @@ const bookRow = ({ title, level, words, score, finishedAt }) => html`<tr>
   <td class="line">${title}</td><td>${formatLevel(level)}</td><td>${formatCount(words)}</td><td>${score === null ? DASH : `${score} 分`}</td>
   <td>${monthAndDay(dayOf(finishedAt, deployment.get().timeZone))}</td></tr>`
 
-const bookTable = ({ books, inRange }) => html`<section>
+const bookTable = (books, inRange) => html`<section>
   <h2>读完的书${inRange.books > books.length && books.length > 0 && html`<span class="soft">共 ${inRange.books} 本，这里是最近的 ${books.length} 本</span>`}</h2>
   ${books.length
     ? html`<table><tr><th class="title">书名</th><th>级别</th><th>词数</th><th>测验</th><th>读完日期</th></tr>${books.map(bookRow)}</table>`
@@ -37,7 +40,7 @@ const commentBox = comment => html`<section class="comment">
 </section>`
 
 function page ({ schoolName, className, from, to }, report) {
-  const { displayName, number, ability, inRange, weeks, homework } = report
+  const { displayName, number, ability, inRange, weeks, books, homework } = report
   const { levelMin, levelMax } = levelBand(ability)
   return html`<article class="sheet">
     <header>
@@ -58,7 +61,7 @@ function page ({ schoolName, className, from, to }, report) {
       <div><h2>能力值变化</h2>${abilityChart(weeks, ability)}</div>
       <div><h2>每周阅读词数</h2>${wordsChart(weeks)}</div>
     </section>
-    ${bookTable(report)}
+    ${bookTable(report.comment?.body.length > SHORT_COMMENT ? books.slice(0, BOOKS_BESIDE_COMMENT) : books, inRange)}
     ${commentBox(report.comment)}
     <section><h2>在家可以这样做</h2><ol>${homeAdvice(report).map(advice => html`<li>${advice}</li>`)}</ol></section>
     <footer>

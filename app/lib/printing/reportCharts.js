@@ -1,5 +1,5 @@
-import { abilityAxis, wordsAxis } from '@reading/rules/chartScale'
-import { formatAbility, formatCount } from '../i18n/format'
+import { abilityAxis, formatWordsTick, wordsAxis } from '@reading/rules/chartScale'
+import { formatAbility } from '../i18n/format'
 import { html } from './html'
 
 // A printed page runs no script, so its charts are plain SVG.
@@ -33,7 +33,7 @@ export function abilityChart (weeks, ability) {
     <text class="value" x="${x(weeks.length - 1)}" y="${y(ability) + (isFalling ? 15 : -8)}">${formatAbility(ability)}</text>`)
 }
 
-export const wordsChart = weeks => chart(weeks, wordsAxis(weeks.map(week => week.words)), formatCount, ({ x, y, slot }) => {
+export const wordsChart = weeks => chart(weeks, wordsAxis(weeks.map(week => week.words)), tick => formatWordsTick(tick, 'zh-Hans'), ({ x, y, slot }) => {
   const width = Math.min(34, slot * 0.66)
   const valuesFit = weeks.every(({ words }) => String(words).length * DIGIT_WIDTH < slot)
   return weeks.map(({ words }, index) => words > 0 && html`

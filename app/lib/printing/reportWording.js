@@ -15,7 +15,7 @@ export function summaryOf ({ inRange: { activeDays, books, growth }, weeks }) {
 }
 
 /** The teacher's latest running record of the pupil reading aloud. */
-export const readAloudLine = ({ readAloud }) => readAloud && `最近一次朗读经老师批改，准确率 ${readAloud.accuracy}%，每分钟读对 ${readAloud.wcpm} 个词。`
+export const readAloudLine = ({ readAloud }) => readAloud && `最近一次朗读经老师批改，正确率 ${readAloud.accuracy}%，每分钟读对 ${readAloud.wcpm} 个词。`
 
 /** The two suggestions that fit a pupil best. */
 export function homeAdvice ({ inRange: { activeDays, books, accuracy }, weeks, books: recentBooks, homework }) {

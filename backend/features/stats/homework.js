@@ -1,5 +1,5 @@
-import { submissionsFor } from '../assignments/submissions.js'
 import { groupedBy } from '../assignments/groupedBy.js'
+import { submissionsFor } from '../assignments/submissions.js'
 
 /**
  * A class's sent assignments, oldest first, and `submissionsOf(userId)` for them.

@@ -2,6 +2,7 @@ import { roundAbility } from '@reading/rules/ability'
 import { addDays, dayOf, mondayOf, streakOf, timeAt } from '@reading/rules/calendar'
 import { WEEKS_IN_RANGE } from '@reading/rules/progress'
 import { percentOf } from '@reading/rules/quiz'
+import { groupedBy } from '../assignments/groupedBy.js'
 import { summariesOf, toMinutes } from './summaries.js'
 
 const NOTHING = { words: 0, books: 0, seconds: 0, correct: 0, asked: 0 }
@@ -11,9 +12,7 @@ export const firstMondayOf = (range, today) => addDays(mondayOf(today), -7 * (WE
 
 /** Runs a query over some users' rows, and resolves to a function that gives one user's. */
 export async function rowsByUser (query, userIds) {
-  const byUser = new Map(userIds.map(id => [id, []]))
-  if (userIds.length) for (const row of await query.select('userId').where('userId', 'in', userIds).execute()) byUser.get(row.userId).push(row)
-  return id => byUser.get(id)
+  return groupedBy(userIds.length ? await query.select('userId').where('userId', 'in', userIds).execute() : [], 'userId')
 }
 
 function totalOf (rows) {
@@ -42,7 +41,7 @@ function weeksBetween (firstMonday, today, timeZone) {
 }
 
 /**
- * Each reader's Stats, in eight queries however many they are. The range limits `inRange`, `weeks` and
+ * Each reader's Stats, in the same few queries however many they are. The range limits `inRange`, `weeks` and
  * `abilityHistory`, and not the headline figures. "All" starts at the first active week of any of them.
  * @returns {Promise<Map<string, object>>}
  */

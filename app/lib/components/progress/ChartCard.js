@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../theme'
 import { Card, Column, Row } from '../layout'
+import { Spinner } from '../Loaded'
 import { Notice } from '../Notice'
 import { Text } from '../Text'
 
@@ -31,7 +32,7 @@ export function ChartCard ({ title, summary, labels, labelsAtEnds, children }) {
         ? <Notice text={t('stats.chartsMissing')} />
         : (
           <View accessible role='img' aria-label={`${title}: ${summary}`} onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}>
-            <View style={styles.plot}>{charts && width > 0 && children(charts, width)}</View>
+            <View inert style={styles.plot}>{charts && width > 0 ? children(charts, width) : <Spinner />}</View>
             <Row spread style={styles.labels}>
               {labels.map((label, index) => <Text key={index} variant='small' center style={[styles.label, !labelsAtEnds && styles.slot]}>{label}</Text>)}
             </Row>

@@ -1,7 +1,7 @@
-import { abilityAxis, wordsAxis } from '@reading/rules/chartScale'
+import { abilityAxis, formatWordsTick, wordsAxis } from '@reading/rules/chartScale'
+import i18next from 'i18next'
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart'
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart'
-import { formatCount } from '../../i18n/format'
 import { colors } from '../../theme'
 import { AXIS_WIDTH, PLOT_HEIGHT } from './ChartCard'
 
@@ -63,7 +63,7 @@ export function WordBars ({ weeks, width }) {
   const margin = { value: 0, barWidth: (slot - barWidth) / 2, spacing: 0 }
   return (
     <BarChart
-      {...frame(axis, formatCount, width)}
+      {...frame(axis, tick => formatWordsTick(tick, i18next.language), width)}
       data={[margin, ...weeks.map(week => ({ value: shareOf(axis, week.words) }))]}
       barWidth={barWidth}
       spacing={slot - barWidth}

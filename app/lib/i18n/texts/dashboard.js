@@ -1,11 +1,11 @@
 export const dashboard = {
-  title: { en: 'Progress: {{name}}', zh: '{{name}} · 学情' },
+  title: { en: '{{name}} · Dashboard', zh: '{{name}} · 学情' },
   empty: { en: 'There are no pupils here yet. Add a roster, or share the join code.', zh: '这里还没有学生。可以导入名单，或把邀请码发给学生。' },
   openClass: { en: 'Open the class', zh: '打开班级' },
   thisWeek: { en: 'This week', zh: '本周概况' },
   active: { en: 'Pupils reading', zh: '阅读人数' },
-  meanWords: { en: 'Words a pupil', zh: '人均词数' },
-  meanMinutes: { en: 'Minutes a pupil', zh: '人均分钟' },
+  meanWords: { en: 'Mean words', zh: '人均词数' },
+  meanMinutes: { en: 'Mean minutes', zh: '人均分钟' },
   meanAbility: { en: 'Mean ability', zh: '平均能力值' },
   needHelp: { en: 'Needs help ({{count}})', zh: '需要关注（{{count}} 人）' },
   allWell: { en: 'Nobody needs help just now.', zh: '目前没有需要特别关注的学生。' },
@@ -55,7 +55,5 @@ export const dashboard = {
   rushed: { en: 'Too fast', zh: '翻得过快' },
   score: { en: 'Quiz {{score}}', zh: '测验 {{score}} 分' },
   recordings: { en: 'Recordings', zh: '朗读录音' },
-  noRecordings: { en: 'No recording has been handed in or shared yet.', zh: '还没有提交或分享过录音。' },
-  recordingLine: { en: 'Page {{page}} · {{day}}', zh: '第 {{page}} 页 · {{day}}' },
-  mark: { en: 'Mark', zh: '去批改' }
+  noRecordings: { en: 'No recording has been handed in or shared yet.', zh: '还没有提交或分享过录音。' }
 }

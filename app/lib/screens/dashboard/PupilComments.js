@@ -1,4 +1,5 @@
 import { COMMENT_LENGTH } from '@reading/rules/progress'
+import { textLength } from '@reading/rules/text'
 import { useTranslation } from 'react-i18next'
 import { Button, IconButton } from '../../components/Button'
 import { ask } from '../../components/dialogs'
@@ -19,7 +20,7 @@ export function PupilComments ({ path }) {
   const comments = useServerList(path)
   const [draft, keepDraft] = useKeptValue(`draft:${path}`)
   const body = draft ?? ''
-  const length = [...body.trim()].length
+  const length = textLength(body)
   const sending = useAction(() => api.post(path, { body }), { onDone: () => keepDraft(null) })
   const removing = useAction(({ id }) => api.delete(`${path}/${id}`))
   async function remove (comment) {

@@ -1,19 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { isPass } from '@reading/rules/quiz'
 import { useTranslation } from 'react-i18next'
-import { Button } from '../../components/Button'
-import { Card, Column, Row, Section } from '../../components/layout'
+import { Card, Row, Section } from '../../components/layout'
 import { List, ListRow } from '../../components/List'
 import { Loaded } from '../../components/Loaded'
-import { RecordingFeedback } from '../../components/recordings/RecordingFeedback'
-import { RecordingPlayer } from '../../components/recordings/RecordingPlayer'
 import { LevelTag, Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
-import { withQuery } from '../../data/http'
 import { useServerList } from '../../data/useServerData'
 import { formatAbility, formatCount, formatDate, formatDay } from '../../i18n/format'
-
-const NothingYet = ({ text }) => <Card><Text tone='plain'>{text}</Text></Card>
 
 function describeTime (t, seconds) {
   if (seconds === null) return t('dashboard.untimed')
@@ -39,37 +33,7 @@ export function PupilBooks ({ path }) {
   return (
     <Section title={t('stats.books')}>
       <Loaded source={useServerList(path)}>
-        {books => books.length ? <List>{books.map(book => <FinishedBook key={book.bookId} book={book} />)}</List> : <NothingYet text={t('dashboard.noBooks')} />}
-      </Loaded>
-    </Section>
-  )
-}
-
-function Recording ({ recording }) {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
-  const { bookTitle, pageIndex, createdAt, assignmentId, markedAt, replacedAt } = recording
-  return (
-    <Card>
-      <Row>
-        <Column grow gap='xs'>
-          <Text variant='strong'>{bookTitle}</Text>
-          <Text variant='small'>{t('dashboard.recordingLine', { page: pageIndex + 1, day: formatDay(createdAt) })}</Text>
-        </Column>
-        {assignmentId && !markedAt && !replacedAt && <Button small kind='plain' title={t('dashboard.mark')} onPress={() => navigation.navigate('Marking', { assignmentId })} />}
-      </Row>
-      <RecordingPlayer recording={recording} />
-      <RecordingFeedback recording={recording} />
-    </Card>
-  )
-}
-
-export function PupilRecordings ({ userId }) {
-  const { t } = useTranslation()
-  return (
-    <Section title={t('dashboard.recordings')}>
-      <Loaded source={useServerList(withQuery('/recordings', { userId }))}>
-        {recordings => recordings.length ? recordings.map(recording => <Recording key={recording.id} recording={recording} />) : <NothingYet text={t('dashboard.noRecordings')} />}
+        {books => books.length ? <List>{books.map(book => <FinishedBook key={book.bookId} book={book} />)}</List> : <Card><Text tone='plain'>{t('dashboard.noBooks')}</Text></Card>}
       </Loaded>
     </Section>
   )
