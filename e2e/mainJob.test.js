@@ -39,6 +39,7 @@ test('the main job on real books: find, read, listen, quiz, and ability moves by
   const { level } = imported.find(({ file }) => file.endsWith('article.txt'))
 
   const device = await openDevice(await sharedBrowser(), url, { initScript: pretendVoice })
+  t.after(device.close)
   await signUpPupil(device, 'mia@example.test')
   await device.press('Skip, and start at my grade')
   await device.testId('book').waitFor()
@@ -72,5 +73,4 @@ test('the main job on real books: find, read, listen, quiz, and ability moves by
   await device.goTo('')
   await device.sees(expected.toFixed(2))
   assert.ok(expected > 5.1)
-  await device.close()
 })

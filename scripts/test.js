@@ -10,7 +10,7 @@ const testsIn = (...folders) => folders.flatMap(folder => readdirSync(join(ROOT,
   .map(path => join(folder, path)))
 
 const nodeTest = (files, { env, concurrency = availableParallelism() } = {}) =>
-  succeeds(process.execPath, ['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...files], { env })
+  succeeds(process.execPath, ['--test', '--test-reporter=spec', '--test-timeout=600000', `--test-concurrency=${concurrency}`, ...files], { env })
 
 const inApp = args => succeeds('npx', args, { cwd: join(ROOT, 'app'), env: EXPO_ENV })
 
