@@ -9,7 +9,7 @@ import { ApiError, withQuery } from './http'
 import { bookFilePath, keepMedia } from './media'
 import { positionIn } from './progress'
 import { queryClient } from './queryClient'
-import { useUser } from './session'
+import { currentUser, useUser } from './session'
 import { fetchAndKeep } from './useServerData'
 
 const OPENING_PAGES = 3
@@ -45,18 +45,31 @@ export async function keepBook (userId, book) {
   }
 }
 
-/** One round trip brings the saved position and its page. Without an answer, the device's copy opens. */
+const giveUpAfter = ms => new Promise((_resolve, reject) => setTimeout(reject, ms, new ApiError(0)))
+
+/** One round trip brings the saved position and its page. Without a prompt answer, the device's copy opens. */
 async function openBook (userId, book) {
+  const asking = callAs(userId, 'GET', withQuery(`/books/${book.id}/pages`, { count: OPENING_PAGES }))
+  asking.catch(() => {}) // A failure is handled below, once the copy has been read.
   const copy = await readJson(userId, `/books/${book.id}/text`)
   const pages = copy?.version === book.version ? copy.pages : undefined
   try {
-    const opening = await callAs(userId, 'GET', withQuery(`/books/${book.id}/pages`, { count: OPENING_PAGES }), { timeoutMs: pages && PATIENCE_WITH_A_COPY_MS })
+    const opening = await (pages ? Promise.race([asking, giveUpAfter(PATIENCE_WITH_A_COPY_MS)]) : asking)
     return { position: await positionIn(userId, book.id, opening.shelf), pages, opening }
   } catch (error) {
     if (!error.isPassing || !pages) throw error
     if (!await mayOpenOffline(userId, book)) throw new ApiError(403, { code: 'locked' })
     return { position: await positionIn(userId, book.id, book.shelf), pages }
   }
+}
+
+// It is never reused: another device may have moved on since.
+const openingQuery = (userId, book) => ({ queryKey: ['openBook', userId, book?.id, book?.version], queryFn: () => openBook(userId, book), staleTime: Infinity, gcTime: 0 })
+
+/** Asks for a book's page, and then calls `show`, so that the answer travels while the screen is drawn. */
+export function startOpening (book, show) {
+  queryClient.prefetchQuery(openingQuery(currentUser.get().id, book))
+  setTimeout(show)
 }
 
 /**
@@ -66,13 +79,7 @@ async function openBook (userId, book) {
 export function useOpenBook (bookSource) {
   const userId = useUser()?.id
   const book = bookSource.data
-  const opened = useQuery({
-    queryKey: ['openBook', userId, book?.id, book?.version],
-    queryFn: () => openBook(userId, book),
-    enabled: Boolean(book),
-    staleTime: Infinity,
-    gcTime: 0
-  })
+  const opened = useQuery({ ...openingQuery(userId, book), enabled: Boolean(book) })
   const isOpen = opened.isSuccess
   const text = useQuery({ ...partQuery(userId, book ?? {}, 'text'), enabled: query => isOpen && query.state.errorUpdateCount > 0 })
   useEffect(() => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Row } from '../../components/layout'
 import { Notice } from '../../components/Notice'
+import { startOpening } from '../../data/books'
 
 /** Read, Listen and Quiz, or the lock. */
 export function BookButtons ({ book }) {
@@ -24,7 +25,7 @@ export function BookButtons ({ book }) {
         {hasText && <Button grow kind='plain' icon='headphones' title={t('book.listen')} onPress={open('Listen')} />}
         {book.quiz && <Button grow kind={hasText ? 'plain' : 'main'} icon='star' title={t('book.quiz')} onPress={open('Quiz')} />}
       </Row>
-      {hasText && <Button icon='book-open' title={t('book.read')} onPress={open('Reader')} />}
+      {hasText && <Button icon='book-open' title={t('book.read')} onPress={() => startOpening(book, open('Reader'))} />}
     </>
   )
 }
