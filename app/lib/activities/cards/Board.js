@@ -17,7 +17,7 @@ export function Board ({ size, isBeside, slotsShare = 1, children, ...play }) {
   return (
     <Frame>
       <Fit>
-        <Stack row={isRow} center={isRow} gap={isRow ? 56 : 44} style={styles.board}>
+        <Stack row={isRow} center={isRow} gap={isRow ? 56 : 32} style={styles.board}>
           <Stack gap={18} style={isRow && { flex: slotsShare }}>{children}</Stack>
           <Bank {...play} size={size} isRow={!isRow && hasShortCards(play.slide)} style={isRow && styles.beside} />
         </Stack>

@@ -1,6 +1,9 @@
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
+import { isUnwritten } from '@reading/rules/lessons/prompts'
+import { textsIn } from '@reading/rules/lessons/texts'
 import { useTranslation } from 'react-i18next'
 import { Button, IconButton } from '../../components/Button'
+import { ask } from '../../components/dialogs'
 import { Labelled } from '../../components/Field'
 import { Column, Row } from '../../components/layout'
 import { PromptField } from '../../components/lessons/PromptField'
@@ -17,16 +20,21 @@ export function Rows ({ name, hint, rows, blank, most = LESSON_LIMITS.cards, onC
   const indexes = [...rows.keys()]
   const arrange = order => onChange(order.map(index => rows[index] ?? blank), order)
   const swapWithLast = index => indexes.map(other => other === index ? index - 1 : other === index - 1 ? index : other)
+  async function remove (index) {
+    const text = textsIn(rows[index]).filter(part => !isUnwritten(part)).join(' ')
+    if (text && !await ask({ title: t('slides.removeRow', { name: `${label} ${index + 1}` }), text, action: t('common.delete'), danger: true })) return
+    arrange(indexes.filter(other => other !== index))
+  }
   return (
     <Labelled label={label} hint={hint}>
-      <Column gap='s'>
+      <Column gap={typeof blank === 'object' ? 'l' : 's'}>
         {rows.map((row, index) => {
           const rowName = `${label} ${index + 1}`
           return (
             <Row key={index} top gap='xs'>
               <Column grow gap='xs'>{children(row, next => onChange(rows.map((old, at) => at === index ? next : old), indexes), rowName, index)}</Column>
               <IconButton icon='arrow-up' color={colors.softInk} label={t('slides.moveRow', { name: rowName })} disabled={index === 0} onPress={() => arrange(swapWithLast(index))} />
-              <IconButton icon='times' color={colors.softInk} label={t('slides.removeRow', { name: rowName })} onPress={() => arrange(indexes.filter(other => other !== index))} />
+              <IconButton icon='times' color={colors.softInk} label={t('slides.removeRow', { name: rowName })} onPress={() => remove(index)} />
             </Row>
           )
         })}

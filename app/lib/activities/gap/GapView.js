@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native'
 import { stageColors } from '../../theme'
 import { Board } from '../cards/Board'
 import { Slot } from '../cards/pieces'
-import { Badge, Stack } from '../stage/parts'
+import { Badge, Stack, Tile } from '../stage/parts'
 import { StageText } from '../stage/StageText'
 
 const SIZE = 56
 
-// The words wrap one by one, so that the gap can be a button in their midst. A prompt stays in one piece.
-const Words = ({ text }) => (text.match(/\[\[.*?\]\]|\S+/g) ?? []).map((word, index) => <StageText key={index} text={word} size={SIZE} style={styles.word} />)
+// The words wrap one by one, so that the gap can be a button in their midst. A prompt stays in one piece, and a slash ends a line of verse.
+const Words = ({ text }) => (text.replace(/\n/g, ' / ').match(/\[\[.*?\]\]|\S+/g) ?? []).map((word, index) => <StageText key={index} text={word} size={SIZE} style={styles.word} />)
 
 function Sentence ({ sentence: { before, after }, slot, ...play }) {
   const opening = /[^\s\]]*$/.exec(before)[0]
@@ -29,10 +29,10 @@ function Sentence ({ sentence: { before, after }, slot, ...play }) {
 export const GapView = play => (
   <Board {...play} size={SIZE}>
     {play.slide.sentences.map((sentence, slot) => (
-      <Stack key={slot} row center>
+      <Tile key={slot} pad={14}>
         <Badge text={slot + 1} color={stageColors.accentSoft} size={60} />
         <Sentence {...play} sentence={sentence} slot={slot} />
-      </Stack>
+      </Tile>
     ))}
   </Board>
 )

@@ -5,7 +5,7 @@ import { Frame } from '../stage/Frame'
 import { NumberedList } from '../stage/NumberedList'
 import { Badge, Stack } from '../stage/parts'
 import { StageText } from '../stage/StageText'
-import { requirementsOf } from './requirements'
+import { lessonRequirements } from './requirements'
 
 export function HomeworkView ({ slide }) {
   const { t } = useTranslation()
@@ -15,7 +15,7 @@ export function HomeworkView ({ slide }) {
         <Stack gap={40}>
           <NumberedList lines={slide.tasks} size={56} />
           <Stack row wrap gap={44}>
-            {requirementsOf(slide, t).map(({ icon, text }) => (
+            {lessonRequirements(slide, t).map(({ icon, text }) => (
               <Stack key={icon} row center gap={14}>
                 <Badge icon={icon} size={60} color={stageColors.accentSoft} />
                 <StageText size={38} color={stageColors.softInk}>{text}</StageText>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { stageColors } from '../../theme'
 import { Board } from '../cards/Board'
 import { Slot } from '../cards/pieces'
@@ -10,7 +10,10 @@ export const MatchView = play => (
     {play.slide.pairs.map(({ left }, slot) => (
       <Stack key={slot} row center gap={16}>
         <Badge text={slot + 1} color={stageColors.accentSoft} size={56} />
-        <StageText text={left} size={52} style={styles.left} />
+        <Stack row center gap={16} style={styles.left}>
+          <StageText text={left} size={52} style={styles.words} />
+          <View style={styles.leader} />
+        </Stack>
         <Slot {...play} slot={slot} size={52} />
       </Stack>
     ))}
@@ -18,5 +21,7 @@ export const MatchView = play => (
 )
 
 const styles = StyleSheet.create({
-  left: { width: '42%' }
+  left: { width: '42%' },
+  words: { flexShrink: 1 },
+  leader: { flex: 1, height: 2, backgroundColor: stageColors.line }
 })

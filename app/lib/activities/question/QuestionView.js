@@ -8,8 +8,8 @@ import { StageText } from '../stage/StageText'
 export const QuestionView = ({ slide, state, onChange }) => (
   <Frame>
     <BesidePicture picture={slide.picture} share={0.65}>
-      <Stack gap={48}>
-        <Paragraphs text={slide.question} size={slide.picture ? 68 : 80} center={!slide.picture} />
+      <Stack gap={32}>
+        <Paragraphs text={slide.question} size={slide.picture ? 64 : 76} center={!slide.picture} />
         {Boolean(slide.answer) && <Covered isShown={state.isShown} onChange={isShown => onChange({ isShown })}><StageText center text={slide.answer} size={60} /></Covered>}
       </Stack>
     </BesidePicture>

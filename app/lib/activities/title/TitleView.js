@@ -8,7 +8,7 @@ import { StageText } from '../stage/StageText'
 
 const DISCS = [
   { size: 760, left: -260, bottom: -300, color: bandColors.yellow },
-  { size: 300, right: -110, top: -130, color: bandColors.blue },
+  { size: 260, right: -110, top: -140, color: bandColors.blue },
   { size: 150, right: -50, bottom: 40, color: bandColors.green }
 ]
 

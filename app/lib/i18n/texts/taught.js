@@ -8,12 +8,6 @@ export const taught = {
   hasReflection: { en: 'Reflection written', zh: '已写反思' },
   noReflection: { en: 'No reflection yet', zh: '还没写反思' },
   dueAt: { en: 'Due {{time}}', zh: '截止时间：{{time}}' },
-  due: {
-    tonight: { en: 'Tonight', zh: '今晚' },
-    tomorrow: { en: 'Tomorrow', zh: '明晚' },
-    sunday: { en: 'Sunday', zh: '周日' },
-    inAWeek: { en: 'In a week', zh: '一周后' }
-  },
   setHomework: { en: 'Set this homework', zh: '一键布置作业' },
   otherHomework: { en: 'Set different homework', zh: '另外布置作业' },
   noHomework: { en: 'This lesson asks for no reading, quiz or recording in the app.', zh: '这节课没有需要在应用里完成的阅读、测验或录音。' },

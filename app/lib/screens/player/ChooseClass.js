@@ -5,11 +5,9 @@ import { Button } from '../../components/Button'
 import { List, ListRow } from '../../components/List'
 import { Screen } from '../../components/Screen'
 import { Tag } from '../../components/Tag'
+import { useTaughtClasses } from '../../data/taughtClasses'
 import { useKeptValue } from '../../data/useKeptValue'
-import { useServerList } from '../../data/useServerData'
 import { sittingKey } from './sitting'
-
-const isTaught = org => org.isStaff && org.type !== 'school'
 
 function ClassRow ({ org, lessonId, onPress }) {
   const { t } = useTranslation()
@@ -22,8 +20,8 @@ function ClassRow ({ org, lessonId, onPress }) {
 export function ChooseClass ({ lessonId }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const orgs = useServerList('/orgs')
-  const classes = orgs.data?.filter(isTaught)
+  const orgs = useTaughtClasses()
+  const classes = orgs.data
   const isObvious = orgs.isFresh && !orgs.loadMore && classes.length <= 1
   const onlyId = classes?.[0]?.id
   useEffect(() => {

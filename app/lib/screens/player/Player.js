@@ -69,11 +69,11 @@ export function Player ({ material, sitting, onChange }) {
   return (
     <SafeAreaView style={styles.player}>
       <StatusBar hidden />
-      <View aria-hidden={Boolean(panel)} style={styles.fill}>
+      <View aria-hidden={Boolean(panel)} inert={Boolean(panel)} style={styles.fill}>
+        {sitting.timer && <Timer timer={sitting.timer} onChange={timer => onChange({ ...sitting, timer })} />}
         <View onLayout={measure} style={styles.fill}>
           {box && <Slide key={slide.id} {...played} box={box} />}
           {box && <Ink box={box} strokes={strokes} color={pen} onChange={next => changePlay({ strokes: next })} />}
-          {sitting.timer && <Timer timer={sitting.timer} onChange={timer => onChange({ ...sitting, timer })} />}
         </View>
         <Toolbar
           place={{ index, count: slides.length }}
@@ -85,7 +85,7 @@ export function Player ({ material, sitting, onChange }) {
           onNext={step(1)}
         >
           {pen && <PenTools color={pen} strokes={strokes} onColor={setPen} onChange={next => changePlay({ strokes: next })} />}
-          {!pen && Controls && <StageButton icon='redo-alt' label={t('player.reset')} disabled={!play.state} onPress={() => changePlay({ state: null })} />}
+          {!pen && play.state && <StageButton icon='redo-alt' label={t('player.reset')} onPress={() => changePlay({ state: null })} />}
           {!pen && Controls && <Controls key={slide.id} {...played} />}
         </Toolbar>
       </View>

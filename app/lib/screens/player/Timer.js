@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { StageButton, useButtonSize } from '../../activities/stage/StageButton'
 import { formatDuration } from '../../i18n/format'
-import { radius, shadow, stageColors } from '../../theme'
+import { space, stageColors } from '../../theme'
 import { Panel, PanelRow, PanelText } from './Panel'
 
 // A timer is `{ endsAt }` while it runs, so that a reload loses no time, and `{ leftMs }` while it is paused.
@@ -29,7 +29,7 @@ export function TimerChoice ({ sitting, onChange, onClose }) {
   )
 }
 
-/** The countdown, in the slide's corner. It stays while the slides turn. */
+/** The countdown, above the slide so that it covers none of it. It stays while the slides turn. */
 export function Timer ({ timer, onChange }) {
   const { t } = useTranslation()
   const size = useButtonSize()
@@ -42,7 +42,7 @@ export function Timer ({ timer, onChange }) {
   const isPaused = 'leftMs' in timer
   const setLeft = (ms, staysPaused) => onChange(staysPaused ? { leftMs: ms } : running(ms))
   return (
-    <View style={[styles.timer, seconds === 0 && styles.over, { margin: size * 0.2, padding: size * 0.12, paddingLeft: size * 0.45 }]}>
+    <View style={[styles.timer, seconds === 0 && styles.over, { gap: size * 0.1, minHeight: size * 1.2 }]}>
       <PanelText role={seconds ? 'timer' : 'alert'} size={seconds ? 0.95 : 0.7} style={styles.digits}>{seconds ? formatDuration(seconds) : t('player.timeUp')}</PanelText>
       {seconds > 0 && <StageButton kind='quiet' icon={isPaused ? 'play' : 'pause'} label={t(isPaused ? 'player.resumeTimer' : 'player.pauseTimer')} onPress={() => setLeft(leftOf(timer), !isPaused)} />}
       <StageButton kind='quiet' icon='plus' label={t('player.addMinute')} onPress={() => setLeft(leftOf(timer) + MINUTE_MS, isPaused)} />
@@ -52,7 +52,7 @@ export function Timer ({ timer, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  timer: { position: 'absolute', top: 0, right: 0, flexDirection: 'row', alignItems: 'center', borderRadius: radius.round, borderWidth: 3, borderColor: stageColors.accent, backgroundColor: stageColors.card, ...shadow },
+  timer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', borderBottomWidth: 4, borderColor: stageColors.accent, backgroundColor: stageColors.accentSoft },
   over: { borderColor: stageColors.badInk, backgroundColor: stageColors.badSoft },
-  digits: { fontWeight: '800', fontVariant: ['tabular-nums'], marginRight: 8 }
+  digits: { fontWeight: '800', fontVariant: ['tabular-nums'], marginRight: space.l }
 })

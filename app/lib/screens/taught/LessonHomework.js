@@ -3,7 +3,7 @@ import { quickDueTimes } from '@reading/rules/assignments'
 import { withoutPrompts } from '@reading/rules/lessons/prompts'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { requirementsOf } from '../../activities/homework/requirements'
+import { lessonRequirements } from '../../activities/homework/requirements'
 import { Button } from '../../components/Button'
 import { Choices } from '../../components/Choices'
 import { Card, Row } from '../../components/layout'
@@ -21,7 +21,7 @@ function SetInOneTap ({ taught }) {
   const [times] = useState(() => quickDueTimes(now().toISOString(), deployment.get().timeZone))
   const [dueAt, setDueAt] = useState(times.find(({ name }) => name === 'tomorrow').time)
   const setting = useAction(() => setHomework(taught, { dueAt }))
-  const options = times.map(({ name, time }) => ({ value: time, label: t(`taught.due.${name}`) }))
+  const options = times.map(({ name, time }) => ({ value: time, label: t(`assignments.editor.quick.${name}`) }))
   return (
     <>
       <Choices label={t('taught.dueAt', { time: formatDayAndTime(dueAt) })} options={options} value={dueAt} onChange={setDueAt} />
@@ -36,7 +36,7 @@ export function LessonHomework ({ taught, write }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { homework, assignmentId, orgId, bookId } = taught
-  const requirements = homework && bookId ? requirementsOf(homework, t) : []
+  const requirements = homework && bookId ? lessonRequirements(homework, t) : []
   const isWaiting = Boolean(write) && !write.refusal
   const isOpen = !assignmentId && !isWaiting
   return (
