@@ -10,11 +10,18 @@ const leaveFullScreen = () => document.fullscreenElement && document.exitFullscr
 
 export const toggleFullScreen = () => document.fullscreenElement ? leaveFullScreen() : fillScreen()
 
+// A tapped button would keep the focus, and the clicker's next key would draw a ring round it.
+const releaseButton = event => event.detail > 0 && document.activeElement?.matches('button') && document.activeElement.blur()
+
 /** Fills the screen for as long as the component is shown. */
 export function useFullScreen () {
   useEffect(() => {
     if (navigator.userActivation?.isActive) fillScreen()
-    return () => { leaveFullScreen() }
+    window.addEventListener('click', releaseButton, true)
+    return () => {
+      window.removeEventListener('click', releaseButton, true)
+      leaveFullScreen()
+    }
   }, [])
 }
 

@@ -4,7 +4,8 @@ import { StageContext } from './context'
 import { useBox } from './useBox'
 
 const SHRINK = 0.95
-const SMALLEST = 0.3
+// In points. Below this even a phone in the hand is hard to read.
+const SMALLEST_UNIT = 0.24
 
 /**
  * Fills the space that is left, and shrinks its content's unit until the content fits. What is still too long scrolls.
@@ -23,7 +24,7 @@ export function Fit ({ basis, grow = 1, children }) {
   // Runs before the paint, so the class sees only the final size.
   // eslint-disable-next-line react-hooks/exhaustive-deps
   useLayoutEffect(() => {
-    if (scale > SMALLEST && content.current.offsetHeight > frame.current.offsetHeight) setFit({ causes, scale: scale * SHRINK })
+    if (scale * stage.unit > SMALLEST_UNIT && content.current.offsetHeight > frame.current.offsetHeight) setFit({ causes, scale: scale * SHRINK })
   })
 
   return (
