@@ -128,7 +128,7 @@ browserTest('Silent upload: WebM and M4A both show 0:07 and play, and a sitting 
   const files = ['seven.webm', 'seven.m4a', 'seven-fragmented.m4a']
   for (const [index, pupil] of pupils.entries()) await sendRecording(pupil, { bookId: book.id, assignmentId: assignment.id, bytes: TONES[files[index]] })
   const desk = await openMarking('desktop')
-  const [, second] = await queue()
+  const [first, second] = await queue()
   await desk.sees('0:00 / 0:07')
   await desk.untilKept(second.fileUrl)
   await pressKeys(desk, '=', 'Space')
@@ -160,6 +160,9 @@ browserTest('Silent upload: WebM and M4A both show 0:07 and play, and a sitting 
     [null, null, null],
     [90, { accuracy: 2, fluency: 2, expression: 3 }, 'Nearly there']
   ])
+
+  await desk.restart(`assignments/${assignment.id}/marking?recordingId=${first.id}`)
+  await desk.role('heading', 'Ann').waitFor()
 })
 
 browserTest('on a phone, a teacher saves a comment and marks with it while offline', async site => {

@@ -1,8 +1,7 @@
-import { bookFilePath, mediaUri } from '../data/media'
 import { openSound } from '../device/audio'
 
-/** Plays a book's narration as one timeline across its tracks. See useNarrator for the interface. */
-export function createRecordedNarrator ({ userId, bookId, tracks, onPosition, onEnd, onError }) {
+/** Plays sound files as one timeline. `findUri(track)` gives a track's local address. See useNarrator for the interface. */
+export function createRecordedNarrator ({ tracks, findUri, onPosition, onEnd, onError }) {
   const startOf = trackIndex => tracks.slice(0, trackIndex).reduce((sum, track) => sum + track.durationSec, 0)
   let loaded
   let rate = 1
@@ -21,7 +20,7 @@ export function createRecordedNarrator ({ userId, bookId, tracks, onPosition, on
         else onEnd()
       }
     }
-    loaded = { trackIndex, sound: mediaUri(userId, bookFilePath(bookId, tracks[trackIndex].file)).then(uri => openSound(uri, listeners)) }
+    loaded = { trackIndex, sound: findUri(tracks[trackIndex]).then(uri => openSound(uri, listeners)) }
     return loaded.sound
   }
 

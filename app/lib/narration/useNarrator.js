@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { bookFilePath, mediaUri } from '../data/media'
 import { useUser } from '../data/session'
 import { createRecordedNarrator } from './recordedNarrator'
 import { estimatedTimeline, recordedTimeline } from './timeline'
@@ -37,7 +38,7 @@ export function useNarrator ({ book, narration, pages, onPosition, onEnd, onTrou
     if (!timeline) return
     const listeners = { onPosition: seconds => reportPosition(seconds), onEnd: () => reportEnd(), onError: trouble => reportTrouble(trouble) }
     const made = narration
-      ? createRecordedNarrator({ userId, bookId: book.id, tracks: narration.tracks, ...listeners })
+      ? createRecordedNarrator({ tracks: narration.tracks, findUri: ({ file }) => mediaUri(userId, bookFilePath(book.id, file)), ...listeners })
       : createVoiceNarrator({ pages: spokenPages, timeline, ...listeners })
     narrator.current = made
     return () => {

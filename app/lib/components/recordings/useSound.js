@@ -1,55 +1,31 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useMemo, useState } from 'react'
-import { openSound } from '../../device/audio'
+import { createRecordedNarrator } from '../../narration/recordedNarrator'
 
 let pauseTheLast
 
 function createPlayback (findUri, report) {
-  let opening
-  let rate = 1
-  let isWanted = false
-  const withSound = act => opening?.then(act, () => {})
-  const listeners = {
+  const player = createRecordedNarrator({
+    tracks: [{}],
+    findUri,
     onPosition: seconds => report({ seconds }),
-    onEnd: () => report({ isPlaying: false, seconds: 0 })
-  }
+    onEnd: () => report({ isPlaying: false, seconds: 0 }),
+    onError: () => report({ isPlaying: false, hasFailed: true })
+  })
 
   function pause () {
-    isWanted = false
     report({ isPlaying: false })
-    withSound(sound => sound.pause())
+    player.pause()
   }
 
-  async function play (seconds) {
+  function play (seconds) {
     if (pauseTheLast !== pause) pauseTheLast?.()
     pauseTheLast = pause
-    isWanted = true
     report({ isPlaying: true, hasFailed: false, seconds })
-    try {
-      const sound = await (opening ??= findUri().then(uri => openSound(uri, listeners)))
-      if (!isWanted) return
-      sound.setRate(rate)
-      await sound.playFrom(seconds)
-      if (!isWanted) sound.pause()
-    } catch {
-      opening = undefined
-      report({ isPlaying: false, hasFailed: true })
-    }
+    player.play(seconds)
   }
 
-  return {
-    play,
-    pause,
-    setRate (next) {
-      rate = next
-      withSound(sound => sound.setRate(next))
-    },
-    close () {
-      pause()
-      withSound(sound => sound.close())
-      opening = undefined
-    }
-  }
+  return { ...player, play, pause }
 }
 
 /**

@@ -7,14 +7,14 @@ import { Sitting } from './Sitting'
 
 export function MarkingScreen ({ route }) {
   const { t } = useTranslation()
-  const { assignmentId } = route.params
+  const { assignmentId, recordingId } = route.params
   const queue = useServerList(`/assignments/${assignmentId}/recordings`)
   const kept = useKeptValue(`marking/${assignmentId}`)
   // The counts and the next recording to mark need the whole queue.
   const loadMore = !queue.error && !queue.isLoadingMore && queue.loadMore
   useEffect(() => { if (loadMore) loadMore() }, [loadMore])
 
-  if (queue.data?.length && kept[0] !== undefined) return <Sitting recordings={queue.data} kept={kept} />
+  if (queue.data?.length && kept[0] !== undefined) return <Sitting recordings={queue.data} kept={kept} startId={recordingId} />
   const empty = { icon: 'microphone', title: t('marking.emptyTitle'), text: t('marking.emptyText') }
   return <Screen title={t('marking.title')} source={queue} empty={empty}>{() => null}</Screen>
 }

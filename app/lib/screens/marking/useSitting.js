@@ -12,8 +12,9 @@ const nextWaiting = (items, index) => [...items.slice(index + 1), ...items.slice
 /**
  * One sitting over an assignment's queue. Marks are queued writes, so the next recording never waits for the network.
  * @param {[{ currentId, drafts }, function]} kept where the teacher stopped, and their unsaved marks by recording
+ * @param {string} [startId] a recording to open first
  */
-export function useSitting (recordings, [kept, keep]) {
+export function useSitting (recordings, [kept, keep], startId) {
   const { currentId, drafts = {} } = kept ?? {}
   const writes = useUnsentWrites()
   // Covers the moment between a mark leaving the write queue and the list reloading.
@@ -26,7 +27,7 @@ export function useSitting (recordings, [kept, keep]) {
     const pending = write ? !write.refusal && write.body : saved[recording.id]
     return { ...recording, mark: pending || storedMarkOf(recording), unsaved: drafts[recording.id] ?? (write?.refusal && write.body) }
   })
-  const current = items.find(({ id }) => id === currentId) ?? nextWaiting(items, -1)
+  const current = items.find(({ id }) => id === ((!hasMoved && startId) || currentId)) ?? nextWaiting(items, -1)
   const index = items.indexOf(current)
 
   // Pinned, so that a recording which arrives meanwhile does not take its place.
