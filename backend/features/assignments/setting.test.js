@@ -102,9 +102,12 @@ test("at each pupil's level: an unread, open book with a quiz in their band, els
 })
 
 test('a pupil whom no book suits is named, and not silently left out', async t => {
-  const { post } = await classFor(t, [1, 5])
+  const { teacher, pupil, org, book, post, set, addUser } = await classFor(t, [1, 5])
   const { status, body } = await post({ byLevel: true, needsRead: true })
   assert.deepEqual([status, body.message], [400, 'No unread book suits Pupil 1. Choose one for them.'])
+  const { id } = await set({ byLevel: true, needsRead: true, pupilBooks: { [pupil.user.id]: [book.id] } })
+  await (await addUser({ grade: 1, displayName: 'Newcomer' })).post('/orgs/join', { code: org.joinCode })
+  assert.deepEqual((await teacher.get(`/assignments/${id}`)).body.namesWithoutBook, ['Newcomer'])
 })
 
 test("the book offers the pinned quiz, whose first attempt meets the score though only the book's first moves ability", async t => {

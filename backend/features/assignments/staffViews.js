@@ -41,9 +41,11 @@ export async function listInHand (context, user, page) {
 /** An assignment with its books and its grid, in the order of the class list. */
 export async function detailOf (context, user, org, assignment) {
   const submissionOf = groupedBy(await submissionsOf(context, assignment), 'userId')
-  const submissions = (await pupilsOf(context, org.id)).flatMap(({ id, number }) => submissionOf(id).map(submission => ({ ...submission, number })))
+  const pupils = await pupilsOf(context, org.id)
+  const leftOut = pupils.filter(({ id, joinedAt }) => assignment.wholeClass && assignment.byLevel && joinedAt < assignment.dueAt && !submissionOf(id).length)
+  const submissions = pupils.flatMap(({ id, number }) => submissionOf(id).map(submission => ({ ...submission, number })))
   const bookIds = [...new Set([...assignment.bookIds, ...submissions.flatMap(submission => submission.bookIds)])]
-  return { ...assignment, orgName: org.name, submissions, books: await booksWithIds(context, user.id, bookIds) }
+  return { ...assignment, orgName: org.name, submissions, namesWithoutBook: leftOut.map(pupil => pupil.displayName), books: await booksWithIds(context, user.id, bookIds) }
 }
 
 /** What the editor needs to know of these classes' pupils: ability, what they may open and have read, and a book at their level. */

@@ -97,6 +97,7 @@ export const assignments = {
     all: { en: 'All', zh: '全部' },
     show: { en: 'Show', zh: '筛选' },
     nobody: { en: 'Nobody has this homework. Pupils who join before the deadline will get it.', zh: '还没有学生收到这份作业。截止前加入的学生会自动收到。' },
+    withoutBook: { en: 'Joined later, and no book suited them: {{names}}', zh: '这些学生是后来加入的，还没有配到合适的书：{{names}}' },
     pupil: { en: 'Pupil', zh: '学生' },
     status: { en: 'Status', zh: '状态' },
     book: { en: 'Book', zh: '图书' },

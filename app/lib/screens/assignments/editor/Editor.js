@@ -46,7 +46,7 @@ export function Editor ({ title, form, classes, editing, onChange, onSaved, onSt
     onChange(changes)
   }
 
-  const needsPupils = form.orgIds.length > 0 && !proposal.data && Boolean(isReviewing || form.pupilIds)
+  const needsPupils = form.orgIds.length > 0 && !proposal.data && Boolean(isReviewing || form.pupilIds || Object.keys(form.ownBooks).length)
   const main = form.byLevel && !isReviewing
     ? { title: t('assignments.editor.review'), onPress: ifValid(() => setIsReviewing(true)) }
     : { title: t(isOut ? 'common.save' : form.startsAt ? 'assignments.editor.schedule' : 'assignments.editor.send'), onPress: ifValid(() => save.run({ isDraft: false })) }

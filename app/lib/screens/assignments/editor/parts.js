@@ -53,10 +53,10 @@ export function TasksPart ({ form: { needsRead, minScore, needsRecording }, prob
     <Part title={t('assignments.editor.tasks')}>
       <Labelled error={problems.tasks}>
         <Checkbox label={t('homework.tasks.read')} value={needsRead} onChange={needsRead => onChange({ needsRead })} />
-        <Checkbox label={t('homework.tasks.record')} value={needsRecording} onChange={needsRecording => onChange({ needsRecording })} />
         <Checkbox label={t('homework.tasks.quiz')} value={minScore !== null} onChange={isOn => onChange({ minScore: isOn ? PASS_SCORE : null })} />
+        {minScore !== null && <Choices label={t('assignments.editor.minScore')} hint={t('assignments.editor.minScoreHint')} options={scores} value={minScore} onChange={minScore => onChange({ minScore })} />}
+        <Checkbox label={t('homework.tasks.record')} value={needsRecording} onChange={needsRecording => onChange({ needsRecording })} />
       </Labelled>
-      {minScore !== null && <Choices label={t('assignments.editor.minScore')} hint={t('assignments.editor.minScoreHint')} options={scores} value={minScore} onChange={minScore => onChange({ minScore })} />}
     </Part>
   )
 }

@@ -7,6 +7,7 @@ import { Choices } from '../../../components/Choices'
 import { EmptyState } from '../../../components/EmptyState'
 import { RemindButton } from '../../../components/homework/RemindButton'
 import { STATUS_LOOKS } from '../../../components/homework/StatusTag'
+import { Notice } from '../../../components/Notice'
 import { Screen } from '../../../components/Screen'
 import { now } from '../../../data/clock'
 import { useServerData } from '../../../data/useServerData'
@@ -49,9 +50,10 @@ export function AssignmentScreen ({ route, navigation }) {
   const withdraw = useWithdraw(source.data)
   const tally = source.data && tallyOf(source.data.submissions)
   const remind = tally?.behind > 0 && isSent(source.data, now().toISOString()) && <RemindButton small={isWide} assignmentId={assignmentId} count={tally.behind} />
+  const edit = () => navigation.navigate('AssignmentEditor', { assignmentId })
   const actions = source.data && (
     <>
-      <IconButton icon='pen' label={t('common.edit')} onPress={() => navigation.navigate('AssignmentEditor', { assignmentId })} />
+      <IconButton icon='pen' label={t('common.edit')} onPress={edit} />
       <IconButton icon='clone' label={t('assignments.grid.copy')} onPress={() => navigation.navigate('AssignmentEditor', { copyOf: assignmentId })} />
       <IconButton icon='trash' label={t('assignments.grid.withdraw')} onPress={withdraw} />
       {isWide && remind}
@@ -62,6 +64,9 @@ export function AssignmentScreen ({ route, navigation }) {
       {assignment => (
         <>
           <Overview assignment={assignment} tally={tally} />
+          {assignment.namesWithoutBook.length > 0 && (
+            <Notice tone='accent' text={t('assignments.grid.withoutBook', { names: assignment.namesWithoutBook.join(t('homework.comma')) })} action={{ title: t('common.edit'), onPress: edit }} />
+          )}
           <Pupils assignment={assignment} />
         </>
       )}

@@ -3,7 +3,8 @@ import { t } from 'i18next'
 import { StyleSheet } from 'react-native'
 import { IconButton } from '../../../components/Button'
 import { toast } from '../../../components/dialogs'
-import { StatusTag } from '../../../components/homework/StatusTag'
+import { Emblem } from '../../../components/EmptyState'
+import { STATUS_LOOKS, StatusTag } from '../../../components/homework/StatusTag'
 import { bookOf, formatDue } from '../../../components/homework/wording'
 import { Column, Row } from '../../../components/layout'
 import { List, ListRow } from '../../../components/List'
@@ -78,6 +79,7 @@ export function PupilGrid ({ assignment, submissions, onOpen }) {
       {submissions.map(row => (
         <Column key={row.id} gap='xs'>
           <ListRow
+            start={<Emblem {...STATUS_LOOKS[row.status]} size={32} />}
             title={nameOf(row)}
             subtitle={[t(`homework.statuses.${row.status}`), assignment.byLevel && titlesOf(assignment, row), timesOf(row)].filter(Boolean).join(' · ')}
             onPress={() => onOpen(row)}
