@@ -66,14 +66,14 @@ export function createAutosave (resource, { load, save, readDraft, keepDraft }) 
     }
   }
 
-  let turns = readDraft().then(draft => {
+  const restoring = readDraft().then(draft => {
     if (!draft) return
     ({ base, unanswered, keepPrevious } = draft)
     show({ document: draft.document, status: 'saving' })
-    return sendAll()
   }).catch(console.warn)
 
-  const inTurn = work => (turns = turns.then(work))
+  let turns = restoring
+  const inTurn = work => (turns = turns.then(work).catch(console.warn))
 
   /** Sends now, and resolves to whether everything is saved. */
   function flush () {
@@ -96,6 +96,7 @@ export function createAutosave (resource, { load, save, readDraft, keepDraft }) 
     store,
     change,
     flush,
+    hasUnsent: () => restoring.then(() => store.get().status !== 'saved'),
 
     /** Replaces the whole document, and keeps what it replaces as a version. */
     async replace (document) {
@@ -115,6 +116,9 @@ export function createAutosave (resource, { load, save, readDraft, keepDraft }) 
     },
 
     /** Gives up changes that the server refuses. */
-    discard: () => show({ document: base.document, status: 'saved' })
+    discard () {
+      unanswered = null
+      show({ document: base.document, status: 'saved' })
+    }
   }
 }

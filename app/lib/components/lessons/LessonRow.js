@@ -38,9 +38,9 @@ export function LessonRow ({ lesson }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const kinds = [...new Set(lesson.resources.map(resource => t(`lesson.kinds.${resource.kind}`)))].join(' + ')
-  const byline = lesson.state === 'catalog' ? [] : [lesson.authorName, formatDay(lesson.updatedAt)]
+  const details = lesson.state === 'catalog' ? [kinds] : [!lesson.method && kinds, lesson.authorName, formatDay(lesson.updatedAt)]
   return (
-    <ListRow title={lesson.title} subtitle={[kinds, ...byline].filter(Boolean).join(' · ')} start={<LessonCover lesson={lesson} width={60} />} onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}>
+    <ListRow title={lesson.title} subtitle={details.filter(Boolean).join(' · ')} start={<LessonCover lesson={lesson} width={60} />} onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}>
       <LessonTags lesson={lesson} />
     </ListRow>
   )

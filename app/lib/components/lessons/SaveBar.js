@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../Button'
-import { ask } from '../dialogs'
 import { Column, Row } from '../layout'
 import { Notice } from '../Notice'
 import { Tag } from '../Tag'
 import { ConflictSheet } from './ConflictSheet'
+import { RefusedChanges } from './RefusedChanges'
 import { VersionsSheet } from './VersionsSheet'
 
 const LOOKS = {
@@ -24,17 +24,13 @@ const LOOKS = {
 export function SaveBar ({ autosave, children }) {
   const { t } = useTranslation()
   const [sheet, setSheet] = useState(null)
-  const { status, conflict, error } = autosave
+  const { status, conflict } = autosave
   const close = () => setSheet(null)
-
-  async function discard () {
-    if (await ask({ title: t('autosave.discard'), text: t('autosave.discardText'), action: t('autosave.discard'), danger: true })) autosave.discard()
-  }
 
   return (
     <Column gap='s'>
       {conflict && <Notice tone='bad' text={t('autosave.conflictText', { name: conflict.theirs.editorName ?? t('autosave.someone') })} action={{ title: t('autosave.compare'), onPress: () => setSheet('conflict') }} />}
-      {status === 'refused' && <Notice tone='bad' text={error.message} action={{ title: t('autosave.discard'), onPress: discard }} />}
+      {status === 'refused' && <RefusedChanges autosave={autosave} />}
       <Row wrap>
         <Row grow role='status'><Tag {...LOOKS[status]} text={t(`autosave.statuses.${status}`)} /></Row>
         <Button small kind='quiet' icon='history' title={t('autosave.versions')} onPress={() => setSheet('versions')} />

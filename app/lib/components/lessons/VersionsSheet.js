@@ -15,7 +15,7 @@ import { Differences } from './Differences'
 /** A document's earlier versions. One is compared with the current text before it is restored. */
 export function VersionsSheet ({ autosave, onClose }) {
   const { t } = useTranslation()
-  const path = `/resources/${autosave.resourceId}/versions`
+  const path = `/resources/${autosave.resource.id}/versions`
   const [chosen, setChosen] = useState(null)
   const versions = useServerList(path)
   const earlier = useServerData(chosen && `${path}/${chosen.version}`)

@@ -31,6 +31,10 @@ export function useAutosavedDocument (resource) {
   const userId = useUser()?.id
   const autosave = useMemo(() => autosaveOf(userId, resource), [userId, resource])
   useEffect(() => { autosave.receive(resource) }, [autosave, resource])
-  useEffect(() => () => { autosave.flush().then(isSaved => isSaved && refreshServerData()) }, [autosave])
-  return { ...autosave, ...useStore(autosave.store), resourceId: resource.id }
+  useEffect(() => {
+    const sendUnsent = async () => await autosave.hasUnsent() && await autosave.flush() && refreshServerData()
+    sendUnsent()
+    return () => { sendUnsent() }
+  }, [autosave])
+  return { ...autosave, ...useStore(autosave.store), resource }
 }

@@ -15,6 +15,8 @@ export const autosave = {
   keepMine: { en: 'Keep mine', zh: '保留我的' },
   keepTheirs: { en: 'Keep theirs', zh: '保留对方的' },
   nothing: { en: '(nothing)', zh: '（无）' },
+  saveAsCopy: { en: 'Save in my own copy', zh: '另存为我的副本' },
+  unsentHere: { en: 'This device has changes that are not on the server yet.', zh: '这台设备上有还没保存到服务器的修改。' },
   discard: { en: 'Discard changes', zh: '放弃修改' },
   discardText: { en: 'The unsaved changes will be lost. Copy any text that you need first.', zh: '未保存的修改将会丢失，请先复制需要的文字。' },
   versions: { en: 'Versions', zh: '历史版本' },

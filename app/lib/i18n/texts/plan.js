@@ -63,7 +63,7 @@ export const plan = {
   replace: { en: 'Replace', zh: '替换' },
   reflectionNote: { en: 'You write the reflection when you end the lesson, for each class. It is printed with the plan.', zh: '教学反思在下课时按班级填写，导出教案时会一并附上。' },
   toWrite: { en: ['{{count}} to write', '{{count}} to write'], zh: '{{count}} 处待补充' },
-  nextPrompt: { en: ['Next ({{count}})', 'Next ({{count}})'], zh: '下一处（{{count}}）' },
+  nextPrompt: { en: ['Fill in ({{count}})', 'Fill in ({{count}})'], zh: '去补充（{{count}}）' },
   faults: { en: ['{{count}} warning', '{{count}} warnings'], zh: '{{count}} 条提醒' },
   warnings: {
     minutes: { en: 'The stages take {{total}} minutes, and the period has {{expected}}.', zh: '各环节共 {{total}} 分钟，而本课时为 {{expected}} 分钟。' },

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Row, Section } from '../../components/layout'
 import { LessonRow } from '../../components/lessons/LessonRow'
-import { useTaughtOrgs } from '../../components/lessons/useTaughtOrgs'
 import { List } from '../../components/List'
 import { Loaded, Locked } from '../../components/Loaded'
 import { ErrorNotice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { api } from '../../data/api'
 import { withQuery } from '../../data/http'
+import { useTaughtClasses } from '../../data/taughtClasses'
 import { useAction } from '../../data/useAction'
 import { useServerData, useServerList } from '../../data/useServerData'
 import { DraftOptions } from './DraftOptions'
@@ -39,7 +39,7 @@ export function DraftScreen ({ route: { params: { bookId, after } }, navigation 
   const { t } = useTranslation()
   const source = useServerData(`/books/${bookId}`)
   const previous = useServerData(after && `/lessons/${after}`)
-  const { classes, isLoading } = useTaughtOrgs()
+  const { data: classes = [], isLoading } = useTaughtClasses()
   const [chosen, setChosen] = useState({})
   const book = source.data
   const { orgId, ...scope } = { orgId: book && nearestTo(book.level, classes)?.id, ...(book && previous.data && optionsAfter(previous.data, book.chapters)), ...chosen }

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { Button, IconButton } from '../../components/Button'
 import { ask } from '../../components/dialogs'
 import { Row } from '../../components/layout'
+import { RefusedChanges } from '../../components/lessons/RefusedChanges'
 import { pickAndUpload } from '../../components/lessons/upload'
+import { useAutosavedDocument } from '../../components/lessons/useAutosavedDocument'
 import { ListRow } from '../../components/List'
-import { ErrorNotice } from '../../components/Notice'
+import { ErrorNotice, Notice } from '../../components/Notice'
 import { Tag } from '../../components/Tag'
 import { api } from '../../data/api'
 import { downloadDocument } from '../../data/documents'
@@ -27,6 +29,14 @@ function EditButton ({ lesson, screen, title }) {
   return lesson.canEdit && <Button small kind='plain' icon='pen' title={title} onPress={() => navigation.navigate(screen, { lessonId: lesson.id })} />
 }
 
+/** Sends changes that were left on this device, and says so while they are not saved. */
+function Unsent ({ resource }) {
+  const { t } = useTranslation()
+  const autosave = useAutosavedDocument(resource)
+  if (autosave.status === 'refused') return <RefusedChanges autosave={autosave} />
+  return ['unsent', 'conflict'].includes(autosave.status) && <Notice tone='accent' text={t('autosave.unsentHere')} />
+}
+
 const download = resource => () => downloadDocument(resource.fileUrl, resource.fileName)
 
 export function PlanCard ({ lesson }) {
@@ -36,6 +46,7 @@ export function PlanCard ({ lesson }) {
   const subtitle = `${t('plan.stageCount', { count: plan.stages.length })} · ${t('plan.minutes', { count: plan.minutes })}`
   return (
     <PartCard icon='file-alt' tone='info' title={t('lesson.kinds.lessonPlan')} subtitle={subtitle} end={count > 0 && <Tag tone='accent' text={t('plan.toWrite', { count })} />}>
+      <Unsent resource={lesson.plan} />
       <Row wrap>
         <EditButton lesson={lesson} screen='PlanEditor' title={t('lesson.editPlan')} />
         <TaskButton icon='file-word' title={t('lesson.exportPlan')} perform={download(lesson.plan)} />
@@ -57,6 +68,7 @@ export function CoursewareCard ({ lesson }) {
 
   return (
     <PartCard icon='desktop' title={t('lesson.kinds.courseware')} subtitle={t('lesson.slideCount', { count: courseware.slides.length })} end={count > 0 && <Tag tone='accent' text={t('lesson.unfinished', { count })} />}>
+      <Unsent resource={lesson.courseware} />
       <Row wrap>
         <EditButton lesson={lesson} screen='CoursewareEditor' title={t('lesson.editCourseware')} />
         <TaskButton icon='file-powerpoint' title={t('lesson.exportCourseware')} perform={download(lesson.courseware)} />

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button'
 import { Choices } from '../../components/Choices'
 import { Field } from '../../components/Field'
 import { Row } from '../../components/layout'
-import { useTaughtOrgs } from '../../components/lessons/useTaughtOrgs'
+import { useTaughtSchools } from '../../components/lessons/useTaughtSchools'
 import { ErrorNotice, Notice } from '../../components/Notice'
 import { Sheet } from '../../components/Sheet'
 import { api } from '../../data/api'
@@ -38,7 +38,7 @@ function VerdictSheet ({ lesson, step, onClose }) {
 /** Who can see a lesson, the head's last word on it, and the steps that this user may take. */
 export function Sharing ({ lesson }) {
   const { t } = useTranslation()
-  const { schools: taught, isLoading } = useTaughtOrgs()
+  const { schools: taught, isLoading } = useTaughtSchools()
   const [chosenId, setChosenId] = useState()
   const [verdict, setVerdict] = useState(null)
   const send = useStep(lesson)

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Choices } from '../../components/Choices'
-import { useTaughtOrgs } from '../../components/lessons/useTaughtOrgs'
+import { useTaughtSchools } from '../../components/lessons/useTaughtSchools'
 import { Screen } from '../../components/Screen'
 import { LessonShelf } from './LessonShelf'
 import { NewLessonSheet } from './NewLessonSheet'
@@ -11,7 +11,7 @@ import { Support } from './Support'
 
 export function ResourcesScreen () {
   const { t } = useTranslation()
-  const { schools } = useTaughtOrgs()
+  const { schools } = useTaughtSchools()
   const [part, setPart] = useState('all')
   const [isAdding, setIsAdding] = useState(false)
   const parts = ['all', 'mine', ...(schools.length ? ['school'] : []), 'support'].map(value => ({ value, label: t(`resources.parts.${value}`) }))

@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native'
 import { LIMITS } from '@reading/rules/limits'
-import { useState } from 'react'
+import { isVisible } from '@reading/rules/text'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Choices } from '../../components/Choices'
 import { toast } from '../../components/dialogs'
 import { Field } from '../../components/Field'
 import { Card, Grid, Section } from '../../components/layout'
+import { lengthProblem } from '../../components/lengthProblem'
 import { List, ListRow } from '../../components/List'
 import { Loaded } from '../../components/Loaded'
 import { ErrorNotice } from '../../components/Notice'
 import { Tag } from '../../components/Tag'
-import { api } from '../../data/api'
-import { useAction } from '../../data/useAction'
-import { useKeptValue } from '../../data/useKeptValue'
+import { useDraft } from '../../data/useDraft'
 import { useServerList } from '../../data/useServerData'
 import { formatDay } from '../../i18n/format'
 
@@ -33,22 +32,15 @@ function Articles () {
 
 function RequestForm () {
   const { t } = useTranslation()
-  const [topic, setTopic] = useState('consulting')
-  const [note, setNote] = useKeptValue('draft:consultRequest')
-  const send = useAction(() => api.post('/consult-requests', { topic, note: note ?? '' }), {
-    onDone () {
-      setNote(null)
-      toast(t('resources.consult.sent'))
-    }
-  })
-  const noteError = send.error?.field === 'note' && send.error.message
+  const { fields: { topic = 'consulting', note = '' }, change, send } = useDraft('/consult-requests', {}, () => toast(t('resources.consult.sent')))
+  const noteError = lengthProblem(note, LIMITS.bodyLength)
   const topics = ['consulting', 'training'].map(value => ({ value, label: t(`resources.consult.topics.${value}`) }))
   return (
     <Card>
-      <Choices label={t('resources.consult.topic')} options={topics} value={topic} onChange={setTopic} />
-      <Field multiline label={t('resources.consult.note')} hint={t('resources.consult.hint', { limit: LIMITS.bodyLength })} error={noteError} value={note ?? ''} onChangeText={setNote} />
-      {!noteError && <ErrorNotice error={send.error} />}
-      <Button kind='plain' icon='paper-plane' title={t('resources.consult.send')} busy={send.isBusy} onPress={send.run} />
+      <Choices label={t('resources.consult.topic')} options={topics} value={topic} onChange={topic => change({ topic })} />
+      <Field multiline label={t('resources.consult.note')} hint={t('resources.consult.hint', { limit: LIMITS.bodyLength })} error={noteError} value={note} onChangeText={note => change({ topic, note })} />
+      <ErrorNotice error={send.error} />
+      <Button kind='plain' icon='paper-plane' title={t('resources.consult.send')} disabled={!isVisible(note) || Boolean(noteError)} busy={send.isBusy} onPress={send.run} />
     </Card>
   )
 }

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Choices } from '../../components/Choices'
 import { TaughtLessons } from '../../components/classroom/TaughtLessons'
+import { Row } from '../../components/layout'
 import { LessonRow } from '../../components/lessons/LessonRow'
 import { List, ListRow } from '../../components/List'
 import { Loaded } from '../../components/Loaded'
@@ -9,8 +10,6 @@ import { Screen } from '../../components/Screen'
 import { Tag } from '../../components/Tag'
 import { useServerList } from '../../data/useServerData'
 import { formatDay } from '../../i18n/format'
-
-const joined = (...parts) => parts.filter(Boolean).join(' · ')
 
 /** What a school's head watches: lessons that await review, lessons taught, and recordings that nobody has marked. */
 export function TeachingScreen ({ route: { params: { orgId } }, navigation }) {
@@ -23,14 +22,12 @@ export function TeachingScreen ({ route: { params: { orgId } }, navigation }) {
   const rows = {
     review: lesson => <LessonRow key={lesson.id} lesson={lesson} />,
     unmarked: ({ assignmentId, title, className, teacherName, count, oldestAt }) => (
-      <ListRow
-        key={assignmentId}
-        icon='microphone'
-        title={title}
-        subtitle={joined(className, teacherName, t('resources.teaching.since', { day: formatDay(oldestAt) }))}
-        end={<Tag tone='accent' text={t('resources.teaching.recordings', { count })} />}
-        onPress={() => navigation.navigate('Marking', { assignmentId })}
-      />
+      <ListRow key={assignmentId} icon='microphone' title={title} subtitle={[className, teacherName].filter(Boolean).join(' · ')} onPress={() => navigation.navigate('Marking', { assignmentId })}>
+        <Row wrap gap='xs'>
+          <Tag tone='accent' text={t('resources.teaching.recordings', { count })} />
+          <Tag text={t('resources.teaching.since', { day: formatDay(oldestAt) })} />
+        </Row>
+      </ListRow>
     )
   }
   const options = ['review', 'taught', 'unmarked'].map(value => ({ value, label: [t(`resources.teaching.lists.${value}`), lists[value]?.total].filter(Boolean).join(' ') }))
