@@ -1,4 +1,3 @@
-import { levelBand } from '@reading/rules/ability'
 import { chooseBook } from '@reading/rules/assignments'
 import { isLocked } from '@reading/rules/entitlement'
 import { openToClass } from './classBooks.js'
@@ -8,11 +7,20 @@ import { groupedBy } from './groupedBy.js'
 // More than a pupil reads at one tenth of a level, and few enough to load from a catalog of any size.
 const SHORTLIST_PER_LEVEL = 60
 
-const shortlist = (db, org, levelMax) => db.selectFrom(
+const selectShortlist = (db, org) => db.selectFrom(
   db.selectFrom('books').select(['id', 'level', 'gradeMin', 'gradeMax', 'wordCount', 'memberOnly', 'pack'])
     .select(eb => eb.fn.agg('row_number').over(over => over.partitionBy('level').orderBy('memberOnly').orderBy('wordCount').orderBy('id')).as('place'))
-    .where('hasQuiz', '=', true).where('pageCount', '>', 0).where('level', '<=', levelMax).where(openToClass(org, 'orgId')).as('ranked')
+    .where('hasQuiz', '=', true).where('pageCount', '>', 0).where(openToClass(org, 'orgId')).as('ranked')
 ).selectAll().where('place', '<=', SHORTLIST_PER_LEVEL).orderBy('level').orderBy('place').execute()
+
+const shortlistOfTransaction = new WeakMap()
+
+/** A roster adds its pupils one by one in a single transaction, and must not scan the catalog for each of them. */
+function shortlist (db, org) {
+  if (!db.isTransaction) return selectShortlist(db, org)
+  if (shortlistOfTransaction.get(db)?.orgId !== org.id) shortlistOfTransaction.set(db, { orgId: org.id, books: selectShortlist(db, org) })
+  return shortlistOfTransaction.get(db).books
+}
 
 /** The books that these pupils have finished or been quizzed on, or have been set in work that is not yet due. */
 export const spentBooks = ({ db, clock }, userIds) => db.selectFrom('shelf_items').select(['userId', 'bookId']).where('userId', 'in', userIds).where('status', '=', 'finished')
@@ -25,7 +33,7 @@ export const spentBooks = ({ db, clock }, userIds) => db.selectFrom('shelf_items
 export async function proposeBooks (context, org, userIds) {
   if (!userIds.length) return new Map()
   const pupils = await context.db.selectFrom('users').select(['id', 'ability', 'grade']).where('id', 'in', userIds).execute()
-  const books = await shortlist(context.db, org, levelBand(Math.max(...pupils.map(pupil => pupil.ability))).levelMax)
+  const books = await shortlist(context.db, org)
   const spentBy = groupedBy(await spentBooks(context, userIds), 'userId')
   const entitlementOf = await entitlementsOf(context, userIds)
   return new Map(pupils.map(pupil => {

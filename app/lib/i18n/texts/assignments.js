@@ -44,7 +44,7 @@ export const assignments = {
     chosenPages: { en: 'Record: page {{pages}}', zh: '朗读：第 {{pages}} 页' },
     pagesHint: { en: 'With none ticked, pupils choose a page. At most {{most}}.', zh: '不勾选则由学生任选一页，最多选 {{most}} 页。' },
     pageRange: { en: 'Pages', zh: '页码范围' },
-    page: { en: 'p. {{page}}  {{text}}', zh: '第 {{page}} 页  {{text}}' },
+    page: { en: 'Page {{page}}: {{text}}', zh: '第 {{page}} 页：{{text}}' },
     tasks: { en: 'Tasks', zh: '做什么' },
     minScore: { en: 'Minimum score', zh: '最低分数' },
     anyScore: { en: 'Any', zh: '不限' },

@@ -50,10 +50,11 @@ function PupilBook ({ pupil, onSwap }) {
   )
 }
 
-/** Where swapping starts: the pupil's band, unless that is where nothing was found. */
+/** Where swapping starts: the pupil's band, or for a flagged pupil everything up to a level above it. */
 function filtersFor (pupil, { minScore }) {
   const { levelMin, levelMax } = levelBand(pupil.ability)
-  return { ...(minScore !== null && { hasQuiz: true }), ...(!flagOf(pupil) && { levelMin: Math.max(0, Math.floor(levelMin)), levelMax: Math.min(MAX_ABILITY, Math.ceil(levelMax)) }) }
+  const [from, to] = flagOf(pupil) ? [0, levelMax + 1] : [levelMin, levelMax]
+  return { levelMin: Math.max(0, Math.floor(from)), levelMax: Math.min(MAX_ABILITY, Math.ceil(to)), ...(minScore !== null && { hasQuiz: true }) }
 }
 
 /** Each pupil with their book, class by class, the flagged ones first. */
