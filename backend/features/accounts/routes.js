@@ -33,5 +33,5 @@ export const routes = [{
   response: Empty,
   // No user is left to keep the answer under.
   onceKey: () => false,
-  handler: (context, { user }) => deleteAccount(context, user.id)
+  handler: (context, { user }) => deleteAccount(context, user)
 }]
