@@ -11,7 +11,7 @@ export const task = {
       .selectAll('lessons').select('books.orgId as bookOrgId').where('lessons.id', '=', id).executeTakeFirst()
     if (!lesson) throw new OperatorError(`No lesson is ${id}.`)
     if (lesson.bookOrgId) throw new OperatorError("This lesson is about a school's own book, which other schools cannot see.")
-    const fields = { id: await copyFiles(context, lesson), draftedWith: null, memberOnly: Boolean(members || pack), pack: pack || null }
+    const fields = { id: await copyFiles(context, lesson), authorId: lesson.authorId, draftedWith: null, memberOnly: Boolean(members || pack), pack: pack || null }
     return `Published "${lesson.title}" as ${await transact(context, context => copyLesson(context, null, lesson, fields))}.`
   }
 }

@@ -77,16 +77,18 @@ async function writeLesson (teacher, book, title) {
   return { id: lesson.id, plan: document, courseware: lesson.courseware.document }
 }
 
-/** Writes a private lesson, and a shared one that is taught, approved, and copied by the colleague. */
+/** Writes and teaches a private lesson, one that is then deleted, and a shared one that is approved and that the colleague copies. */
 export async function planAndTeach ({ teacher, colleague, klass, book }) {
   const own = await writeLesson(teacher, book, PRIVATE)
   const { id, plan, courseware } = await writeLesson(teacher, book, 'For the school')
   await ok(teacher.post(`/lessons/${id}/steps`, { step: 'share' }))
   await ok(teacher.post(`/lessons/${id}/steps`, { step: 'approve', revision: (await ok(teacher.get(`/lessons/${id}`))).revision }))
-  for (const lessonId of [own.id, id]) {
+  const dropped = await writeLesson(teacher, book, 'Deleted after teaching')
+  for (const lessonId of [own.id, id, dropped.id]) {
     await ok(teacher.post('/taught-lessons', { id: randomUUID(), orgId: klass.id, lessonId, title: 'Taught', plan, courseware }, queued()))
   }
-  const copy = await ok(colleague.post(`/lessons/${id}/copy`, {}))
+  await ok(teacher.delete(`/lessons/${dropped.id}`))
+  await ok(colleague.post(`/lessons/${id}/copy`, {}))
   await ok(teacher.post('/consult-requests', { topic: 'training', note: PRIVATE }))
-  return { privateId: own.id, sharedId: id, copyId: copy.id }
+  return { privateId: own.id, sharedId: id }
 }

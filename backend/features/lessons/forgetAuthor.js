@@ -4,37 +4,35 @@ import { deleteLesson } from './lessons.js'
 
 const bylineIn = column => sql`${sql.ref(column)} ->> 'author'`
 
-/** The lessons that may be copies of the user's: their schools', their colleagues' and the catalog's. A namesake's own are not. */
-const possibleCopies = (db, user) => db.selectFrom('lessons').select('id')
-  .where(eb => eb.or([
-    eb('state', '=', 'catalog'),
-    eb('orgId', 'in', orgIdsOf(db, user.id)),
-    eb('ownerId', 'in', db.selectFrom('org_members').select('userId').where('orgId', 'in', orgIdsOf(db, user.id)))
-  ]))
-  .where(eb => eb.not(eb.exists(eb.selectFrom('users').select('users.id').whereRef('users.id', '=', 'lessons.authorId').where('displayName', '=', user.displayName))))
-
 // Co-authors stay. A byline without the user's present name may hold an earlier one.
 const withoutName = (byline, { displayName }) => byline.includes(displayName) ? byline.replaceAll(displayName, '').trim() : ''
 
-/** A plan holds its writer's name as text, and so do its earlier versions, its copies and the records of teaching it. */
-async function unsignPlans ({ db }, user) {
-  const own = db.selectFrom('lessons').select('id').where('authorId', '=', user.id)
-
-  async function unsign ({ table, keys, column, belongsTo, also }) {
-    const rows = await db.selectFrom(table).select([...keys, column]).where(bylineIn(column), '!=', '')
-      .where(eb => eb.or([belongsTo(eb, own), eb.and([eb(bylineIn(column), '=', user.displayName), belongsTo(eb, possibleCopies(db, user))])])).execute()
-    for (const { [column]: plan, ...key } of rows) {
-      await db.updateTable(table).set(eb => ({ [column]: { ...plan, author: withoutName(plan.author, user) }, ...also?.(eb) })).where(eb => eb.and(key)).execute()
-    }
+async function unsign (db, user, { table, keys, column, where, also }) {
+  const rows = await db.selectFrom(table).select([...keys, column]).where(bylineIn(column), '!=', '').where(where).execute()
+  for (const { [column]: plan, ...key } of rows) {
+    await db.updateTable(table).set(eb => ({ [column]: { ...plan, author: withoutName(plan.author, user) }, ...also?.(eb) })).where(eb => eb.and(key)).execute()
   }
+}
 
-  const byLesson = (eb, lessons) => eb('lessonId', 'in', lessons)
-  const byResource = (eb, lessons) => eb('resourceId', 'in', db.selectFrom('resources').select('id').where('lessonId', 'in', lessons))
-  const byLessonOrTeacher = (eb, lessons) => eb.or([byLesson(eb, lessons), eb.and({ teacherId: user.id, lessonId: null })])
+/** A plan holds its writer's name as text, and so do its earlier versions and the records of teaching it. */
+async function unsignPlans ({ db }, user) {
+  // A copy of a model-written plan goes on saying so, unless the user signed it.
+  const writtenWith = column => db.selectFrom('lessons').select('lessons.id').where('authorId', '=', user.id)
+    .where(eb => eb('modelWritten', '=', false).or(bylineIn(column), '=', user.displayName))
+  const isWritten = column => eb => eb('lessonId', 'in', writtenWith(column))
+  const classes = db.selectFrom('orgs').select('id').where(eb => eb(eb.fn.coalesce('parentId', 'id'), 'in', orgIdsOf(db, user.id)))
+  // A record outlives a deleted lesson, and then only the name says whose it was.
+  const isSignedRecord = eb => eb.and([eb('lessonId', 'is', null), eb(bylineIn('plan'), '=', user.displayName), eb('teacherId', '=', user.id).or('orgId', 'in', classes)])
+
   // A new version keeps an open editor from saving the name back.
-  await unsign({ table: 'resources', keys: ['id'], column: 'document', belongsTo: byLesson, also: eb => ({ version: eb('version', '+', 1) }) })
-  await unsign({ table: 'resource_versions', keys: ['resourceId', 'version'], column: 'document', belongsTo: byResource })
-  await unsign({ table: 'taught_lessons', keys: ['id'], column: 'plan', belongsTo: byLessonOrTeacher })
+  await unsign(db, user, { table: 'resources', keys: ['id'], column: 'document', where: isWritten('resources.document'), also: eb => ({ version: eb('version', '+', 1) }) })
+  await unsign(db, user, {
+    table: 'resource_versions',
+    keys: ['resourceId', 'version'],
+    column: 'document',
+    where: eb => eb('resourceId', 'in', db.selectFrom('resources').select('id').where(isWritten('resource_versions.document')))
+  })
+  await unsign(db, user, { table: 'taught_lessons', keys: ['id'], column: 'plan', where: eb => eb.or([isWritten('plan')(eb), isSignedRecord(eb)]) })
 }
 
 /** Before an account is deleted: its private lessons and their files go, and what it shared stays with the school, unsigned. */
