@@ -24,7 +24,8 @@ async function loadWork (context, assignmentIds, userId) {
       .selectAll('submissions').select('users.displayName').orderBy('submissions.userId').execute(),
     books: await setBooks.innerJoin('books', 'books.id', 'submission_books.bookId').leftJoin('shelf_items', ofPupilAndBook('shelf_items'))
       .selectAll('submission_books').select(['memberOnly', 'pack', 'pageIndex', 'pageAt', 'audioAt', 'lastPageAt', 'lastPageReceivedAt']).orderBy('position').execute(),
-    attempts: await setBooks.innerJoin('attempts', ofPupilAndBook('attempts'))
+    // With an inner join SQLite walks every attempt that the pupil ever made. A row with no attempt matches no book.
+    attempts: await setBooks.leftJoin('attempts', ofPupilAndBook('attempts'))
       .select(['submissionId', 'attempts.id', 'attempts.bookId', 'attempts.quizId', 'score', 'isFirst', 'finishedAt', 'receivedAt']).execute(),
     paper: await chosen(context.db.selectFrom('submissions')).innerJoin('paper_entries', 'paper_entries.submissionId', 'submissions.id').selectAll('paper_entries').execute(),
     recordings: await context.db.selectFrom('recordings').where('assignmentId', 'in', assignmentIds).$if(Boolean(userId), query => query.where('userId', '=', userId))

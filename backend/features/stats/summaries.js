@@ -3,6 +3,8 @@ import { percentOf } from '@reading/rules/quiz'
 
 export const toMinutes = seconds => Math.round(seconds / 60)
 
+const byUser = rows => new Map(rows.map(row => [row.userId, row]))
+
 /**
  * Each reader's headline figures, in three queries however many they are. "Weekly" is this week, from Monday.
  * @returns {Promise<Map<string, { weeklyWords, totalWords, booksFinished, weeklyMinutes, accuracy, lastActiveAt }>>}
@@ -10,10 +12,8 @@ export const toMinutes = seconds => Math.round(seconds / 60)
 export async function summariesOf ({ db, clock, settings: { timeZone } }, userIds) {
   if (!userIds.length) return new Map()
   const monday = timeAt({ day: weekOf(clock.now(), timeZone) }, timeZone)
-  async function totalsFrom (table, columns) {
-    const rows = await db.selectFrom(table).select(({ fn }) => ['userId', ...columns(fn)]).where('userId', 'in', userIds).groupBy('userId').execute()
-    return new Map(rows.map(row => [row.userId, row]))
-  }
+  const totalsFrom = async (table, columns) =>
+    byUser(await db.selectFrom(table).select(({ fn }) => ['userId', ...columns(fn)]).where('userId', 'in', userIds).groupBy('userId').execute())
 
   const shelves = await totalsFrom('shelf_items', fn => [
     fn.sum('wordsCredited').filterWhere('finishedAt', '>=', monday).as('weeklyWords'),
@@ -26,10 +26,13 @@ export async function summariesOf ({ db, clock, settings: { timeZone } }, userId
     fn.sum('questionCount').filterWhere('isFirst', '=', true).as('asked'),
     fn.max('finishedAt').as('lastAt')
   ])
-  const sessions = await totalsFrom('reading_sessions', fn => [
-    fn.sum('seconds').filterWhere('startedAt', '>=', monday).as('weeklySeconds'),
-    fn.max('startedAt').as('lastAt')
-  ])
+  // Sessions are the most numerous rows, and no figure needs the old ones.
+  const own = eb => eb.selectFrom('reading_sessions').whereRef('userId', '=', 'users.id')
+  const sessions = byUser(await db.selectFrom('users').where('id', 'in', userIds).select(eb => [
+    'id as userId',
+    own(eb).select(eb.fn.sum('seconds').as('total')).where('startedAt', '>=', monday).as('weeklySeconds'),
+    own(eb).select(eb.fn.max('startedAt').as('last')).as('lastAt')
+  ]).execute())
 
   return new Map(userIds.map(id => {
     const [shelf, quizzes, time] = [shelves, attempts, sessions].map(totals => totals.get(id) ?? {})
