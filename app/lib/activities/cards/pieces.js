@@ -18,17 +18,22 @@ function lookOf (slide, board, slot) {
   return checkBoard(slide, board).marks[slot] ? 'right' : 'wrong'
 }
 
-/** A place for a card. A tap empties it and aims the next card at it. `isInline` makes it only as wide as a card needs. */
-export function Slot ({ slide, state, onChange, slot, size, isInline, pad = 12 }) {
+/**
+ * A place for a card. A tap empties it and aims the next card at it.
+ * @param {boolean} [props.isInline] makes it only as wide as a card needs
+ * @param {boolean} [props.byLetter] shows the card's letter in place of its text
+ */
+export function Slot ({ slide, state, onChange, slot, size, isInline, byLetter, pad = 12 }) {
   const { t } = useTranslation()
-  const card = cardsOf(slide).find(({ id }) => id === state.placed[slot])
+  const cardIndex = cardsOf(slide).findIndex(({ id }) => id === state.placed[slot])
+  const card = cardsOf(slide)[cardIndex]
   const look = lookOf(slide, state, slot)
   const name = [t('slides.slot', { number: slot + 1 }), card?.text, card && state.isChecked && t(`slides.${look}`)].filter(Boolean).join(', ')
   return (
     <Tile look={look} pad={pad} label={name} style={!isInline && styles.grow} onPress={() => onChange(openSlot(state, slot))}>
       <View style={[styles.layers, !isInline && styles.grow]}>
-        <Reserved style={isInline ? styles.shrink : styles.layer}><StageText size={size} text={`${longestCard(slide)} `} /></Reserved>
-        {card && <StageText size={size} text={card.text} center={isInline} style={isInline ? styles.inlineCard : [styles.layer, styles.over]} />}
+        <Reserved style={isInline ? styles.shrink : styles.layer}><StageText size={size} text={byLetter ? 'MM' : `${longestCard(slide)} `} /></Reserved>
+        {card && <StageText size={size} text={byLetter ? letterAt(cardIndex) : card.text} center={isInline} style={isInline ? styles.inlineCard : [styles.layer, styles.over]} />}
       </View>
       <Mark look={look} />
     </Tile>

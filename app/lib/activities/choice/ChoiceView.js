@@ -61,7 +61,7 @@ export function ChoiceView ({ slide, state, onChange }) {
     <Frame>
       <BesidePicture picture={state.hands ? null : slide.picture} share={0.55} basis={Boolean(state.hands)}>
         <Stack gap={isTall ? 22 : 18} style={styles.options}>
-          <StageText text={slide.question} size={66} />
+          <StageText text={slide.question} size={66} style={styles.question} />
           {slide.options.map((_, index) => <Option key={index} slide={slide} state={state} index={index} onChange={onChange} />)}
         </Stack>
       </BesidePicture>
@@ -83,6 +83,7 @@ export function ChoiceControls ({ slide, state, onChange }) {
 
 const styles = StyleSheet.create({
   options: { paddingRight: '1.6%' },
+  question: { marginBottom: '1%' },
   wide: { flex: 1 },
   hands: { justifyContent: 'flex-end' },
   track: { borderRadius: radius.round, backgroundColor: stageColors.line, overflow: 'hidden' },
