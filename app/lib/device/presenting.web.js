@@ -25,16 +25,23 @@ export function useFullScreen () {
   }, [])
 }
 
-/** On a first visit, scripts and fonts arrive before the service worker can keep them. This fetches them again through it. */
+function fetchLoadedCode () {
+  const urls = new Set(performance.getEntriesByType('resource').map(entry => entry.name).filter(url => /\/app\/.*\.(js|ttf)$/.test(url)))
+  return Promise.allSettled([...urls].map(url => fetch(url).then(response => response.blob())))
+}
+
+/** On a first visit, and after a release, scripts and fonts arrive before their service worker can keep them. This fetches them again through it. */
 export async function keepLoadedCode () {
   const { serviceWorker } = navigator
   if (__DEV__ || !serviceWorker) return
-  if (!serviceWorker.controller) {
+  // After a forced reload the worker is there but never takes this page over.
+  const isInstalled = (await serviceWorker.getRegistration())?.active?.state === 'activated'
+  if (!serviceWorker.controller && !isInstalled) {
     await new Promise(resolve => {
       serviceWorker.addEventListener('controllerchange', resolve, { once: true })
       setTimeout(resolve, WORKER_PATIENCE_MS)
     })
   }
-  const urls = new Set(performance.getEntriesByType('resource').map(entry => entry.name).filter(url => /\/app\/.*\.(js|ttf)$/.test(url)))
-  await Promise.allSettled([...urls].map(url => fetch(url).then(response => response.blob())))
+  serviceWorker.addEventListener('controllerchange', fetchLoadedCode)
+  await fetchLoadedCode()
 }

@@ -71,7 +71,7 @@ export function Player ({ material, sitting, onChange }) {
       <StatusBar hidden />
       <View aria-hidden={Boolean(panel)} inert={Boolean(panel)} style={styles.fill}>
         {sitting.timer && <Timer timer={sitting.timer} onChange={timer => onChange({ ...sitting, timer })} />}
-        <View onLayout={measure} style={styles.fill}>
+        <View testID='stage' onLayout={measure} style={styles.fill}>
           {box && <Slide key={slide.id} {...played} box={box} />}
           {box && <Ink box={box} strokes={strokes} color={pen} onChange={next => changePlay({ strokes: next })} />}
         </View>
