@@ -1,5 +1,5 @@
 import expo from 'eslint-config-expo/flat.js'
-import neostandard, { resolveIgnoresFromGitignore } from 'neostandard'
+import neostandard from 'neostandard'
 
 const APP_FILES = ['app/**/*.js']
 
@@ -15,7 +15,7 @@ const HTTP_AND_DATABASE = ['@reading/backend/*', 'fastify', 'kysely', 'pg']
 const SCREENS = ['**/screens/**', '**/navigation/**', '**/startup/**']
 
 export default [
-  { ignores: resolveIgnoresFromGitignore() },
+  { ignores: ['data/', 'release/', '**/built/', 'app/dist*/', 'app/ios/', 'app/android/', 'app/.expo/'] },
   ...expo.filter(config => !config.ignores && !config.files?.some(glob => glob.includes('.ts'))).map(config => ({ ...config, files: APP_FILES })),
   ...neostandard({ noJsx: false }),
   {

@@ -33,5 +33,9 @@ export const routes = [{
   response: Empty,
   // No user is left to keep the answer under.
   onceKey: () => false,
-  handler: (context, { user }) => deleteAccount(context, user)
+  async handler (context, { user }) {
+    // Whoever found a lost card could otherwise erase the child's work.
+    if (await findIssuedAccount(context, user.id)) throw errors.schoolDeletes()
+    return deleteAccount(context, user)
+  }
 }]

@@ -5,6 +5,7 @@ import { countOf, pageOf } from '../../infrastructure/http/schemas.js'
 import { digest } from '../../infrastructure/secrets.js'
 import { limitGuesses } from '../../infrastructure/throttle.js'
 import { endTokens } from '../../infrastructure/tokens.js'
+import { deleteAccount } from '../accounts/deletion.js'
 import { findUser } from '../accounts/users.js'
 import { inRegisterOrder, issuerIdOf } from '../orgs/pupils.js'
 import { randomCode } from '../orgs/randomCode.js'
@@ -20,7 +21,7 @@ const WRONG_FROM_IP = { name: 'wrongCardsFromIp', limit: 2000, windowMs: 15 * MI
 
 /**
  * The accounts whose cards are managed here: a school's are all that it issued, and a class's those of them
- * that are in it. A child who joins an outsider's class by code never puts their card in that teacher's hands.
+ * that are in it.
  */
 const holdersIn = (db, org) => db.selectFrom('issued_accounts as issued').innerJoin('users', 'users.id', 'issued.userId')
   .select(['users.id', 'users.displayName', 'issued.number', 'issued.cardState']).where('issued.issuerId', '=', issuerIdOf(org))
@@ -64,6 +65,13 @@ export async function markPrinted (context, org, userIds) {
 
 export async function revokeCards (context, org, userIds) {
   for (const { id } of await pickHolders(context, org, userIds)) await replaceCard(context, id, { cardHash: null, cardState: 'revoked' })
+}
+
+/** Deletes the accounts of pupils whose cards were revoked. The two steps guard against a slip. */
+export async function deleteHolders (context, org, userIds) {
+  const holders = await pickHolders(context, org, userIds)
+  if (holders.some(holder => holder.cardState !== 'revoked')) throw errors.notRevoked()
+  for (const { id } of holders) await deleteAccount(context, await findUser(context, id))
 }
 
 /** The hash of a typed or scanned code that is some pupil's. Wrong guesses are throttled, so call it from `prepare`. */

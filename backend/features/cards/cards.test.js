@@ -50,14 +50,12 @@ test('only a pupil’s own teachers and the school’s owner issue or revoke the
   const pupil = await signInBy(card)
   const [colleague, outsider, selfMade] = [await hire(), await addUser({ role: 'teacher' }), await addUser()]
   const { body: outsidersClass } = await outsider.post('/orgs', { type: 'class', name: 'Evenings' })
-  await pupil.post('/orgs/join', { code: outsidersClass.joinCode })
   await selfMade.post('/orgs/join', { code: klass.joinCode })
 
   const refused = [[colleague, klass], [colleague, school], [colleague, await openClass(colleague, 'Class 3B')], [outsider, outsidersClass], [pupil, klass], [teacher, klass, selfMade.user.id]]
   for (const [client, org, userId = card.id] of refused) {
-    for (const action of ['cards', 'cards/revoke']) assert.equal((await client.post(`/orgs/${org.id}/${action}`, { userIds: [userId] })).status, 403)
+    for (const action of ['cards', 'cards/revoke', 'cards/delete-accounts']) assert.equal((await client.post(`/orgs/${org.id}/${action}`, { userIds: [userId] })).status, 403)
   }
-  assert.equal((await outsider.get(`/orgs/${outsidersClass.id}/members`)).body.items[1].number, null)
   assert.equal((await pupil.delete(`/orgs/${klass.id}/members/${card.id}`)).body.code, 'enrolled')
 
   await teacher.delete(`/orgs/${klass.id}/members/${card.id}`)
@@ -75,4 +73,23 @@ test('wrong cards from one address are counted and stopped, and right ones are n
   const statuses = []
   for (const each of [card, card, wrong, wrong]) statuses.push((await tryCard(each)).status)
   assert.deepEqual(statuses, [200, 200, 400, 429])
+})
+
+test('a card’s account joins its own teachers’ groups by code, and no outsider’s', async t => {
+  const { addUser, teacher, school, klass, signInBy } = await setUp(t)
+  const pupil = await signInBy((await makeCards(teacher, klass))[0])
+  const tryToJoin = async (owner, parentId) => pupil.post('/orgs/join', { code: (await owner.post('/orgs', { type: 'group', name: 'Evenings', parentId })).body.joinCode })
+  assert.equal((await tryToJoin(await addUser({ role: 'teacher' }))).body.code, 'outsideSchool')
+  assert.deepEqual([(await tryToJoin(teacher, school.id)).status, (await tryToJoin(teacher)).status], [200, 200])
+})
+
+test('a card cannot delete its account, and a teacher can once it is revoked', async t => {
+  const { teacher, klass, path, signInBy } = await setUp(t)
+  const [card] = await makeCards(teacher, klass)
+  const chosen = { userIds: [card.id] }
+  assert.equal((await (await signInBy(card)).delete('/me')).body.code, 'schoolDeletes')
+  assert.equal((await teacher.post(`${path}/delete-accounts`, chosen)).body.code, 'notRevoked')
+  await teacher.post(`${path}/revoke`, chosen)
+  await teacher.post(`${path}/delete-accounts`, chosen)
+  assert.deepEqual((await teacher.get(path)).body.items.map(holder => holder.displayName), ['Duoduo', 'Anan'])
 })

@@ -5,7 +5,7 @@ import { Empty, listOf, PageQuery } from '../../infrastructure/http/schemas.js'
 import { isStaffOf } from '../orgs/permissions.js'
 import { OrgParams, TypedCode } from '../orgs/schemas.js'
 import { Session } from '../signIn/session.js'
-import { CARD_STATES, checkCard, countWaiting, issueCards, listCards, markPrinted, revokeCards, signInByCard } from './cards.js'
+import { CARD_STATES, checkCard, countWaiting, deleteHolders, issueCards, listCards, markPrinted, revokeCards, signInByCard } from './cards.js'
 import { errors } from './errors.js'
 
 const Holder = z.object({ id: z.string(), displayName: z.string(), number: z.string() })
@@ -72,4 +72,13 @@ export const routes = [{
   body: z.object({ userIds: UserIds }),
   response: Empty,
   handler: (context, { org, body }) => revokeCards(context, org, body.userIds)
+}, {
+  method: 'POST',
+  url: '/orgs/:id/cards/delete-accounts',
+  summary: 'Delete the accounts of pupils whose cards are revoked',
+  permission: managesCards,
+  params: OrgParams,
+  body: z.object({ userIds: UserIds }),
+  response: Empty,
+  handler: (context, { org, body }) => deleteHolders(context, org, body.userIds)
 }]

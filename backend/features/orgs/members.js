@@ -33,11 +33,20 @@ export async function getMember (context, orgId, userId) {
   return member
 }
 
+/** An org's teachers see a member's work and can write to them, so a child's issued account stays with its school's staff. */
+async function assertWithinSchool (context, userId, orgId) {
+  const issued = await findIssuedAccount(context, userId)
+  if (!issued) return
+  const org = await context.db.selectFrom('orgs').select(['id', 'parentId', 'ownerId']).where('id', '=', orgId).executeTakeFirst()
+  if (issuerIdOf(org) !== issued.issuerId && !(await findMember(context, issued.issuerId, org.ownerId))?.isStaff) throw errors.outsideSchool()
+}
+
 /** A code makes a plain member, whatever the user's role. */
 export async function joinByCode (context, user, orgId) {
   if (!user.role) throw errors.notOnboarded()
   const removal = await context.db.selectFrom('org_removals').select('orgId').where(eb => eb.and({ orgId, userId: user.id })).executeTakeFirst()
   if (removal) throw errors.removed()
+  await assertWithinSchool(context, user.id, orgId)
   await addMember(context, orgId, user.id)
 }
 

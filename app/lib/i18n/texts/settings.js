@@ -10,6 +10,7 @@ export const settings = {
   passwordHint: { en: 'At least {{min}} characters.', zh: '至少 {{min}} 位。' },
   repeatPassword: { en: 'New password again', zh: '再输一次新密码' },
   passwordsDiffer: { en: 'The two passwords differ.', zh: '两次输入的密码不一样。' },
+  schoolDeletes: { en: 'Your school made this account. Ask your teacher to delete it.', zh: '这个账号由学校创建，如需注销请找老师。' },
   delete: { en: 'Delete account', zh: '注销账号' },
   deleteText: {
     en: 'Your profile, reading records, homework, recordings, word books, messages and membership are deleted. Your forum posts stay, under “deleted user”.',

@@ -19,7 +19,7 @@ export function SettingsScreen () {
       <ProfileForm user={user} />
       <List>
         {user.address && <ListRow icon='key' tone='info' title={passwordTitle} subtitle={user.address} onPress={() => setSheet('password')} />}
-        <ListRow icon='user-slash' tone='bad' title={t('settings.delete')} onPress={() => setSheet('delete')} />
+        <ListRow icon='user-slash' tone='bad' title={t('settings.delete')} {...user.address ? { onPress: () => setSheet('delete') } : { subtitle: t('settings.schoolDeletes') }} />
       </List>
       <SignOutButton />
       {sheet === 'password' && <PasswordSheet user={user} title={passwordTitle} onClose={() => setSheet()} />}

@@ -44,16 +44,18 @@ export function CardsScreen ({ navigation, route: { params: { orgId, userId } } 
 
   const print = async ({ cards }) => { if (cards.length) printDocument(await cardsDocument(org, cards)) }
   const issue = useAction(userIds => api.post(path, { userIds }), { onDone (made) { setSelected([]); return print(made) } })
-  const revoke = useAction(() => api.post(`${path}/revoke`, { userIds: selected }), { onDone: () => setSelected([]) })
+  const end = useAction(route => api.post(`${path}/${route}`, { userIds: selected }), { onDone: () => setSelected([]) })
   const markPrinted = useAction(() => api.post(`${path}/printed`, {}))
   if (issue.result?.cards.length) return <NewCards org={org} cards={issue.result.cards} onPrint={() => print(issue.result)} onClose={issue.reset} />
 
   const count = selected.length
   const confirm = (name, danger) => ask({ title: t(`cards.${name}Title`, { count }), text: t(`cards.${name}Text`), action: t(`cards.${name}`), danger })
+  const areRevoked = selected.every(id => holders.data?.find(holder => holder.id === id)?.cardState === 'revoked')
+  const ending = areRevoked ? { name: 'erase', route: 'delete-accounts' } : { name: 'revoke', route: 'revoke' }
   const waiting = withoutCard + unprinted
   const forSelected = (
     <Row>
-      <Button grow kind='danger' title={t('cards.revokeCount', { count })} busy={revoke.isBusy} onPress={async () => await confirm('revoke', true) && revoke.run()} />
+      <Button grow kind='danger' title={t(`cards.${ending.name}Count`, { count })} busy={end.isBusy} onPress={async () => await confirm(ending.name, true) && end.run(ending.route)} />
       <Button grow icon='print' title={t('cards.replaceCount', { count })} disabled={!org} busy={issue.isBusy} onPress={async () => await confirm('replace') && issue.run(selected)} />
     </Row>
   )
@@ -64,7 +66,7 @@ export function CardsScreen ({ navigation, route: { params: { orgId, userId } } 
       title={[t('cards.title'), org?.name].filter(Boolean).join(' · ')}
       source={holders}
       empty={{ icon: 'id-card', text: t('cards.empty'), action: toRoster }}
-      footer={<><ErrorNotice error={issue.error ?? revoke.error ?? markPrinted.error} />{count ? forSelected : forWaiting}</>}
+      footer={<><ErrorNotice error={issue.error ?? end.error ?? markPrinted.error} />{count ? forSelected : forWaiting}</>}
     >
       {items => (
         <>
