@@ -68,7 +68,7 @@ test('nothing of a deleted pupil, teacher or owner is in any table or file', asy
   const heldBefore = await placesHolding(context, [pupil.user.id, owner.user.id])
   assert.ok((await placesHolding(context, [pupil.user.id])).includes('files'))
 
-  await ok(pupil.delete('/me', { 'idempotency-key': randomUUID() }))
+  for (const step of ['revoke', 'delete-accounts']) await ok(owner.post(`/orgs/${klass.id}/cards/${step}`, { userIds: [pupil.user.id] }))
   assert.deepEqual(await placesHolding(context, tracesOf(pupil)), [])
   assert.equal((await pupil.get('/me')).status, 401)
   await assertPostIsOrphaned(colleague, pupilTopic)
@@ -81,7 +81,7 @@ test('nothing of a deleted pupil, teacher or owner is in any table or file', asy
   heldBefore.push(...await placesHolding(context, [owner.user.id]))
   assert.ok((await placesHolding(context, [privateId])).includes('files'))
 
-  await ok(owner.delete('/me'))
+  await ok(owner.delete('/me', { 'idempotency-key': randomUUID() }))
   assert.deepEqual(await placesHolding(context, [...tracesOf(owner), privateId]), [])
   assert.equal((await guest.post('/auth/password', { address: owner.user.address, password: 'a long password' })).status, 400)
   await assertPostIsOrphaned(colleague, ownerTopic)
