@@ -45,7 +45,7 @@ function AuthorButtons ({ recording }) {
 }
 
 /** A Recording with its player and mark. Its author can share or delete one that was not handed in. */
-export function RecordingCard ({ recording }) {
+export function RecordingCard ({ recording, children }) {
   const { t } = useTranslation()
   const isOwn = useUser()?.id === recording.userId
   return (
@@ -60,6 +60,7 @@ export function RecordingCard ({ recording }) {
       <RecordingPlayer recording={recording} />
       <RecordingFeedback recording={recording} />
       {isOwn && !recording.assignmentId && <AuthorButtons recording={recording} />}
+      {children}
     </Card>
   )
 }

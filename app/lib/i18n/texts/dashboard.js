@@ -55,5 +55,6 @@ export const dashboard = {
   rushed: { en: 'Too fast', zh: '翻得过快' },
   score: { en: 'Quiz {{score}}', zh: '测验 {{score}} 分' },
   recordings: { en: 'Recordings', zh: '朗读录音' },
+  mark: { en: 'Mark it', zh: '去批改' },
   noRecordings: { en: 'No recording has been handed in or shared yet.', zh: '还没有提交或分享过录音。' }
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { AbilityCard } from '../../components/AbilityCard'
-import { Column, Row, Section } from '../../components/layout'
+import { Column, Row } from '../../components/layout'
 import { ProgressCharts, useProgress } from '../../components/progress/ProgressCharts'
-import { RecordingList } from '../../components/recordings/RecordingList'
 import { Screen } from '../../components/Screen'
 import { useServerData } from '../../data/useServerData'
 import { DASH, formatCount, formatDay } from '../../i18n/format'
@@ -10,7 +9,7 @@ import { useIsWide } from '../../theme'
 import { ConcernAdvice } from './Concerns'
 import { CorrectionButton } from './CorrectionButton'
 import { PupilComments } from './PupilComments'
-import { Corrections, PupilBooks } from './PupilWork'
+import { Corrections, PupilBooks, PupilRecordings } from './PupilWork'
 import { ReportButton } from './ReportButton'
 
 function PupilPage ({ orgId, path, pupil }) {
@@ -38,7 +37,7 @@ function PupilPage ({ orgId, path, pupil }) {
       </Column>
       <Column gap='l' grow={isWide}>
         <PupilComments path={`${path}/comments`} />
-        <Section title={t('dashboard.recordings')}><RecordingList userId={pupil.id} emptyText={t('dashboard.noRecordings')} /></Section>
+        <PupilRecordings userId={pupil.id} />
         {!isWide && books}
         {pupil.corrections.length > 0 && <Corrections corrections={pupil.corrections} />}
       </Column>

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { isPass } from '@reading/rules/quiz'
 import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
 import { Card, Row, Section } from '../../components/layout'
 import { List, ListRow } from '../../components/List'
 import { Loaded } from '../../components/Loaded'
+import { RecordingList } from '../../components/recordings/RecordingList'
 import { LevelTag, Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
 import { useServerList } from '../../data/useServerData'
@@ -37,6 +39,14 @@ export function PupilBooks ({ path }) {
       </Loaded>
     </Section>
   )
+}
+
+export function PupilRecordings ({ userId }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const markButton = ({ id, assignmentId, markedAt, replacedAt }) => assignmentId && !markedAt && !replacedAt &&
+    <Button small kind='plain' icon='pen' title={t('dashboard.mark')} onPress={() => navigation.navigate('Marking', { assignmentId, recordingId: id })} />
+  return <Section title={t('dashboard.recordings')}><RecordingList userId={userId} emptyText={t('dashboard.noRecordings')} actionsFor={markButton} /></Section>
 }
 
 export function Corrections ({ corrections }) {
