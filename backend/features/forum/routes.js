@@ -2,7 +2,7 @@ import { HOUR_MS } from '@reading/rules/calendar'
 import { Id } from '@reading/rules/fields'
 import { z } from 'zod'
 import { hasRole } from '../../infrastructure/http/permissions.js'
-import { Empty, listOf, PageQuery } from '../../infrastructure/http/schemas.js'
+import { Empty, listOf, PageQuery, wholeList } from '../../infrastructure/http/schemas.js'
 import { spendTry } from '../../infrastructure/throttle.js'
 import { boardsIn } from './boards.js'
 import { decideOn, listForModerator, reportPost } from './moderation.js'
@@ -31,10 +31,7 @@ export const routes = [{
   summary: 'The forum’s boards, on one page',
   permission: canUseForum,
   response: listOf(Board),
-  handler (context, { locale }) {
-    const items = boardsIn(locale)
-    return { items, page: 1, total: items.length }
-  }
+  handler: (context, { locale }) => wholeList(boardsIn(locale))
 }, {
   method: 'GET',
   url: '/boards/:id/posts',

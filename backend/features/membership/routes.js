@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { signedIn } from '../../infrastructure/http/permissions.js'
-import { listOf, pageOf, PageQuery } from '../../infrastructure/http/schemas.js'
+import { listOf, pageOf, PageQuery, wholeList } from '../../infrastructure/http/schemas.js'
 import { entitlementOf } from './entitlement.js'
 import { packsSeenBy } from './packs.js'
 import { buyInSandbox, sandboxPlans } from './sandbox.js'
@@ -28,10 +28,7 @@ export const routes = [{
   demoOnly: true,
   permission: signedIn,
   response: listOf(Plan),
-  async handler (context, { user }) {
-    const items = await sandboxPlans(context, user.id)
-    return { items, page: 1, total: items.length }
-  }
+  handler: async (context, { user }) => wholeList(await sandboxPlans(context, user.id))
 }, {
   method: 'POST',
   url: '/sandbox/purchases',

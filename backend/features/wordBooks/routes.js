@@ -4,7 +4,7 @@ import { wordKey } from '@reading/rules/words'
 import { z } from 'zod'
 import { actedAt } from '../../infrastructure/clock.js'
 import { permission, signedIn } from '../../infrastructure/http/permissions.js'
-import { Empty, listOf } from '../../infrastructure/http/schemas.js'
+import { Empty, listOf, wholeList } from '../../infrastructure/http/schemas.js'
 import { assertWordBookExists, DEFAULT_ID, deleteWordBook, listWordBooks, nameWordBook } from './wordBooks.js'
 import { removeWord, saveWord } from './words.js'
 
@@ -29,10 +29,7 @@ export const routes = [{
   summary: "All the user's word books, on one page",
   permission: signedIn,
   response: listOf(WordBook),
-  async handler (context, { user }) {
-    const items = await listWordBooks(context, user.id)
-    return { items, page: 1, total: items.length }
-  }
+  handler: async (context, { user }) => wholeList(await listWordBooks(context, user.id))
 }, {
   method: 'PUT',
   url: '/word-books/:id',

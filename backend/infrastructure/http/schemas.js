@@ -23,5 +23,8 @@ export const countOf = async query => (await query.clearSelect().clearOrderBy().
 /** One page of an ordered query, as a list. */
 export const pageOf = async (query, page, size) => ({ items: await onPage(query, page, size).execute(), page, total: await countOf(query) })
 
+/** A list that always fits one page. */
+export const wholeList = items => ({ items, page: 1, total: items.length })
+
 /** A yes-or-no filter in a query. */
 export const Flag = z.stringbool()

@@ -19,7 +19,7 @@ function Byline ({ post }) {
   const navigation = useNavigation()
   const Frame = post.authorId ? Tap : Row
   return (
-    <Frame {...(post.authorId && { label: post.authorName, onPress: () => navigation.push('Space', { userId: post.authorId }) })} style={styles.byline}>
+    <Frame {...(post.authorId && { onPress: () => navigation.push('Space', { userId: post.authorId }) })} style={styles.byline}>
       <Avatar name={post.authorName} />
       <Column grow gap='xs'>
         <Text variant='strong'>{post.authorName}</Text>

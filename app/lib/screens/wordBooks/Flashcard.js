@@ -7,6 +7,8 @@ import { SpeakButton } from '../../components/SpeakButton'
 import { Text } from '../../components/Text'
 import { space } from '../../theme'
 
+const LONG_WORD = 11
+
 /** A word that shows its meaning when tapped. */
 export function Flashcard ({ entry: { word, phonetic, definition } }) {
   const { t } = useTranslation()
@@ -14,7 +16,7 @@ export function Flashcard ({ entry: { word, phonetic, definition } }) {
   return (
     <>
       <Card aria-expanded={isTurned} testID='flashcard' onPress={() => setIsTurned(!isTurned)} style={styles.card}>
-        <Text variant='reading' center lang='en' style={styles.word}>{word}</Text>
+        <Text variant='reading' center lang='en' style={[styles.word, word.length > LONG_WORD && styles.longWord]}>{word}</Text>
         <Phonetic text={phonetic} />
         {isTurned
           ? <Text center lang='zh-Hans' style={styles.meaning}>{definition || t('wordBooks.noMeaning')}</Text>
@@ -28,6 +30,7 @@ export function Flashcard ({ entry: { word, phonetic, definition } }) {
 const styles = StyleSheet.create({
   card: { minHeight: 300, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   word: { fontSize: 40, lineHeight: 54, maxWidth: '100%' },
+  longWord: { fontSize: 26 },
   meaning: { fontSize: 20, lineHeight: 30 },
   speaker: { justifyContent: 'center' }
 })
