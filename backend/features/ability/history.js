@@ -1,4 +1,5 @@
 import { applyAbilityEvent, replayAbilityEvents } from '@reading/rules/ability'
+import { insertAll } from '../../infrastructure/database/insertAll.js'
 import { preparedInsert, preparedQuery } from '../../infrastructure/database/preparedQuery.js'
 import { lockUser, transact } from '../../infrastructure/database/transact.js'
 
@@ -22,6 +23,10 @@ export const addAbilityEvent = (context, userId, { kind, attempt, value = null, 
   await (attempt ? updateAfterQuiz : updateAbility)(context, { userId, ability: step.ability })
   return step
 })
+
+/** Opens the histories of accounts that have just been made, each at its `ability`. */
+export const startHistories = (context, users) => insertAll(context, 'ability_events',
+  users.map(({ id, ability }) => ({ userId: id, kind: 'start', value: ability, ability, delta: 0, at: context.clock.now() })))
 
 /** A user's events in the order received. An attempt's has its present `score` and its `bookLevel`. */
 export const abilityHistory = ({ db }, userId) => db.selectFrom('ability_events').leftJoin('attempts', 'attempts.id', 'ability_events.attemptId')

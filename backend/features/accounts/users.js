@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { startingAbility } from '@reading/rules/ability'
+import { insertAll } from '../../infrastructure/database/insertAll.js'
 import { transact } from '../../infrastructure/database/transact.js'
-import { abilityHistory, addAbilityEvent } from '../ability/history.js'
+import { abilityHistory, addAbilityEvent, startHistories } from '../ability/history.js'
 import { errors } from './errors.js'
 
 const UNNAMED = { 'zh-Hans': '读者', en: 'Reader' }
@@ -14,17 +15,21 @@ export const findUserByAddress = ({ db }, address) => db.selectFrom('users').sel
 export const updateUser = ({ db }, id, changes) => db.updateTable('users').set(changes).where('id', '=', id).execute()
 
 /**
- * Makes an account from any columns of `users`. With a `role` it needs no onboarding, and its ability
- * starts at its grade. `consentBy` is whoever confirmed a guardian's consent.
+ * Makes accounts, each from the same columns of `users`, and resolves to their ids in order. With a `role` one needs
+ * no onboarding, and its ability starts at its grade. `consentBy` is whoever confirmed a guardian's consent.
  */
-export const createUser = (context, fields) => transact(context, async context => {
+export const createUsers = (context, accounts) => transact(context, async context => {
   const createdAt = context.clock.now()
-  const user = await context.db.insertInto('users')
-    .values({ id: randomUUID(), displayName: '', locale: 'zh-Hans', ability: startingAbility(fields.grade), consentAt: fields.consentBy && createdAt, createdAt, ...fields })
-    .returningAll().executeTakeFirst()
-  if (user.role) await addAbilityEvent(context, user.id, { kind: 'start', value: user.ability })
-  return user
+  const users = accounts.map(fields => ({
+    id: randomUUID(), displayName: '', locale: 'zh-Hans', ability: startingAbility(fields.grade), consentAt: fields.consentBy && createdAt, createdAt, ...fields
+  }))
+  await insertAll(context, 'users', users)
+  await startHistories(context, users.filter(user => user.role))
+  return users.map(({ id }) => id)
 })
+
+/** Makes one account, and resolves to its row. */
+export const createUser = async (context, fields) => findUser(context, ...await createUsers(context, [fields]))
 
 async function onboard (context, user, { role, guardianConsent }) {
   const isChild = role === 'student' && user.grade !== null

@@ -1,14 +1,6 @@
 import { randomUUID } from 'node:crypto'
+import { insertAll } from '../../infrastructure/database/insertAll.js'
 import { catchUpOnCorrections } from '../quizzes/regrade.js'
-
-// Keeps a statement under both databases' limits on bound values.
-const ROWS_PER_INSERT = 1000
-
-async function insertAll (db, table, rows, onConflict) {
-  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
-    await db.insertInto(table).values(rows.slice(from, from + ROWS_PER_INSERT)).onConflict(onConflict).execute()
-  }
-}
 
 /** A Map from each pupil who has been given an assignment, in the class or not, to their books. */
 export async function booksHandedOut ({ db }, assignmentId) {
@@ -25,7 +17,7 @@ export async function handOut (context, { id: assignmentId, quizIds, recordPages
   const { db } = context
   const userIds = [...booksByPupil.keys()]
   if (!userIds.length) return
-  await insertAll(db, 'submissions', userIds.map(userId => ({ id: randomUUID(), assignmentId, userId })), conflict => conflict.doNothing())
+  await insertAll(context, 'submissions', userIds.map(userId => ({ id: randomUUID(), assignmentId, userId })), { skipExisting: true })
   const theirs = db.selectFrom('submissions').select('id').where('assignmentId', '=', assignmentId).where('userId', 'in', userIds)
   const dropped = await db.deleteFrom('submission_books').where('submissionId', 'in', theirs).returningAll().execute()
   const accepted = dropped.filter(row => row.retakeAccepted)
@@ -37,6 +29,6 @@ export async function handOut (context, { id: assignmentId, quizIds, recordPages
     recordPages: recordPages[bookId] ?? [],
     retakeAccepted: accepted.some(row => row.submissionId === id && row.quizId === quizIds[bookId])
   })))
-  await insertAll(db, 'submission_books', rows, conflict => conflict.doNothing())
+  await insertAll(context, 'submission_books', rows, { skipExisting: true })
   await catchUpOnCorrections(context, assignmentId, userIds)
 }

@@ -1,3 +1,4 @@
+import { insertAll } from '../../infrastructure/database/insertAll.js'
 import { pageOf } from '../../infrastructure/http/schemas.js'
 import { giveOpenAssignments } from '../assignments/joining.js'
 import { errors } from './errors.js'
@@ -7,11 +8,14 @@ import { findIssuedAccount, followClassGrade, inRegisterOrder, issuerIdOf, joinN
 const MEMBERS_PAGE_SIZE = 100
 
 /** The one way into an org: by code, roster or move. Somebody who is in already stays as they are. */
-export async function addMember (context, orgId, userId, { isStaff = false, joinedAt = context.clock.now() } = {}) {
-  await context.db.insertInto('org_members').values({ orgId, userId, isStaff, joinedAt }).onConflict(conflict => conflict.doNothing()).execute()
-  await context.db.deleteFrom('org_removals').where(eb => eb.and({ orgId, userId })).execute()
-  await giveOpenAssignments(context, orgId, userId)
+export async function addMembers (context, orgId, userIds, { isStaff = false, joinedAt = context.clock.now() } = {}) {
+  if (!userIds.length) return
+  await insertAll(context, 'org_members', userIds.map(userId => ({ orgId, userId, isStaff, joinedAt })), { skipExisting: true })
+  await context.db.deleteFrom('org_removals').where('orgId', '=', orgId).where('userId', 'in', userIds).execute()
+  await giveOpenAssignments(context, orgId, userIds)
 }
+
+export const addMember = (context, orgId, userId, options) => addMembers(context, orgId, [userId], options)
 
 /** The one way out of an org. The member keeps their work. */
 export async function dropMember (context, orgId, userId) {

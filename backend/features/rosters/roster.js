@@ -1,8 +1,9 @@
 import { isSeatNumber } from '@reading/rules/schoolCodes'
 import { pupilNumberKey } from '@reading/teaching/roster/pupil'
+import { insertAll } from '../../infrastructure/database/insertAll.js'
 import { lock, transact } from '../../infrastructure/database/transact.js'
-import { createUser, updateUser } from '../accounts/users.js'
-import { addMember } from '../orgs/members.js'
+import { createUsers, updateUser } from '../accounts/users.js'
+import { addMembers } from '../orgs/members.js'
 import { followClassGrade, issuerIdOf } from '../orgs/pupils.js'
 import { errors } from './errors.js'
 
@@ -35,10 +36,11 @@ export async function compareRoster ({ db }, org, listed) {
   })
 }
 
-async function issueAccount (context, teacher, org, { number, displayName }) {
-  const { id } = await createUser(context, { role: 'student', displayName, grade: org.grade, locale: teacher.locale, consentBy: teacher.id })
-  await context.db.insertInto('issued_accounts').values({ userId: id, issuerId: issuerIdOf(org), number, numberKey: pupilNumberKey(number) }).execute()
-  return id
+/** Makes each pupil's account, and gives them its `id`. */
+async function issueAccounts (context, teacher, org, pupils) {
+  const ids = await createUsers(context, pupils.map(({ displayName }) => ({ role: 'student', displayName, grade: org.grade, locale: teacher.locale, consentBy: teacher.id })))
+  for (const [index, pupil] of pupils.entries()) pupil.id = ids[index]
+  await insertAll(context, 'issued_accounts', pupils.map(({ id, number }) => ({ userId: id, issuerId: issuerIdOf(org), number, numberKey: pupilNumberKey(number) })))
 }
 
 /**
@@ -52,12 +54,10 @@ export const importRoster = (context, teacher, org, pupils) => transact(context,
   const undecided = compared.find(pupil => pupil.status === 'conflict' && pupil.replacesName !== pupil.knownName)
   if (undecided) throw errors.numberTaken(undecided)
 
-  for (const pupil of compared.filter(({ status }) => status !== 'unchanged')) {
-    if (pupil.status === 'new') pupil.id = await issueAccount(context, teacher, org, pupil)
-    if (pupil.status === 'conflict') await updateUser(context, pupil.id, { displayName: pupil.displayName })
-    await addMember(context, org.id, pupil.id)
-  }
+  const those = (...statuses) => compared.filter(pupil => statuses.includes(pupil.status))
+  await issueAccounts(context, teacher, org, those('new'))
+  for (const { id, displayName } of those('conflict')) await updateUser(context, id, { displayName })
+  await addMembers(context, org.id, those('new', 'joining', 'conflict').map(({ id }) => id))
   await followClassGrade(context, org)
-  const count = (...statuses) => compared.filter(pupil => statuses.includes(pupil.status)).length
-  return { created: count('new'), unchanged: count('unchanged', 'joining'), renamed: count('conflict'), pupils: compared }
+  return { created: those('new').length, unchanged: those('unchanged', 'joining').length, renamed: those('conflict').length, pupils: compared }
 })

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { addMs, DAY_MS } from '@reading/rules/calendar'
 import { writeWorkbook } from '@reading/teaching/tables/writeWorkbook'
 import { takeQuiz } from '../../testing/fixtures.js'
 import { addSchool, enrol, makeCards } from '../../testing/school.js'
@@ -126,4 +127,19 @@ test('what cannot be imported is refused with its cause, and nothing is saved', 
     assert.match(body.message, cause)
   }
   assert.deepEqual(await register(klass), [])
+})
+
+test('a list of 1,000 takes no more queries than a list of two, with homework waiting for them', async t => {
+  const backend = await backendFor(t)
+  const { teacher, openClass } = await addSchool(backend)
+  const book = await backend.addBook({ level: 3 })
+  async function queriesFor (size) {
+    const klass = await openClass(teacher, `Class of ${size}`)
+    const dueAt = addMs(backend.clock.now(), DAY_MS)
+    const { body: { id } } = await teacher.post('/assignments', { orgId: klass.id, title: 'Week one', byLevel: true, needsRead: true, dueAt })
+    const count = await backend.countQueries(() => enrol(teacher, klass, Object.fromEntries(Array.from({ length: size }, (_, index) => [`${size}-${index}`, `Pupil ${index}`]))))
+    assert.deepEqual((await teacher.get(`/assignments/${id}`)).body.submissions.map(({ bookIds }) => bookIds), Array(size).fill([book.id]))
+    return count
+  }
+  assert.equal(await queriesFor(1000), await queriesFor(2))
 })
