@@ -28,17 +28,27 @@ export function fitOf (level, ability) {
   return level > roundAbility(ability + FAR_TOO_HARD) ? 'tooHard' : 'harder'
 }
 
+const best = (books, cost) => books.reduce((chosen, book) => !chosen || cost(book) < cost(chosen) ? book : chosen, undefined)
+
 /**
  * The book to propose for a pupil: one in their band, else the nearest easier one, else undefined.
  * Within the band it prefers an evening's length, then their grade, then the nearest level.
  */
 export function chooseBook (books, { ability, grade }) {
   const distance = book => Math.abs(roundAbility(book.level - ability))
-  const best = (candidates, cost) => candidates.reduce((chosen, book) => !chosen || cost(book) < cost(chosen) ? book : chosen, undefined)
   const withFit = fit => books.filter(book => fitOf(book.level, ability) === fit)
   const missesGrade = book => grade !== null && (grade < book.gradeMin || grade > book.gradeMax)
   return best(withFit('inBand'), book => 100 * (book.wordCount > WORDS_IN_AN_EVENING) + 10 * missesGrade(book) + distance(book)) ??
     best(withFit('easier'), distance)
+}
+
+/**
+ * The next best book when no `unread` one is easy enough: a slightly harder one, else one to read again,
+ * else the easiest of all that are `open` to the pupil.
+ */
+export function chooseStandIn ({ unread, open }, pupil) {
+  const easiest = books => best(books, book => book.level)
+  return easiest(unread.filter(book => fitOf(book.level, pupil.ability) === 'harder')) ?? chooseBook(open, pupil) ?? easiest(open)
 }
 
 /** The usual deadlines from now on, as `{ name, time }`: tonight if an hour is left, tomorrow, Sunday and a week from today. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { chooseBook, fitOf, quickDueTimes } from './assignments.js'
+import { chooseBook, chooseStandIn, fitOf, quickDueTimes } from './assignments.js'
 
 const book = (level, fields) => ({ level, wordCount: 300, gradeMin: 1, gradeMax: 12, ...fields })
 
@@ -29,4 +29,9 @@ test("quick deadlines fall at 20:30 on the school's clock, without repeats or on
     { name: 'inAWeek', time: '2027-03-17T12:30:00.000Z' }
   ])
   assert.deepEqual(quickDueTimes('2027-03-13T12:00:00Z', 'Asia/Shanghai').map(({ name }) => name), ['tomorrow', 'inAWeek'])
+})
+
+test('with no unread book easy enough, the stand-in is a little harder, else one read before, and only then far too hard', () => {
+  const levelFor = (unread, read) => chooseStandIn({ unread: unread.map(level => book(level)), open: [...unread, ...read].map(level => book(level)) }, { ability: 1, grade: 1 })?.level
+  assert.deepEqual([levelFor([3, 2.5, 6], [1]), levelFor([3.1], [0.2, 1]), levelFor([6, 4], []), levelFor([], [])], [2.5, 1, 4, undefined])
 })

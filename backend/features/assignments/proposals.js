@@ -1,4 +1,4 @@
-import { chooseBook } from '@reading/rules/assignments'
+import { chooseBook, chooseStandIn } from '@reading/rules/assignments'
 import { isLocked } from '@reading/rules/entitlement'
 import { openToClass } from './classBooks.js'
 import { entitlementsOf } from './entitlements.js'
@@ -7,20 +7,11 @@ import { groupedBy } from './groupedBy.js'
 // More than a pupil reads at one tenth of a level, and few enough to load from a catalog of any size.
 const SHORTLIST_PER_LEVEL = 60
 
-const selectShortlist = (db, org) => db.selectFrom(
+const shortlist = (db, org) => db.selectFrom(
   db.selectFrom('books').select(['id', 'level', 'gradeMin', 'gradeMax', 'wordCount', 'memberOnly', 'pack'])
     .select(eb => eb.fn.agg('row_number').over(over => over.partitionBy('level').orderBy('memberOnly').orderBy('wordCount').orderBy('id')).as('place'))
     .where('hasQuiz', '=', true).where('pageCount', '>', 0).where(openToClass(org, 'orgId')).as('ranked')
 ).selectAll().where('place', '<=', SHORTLIST_PER_LEVEL).orderBy('level').orderBy('place').execute()
-
-const shortlistOfTransaction = new WeakMap()
-
-/** A roster adds its pupils one by one in a single transaction, and must not scan the catalog for each of them. */
-function shortlist (db, org) {
-  if (!db.isTransaction) return selectShortlist(db, org)
-  if (shortlistOfTransaction.get(db)?.orgId !== org.id) shortlistOfTransaction.set(db, { orgId: org.id, books: selectShortlist(db, org) })
-  return shortlistOfTransaction.get(db).books
-}
 
 /** The books that these pupils have finished or been quizzed on, or have been set in work that is not yet due. */
 export const spentBooks = ({ db, clock }, userIds) => db.selectFrom('shelf_items').select(['userId', 'bookId']).where('userId', 'in', userIds).where('status', '=', 'finished')
@@ -29,8 +20,11 @@ export const spentBooks = ({ db, clock }, userIds) => db.selectFrom('shelf_items
     .select(['userId', 'bookId']).where('userId', 'in', userIds).where('startsAt', 'is not', null).where('dueAt', '>', clock.now()))
   .execute()
 
-/** A Map from each pupil to an unread book with a quiz that they can open, or to undefined when none is easy enough. */
-export async function proposeBooks (context, org, userIds) {
+/**
+ * A Map from each pupil to an unread book with a quiz that they can open, or to undefined when none is easy enough.
+ * @param {boolean} [options.willBeReviewed] A teacher sees the result first, so such a pupil gets the next best book.
+ */
+export async function proposeBooks (context, org, userIds, { willBeReviewed = false } = {}) {
   if (!userIds.length) return new Map()
   const pupils = await context.db.selectFrom('users').select(['id', 'ability', 'grade']).where('id', 'in', userIds).execute()
   const books = await shortlist(context.db, org)
@@ -38,6 +32,9 @@ export async function proposeBooks (context, org, userIds) {
   const entitlementOf = await entitlementsOf(context, userIds)
   return new Map(pupils.map(pupil => {
     const [spent, entitlement] = [new Set(spentBy(pupil.id).map(row => row.bookId)), entitlementOf(pupil.id)]
-    return [pupil.id, chooseBook(books.filter(book => !spent.has(book.id) && !isLocked(book, entitlement)), pupil)?.id]
+    const open = books.filter(book => !isLocked(book, entitlement))
+    const unread = open.filter(book => !spent.has(book.id))
+    const book = chooseBook(unread, pupil) ?? (willBeReviewed ? chooseStandIn({ unread, open }, pupil) : undefined)
+    return [pupil.id, book?.id]
   }))
 }

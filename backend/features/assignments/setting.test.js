@@ -105,6 +105,8 @@ test('a pupil whom no book suits is named, and not silently left out', async t =
   const { teacher, pupil, org, book, post, set, addUser } = await classFor(t, [1, 5])
   const { status, body } = await post({ byLevel: true, needsRead: true })
   assert.deepEqual([status, body.message], [400, 'No unread book suits Pupil 1. Choose one for them.'])
+  const { pupils } = (await teacher.get(`/assignments/proposal?orgIds=${org.id}`)).body
+  assert.deepEqual(pupils.map(({ proposedBookId }) => proposedBookId), [book.id, book.id], 'a teacher who reviews the books is offered a stand-in')
   const { id } = await set({ byLevel: true, needsRead: true, pupilBooks: { [pupil.user.id]: [book.id] } })
   await (await addUser({ grade: 1, displayName: 'Newcomer' })).post('/orgs/join', { code: org.joinCode })
   assert.deepEqual((await teacher.get(`/assignments/${id}`)).body.namesWithoutBook, ['Newcomer'])

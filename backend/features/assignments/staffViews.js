@@ -54,7 +54,7 @@ export async function proposalFor (context, user, orgs) {
   for (const org of orgs) {
     const members = await pupilsOf(context, org.id)
     const userIds = members.map(({ id }) => id)
-    const [proposed, entitlementOf] = [await proposeBooks(context, org, userIds), await entitlementsOf(context, userIds)]
+    const [proposed, entitlementOf] = [await proposeBooks(context, org, userIds, { willBeReviewed: true }), await entitlementsOf(context, userIds)]
     const spentBy = groupedBy(userIds.length ? await spentBooks(context, userIds) : [], 'userId')
     pupils.push(...members.map(pupil => ({
       ...pupil,
