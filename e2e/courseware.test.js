@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { isDeepStrictEqual } from 'node:util'
 import { addLesson } from '@reading/backend/features/classroom/testing'
+import { pdfOf } from '@reading/backend/features/lessons/testing'
 import { png } from '@reading/library/testing/fixtures'
 import { blankSlide, slideProblems } from '@reading/rules/activities/index'
 import { browserTest } from './support/browserTest.js'
@@ -58,7 +59,7 @@ browserTest('a slide of every kind is added and filled in, and the preview follo
   await device.sees('An answer is not chosen.')
 })
 
-browserTest('on a phone, slides are finished, copied, moved, deleted and brought back, and a bad picture is refused', async site => {
+browserTest('on a phone, slides are finished, copied, moved, deleted and brought back, and pictures and a PDF are added', async site => {
   const slides = [blankSlide('text', 'a', { title: 'First' }), blankSlide('question', 'b', { question: '[[Ask about the ending]]' })]
   const { device, untilSaved, previewShows } = await editorOn(site, slides, 'phone')
   const order = slides => slides.map(slide => slide.title || slide.question)
@@ -77,15 +78,18 @@ browserTest('on a phone, slides are finished, copied, moved, deleted and brought
   await device.press('Undo')
   await untilSaved(order, ['First', 'How?', 'Why?'])
 
-  async function upload (buffer) {
-    const [chooser] = await Promise.all([device.page.waitForEvent('filechooser'), device.press('Upload')])
-    await chooser.setFiles({ name: 'fox.png', mimeType: 'image/png', buffer })
+  async function upload (buffer, name = 'fox.png', button = 'Upload') {
+    const [chooser] = await Promise.all([device.page.waitForEvent('filechooser'), device.press(button)])
+    await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer })
   }
   await upload(Buffer.from('not a picture'))
   await device.role('alert').waitFor()
   await upload(await png())
   await device.testId('slide-picture').waitFor()
+  await device.press('Add a slide')
+  await upload(pdfOf(['One', 'Two']), 'old slides.pdf', 'Slides from a PDF or a picture')
+  await device.role('heading', '3. Text and picture').waitFor()
   await device.press('Play')
-  await device.button('Slide 2 of 3').waitFor()
+  await device.button('Slide 3 of 5').waitFor()
   await device.testId('slide-picture').waitFor()
 })

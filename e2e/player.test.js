@@ -126,7 +126,7 @@ for (const size of ['classroom', 'phone']) {
   })
 }
 
-browserTest('the cards, ink, timer and round of names survive a reload offline, and each class has its own place', async site => {
+browserTest('the cards, ink, timer and round of names survive a reload offline, each class has its own place, and the screen is filled', async site => {
   const { device, turnTo, card, lessonId } = await classroom(site)
   await device.goOffline()
   await turnTo('gap')
@@ -165,4 +165,13 @@ browserTest('the cards, ink, timer and round of names survive a reload offline, 
     await device.press(name)
     await device.testId(`slide-${kind}`).waitFor()
   }
+  const untilFullScreen = isOn => until(() => device.page.evaluate(isOn => Boolean(document.fullscreenElement) === isOn, isOn), `full screen is ${isOn}`)
+  await untilFullScreen(true)
+  await device.press('Full screen')
+  await untilFullScreen(false)
+  await device.page.keyboard.press('F5')
+  await untilFullScreen(true)
+  await device.press('End or leave')
+  await device.press('Leave for now')
+  await untilFullScreen(false)
 })

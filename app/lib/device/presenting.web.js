@@ -5,7 +5,7 @@ const WORKER_PATIENCE_MS = 10_000
 export const canFillScreen = Boolean(document.fullscreenEnabled)
 
 // A browser refuses unless the user has just pressed something, and the player has a button for that case.
-const fillScreen = () => document.documentElement.requestFullscreen?.().catch(() => {})
+export const fillScreen = () => document.documentElement.requestFullscreen?.().catch(() => {})
 const leaveFullScreen = () => document.fullscreenElement && document.exitFullscreen().catch(() => {})
 
 export const toggleFullScreen = () => document.fullscreenElement ? leaveFullScreen() : fillScreen()

@@ -56,12 +56,9 @@ export async function keepPictures ({ files }, { orgId, lessonId, courseware }) 
   }
 }
 
-/**
- * Records that `user` taught these documents to a class. The same `id` is recorded once.
- * The plan is kept unsigned, so that no name in it outlives a deleted account.
- */
-export const recordTaught = ({ db, clock }, user, { taughtAt, plan, ...record }) => db.insertInto('taught_lessons')
-  .values({ ...record, plan: plan && { ...plan, author: '' }, teacherId: user.id, taughtAt: earlier(taughtAt, clock.now()), warmUp: warmUpIn(record.courseware), reflection: '' })
+/** Records that `user` taught these documents to a class. The same `id` is recorded once. */
+export const recordTaught = ({ db, clock }, user, { taughtAt, ...record }) => db.insertInto('taught_lessons')
+  .values({ ...record, teacherId: user.id, taughtAt: earlier(taughtAt, clock.now()), warmUp: warmUpIn(record.courseware), reflection: '' })
   .onConflict(conflict => conflict.column('id').doNothing()).execute()
 
 export const updateTaught = ({ db }, id, fields) => db.updateTable('taught_lessons').set(fields).where('id', '=', id).execute()

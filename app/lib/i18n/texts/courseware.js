@@ -4,7 +4,6 @@ export const courseware = {
   add: { en: 'Add a slide', zh: '添加一页' },
   fromFile: { en: 'Slides from a PDF or a picture', zh: '从 PDF 或图片添加' },
   noRoom: { en: 'The file has too many pages. This lesson has room for {{count}} more.', zh: '文件页数太多，这份课件最多还能加 {{count}} 页。' },
-  tooLarge: { en: 'The file is larger than {{uploadMegabytes}} MB.', zh: '文件超过了 {{uploadMegabytes}} MB。' },
   play: { en: 'Play', zh: '放映' },
   saveFirst: { en: 'The slides must be saved before they can be played.', zh: '课件保存成功后才能放映。' },
   answers: { en: 'Answers', zh: '答案' },

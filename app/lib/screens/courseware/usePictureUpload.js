@@ -1,7 +1,4 @@
-import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
-import i18next from 'i18next'
-import { api } from '../../data/api'
-import { formOf } from '../../data/http'
+import { uploadFile } from '../../components/lessons/upload'
 import { useAction } from '../../data/useAction'
 import { pickDocument } from '../../device/documents'
 
@@ -10,11 +7,7 @@ import { pickDocument } from '../../device/documents'
  * @param {function(object[])} onUploaded takes a picture for each page, and may throw to refuse them
  */
 export function usePictureUpload (lessonId, onUploaded) {
-  const uploading = useAction(async file => {
-    const { uploadMegabytes } = LESSON_LIMITS
-    if (file.size > uploadMegabytes * 1024 * 1024) throw new Error(i18next.t('courseware.tooLarge', { uploadMegabytes }))
-    onUploaded((await api.post(`/lessons/${lessonId}/pictures`, formOf({}, file))).pictures)
-  })
+  const uploading = useAction(async file => onUploaded((await uploadFile(`/lessons/${lessonId}/pictures`, file)).pictures))
   async function pick () {
     const file = await pickDocument()
     if (file) uploading.run(file)

@@ -9,7 +9,7 @@ import { Slide } from '../../activities/Slide'
 import { StageButton } from '../../activities/stage/StageButton'
 import { useBox } from '../../activities/stage/useBox'
 import { useKeys } from '../../device/keys'
-import { toggleFullScreen, useFullScreen } from '../../device/presenting'
+import { fillScreen, toggleFullScreen, useFullScreen } from '../../device/presenting'
 import { stageColors } from '../../theme'
 import { Leaving } from './Leaving'
 import { NamePicker } from './NamePicker'
@@ -62,7 +62,8 @@ export function Player ({ material, sitting, onChange }) {
     ...keysFor(['PageUp', 'ArrowLeft', 'ArrowUp'], step(-1)),
     ...keysFor(['b', '.'], () => setIsBlank(!isBlank)),
     // A clicker's "start the show" key would otherwise reload the page.
-    ...keysFor(['F5', 'f'], toggleFullScreen),
+    F5: fillScreen,
+    f: toggleFullScreen,
     Escape: closePanel
   })
 
