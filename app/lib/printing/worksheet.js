@@ -1,9 +1,9 @@
 import { html, printable } from './html'
 
 const STYLE = `
-  body { font-size: 12pt; color: black } header { text-align: center; margin-bottom: 4mm } section { break-inside: avoid }
+  body { color: black } header { text-align: center; margin-bottom: 4mm } section { break-inside: avoid }
   p, td { white-space: pre-wrap } td { border-color: black } table { table-layout: fixed; margin-bottom: 2mm }
-  .indented { margin-left: 14mm } .spaced { line-height: 2.2 } .roomy td { height: 14mm } .ruled { height: 10mm; border-bottom: 1px solid black }`
+  .indented { margin-left: 14mm } .spaced { line-height: 2.2 } .roomy td { height: 12mm } .ruled { height: 10mm; border-bottom: 1px solid black }`
 
 const widthOf = (share, shares) => 100 * share / shares.reduce((sum, each) => sum + each)
 

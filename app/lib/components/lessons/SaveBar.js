@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button } from '../Button'
+import { useIsWide } from '../../theme'
+import { Button, IconButton } from '../Button'
 import { Column, Row } from '../layout'
 import { Notice } from '../Notice'
 import { Tag } from '../Tag'
@@ -25,6 +26,8 @@ export function SaveBar ({ autosave, children }) {
   const { t } = useTranslation()
   const [sheet, setSheet] = useState(null)
   const { status, conflict } = autosave
+  const isWide = useIsWide()
+  const versions = { kind: 'quiet', icon: 'history', onPress: () => setSheet('versions') }
   const close = () => setSheet(null)
 
   return (
@@ -33,7 +36,7 @@ export function SaveBar ({ autosave, children }) {
       {status === 'refused' && <RefusedChanges autosave={autosave} />}
       <Row wrap>
         <Row grow role='status'><Tag {...LOOKS[status]} text={t(`autosave.statuses.${status}`)} /></Row>
-        <Button small kind='quiet' icon='history' title={t('autosave.versions')} onPress={() => setSheet('versions')} />
+        {isWide ? <Button small title={t('autosave.versions')} {...versions} /> : <IconButton label={t('autosave.versions')} {...versions} />}
         {children}
       </Row>
       {sheet === 'versions' && <VersionsSheet autosave={autosave} onClose={close} />}

@@ -1,16 +1,16 @@
 import { nextPrompt } from '@reading/rules/lessons/editing'
 import { countPrompts } from '@reading/rules/lessons/prompts'
-import { useRef, useState } from 'react'
+import { memo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
+import { EmptyState } from '../../components/EmptyState'
 import { Row, Section } from '../../components/layout'
 import { SaveBar } from '../../components/lessons/SaveBar'
 import { useAutosavedDocument } from '../../components/lessons/useAutosavedDocument'
 import { Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { Sheet } from '../../components/Sheet'
-import { EmptyState } from '../../components/EmptyState'
 import { useServerData } from '../../data/useServerData'
 import { selectText } from '../../device/textInput'
 import { space, useIsWide } from '../../theme'
@@ -20,7 +20,19 @@ import { faultsOf, PlanWarnings } from './PlanWarnings'
 import { Analysis, Header, Homework, KeyPoints, Objectives, Prose } from './sections'
 import { Stages } from './Stages'
 
-const SECTIONS = { header: Header, analysis: Analysis, learners: Prose, objectives: Objectives, keyPoints: KeyPoints, stages: Stages, board: Prose, homework: Homework }
+/** A keystroke redraws only the sections that show what it changed. */
+const showing = (Fields, ...keys) => memo(Fields, (before, after) => keys.every(key => before.plan[key] === after.plan[key]))
+
+const SECTIONS = {
+  header: showing(Header, 'title', 'author', 'book', 'grade', 'level', 'minutes', 'period', 'method'),
+  analysis: showing(Analysis, 'theme', 'analysis'),
+  learners: Prose,
+  objectives: showing(Objectives, 'objectives'),
+  keyPoints: showing(KeyPoints, 'keyPoints'),
+  stages: Stages,
+  board: Prose,
+  homework: showing(Homework, 'homework')
+}
 
 function PlanEditor ({ lesson }) {
   const { t } = useTranslation()

@@ -2,7 +2,7 @@ import { withMoved, withTemplateStages, withToggled } from '@reading/rules/lesso
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { stageMinutes } from '@reading/rules/lessons/minutes'
 import { blankStage } from '@reading/rules/lessons/templates/index'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, IconButton } from '../../components/Button'
 import { Chip } from '../../components/Choices'
@@ -19,11 +19,10 @@ import { placesOf, SlideLinks } from './SlideLinks'
 
 const TEXT_SIZES = { teacher: 'section', pupils: 'section', purpose: 'passage', check: 'passage' }
 
-function Stage ({ plan, index, slides }) {
+const Stage = memo(function Stage ({ stage, index, isLast, objectives, slides }) {
   const { t } = useTranslation()
   const { set } = useEditing()
   const [isLinking, setIsLinking] = useState(false)
-  const stage = plan.stages[index]
   const path = `stages.${index}`
   const name = t('plan.stage', { number: index + 1 })
   const numbers = placesOf(stage.slideIds, slides)
@@ -33,7 +32,7 @@ function Stage ({ plan, index, slides }) {
       <Row gap='xs'>
         <Column grow><Text variant='strong' tone='accent'>{name}</Text></Column>
         <IconButton icon='arrow-up' label={t('plan.moveUp')} disabled={index === 0} onPress={moveTo(index - 1)} />
-        <IconButton icon='arrow-down' label={t('plan.moveDown')} disabled={index === plan.stages.length - 1} onPress={moveTo(index + 1)} />
+        <IconButton icon='arrow-down' label={t('plan.moveDown')} disabled={isLast} onPress={moveTo(index + 1)} />
         <RemoveButton name={name} isWritten={['title', ...Object.keys(TEXT_SIZES)].some(key => stage[key])} onRemove={() => set('stages', stages => stages.filter(({ id }) => id !== stage.id))} />
       </Row>
       <Row top gap='m'>
@@ -44,7 +43,7 @@ function Stage ({ plan, index, slides }) {
         {Object.entries(TEXT_SIZES).map(([key, size]) => <TextAt key={key} path={`${path}.${key}`} size={size} label={t(`plan.${key}`)} value={stage[key]} />)}
         <Labelled label={t('plan.checks')}>
           <Row wrap>
-            {plan.objectives.map(({ id }, place) => <Chip key={id} label={t('plan.objective', { number: place + 1 })} isOn={stage.objectiveIds.includes(id)} onPress={() => set(`${path}.objectiveIds`, ids => withToggled(ids, id))} />)}
+            {objectives.map(({ id }, place) => <Chip key={id} label={t('plan.objective', { number: place + 1 })} isOn={stage.objectiveIds.includes(id)} onPress={() => set(`${path}.objectiveIds`, ids => withToggled(ids, id))} />)}
           </Row>
         </Labelled>
         <Labelled label={t('lesson.kinds.courseware')}>
@@ -54,7 +53,7 @@ function Stage ({ plan, index, slides }) {
       {isLinking && <SlideLinks slides={slides} slideIds={stage.slideIds} onChange={ids => set(`${path}.slideIds`, ids)} onClose={() => setIsLinking(false)} />}
     </Card>
   )
-}
+})
 
 /** The procedure. `onReplace` swaps the whole plan, and keeps the old one as a version. */
 export function Stages ({ plan, slides, onReplace }) {
@@ -72,7 +71,7 @@ export function Stages ({ plan, slides, onReplace }) {
         <Tag tone={total === plan.minutes ? 'good' : 'accent'} icon='clock' text={t('plan.minutesUsed', { total, expected: plan.minutes })} />
         <Button small kind='quiet' icon='magic' title={t('plan.useTemplate', { method })} onPress={applyTemplate} />
       </Row>
-      {plan.stages.map((stage, index) => <Stage key={stage.id} plan={plan} index={index} slides={slides} />)}
+      {plan.stages.map((stage, index) => <Stage key={stage.id} stage={stage} index={index} isLast={index === plan.stages.length - 1} objectives={plan.objectives} slides={slides} />)}
       <AddButton path='stages' list={plan.stages} limit={LESSON_LIMITS.stages} blank={() => blankStage(newId())} title={t('plan.addStage')} />
     </Column>
   )

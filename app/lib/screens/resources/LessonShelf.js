@@ -27,7 +27,7 @@ function Filters ({ filters, onChange }) {
   }
   return (
     <Card>
-      <Grid minWidth={130} gap='m'>
+      <Grid minWidth={120} gap='m'>
         {Object.entries(groups).map(([name, options]) => (
           <Select key={name} label={t(`resources.filters.${name}`)} options={[{ value: undefined, label: t('library.any') }, ...options]} value={filters[name]} onChange={value => onChange({ ...filters, [name]: value })} />
         ))}
