@@ -50,8 +50,9 @@ export function canvasOf (sheet, loadPicture) {
   /** Draws a picture to fill a box, and says whether there was one. */
   async function picture (reference, box) {
     const bytes = reference && await loadPicture(reference)
-    if (!bytes) return false
-    const image = await toJpeg(bytes)
+    // A book may hold a damaged picture, and the deck is still worth having.
+    const image = bytes && await toJpeg(bytes).catch(() => null)
+    if (!image) return false
     sheet.addImage({ data: image.data, altText: reference.alt || ' ', ...contained(box, image) })
     return true
   }
