@@ -1,11 +1,13 @@
 import { ASSIGNMENT_LIMITS as MOST } from '@reading/rules/assignments'
-import { Id, optionalText, Time, visibleText } from '@reading/rules/fields'
+import { complaint, Id, optionalText, Time, visibleText } from '@reading/rules/fields'
 import { STATES, STATUSES } from '@reading/rules/submissions'
 import { z } from 'zod'
 import { StoredTime } from '../../infrastructure/http/schemas.js'
 import { Book } from '../books/schemas.js'
 
 const distinct = (item, max) => z.array(item).max(max).overwrite(items => [...new Set(items)])
+const byId = value => z.record(Id, value)
+  .refine(record => Object.keys(record).length <= MOST.pupils, complaint(`Give at most ${MOST.pupils} entries.`, `最多 ${MOST.pupils} 项。`))
 const BookIds = distinct(Id, MOST.books)
 
 /** What a teacher may change. `quizIds` and `recordPages` are keyed by book, and `pupilBooks` by pupil. */
@@ -14,13 +16,13 @@ export const AssignmentChanges = z.object({
   instructions: optionalText(MOST.instructions),
   bookIds: z.array(Id).max(MOST.pupils).overwrite(ids => [...new Set(ids)]),
   byLevel: z.boolean(),
-  pupilBooks: z.record(Id, BookIds.min(1)),
+  pupilBooks: byId(BookIds.min(1)),
   pupilIds: distinct(Id, MOST.pupils).min(1).nullable(),
   needsRead: z.boolean(),
   minScore: z.int().min(0).max(100).nullable(),
-  quizIds: z.record(Id, Id),
+  quizIds: byId(Id),
   needsRecording: z.boolean(),
-  recordPages: z.record(Id, distinct(z.int32().min(0), MOST.recordPages)),
+  recordPages: byId(distinct(z.int32().min(0), MOST.recordPages)),
   isDraft: z.boolean(),
   startsAt: Time.nullable(),
   dueAt: Time

@@ -11,7 +11,7 @@ const SHORTEST_PERIOD = 10
 
 const scopeOf = number => z.object({
   minutes: number.int().min(SHORTEST_PERIOD).max(LESSON_LIMITS.minutes).optional(),
-  chapterIndex: number.int().min(0).optional(),
+  chapterIndex: number.int().min(0).max(LESSON_LIMITS.pageIndex).optional(),
   period: number.int().min(1).max(LESSON_LIMITS.periods).optional()
 })
 

@@ -14,7 +14,7 @@ import { IdParams, Lesson, LessonSummary } from './schemas.js'
 const Step = z.object({
   step: z.enum(Object.keys(LESSON_STEPS)),
   orgId: Id.optional(),
-  revision: z.int().optional(),
+  revision: z.int32().optional(),
   note: optionalText(LIMITS.bodyLength).optional()
 }).refine(({ step, note }) => step !== 'return' || note, { ...complaint('Say what should be changed.', '请写明需要修改的地方。'), path: ['note'] })
 

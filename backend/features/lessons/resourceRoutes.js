@@ -43,7 +43,7 @@ export const resourceRoutes = [{
   summary: 'Save a plan or courseware. 409 if it has changed since baseVersion',
   permission: canEditResource('params.id'),
   params: IdParams,
-  body: z.object({ document: Document, baseVersion: z.int(), keepPrevious: z.boolean().optional() }),
+  body: z.object({ document: Document, baseVersion: z.int32(), keepPrevious: z.boolean().optional() }),
   bodyLimit: DOCUMENT_BYTES,
   response: Version,
   handler: (context, { user, lesson, resource, body }) => saveDocument(context, user, { lesson, resource }, { ...body, document: checkDocument(resource, body.document) })

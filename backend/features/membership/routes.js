@@ -35,7 +35,7 @@ export const routes = [{
   summary: 'Buy a plan in the demo, with no payment',
   demoOnly: true,
   permission: signedIn,
-  body: z.object({ planId: z.string() }),
+  body: z.object({ planId: z.string().max(1000) }),
   response: Entitlement,
   handler: (context, { user, body }) => buyInSandbox(context, user.id, body.planId)
 }]

@@ -10,7 +10,7 @@ export const PaperEntries = z.object({
   entries: z.array(z.object({
     userId: Id,
     bookId: Id,
-    answers: z.array(z.int()).max(200).nullable().optional(),
+    answers: z.array(z.int32()).max(200).nullable().optional(),
     version: z.int32().optional(),
     isRead: z.boolean().optional(),
     isHeard: z.boolean().optional(),

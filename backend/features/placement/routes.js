@@ -8,7 +8,7 @@ import { errors } from './errors.js'
 import { nextItem, place } from './placement.js'
 
 // A null answer is "I don't know".
-const body = z.object({ answers: z.array(z.object({ itemId: Id, answer: z.int().min(0).nullable() })).max(PLACEMENT_LENGTH) })
+const body = z.object({ answers: z.array(z.object({ itemId: Id, answer: z.int32().min(0).nullable() })).max(PLACEMENT_LENGTH) })
 
 const Item = z.object({ id: z.string(), passage: z.string(), text: z.string(), options: z.array(z.string()) })
 

@@ -45,7 +45,7 @@ export const routes = [{
   summary: 'Hand in answers and get the result',
   permission: canTakeQuiz,
   params,
-  body: z.object({ id: ClientId, answers: z.array(z.int().nullable()).max(200), finishedAt: Time.optional(), version: z.int32().optional() }),
+  body: z.object({ id: ClientId, answers: z.array(z.int32().nullable()).max(200), finishedAt: Time.optional(), version: z.int32().optional() }),
   response: AttemptResult,
   onceKey: ({ body }) => body.id,
   handler: (context, { user, quiz, book, body }) => recordAttempt(context, { ...body, userId: user.id, quiz, book })

@@ -15,7 +15,7 @@ export const RecordingQuery = PageQuery.extend({ userId: Id.optional(), assignme
 /** The fields of the multipart form. `createdAt` is when it was recorded. */
 export const RecordingForm = z.object({
   bookId: Id,
-  pageIndex: z.coerce.number().int().min(0),
+  pageIndex: z.coerce.number().int().min(0).max(1_000_000),
   visibility: Visibility.optional(),
   assignmentId: Id.optional(),
   createdAt: Time.optional()

@@ -37,7 +37,7 @@ export const routes = [{
   permission: canShelveBook,
   params,
   body: z.object({
-    pageIndex: z.int().min(0),
+    pageIndex: z.int32().min(0),
     audioPositionSec: z.number().min(0).max(LIMITS.audioSeconds).overwrite(Math.floor),
     updatedAt: Time
   }).partial(),

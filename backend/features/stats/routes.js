@@ -31,7 +31,7 @@ export const routes = [{
   url: '/sessions',
   summary: 'Record time spent reading or listening',
   permission: canSeeBook('body.bookId'),
-  body: z.object({ id: ClientId, bookId: Id, seconds: z.number().min(0), startedAt: Time }),
+  body: z.object({ id: ClientId, bookId: Id, seconds: z.number().min(0).max(1e9), startedAt: Time }),
   response: Empty,
   handler: (context, { user, body }) => recordSession(context, { ...body, userId: user.id, startedAt: actedAt(context, body.startedAt) })
 }, ...teacherRoutes]

@@ -1,5 +1,5 @@
 import { Id } from '@reading/rules/fields'
-import { MAX_FILE_BYTES, MEGABYTE } from '@reading/teaching/tables/limits'
+import { MAX_FILE_BYTES, MAX_TEXT_LENGTH, MEGABYTE } from '@reading/teaching/tables/limits'
 import { z } from 'zod'
 import { hasRole, permission } from '../../infrastructure/http/permissions.js'
 import { Empty, listOf, pageOf, PageQuery } from '../../infrastructure/http/schemas.js'
@@ -83,7 +83,7 @@ export const routes = [{
   permission: isTeacher,
   readOnly: true,
   upload: { maxMegabytes: MAX_FILE_BYTES / MEGABYTE, optional: true },
-  body: z.object({ text: z.string().default('') }),
+  body: z.object({ text: z.string().max(MAX_TEXT_LENGTH).default('') }),
   response: ImportedQuiz,
   async handler (context, { file, body, locale }) {
     const read = await runOffThread('@reading/teaching/quizImport/readQuiz', 'readQuiz', file ? { name: file.name, bytes: file.data } : body)

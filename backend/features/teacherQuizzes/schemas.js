@@ -3,7 +3,11 @@ import { faultOfQuestion, isQuizLength, MAX_QUESTIONS, MIN_QUESTIONS, QUESTION_F
 import { z } from 'zod'
 import { StoredTime } from '../../infrastructure/http/schemas.js'
 
-const WrittenQuestion = z.object({ id: Id, text: z.string().trim(), options: z.array(z.string().trim()), correctIndex: z.int() })
+// These bounds are far past a quiz's own, which are checked afterwards and in a teacher's words.
+const Typed = z.string().trim().max(100_000)
+const severalOf = item => z.array(item).max(1000)
+
+const WrittenQuestion = z.object({ id: Id, text: Typed, options: severalOf(Typed), correctIndex: z.int32() })
   .superRefine((question, issues) => {
     const fault = QUESTION_FAULTS[faultOfQuestion(question)]
     if (fault) issues.addIssue({ code: 'custom', message: fault.en, params: fault })
@@ -17,13 +21,13 @@ export const QuizBody = z.object({
   orgId: Id,
   author: z.enum(QUIZ_AUTHORS).default('teacher'),
   baseVersion: z.int32().min(0).default(0),
-  questions: z.array(WrittenQuestion)
+  questions: severalOf(WrittenQuestion)
     .refine(({ length }) => isQuizLength(length), complaint(`A quiz has ${MIN_QUESTIONS} to ${MAX_QUESTIONS} questions.`, `一份测验需要 ${MIN_QUESTIONS} 到 ${MAX_QUESTIONS} 道题。`))
     .refine(questions => new Set(questions.map(({ id }) => id)).size === questions.length, complaint('Each question needs its own id.', '每道题的 id 不能重复。'))
 })
 
 /** A `correctIndex` of null credits everyone. */
-export const CorrectionBody = z.object({ quizId: Id, version: z.int32(), questionId: Id, correctIndex: z.int().nullable() })
+export const CorrectionBody = z.object({ quizId: Id, version: z.int32(), questionId: Id, correctIndex: z.int32().nullable() })
 
 const ReadQuestion = z.object({ text: z.string(), options: z.array(z.string()), correctIndex: z.int() })
 
