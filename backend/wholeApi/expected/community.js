@@ -1,0 +1,38 @@
+import { but, CLASS, EDUCATORS, NOBODY, SIGNED_IN } from '../people.js'
+
+// The school has not opened the forum to the accounts that it issued.
+const ON_FORUM = but(SIGNED_IN, 'pupil')
+const KNOW_PUPIL = but(CLASS, 'pupil')
+const MODERATOR = ['moderator']
+
+export const expected = ({ ids, post, hiddenPost, message }) => [
+  ['GET /boards', ON_FORUM],
+  ['GET /boards/:id/posts', ON_FORUM, ['books']],
+  ['POST /posts', ON_FORUM, [], { body: { boardId: 'books', title: 'Hello', body: 'What shall I read?' } }],
+  ['POST /posts', ON_FORUM, [], { body: { parentId: post.id, body: 'Me too' } }],
+  ['POST /posts', NOBODY, [], { body: { parentId: hiddenPost.id, body: 'Me too' } }],
+  ...['GET /posts/:id', 'GET /posts/:id/replies', 'POST /posts/:id/like'].flatMap(route => [
+    [route, ON_FORUM, [post.id]],
+    [route, ['classmate', ...MODERATOR], [hiddenPost.id]]
+  ]),
+  ['POST /posts/:id/report', but(ON_FORUM, 'classmate'), [post.id]],
+  ['GET /moderation/posts', MODERATOR, [], { query: { state: 'hidden' } }],
+  ['POST /posts/:id/hide', MODERATOR, [post.id]],
+  ['POST /posts/:id/restore', MODERATOR, [hiddenPost.id]],
+
+  ['POST /messages', KNOW_PUPIL, [], { body: { recipientId: ids.pupil, body: 'Hello' } }],
+  ['POST /messages', [...but(EDUCATORS, 'stranger'), ...MODERATOR, 'strangePupil'], [], { body: { recipientId: ids.stranger, body: 'Hello' } }],
+  ['GET /messages/unread', SIGNED_IN],
+  ['GET /threads', SIGNED_IN],
+  ['GET /threads/:userId', KNOW_PUPIL, [ids.pupil]],
+  ['GET /threads/:userId/messages', KNOW_PUPIL, [ids.pupil]],
+  ['POST /threads/:userId/read', KNOW_PUPIL, [ids.pupil], { body: { upTo: message.id } }],
+  ['PUT /blocks/:userId', KNOW_PUPIL, [ids.pupil]],
+  ['DELETE /blocks/:userId', SIGNED_IN, [ids.pupil]],
+
+  ['GET /spaces/:userId', CLASS, [ids.pupil]],
+  ['GET /spaces/:userId', SIGNED_IN, [ids.teacher]],
+  ['GET /spaces/:userId/books', CLASS, [ids.pupil]],
+  ['GET /spaces/:userId/books', SIGNED_IN, [ids.teacher]],
+  ['GET /spaces/:userId/posts', but(CLASS, 'pupil'), [ids.classmate]]
+]

@@ -1,0 +1,71 @@
+import { but, CLASS, CLASS_STAFF, EDUCATORS, NOBODY, SCHOOL, SCHOOL_STAFF, SIGNED_IN } from '../people.js'
+import { FILES } from '../world.js'
+
+const HEAD = ['head']
+
+const ofPupil = (allowed, params, comment) => [
+  ['GET /orgs/:id/students/:userId', allowed, params],
+  ['GET /orgs/:id/students/:userId/stats', allowed, params],
+  ['GET /orgs/:id/students/:userId/books', allowed, params],
+  ['GET /orgs/:id/students/:userId/comments', allowed, params],
+  ['POST /orgs/:id/students/:userId/comments', allowed, params, { body: { body: 'Well read' } }],
+  ['DELETE /orgs/:id/students/:userId/comments/:commentId', allowed, [...params, comment.id]],
+  ['POST /orgs/:id/students/:userId/corrections', allowed, params, { body: { ability: 4, reason: 'Reads well' } }],
+  ['GET /orgs/:id/reports', allowed, params, { query: { userId: params[1] } }],
+  ['DELETE /orgs/:id/members/:userId', allowed, params],
+  ...['', '/printed', '/revoke'].map(part => [`POST /orgs/:id/cards${part}`, allowed, params, { body: { userIds: [params[1]] } }])
+]
+
+export const expected = ({ ids, school, klass, otherClass, nextClass, strangeSchool, strangeClass, announcement, comment, unusedBook, revoked }) => [
+  ['GET /orgs', SIGNED_IN],
+  ['GET /orgs', SIGNED_IN, [], { query: { parentId: school.id } }],
+  ['POST /orgs', EDUCATORS, [], { body: { type: 'group', name: 'Readers' } }],
+  ['POST /orgs', SCHOOL_STAFF, [], { body: { type: 'class', name: 'Class 3C', parentId: school.id } }],
+  ['POST /orgs/join', but(SIGNED_IN, 'removed'), [], { body: { code: klass.joinCode } }],
+  ['POST /orgs/join', but(SIGNED_IN, 'removed'), [], { body: { code: school.joinCode } }],
+  ['POST /orgs/join', but(SIGNED_IN, 'pupil'), [], { body: { code: strangeClass.joinCode } }],
+  ...['', '/members', '/ranking', '/announcements'].flatMap(part => [[`GET /orgs/:id${part}`, CLASS, [klass.id]], [`GET /orgs/:id${part}`, SCHOOL, [school.id]]]),
+
+  ['PATCH /orgs/:id', CLASS_STAFF, [klass.id], { body: { name: 'Class 3Z' } }],
+  ['PATCH /orgs/:id', HEAD, [school.id], { body: { ownerId: ids.colleague } }],
+  ['PATCH /orgs/:id', HEAD, [school.id], { body: { forumOpen: true } }],
+  ['PATCH /orgs/:id', SCHOOL_STAFF, [school.id], { body: { name: 'Lakeside Primary' } }],
+  ['PUT /orgs/:id/archived', CLASS_STAFF, [klass.id], { body: { archived: true } }],
+  ['POST /orgs/:id/join-code', CLASS_STAFF, [klass.id]],
+  ['POST /orgs/:id/join-code', HEAD, [school.id]],
+  ['POST /orgs/:id/staff', HEAD, [school.id], { body: { userId: ids.joiner } }],
+  ['POST /orgs/:id/staff', CLASS_STAFF, [klass.id], { body: { userId: ids.colleague } }],
+  ['POST /orgs/:id/staff', NOBODY, [strangeClass.id], { body: { userId: ids.teacher } }],
+  ['DELETE /orgs/:id/members/:userId', [...CLASS_STAFF, 'classmate'], [klass.id, ids.classmate]],
+  ['DELETE /orgs/:id/members/:userId', ['head', 'teacher'], [school.id, ids.teacher]],
+  ['POST /orgs/:id/members/:userId/move', CLASS_STAFF, [klass.id, ids.pupil], { body: { toOrgId: nextClass.id } }],
+  ['POST /orgs/:id/members/:userId/move', HEAD, [klass.id, ids.pupil], { body: { toOrgId: otherClass.id } }],
+  ['POST /orgs/:id/members/:userId/move', NOBODY, [strangeSchool.id, ids.pupil], { body: { toOrgId: strangeClass.id } }],
+
+  ['POST /orgs/:id/announcements', CLASS_STAFF, [klass.id], { body: { body: 'No class today' } }],
+  ['DELETE /orgs/:id/announcements/:announcementId', CLASS_STAFF, [klass.id, announcement.id]],
+  ['DELETE /orgs/:id/announcements/:announcementId', NOBODY, [strangeClass.id, announcement.id]],
+
+  ['POST /orgs/:id/roster/preview', CLASS_STAFF, [klass.id], { file: FILES.roster }],
+  ['POST /orgs/:id/roster', CLASS_STAFF, [klass.id], { body: { guardianConsent: true }, file: FILES.roster }],
+  ['POST /orgs/:id/roster', CLASS_STAFF, [klass.id], { body: { guardianConsent: true, pupils: [{ number: '2027031', displayName: '周小舟' }] } }],
+  ['POST /orgs/:id/roster/preview', ['stranger'], [strangeClass.id], { body: { text: '学号\t姓名\n02027007\t周小舟' } }],
+  ...['/cards', '/cards/waiting', '/stats', '/stats.xlsx', '/reports', '/assignments'].map(part => [`GET /orgs/:id${part}`, CLASS_STAFF, [klass.id]]),
+  ['GET /orgs/:id/stats', SCHOOL_STAFF, [school.id]],
+  ['GET /orgs/:id/cards', HEAD, [school.id]],
+  ['POST /orgs/:id/cards', HEAD, [school.id], { body: { userIds: [ids.pupil] } }],
+  ['POST /orgs/:id/cards/delete-accounts', CLASS_STAFF, [klass.id], { body: { userIds: [revoked.id] } }],
+  ['POST /orgs/:id/cards/delete-accounts', NOBODY, [otherClass.id], { body: { userIds: [revoked.id] } }],
+  ['GET /orgs/:id/unmarked', HEAD, [school.id]],
+
+  // Naming the pupil under a class of one's own opens nothing.
+  ...ofPupil(CLASS_STAFF, [klass.id, ids.pupil], comment),
+  ...ofPupil(NOBODY, [otherClass.id, ids.pupil], comment),
+  ...ofPupil(NOBODY, [strangeClass.id, ids.pupil], comment),
+  ['DELETE /orgs/:id/students/:userId/comments/:commentId', NOBODY, [strangeClass.id, ids.strangePupil, comment.id]],
+
+  ['GET /orgs/:id/books', SCHOOL_STAFF, [school.id]],
+  ['POST /orgs/:id/books', SCHOOL_STAFF, [school.id], { file: FILES.story }],
+  ['DELETE /orgs/:id/books/:bookId', SCHOOL_STAFF, [school.id, unusedBook.id]],
+  ['DELETE /orgs/:id/books/:bookId', NOBODY, [strangeSchool.id, unusedBook.id]]
+]
