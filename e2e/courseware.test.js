@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { isDeepStrictEqual } from 'node:util'
 import { addLesson } from '@reading/backend/features/classroom/testing'
-import { pdfOf } from '@reading/backend/features/lessons/testing'
+import { pdfOf } from '@reading/teaching/uploads/testFiles'
 import { png } from '@reading/library/testing/fixtures'
 import { blankSlide, slideProblems } from '@reading/rules/activities/index'
 import { browserTest } from './support/browserTest.js'

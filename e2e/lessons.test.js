@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict'
 import { readFile } from 'node:fs/promises'
-import { draft, pdfOf, step } from '@reading/backend/features/lessons/testing'
+import { draft, step } from '@reading/backend/features/lessons/testing'
 import { addSchool } from '@reading/backend/testing/school'
 import { prose } from '@reading/library/testing/fixtures'
 import { unzipWithinLimits } from '@reading/library/zip'
 import { countPrompts } from '@reading/rules/lessons/prompts'
+import { pdfOf } from '@reading/teaching/uploads/testFiles'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
 

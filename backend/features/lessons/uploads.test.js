@@ -3,8 +3,9 @@ import { test } from 'node:test'
 import { png, zipOf } from '@reading/library/testing/fixtures'
 import { unzipWithinLimits } from '@reading/library/zip'
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
+import { pdfOf } from '@reading/teaching/uploads/testFiles'
 import sharp from 'sharp'
-import { draft, pdfOf, schoolFor, upload } from './testing.js'
+import { draft, schoolFor, upload } from './testing.js'
 
 const AS_COURSEWARE = { kind: 'courseware', level: 3 }
 const PAGE = '<!DOCTYPE html><script>document.title = "ran"</script>'
