@@ -7,6 +7,7 @@ import { limitGuesses } from '../../infrastructure/throttle.js'
 import { endTokens } from '../../infrastructure/tokens.js'
 import { deleteAccount } from '../accounts/deletion.js'
 import { findUser } from '../accounts/users.js'
+import { taughtOrgIds } from '../orgs/permissions.js'
 import { inRegisterOrder, issuerIdOf } from '../orgs/pupils.js'
 import { randomCode } from '../orgs/randomCode.js'
 import { startSession } from '../signIn/session.js'
@@ -67,10 +68,17 @@ export async function revokeCards (context, org, userIds) {
   for (const { id } of await pickHolders(context, org, userIds)) await replaceCard(context, id, { cardHash: null, cardState: 'revoked' })
 }
 
+/** Any teacher can bring a pupil of the school into their class by number, so that alone must not let them erase a colleague's records. */
+const findInColleaguesClass = ({ db }, user, org, userIds) => db.selectFrom('org_members').innerJoin('orgs', 'orgs.id', 'orgId').select('orgs.name')
+  .where('userId', 'in', userIds).where('parentId', '=', issuerIdOf(org)).where('archivedAt', 'is', null).where('orgId', 'not in', taughtOrgIds(db, user.id))
+  .executeTakeFirst()
+
 /** Deletes the accounts of pupils whose cards were revoked. The two steps guard against a slip. */
-export async function deleteHolders (context, org, userIds) {
+export async function deleteHolders (context, user, org, userIds) {
   const holders = await pickHolders(context, org, userIds)
   if (holders.some(holder => holder.cardState !== 'revoked')) throw errors.notRevoked()
+  const otherClass = await findInColleaguesClass(context, user, org, userIds)
+  if (otherClass) throw errors.inAnotherClass(otherClass.name)
   for (const { id } of holders) await deleteAccount(context, await findUser(context, id))
 }
 

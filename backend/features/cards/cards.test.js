@@ -93,3 +93,26 @@ test('a card cannot delete its account, and a teacher can once it is revoked', a
   await teacher.post(`${path}/delete-accounts`, chosen)
   assert.deepEqual((await teacher.get(path)).body.items.map(holder => holder.displayName), ['Duoduo', 'Anan'])
 })
+
+test('only the head deletes a pupil who is also in a colleague’s class', async t => {
+  const { head, school, hire, openClass } = await setUp(t)
+  const colleague = await hire()
+  const otherClass = await openClass(colleague, 'Class 3B')
+  const chosen = { userIds: [(await enrol(colleague, otherClass, { 1: 'Lele' })).body.pupils[0].id] }
+  await colleague.post(`/orgs/${otherClass.id}/cards/revoke`, chosen)
+  assert.equal((await colleague.post(`/orgs/${otherClass.id}/cards/delete-accounts`, chosen)).body.code, 'inAnotherClass')
+  assert.equal((await head.post(`/orgs/${school.id}/cards/delete-accounts`, chosen)).status, 200)
+})
+
+test('a teacher removed from the school loses its pupils from their own groups too', async t => {
+  const { head, school, teacher, klass, signInBy, addUser } = await setUp(t)
+  const [pupil, tutored] = [await signInBy((await makeCards(teacher, klass))[0]), await addUser({ displayName: 'Tutored' })]
+  const { body: group } = await teacher.post('/orgs', { type: 'group', name: 'Evenings' })
+  for (const client of [pupil, tutored]) await client.post('/orgs/join', { code: group.joinCode })
+  await head.delete(`/orgs/${school.id}/members/${teacher.user.id}`)
+
+  assert.deepEqual((await teacher.get(`/orgs/${group.id}/stats`)).body.students.map(student => student.displayName), ['Tutored'])
+  assert.equal((await teacher.post('/messages', { recipientId: pupil.user.id, body: 'Hello' })).status, 403)
+  assert.equal((await pupil.post('/orgs/join', { code: group.joinCode })).body.code, 'outsideSchool')
+  assert.equal((await head.get(`/orgs/${klass.id}`)).body.pupilCount, 3)
+})

@@ -80,5 +80,5 @@ export const routes = [{
   params: OrgParams,
   body: z.object({ userIds: UserIds }),
   response: Empty,
-  handler: (context, { org, body }) => deleteHolders(context, org, body.userIds)
+  handler: (context, { user, org, body }) => deleteHolders(context, user, org, body.userIds)
 }]

@@ -54,6 +54,14 @@ async function removeFromClasses (context, schoolId, userId, remove) {
   }
 }
 
+/** A school's accounts may join its teachers' own groups, and leave them when the teacher leaves the school. */
+async function takeBackIssuedAccounts (context, issuerId, teacherId) {
+  const joined = await context.db.selectFrom('org_members').innerJoin('orgs', 'orgs.id', 'orgId')
+    .innerJoin('issued_accounts as issued', 'issued.userId', 'org_members.userId').select(['orgId', 'issued.userId'])
+    .where(eb => eb.and({ issuerId, ownerId: teacherId })).where(eb => eb(eb.fn.coalesce('parentId', 'orgs.id'), '!=', issuerId)).execute()
+  for (const { orgId, userId } of joined) await dropMember(context, orgId, userId)
+}
+
 /** A member leaves, a teacher removes a pupil, or the owner removes a teacher. */
 export async function removeMember (context, user, org, userId) {
   const isLeaving = userId === user.id
@@ -64,6 +72,9 @@ export async function removeMember (context, user, org, userId) {
   if (isLeaving && await isEnrolled(context, org, userId)) throw errors.enrolled()
 
   const remove = isLeaving ? dropMember : expelMember
-  if (member.isStaff) await removeFromClasses(context, org.id, userId, remove)
+  if (member.isStaff) {
+    await removeFromClasses(context, org.id, userId, remove)
+    await takeBackIssuedAccounts(context, org.id, userId)
+  }
   await remove(context, org.id, userId)
 }
