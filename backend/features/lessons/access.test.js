@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import { png, prose } from '@reading/library/testing/fixtures'
 import { task as publish } from '../../cli/tasks/publish-lesson.js'
 import { task as withdraw } from '../../cli/tasks/withdraw-lesson.js'
 import { addGrant } from '../membership/grants.js'
 import { dropMember } from '../orgs/members.js'
+import { writtenQuestions } from '../teacherQuizzes/testing.js'
 import { draft, save, schoolFor, step, upload } from './testing.js'
 
 const FAR = '2999-01-01T00:00:00.000Z'
@@ -105,4 +107,14 @@ test("a school's own book, and lessons on it, stay inside that school", async t 
 
   for (const org of [group, school]) await dropMember(context, org.id, teacher.user.id)
   assert.equal((await teacher.get(`/lessons/${lesson.id}`)).status, 404)
+})
+
+test("deleting a school's book never takes a colleague's quiz with it", async t => {
+  const { teacher, colleague, school, addBook } = await schoolFor(t)
+  const book = await addBook({ orgId: school.id })
+  const { body: quiz } = await colleague.put(`/quizzes/${randomUUID()}`, { bookId: book.id, orgId: school.id, questions: writtenQuestions() })
+  const url = `/orgs/${school.id}/books/${book.id}`
+  assert.equal((await teacher.delete(url)).body.code, 'bookInUse')
+  await colleague.delete(`/quizzes/${quiz.id}`)
+  assert.equal((await teacher.delete(url)).status, 200)
 })

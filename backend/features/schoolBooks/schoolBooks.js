@@ -11,11 +11,12 @@ export async function addSchoolBook (context, school, { name, data }) {
   return saveBook(context, { ...record, key: record.fingerprint, memberOnly: false, pack: null, buyUrl: null }, { orgId: school.id })
 }
 
-/** Deleting a book would take pupils' records with it, so only one that nothing uses can go. */
+/** Deleting a book would take pupils' records and teachers' quizzes with it, so only one that nothing uses can go. */
 async function isInUse ({ db }, orgId, bookId) {
   const rowsOf = table => db.selectFrom(table).select('bookId').where('bookId', '=', bookId)
   const pupilsRowsOf = table => rowsOf(table).innerJoin('users', 'users.id', 'userId').where('users.role', 'not in', TEACHING_ROLES)
-  for (const uses of [rowsOf('lessons'), rowsOf('attempts'), pupilsRowsOf('shelf_items'), rowsOf('recordings'), rowsOf('submission_books')]) {
+  const writtenQuizzes = rowsOf('quizzes').where('orgId', 'is not', null)
+  for (const uses of [rowsOf('lessons'), writtenQuizzes, rowsOf('attempts'), pupilsRowsOf('shelf_items'), rowsOf('recordings'), rowsOf('submission_books')]) {
     if (await uses.limit(1).executeTakeFirst()) return true
   }
   const assignments = await db.selectFrom('assignments').innerJoin('orgs', 'orgs.id', 'orgId').select('bookIds')
