@@ -11,6 +11,7 @@ export const LIMITS = {
   definitionLength: 2000,
   wordBooks: 100,
   wordsPerWordBook: 5000,
+  wordsPerUser: 20_000,
   sessionSeconds: 4 * 60 * 60,
   audioSeconds: 200 * 60 * 60
 }

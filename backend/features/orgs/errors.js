@@ -12,6 +12,7 @@ export const errors = defineErrors({
   wrongJoinCode: { status: 400, field: 'code', en: 'No class has this code. Check it with your teacher.', zh: '加入码不正确，请向老师确认。' },
   removed: { status: 403, field: 'code', en: 'You were removed, so this code no longer works for you. Please ask the teacher.', zh: '你已被移出，不能再用这个加入码加入，请联系老师。' },
   outsideSchool: { status: 403, field: 'code', en: 'An account from your school can join only its teachers’ classes and groups.', zh: '学校发的账号只能加入本校老师的班级或小组。' },
+  orgFull: limit => ({ status: 409, en: `This is full: it holds ${limit} members besides its teachers.`, zh: `人数已满：除老师外最多 ${limit} 人。` }),
   notOnboarded: { status: 403, en: 'Finish setting up your account first.', zh: '请先完成账号设置。' },
   memberNotFound: { status: 404, en: 'This person is not a member.', zh: '没有找到这位成员。' },
   notATeacher: { status: 400, en: 'Only a teacher’s or an institution’s account can be made a teacher.', zh: '只有教师或机构账号才能设为老师。' },

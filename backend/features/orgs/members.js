@@ -1,5 +1,5 @@
 import { insertAll } from '../../infrastructure/database/insertAll.js'
-import { pageOf } from '../../infrastructure/http/schemas.js'
+import { countOf, pageOf } from '../../infrastructure/http/schemas.js'
 import { giveOpenAssignments } from '../assignments/joining.js'
 import { errors } from './errors.js'
 import { assertActive, assertStaffOf } from './permissions.js'
@@ -7,10 +7,20 @@ import { findIssuedAccount, followClassGrade, inRegisterOrder, issuerIdOf, joinN
 
 const MEMBERS_PAGE_SIZE = 100
 
+/** A class's grid, ranking and exports hold everybody at once. */
+export const MOST_MEMBERS = { school: 10_000, class: 1000, group: 1000 }
+
+async function assertNotOverfull ({ db }, orgId) {
+  const { type } = await db.selectFrom('orgs').select('type').where('id', '=', orgId).executeTakeFirst()
+  const count = await countOf(db.selectFrom('org_members').where('orgId', '=', orgId).where('isStaff', '=', false))
+  if (count > MOST_MEMBERS[type]) throw errors.orgFull(MOST_MEMBERS[type])
+}
+
 /** The one way into an org: by code, roster or move. Somebody who is in already stays as they are. */
 export async function addMembers (context, orgId, userIds, { isStaff = false, joinedAt = context.clock.now() } = {}) {
   if (!userIds.length) return
   await insertAll(context, 'org_members', userIds.map(userId => ({ orgId, userId, isStaff, joinedAt })), { skipExisting: true })
+  if (!isStaff) await assertNotOverfull(context, orgId)
   await context.db.deleteFrom('org_removals').where('orgId', '=', orgId).where('userId', 'in', userIds).execute()
   await giveOpenAssignments(context, orgId, userIds)
 }

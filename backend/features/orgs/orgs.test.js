@@ -3,6 +3,7 @@ import { test } from 'node:test'
 import { takeQuiz } from '../../testing/fixtures.js'
 import { addSchool, enrol } from '../../testing/school.js'
 import { backendFor } from '../../testing/startBackend.js'
+import { MOST_MEMBERS } from './members.js'
 import { handOnOrgsOf } from './staff.js'
 
 async function setUp (t) {
@@ -163,4 +164,14 @@ test('a departing owner’s org passes to its longest-serving teacher, or is arc
   for (const org of [school, headsClass]) assert.equal((await teacher.get(`/orgs/${org.id}`)).body.ownerId, teacher.user.id)
   const { ownerId, archivedAt } = (await head.get(`/orgs/${club.id}`)).body
   assert.deepEqual([ownerId, archivedAt], [null, clock.now()])
+})
+
+test('a full class takes nobody more by code or roster, and still takes a teacher', async t => {
+  const { teacher, klass, addUser, hire } = await setUp(t)
+  const names = Object.fromEntries(Array.from({ length: MOST_MEMBERS.class }, (_, index) => [index + 1, 'Lele']))
+  assert.equal((await enrol(teacher, klass, names)).status, 200)
+  assert.equal((await (await addUser()).post('/orgs/join', { code: klass.joinCode })).body.code, 'orgFull')
+  assert.equal((await enrol(teacher, klass, { 5000: 'Anan' })).body.code, 'orgFull')
+  assert.equal((await teacher.post(`/orgs/${klass.id}/staff`, { userId: (await hire()).user.id })).status, 200)
+  assert.equal((await teacher.get(`/orgs/${klass.id}`)).body.pupilCount, MOST_MEMBERS.class)
 })

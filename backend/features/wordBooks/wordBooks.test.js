@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
+import { LIMITS } from '@reading/rules/limits'
+import { insertAll } from '../../infrastructure/database/insertAll.js'
 import { backendFor } from '../../testing/startBackend.js'
 
 const minute = count => `2027-01-06T08:0${count}:00.000Z`
@@ -42,4 +44,19 @@ test("word books are made, renamed and deleted, and are nobody else's", async t 
   await pupil.put(url, { name: 'Late rename', updatedAt: minute(3) })
   assert.equal((await pupil.delete('/word-books/default')).status, 409)
   assert.deepEqual(await names(), ['Mine'])
+})
+
+test('a full word book, or a user with too many words, takes no new word and can still change one', async t => {
+  const { addUser, context } = await backendFor(t, { now: minute(9) })
+  const pupil = await addUser()
+  const [full, other] = [randomUUID(), randomUUID()]
+  await pupil.put(`/word-books/${full}`, { name: 'Full' })
+  const fill = (wordBookId, length) => insertAll(context, 'word_entries', Array.from({ length }, (_, index) =>
+    ({ userId: pupil.user.id, wordBookId, word: `w${index}`, definition: '', known: false, deleted: false, createdAt: minute(1), updatedAt: minute(1) })))
+  const put = async (id, word) => (await pupil.put(`/word-books/${id}/words/${word}`, { definition: '词' })).body.code ?? 'saved'
+
+  await fill(full, LIMITS.wordsPerWordBook)
+  assert.deepEqual([await put(full, 'fox'), await put('default', 'fox')], ['wordBookFull', 'saved'])
+  await fill(other, LIMITS.wordsPerUser - LIMITS.wordsPerWordBook - 1)
+  assert.deepEqual([await put('default', 'owl'), await put('default', 'fox')], ['tooManyWords', 'saved'])
 })

@@ -8,6 +8,12 @@ const upsertEntry = preparedInsert('word_entries', ['userId', 'wordBookId', 'wor
 
 const entriesWhere = (db, conditions) => db.selectFrom('word_entries').selectAll().where(eb => eb.and(conditions))
 
+async function assertRoom (db, { userId, wordBookId }) {
+  if (await countOf(entriesWhere(db, { userId, wordBookId, deleted: false })) >= LIMITS.wordsPerWordBook) throw errors.wordBookFull()
+  // A device loads all of its user's words in one answer.
+  if (await countOf(entriesWhere(db, { userId, deleted: false })) >= LIMITS.wordsPerUser) throw errors.tooManyWords()
+}
+
 function blankEntry (key, at, { definition, phonetic } = {}) {
   return { ...key, definition: definition ?? '', phonetic: phonetic ?? null, known: false, createdAt: at }
 }
@@ -21,7 +27,7 @@ export async function saveWord (context, key, { at, ...changes }) {
   const saved = await entriesWhere(db, key).executeTakeFirst()
   if (saved && saved.updatedAt > at) return
   const isNew = !saved || saved.deleted
-  if (isNew && await countOf(entriesWhere(db, { ...key, word: undefined, deleted: false })) >= LIMITS.wordsPerWordBook) throw errors.wordBookFull()
+  if (isNew) await assertRoom(db, key)
   const entry = isNew ? blankEntry(key, at, changes.definition ? {} : lookUp(key.word) ?? {}) : saved
   await upsertEntry(context, { ...entry, ...changes, deleted: false, updatedAt: at })
 }
