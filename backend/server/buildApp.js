@@ -3,10 +3,12 @@ import compress from '@fastify/compress'
 import multipart from '@fastify/multipart'
 import fastifyStatic from '@fastify/static'
 import swagger from '@fastify/swagger'
+import { MINUTE_MS } from '@reading/rules/calendar'
 import Fastify from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { commonErrors } from '../infrastructure/errors.js'
 import { addRoute } from '../infrastructure/http/addRoute.js'
+import { addJsonParser } from '../infrastructure/http/json.js'
 import { sendError } from '../infrastructure/http/sendError.js'
 import { validatorCompiler } from '../infrastructure/http/validation.js'
 import { ROOT } from '../infrastructure/settings.js'
@@ -32,6 +34,7 @@ export async function buildApp (context, routes, { webRoot = join(ROOT, 'app/dis
     logger: { level: 'warn', stream: process.stderr },
     trustProxy: context.settings.trustedProxies ?? false,
     routerOptions: { maxParamLength: 1000 },
+    requestTimeout: 15 * MINUTE_MS,
     frameworkErrors: (error, request, reply) => sendError(error, request, stamp(reply))
   })
   app.decorateRequest('user', null)
@@ -40,10 +43,7 @@ export async function buildApp (context, routes, { webRoot = join(ROOT, 'app/dis
   app.setSerializerCompiler(() => JSON.stringify)
   app.setErrorHandler(sendError)
   app.setNotFoundHandler((request, reply) => sendError(commonErrors.notFound(), request, reply))
-
-  // Clients send the JSON header with no body too, as on DELETE.
-  const parseJson = app.getDefaultJsonParser('error', 'error')
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) => parseJson(request, text || '{}', done))
+  addJsonParser(app)
 
   app.addHook('onSend', (request, reply, payload, done) => {
     stamp(reply)

@@ -4,6 +4,7 @@ import { transact } from '../database/transact.js'
 import { commonErrors } from '../errors.js'
 import { findTokenOwner } from '../tokens.js'
 import { writeOnce } from '../writeOnce.js'
+import { holdBody } from './heldBytes.js'
 import { FileResponse } from './schemas.js'
 import { localeOf } from './sendError.js'
 import { readUpload } from './uploads.js'
@@ -78,7 +79,8 @@ export function addRoute (app, context, route) {
       response: { 200: response, default: ErrorResponse }
     },
     onRequest: permission.needsUser ? [authenticate(context)] : [],
-    preValidation: upload ? [readUpload(upload)] : [],
+    preParsing: route.bodyLimit ? [holdBody(route.bodyLimit)] : [],
+    preValidation: upload ? [readUpload(context, upload)] : [],
     handler: (request, reply) => answer(context, route, request, reply)
   })
 }

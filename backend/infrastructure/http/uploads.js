@@ -1,19 +1,49 @@
-import { commonErrors } from '../errors.js'
+import { HOUR_MS } from '@reading/rules/calendar'
+import { ApiError, commonErrors } from '../errors.js'
+import { spendTry } from '../throttle.js'
+import { holderFor } from './heldBytes.js'
 
-/** A hook that reads a multipart form: its fields become the body, and its one file `{ name, data }`. */
-export const readUpload = ({ maxMegabytes, optional }) => async request => {
-  if (request.isMultipart()) {
-    request.body = {}
-    try {
-      for await (const part of request.parts({ limits: { fileSize: maxMegabytes * 2 ** 20, files: 1, fields: 30 } })) {
-        if (part.type === 'file') request.upload = { name: part.filename ?? '', data: await part.toBuffer() }
-        else if (part.valueTruncated) throw commonErrors.tooLarge()
-        else request.body[part.fieldname] = part.value
-      }
-    } catch (error) {
-      if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw commonErrors.fileTooLarge(maxMegabytes)
-      throw (error.statusCode ?? error.status) === 413 ? commonErrors.tooLarge() : commonErrors.unreadable()
+const MOST_FIELDS = 10
+const UPLOADS_FROM_USER = { name: 'uploadsFromUser', limit: 600, windowMs: HOUR_MS }
+
+async function readFile ({ filename, file }, hold) {
+  const chunks = []
+  for await (const chunk of file) {
+    hold(chunk.length)
+    chunks.push(chunk)
+  }
+  return { name: filename ?? '', data: Buffer.concat(chunks) }
+}
+
+async function readForm (request, maxMegabytes, hold) {
+  request.body = {}
+  for await (const part of request.parts({ limits: { fileSize: maxMegabytes * 2 ** 20, files: 1, fields: MOST_FIELDS } })) {
+    if (part.type === 'file') {
+      request.upload = await readFile(part, hold)
+      if (part.file.truncated) throw commonErrors.fileTooLarge(maxMegabytes)
+    } else {
+      if (part.valueTruncated) throw commonErrors.tooLarge()
+      // A field that calls itself JSON would get round the limit on a JSON body's values.
+      if (typeof part.value !== 'string') throw commonErrors.unreadable()
+      hold(part.value.length)
+      request.body[part.fieldname] = part.value
     }
+  }
+}
+
+/** A hook that reads a signed-in user's multipart form: its fields become the body, and its one file `{ name, data }`. */
+export const readUpload = (context, { maxMegabytes, optional }) => async (request, reply) => {
+  if (request.isMultipart()) {
+    if (request.headers['content-length'] > (maxMegabytes + MOST_FIELDS) * 2 ** 20) throw commonErrors.fileTooLarge(maxMegabytes)
+    const hold = holderFor(request, reply)
+    await spendTry(context, { ...UPLOADS_FROM_USER, subject: request.user.id })
+    await readForm(request, maxMegabytes, hold).catch(error => {
+      // A browser reads the answer only once it has sent everything, so the rest is taken and dropped.
+      request.raw.unpipe().resume()
+      if (error instanceof ApiError) throw error
+      if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw commonErrors.fileTooLarge(maxMegabytes)
+      throw error.statusCode === 413 ? commonErrors.tooLarge() : commonErrors.unreadable()
+    })
   }
   if (!request.upload && !optional) throw commonErrors.fileMissing()
 }
