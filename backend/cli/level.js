@@ -1,12 +1,12 @@
-import { resolve } from 'node:path'
 import { Command } from 'commander'
 import { BookError } from '@reading/library/BookError'
 import { levelFile } from '@reading/library/levelling/levelFile'
 import { localeOfTerminal } from './terminalLocale.js'
+import { typedPath } from './typedPath.js'
 
 function resultFor (file) {
   try {
-    return levelFile(resolve(process.env.INIT_CWD ?? '.', file))
+    return levelFile(typedPath(file))
   } catch (error) {
     if (!(error instanceof BookError)) throw error
     process.exitCode = 1

@@ -49,3 +49,5 @@ export async function choosePassword (given) {
   const password = checked(Password, given ?? randomBytes(12).toString('base64url'), '--password')
   return { passwordHash: await hashPassword(password), notice: given ? '' : `\nPassword: ${password}` }
 }
+
+export const describeBackup = ({ madeAt, rows, fileCount }) => `${rows.users} accounts, ${rows.books} books and ${fileCount} files, as of ${madeAt}.`

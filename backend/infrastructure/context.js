@@ -24,9 +24,9 @@ async function claimDatabase ({ db }, kind) {
  */
 export async function openContext (settings = loadSettings(), { kind, clock = systemClock, codeSenders = {}, inMemory, onQuery } = {}) {
   const files = createFileStore(join(settings.dataDir, 'files'))
-  mkdirSync(files.root, { recursive: true })
+  mkdirSync(files.root, { recursive: true, mode: 0o700 })
   const { db, dialect } = openDatabase(settings, { inMemory, onQuery })
-  const context = { db, dialect, files, settings, clock, codeSenders, isDemo: kind === 'demo', close: () => db.destroy() }
+  const context = { db, dialect, files, settings, clock, codeSenders, usedTokens: new Set(), isDemo: kind === 'demo', close: () => db.destroy() }
   try {
     await migrate(context)
     if (kind) await claimDatabase(context, kind)

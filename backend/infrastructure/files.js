@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 
 const KEY = /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/
+
+/** A rename survives a power cut only once its folder is flushed. Windows cannot open a folder. */
+export async function flushFolder (path) {
+  if (process.platform === 'win32') return
+  const folder = await open(path)
+  await folder.sync().finally(() => folder.close())
+}
 
 /** Files under `root`, each at a key such as `books/<id>/<name>`. */
 export function createFileStore (root) {
@@ -34,6 +41,7 @@ export function createFileStore (root) {
         await rm(draft, { force: true })
         throw error
       }
+      await flushFolder(dirname(path))
     }
   }
 }

@@ -12,6 +12,7 @@ import { addJsonParser } from '../infrastructure/http/json.js'
 import { sendError } from '../infrastructure/http/sendError.js'
 import { validatorCompiler } from '../infrastructure/http/validation.js'
 import { ROOT } from '../infrastructure/settings.js'
+import { LOGGER } from './logging.js'
 import { addProtections } from './protections.js'
 import { addWebApp } from './webApp.js'
 
@@ -31,7 +32,8 @@ async function addDescription (app) {
 export async function buildApp (context, routes, { webRoot = join(ROOT, 'app/dist') } = {}) {
   const stamp = reply => reply.header('x-server-time', context.clock.now())
   const app = Fastify({
-    logger: { level: 'warn', stream: process.stderr },
+    logger: LOGGER,
+    return503OnClosing: false,
     trustProxy: context.settings.trustedProxies ?? false,
     routerOptions: { maxParamLength: 1000 },
     requestTimeout: 15 * MINUTE_MS,

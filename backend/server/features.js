@@ -1,3 +1,4 @@
+import { lock, transact } from '../infrastructure/database/transact.js'
 import { modulesNamed } from '../infrastructure/discover.js'
 
 const FEATURES = new URL('../features/', import.meta.url)
@@ -9,7 +10,8 @@ export async function loadRoutes ({ isDemo }) {
 }
 
 /** Runs each feature's `demo.js` by its `order`. It runs at every start, so a seed adds only what is missing. */
-export async function seedDemo (context) {
+export const seedDemo = context => transact(context, async context => {
+  await lock(context, 'demo')
   const seeds = await modulesNamed(FEATURES, 'demo.js')
   for (const { seed } of seeds.sort((a, b) => a.order - b.order)) await seed(context)
-}
+})

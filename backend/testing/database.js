@@ -24,8 +24,8 @@ async function reachTestDatabase () {
 let testDatabaseUrl
 
 /** With TEST_DATABASE=postgres, the `url` of a fresh schema on the server at TEST_DATABASE_URL. Otherwise `url` is empty, which means SQLite. */
-export async function createTestDatabase () {
-  if (process.env.TEST_DATABASE !== 'postgres') return { url: '', drop () {} }
+export async function createTestDatabase (name = process.env.TEST_DATABASE) {
+  if (name !== 'postgres') return { url: '', drop () {} }
   const url = new URL(await (testDatabaseUrl ??= reachTestDatabase()))
   const schema = `test_${randomUUID().replaceAll('-', '')}`
   await execute(url, `create schema ${schema}`)

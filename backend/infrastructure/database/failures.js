@@ -1,7 +1,7 @@
 const KINDS = {
   conflict: /^(SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY|FOREIGNKEY)|23505|23503)$/,
-  diskFull: /^(SQLITE_FULL|ENOSPC|EDQUOT|53100)$/,
-  unavailable: /^(SQLITE_(BUSY|IOERR).*|ECONN.*|EPIPE|ETIMEDOUT|ENOTFOUND|08...|57P0.|53300|40P01)$/
+  diskFull: /^(SQLITE_(FULL|IOERR_SHMSIZE)|ENOSPC|EDQUOT|53100)$/,
+  unavailable: /^(SQLITE_(BUSY|IOERR).*|ECONN.*|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08...|25P03|57P0.|53300|40P01)$/
 }
 
 // The pg client gives no code to a connection that it loses or cannot make in time.

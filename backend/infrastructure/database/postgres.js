@@ -6,15 +6,21 @@ const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins
 const parseTime = pg.types.getTypeParser(TIMESTAMPTZ)
 const READERS = { [INT8]: Number, [NUMERIC]: Number, [TIMESTAMPTZ]: text => parseTime(text).toISOString() }
 
-class Client extends pg.Client {
-  query (text, values, callback) {
-    return super.query(text, values?.map(toStored), callback)
+// A machine that vanishes in a transaction would otherwise hold its locks for hours.
+const ABANDONED_TRANSACTION_MS = 120_000
+
+/** Unlike pg's own `query_timeout`, it drops a connection that has gone silent, so the pool makes a new one. */
+const clientWithin = seconds => class extends pg.Client {
+  query (text, values) {
+    const timer = setTimeout(() => this.connection.stream.destroy(), seconds * 1000)
+    return super.query(text, values?.map(toStored)).finally(() => clearTimeout(timer))
   }
 }
 
-function createPool (connectionString) {
+function createPool (connectionString, timeoutSeconds) {
   const pool = new pg.Pool({
-    Client,
+    Client: clientWithin(timeoutSeconds),
+    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
     connectionString,
     connectionTimeoutMillis: 15_000,
     types: { getTypeParser: (id, format) => READERS[id] ?? pg.types.getTypeParser(id, format) }
@@ -24,9 +30,30 @@ function createPool (connectionString) {
   return pool.on('error', ignore).on('connect', client => client.on('error', ignore))
 }
 
-export const postgres = url => ({
+/** Runs `load` with foreign keys checked only at its end, then moves each serial column past the rows that it added. */
+async function loadInBulk (db, load) {
+  const { rows: keys } = await sql`select relname, conname from pg_constraint join pg_class on pg_class.oid = conrelid
+    where contype = 'f' and not condeferrable and pg_table_is_visible(conrelid)`.execute(db)
+  const alterKeys = async how => {
+    for (const { relname, conname } of keys) await sql`alter table ${sql.id(relname)} alter constraint ${sql.id(conname)} ${how}`.execute(db)
+  }
+  await alterKeys(sql`deferrable initially deferred`)
+  await load()
+  await sql`set constraints all immediate`.execute(db)
+  await alterKeys(sql`not deferrable`)
+
+  const { rows: serials } = await sql`select table_name as "table", column_name as "column" from information_schema.columns
+    where table_schema = current_schema() and column_default like 'nextval(%'`.execute(db)
+  for (const { table, column } of serials) {
+    await sql`select setval(pg_get_serial_sequence(quote_ident(${table}), ${column}), max(${sql.id(column)})) from ${sql.id(table)}`.execute(db)
+  }
+}
+
+export const postgres = (url, timeoutSeconds) => ({
   name: 'postgres',
-  kysely: new PostgresDialect({ pool: createPool(url) }),
+  kysely: new PostgresDialect({ pool: createPool(url, timeoutSeconds) }),
   types: { sortedText: sql`text collate "C"`, serial: 'bigserial' },
+  beginSnapshot: sql`begin isolation level repeatable read read only; set local idle_in_transaction_session_timeout = 0`,
+  loadInBulk,
   lock: (db, name) => sql`select pg_advisory_xact_lock(hashtextextended(current_schema() || ${name}, 0))`.execute(db)
 })

@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3'
-import { CompiledQuery, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely'
+import { CompiledQuery, sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely'
 import { toStored } from './values.js'
 
 const CACHED_STATEMENTS = 500
@@ -66,6 +66,8 @@ export const sqlite = path => ({
     createQueryCompiler: () => new SqliteQueryCompiler()
   },
   types: { sortedText: 'text', serial: 'integer' },
+  beginSnapshot: sql`begin deferred`,
+  loadInBulk: (db, load) => sql`pragma defer_foreign_keys = on`.execute(db).then(load),
   // A transaction already has the whole database to itself.
   lock: async () => {}
 })

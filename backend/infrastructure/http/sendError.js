@@ -14,10 +14,10 @@ function toApiError (error) {
   return commonErrors[storageFailureOf(error) ?? 'internal']()
 }
 
-/** Answers any failure as `{ code, message, field? }`. The log gets the route's pattern and no values. */
+/** Answers any failure as `{ code, message, field? }`. A fault of the server's is logged. */
 export function sendError (error, request, reply) {
   const { status, code, field, wording, retryAfterSec } = toApiError(error)
-  if (status >= 500 && !(error instanceof ApiError)) request.log.error({ route: `${request.method} ${request.routeOptions.url}`, code: error.code }, error.stack)
+  if (status >= 500 && !(error instanceof ApiError)) request.log.error({ req: request, err: error }, wording.en)
   if (retryAfterSec) reply.header('retry-after', retryAfterSec)
   return reply.code(status).type('application/json').header('cache-control', 'no-store').send({ code, message: wording[localeOf(request)], field })
 }

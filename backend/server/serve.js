@@ -1,0 +1,43 @@
+import { HOUR_MS } from '@reading/rules/calendar'
+import { forgetLapsedThrottles } from '../infrastructure/throttle.js'
+import { endIdleTokens, saveTokenUse } from '../infrastructure/tokens.js'
+import { forgetOldWrites } from '../infrastructure/writeOnce.js'
+import { buildApp } from './buildApp.js'
+import { loadRoutes } from './features.js'
+
+const GRACE_MS = 25_000
+const IDLE_SWEEP_MS = 100
+
+/** Stops listening and waits for running requests. A kept-alive connection would hold it up, so each is closed once it falls idle. */
+async function drain (app) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS)
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS)
+  await app.close()
+  clearInterval(sweep)
+  clearTimeout(deadline)
+}
+
+/** Listens, and tidies the database now and hourly. SIGINT, SIGTERM or `close` lets running requests finish, then closes the database. */
+export async function serve (context) {
+  const app = await buildApp(context, await loadRoutes(context))
+  const logFailure = err => app.log.error({ err }, 'The database could not be tidied')
+  const tidy = () => Promise.all([forgetLapsedThrottles, forgetOldWrites, endIdleTokens].map(chore => chore(context).catch(logFailure)))
+
+  // The log may be on the disk that is full, and that must not end the server.
+  process.stderr.on('error', () => {})
+  await tidy()
+  await app.listen({ port: context.settings.port, host: context.settings.host })
+  const timer = setInterval(tidy, HOUR_MS)
+
+  async function shutDown () {
+    clearInterval(timer)
+    await drain(app)
+    await saveTokenUse(context).catch(logFailure)
+    await context.close()
+  }
+  // Under npm one Ctrl-C arrives twice: from the terminal, and passed on.
+  let closing
+  const close = () => (closing ??= shutDown())
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, close)
+  return { app, close }
+}
