@@ -1,16 +1,20 @@
 import assert from 'node:assert/strict'
 import { execFile } from 'node:child_process'
+import { writeFileSync } from 'node:fs'
+import { join } from 'node:path'
 import { test } from 'node:test'
 import { promisify } from 'node:util'
+import { deploymentFor } from '../testing/drills/deployment.js'
 import { backendFor } from '../testing/startBackend.js'
 
 const SCRIPT = `(await import(${JSON.stringify(new URL('./admin.js', import.meta.url))})).main(process.argv.slice(1))`
 
+const adminWith = env => (...args) => promisify(execFile)(process.execPath, ['--input-type=module', '-e', SCRIPT, '--', ...args], { env })
+
 /** A real deployment, and a way to run a task on it from a second process. */
 async function deployment (t) {
   const backend = await backendFor(t, { kind: 'real', onDisk: true })
-  const admin = (...args) => promisify(execFile)(process.execPath, ['--input-type=module', '-e', SCRIPT, '--', ...args], { env: backend.env })
-  return { ...backend, admin }
+  return { ...backend, admin: adminWith(backend.env) }
 }
 
 test('the operator makes the first account, a moderator and a new password', async t => {
@@ -35,4 +39,17 @@ test('the operator grants and revokes, for a user and for a school', async t => 
   await admin('revoke', '--school', '阳光小学')
   const { memberActive, packs } = (await pupil.get('/entitlement')).body
   assert.deepEqual([memberActive, packs], [false, ['animals']])
+})
+
+test('a damaged database is explained, and the operator restores a backup in a new place', async t => {
+  const { admin, addUser, env } = await deployment(t)
+  const [broken, fresh] = [await deploymentFor(t, 'sqlite'), await deploymentFor(t)]
+  await addUser()
+  writeFileSync(join(broken.env.DATA_DIR, 'reading.sqlite'), 'Not a database. '.repeat(100))
+  const [{ stdout }] = await Promise.all([
+    admin('backup', join(env.DATA_DIR, '备份 1')),
+    assert.rejects(adminWith(broken.env)('list-requests'), { code: 1, stderr: /^The SQLite database is damaged/ })
+  ])
+  assert.match(stdout, /^Backed up .* Accounts: 1\./)
+  assert.match((await adminWith({ ...fresh.env, INIT_CWD: env.DATA_DIR })('restore', '备份 1')).stdout, /^Restored .* Accounts: 1\./)
 })

@@ -50,4 +50,4 @@ export async function choosePassword (given) {
   return { passwordHash: await hashPassword(password), notice: given ? '' : `\nPassword: ${password}` }
 }
 
-export const describeBackup = ({ madeAt, rows, fileCount }) => `${rows.users} accounts, ${rows.books} books and ${fileCount} files, as of ${madeAt}.`
+export const describeBackup = ({ madeAt, rows, fileCount }) => `the data as of ${madeAt}. Accounts: ${rows.users}. Books: ${rows.books}. Files: ${fileCount}.`

@@ -3,12 +3,15 @@ import { ApiError, OperatorError } from './errors.js'
 
 // PostgreSQL's codes for a refused login and an unknown database.
 const WRONG_DATABASE_URL = /^(28...|3D000)$/
+const UNUSABLE_FOLDER = /^(EACCES|EPERM|EROFS|ENOTDIR|SQLITE_(CANTOPEN|READONLY).*)$/
+const DAMAGED_SQLITE = /^SQLITE_(NOTADB|CORRUPT)/
 
 function explanationOf (error) {
   if (error instanceof OperatorError || error instanceof ApiError) return error.message
   if (error.syscall === 'listen') return `Cannot listen there. Set another PORT or HOST. (${error.message})`
-  if (error.syscall === 'mkdir') return `Cannot write to DATA_DIR. (${error.message})`
   if (storageFailureOf(error) === 'diskFull') return 'The disk is full.'
+  if (error.syscall === 'mkdir' || UNUSABLE_FOLDER.test(error.code)) return `Cannot use a folder. Check DATA_DIR, or the path that you gave, and who owns it. (${error.message})`
+  if (DAMAGED_SQLITE.test(error.code)) return 'The SQLite database is damaged. Keep its folder, and restore a backup into a new DATA_DIR.'
   if (storageFailureOf(error) === 'unavailable' || WRONG_DATABASE_URL.test(error.code)) return `Cannot use the database. (${error.message || error.code})`
 }
 
