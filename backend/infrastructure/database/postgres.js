@@ -55,5 +55,6 @@ export const postgres = (url, timeoutSeconds) => ({
   types: { sortedText: sql`text collate "C"`, serial: 'bigserial' },
   beginSnapshot: sql`begin isolation level repeatable read read only; set local idle_in_transaction_session_timeout = 0`,
   loadInBulk,
-  lock: (db, name) => sql`select pg_advisory_xact_lock(hashtextextended(current_schema() || ${name}, 0))`.execute(db)
+  lock: (db, name) => sql`select pg_advisory_xact_lock(hashtextextended(current_schema() || ${name}, 0))`.execute(db),
+  transaction: (db, work) => db.transaction().execute(work)
 })

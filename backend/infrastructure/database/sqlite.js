@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3'
 import { CompiledQuery, sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely'
+import { inSharedCommit } from './groupCommit.js'
 import { toStored } from './values.js'
 
 const CACHED_STATEMENTS = 500
@@ -69,5 +70,6 @@ export const sqlite = path => ({
   beginSnapshot: sql`begin deferred`,
   loadInBulk: (db, load) => sql`pragma defer_foreign_keys = on`.execute(db).then(load),
   // A transaction already has the whole database to itself.
-  lock: async () => {}
+  lock: async () => {},
+  transaction: inSharedCommit
 })

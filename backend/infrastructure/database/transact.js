@@ -4,7 +4,7 @@
  */
 export const transact = (context, work) => context.db.isTransaction
   ? work(context)
-  : context.db.transaction().execute(db => work({ ...context, db, heldLocks: new Set() }))
+  : context.dialect.transaction(context.db, db => work({ ...context, db, heldLocks: new Set() }))
 
 /** Makes other transactions that take the same named lock wait until this one ends. */
 export async function lock ({ db, dialect, heldLocks }, name) {
