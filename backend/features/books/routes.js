@@ -65,6 +65,7 @@ export const routes = [{
   permission: canOpenBook('params.id'),
   params: BookParams,
   response: z.object({ version: z.string(), pages: Pages }),
+  keptAs: ({ book }) => book.version,
   async handler (context, { book }) {
     if (!book.pageCount) throw errors.noText()
     return { version: book.version, pages: await pagesOf(context, book) }

@@ -3,40 +3,24 @@ import { glossaryFor } from '@reading/library/dictionary/index'
 import { pageText } from '@reading/rules/pages'
 import { wordsOf } from '@reading/rules/words'
 import { pagesOf } from '../books/books.js'
-import { findOfferedQuiz } from '../quizzes/findQuiz.js'
 
+// A long novel takes a while to look up, so other requests get a turn between these.
 const PAGES_AT_A_TIME = 100
-const KEPT_BOOKS = 20
+const WORDS_AT_A_TIME = 200
 
-// A class opens the same book together, and a long novel takes a while to look up.
-const byVersion = new Map()
+/** The texts beside a book's pages that a reader may tap: its title, and the quiz's questions and options. */
+export const textsBeside = (book, quiz) => [book.title, ...quiz?.questions.flatMap(({ text, options }) => [text, ...options]) ?? []]
 
-async function lookUpPages (context, book) {
-  const words = new Set(wordsOf(book.title))
+/** The dictionary's entry for every word of a book's pages and of these `texts`. */
+export async function glossaryOfBook (context, book, texts) {
+  const words = new Set(texts.flatMap(wordsOf))
   for (let from = 0; from < book.pageCount; from += PAGES_AT_A_TIME) {
     for (const page of await pagesOf(context, book, { from, count: PAGES_AT_A_TIME })) {
       for (const word of wordsOf(pageText(page))) words.add(word)
     }
     await setImmediate()
   }
-  return glossaryFor([...words])
-}
-
-function glossaryOfPages (context, book) {
-  const key = `${book.version}:${book.title}`
-  const glossary = byVersion.get(key) ?? lookUpPages(context, book).catch(error => {
-    byVersion.delete(key)
-    throw error
-  })
-  byVersion.delete(key)
-  byVersion.set(key, glossary)
-  if (byVersion.size > KEPT_BOOKS) byVersion.delete(byVersion.keys().next().value)
-  return glossary
-}
-
-/** The dictionary's entry for every word of a book and of the quiz that it offers this user. */
-export async function glossaryOfBook (context, userId, book) {
-  const quiz = await findOfferedQuiz(context, userId, book)
-  const quizWords = quiz?.questions.flatMap(({ text, options }) => [text, ...options].flatMap(wordsOf)) ?? []
-  return { ...glossaryFor(quizWords), ...await glossaryOfPages(context, book) }
+  const entries = {}
+  for (const unseen = [...words]; unseen.length; await setImmediate()) Object.assign(entries, glossaryFor(unseen.splice(0, WORDS_AT_A_TIME)))
+  return entries
 }

@@ -4,8 +4,9 @@ import { z } from 'zod'
 import { signedIn } from '../../infrastructure/http/permissions.js'
 import { canOpenBook } from '../books/permissions.js'
 import { BookParams } from '../books/schemas.js'
+import { findOfferedQuiz } from '../quizzes/findQuiz.js'
 import { errors } from './errors.js'
-import { glossaryOfBook } from './glossary.js'
+import { glossaryOfBook, textsBeside } from './glossary.js'
 
 const Entry = z.looseObject({ word: z.string(), base: z.string(), phonetic: z.string(), definition: z.string() })
 
@@ -28,5 +29,7 @@ export const routes = [{
   permission: canOpenBook('params.id'),
   params: BookParams,
   response: z.object({ entries: z.record(z.string(), Entry) }),
-  handler: async (context, { user, book }) => ({ entries: await glossaryOfBook(context, user.id, book) })
+  prepare: async (context, { user, book }) => ({ texts: textsBeside(book, await findOfferedQuiz(context, user.id, book)) }),
+  keptAs: ({ book, texts }) => [book.version, texts],
+  handler: async (context, { book, texts }) => ({ entries: await glossaryOfBook(context, book, texts) })
 }]

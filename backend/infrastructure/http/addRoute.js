@@ -2,9 +2,11 @@ import { ClientId } from '@reading/rules/fields'
 import { z } from 'zod'
 import { transact } from '../database/transact.js'
 import { commonErrors } from '../errors.js'
+import { digest } from '../secrets.js'
 import { findTokenOwner } from '../tokens.js'
 import { writeOnce } from '../writeOnce.js'
 import { holdBody } from './heldBytes.js'
+import { keepAnswers } from './keptAnswers.js'
 import { FileResponse } from './schemas.js'
 import { localeOf } from './sendError.js'
 import { readUpload } from './uploads.js'
@@ -35,7 +37,7 @@ function idempotencyKeyOf ({ headers }) {
   return data
 }
 
-async function answer (context, route, request, reply) {
+async function answer (context, route, request, reply, sendKept) {
   const { user, params, query, body, upload: file } = request
   const input = { user, params, query, body, file, locale: localeOf(request), request, reply }
   const authorize = async context => Object.assign(input, await route.permission.check(context, input))
@@ -45,11 +47,15 @@ async function answer (context, route, request, reply) {
     Object.assign(input, await route.prepare(context, input))
   }
 
-  async function handle (context) {
-    if (!route.prepare) await authorize(context)
+  async function respond (context) {
     const result = await route.handler(context, input)
     // Parsing drops every field that the schema does not name, so a row's secrets cannot leak.
     return route.response === FileResponse ? result : route.response.parse(result)
+  }
+
+  async function handle (context) {
+    if (!route.prepare) await authorize(context)
+    return route.keptAs ? sendKept(reply, digest(JSON.stringify(route.keptAs(input))), () => respond(context)) : respond(context)
   }
 
   if (route.method === 'GET' || route.readOnly) return handle(context)
@@ -62,6 +68,7 @@ async function answer (context, route, request, reply) {
 export function addRoute (app, context, route) {
   assertComplete(route)
   const { method, url, summary, feature, permission, params, query, body, upload, response } = route
+  const sendKept = route.keptAs && keepAnswers()
   app.route({
     method,
     url,
@@ -81,6 +88,6 @@ export function addRoute (app, context, route) {
     onRequest: permission.needsUser ? [authenticate(context)] : [],
     preParsing: route.bodyLimit ? [holdBody(route.bodyLimit)] : [],
     preValidation: upload ? [readUpload(context, upload)] : [],
-    handler: (request, reply) => answer(context, route, request, reply)
+    handler: (request, reply) => answer(context, route, request, reply, sendKept)
   })
 }
