@@ -1,17 +1,24 @@
 import { chooseBook, chooseStandIn } from '@reading/rules/assignments'
 import { isLocked } from '@reading/rules/entitlement'
-import { openToClass } from './classBooks.js'
+import { untilCatalogChanges } from '../books/catalogCache.js'
+import { homesOfClass } from './classBooks.js'
 import { entitlementsOf } from './entitlements.js'
 import { groupedBy } from './groupedBy.js'
 
 // More than a pupil reads at one tenth of a level, and few enough to load from a catalog of any size.
 const SHORTLIST_PER_LEVEL = 60
 
-const shortlist = (db, org) => db.selectFrom(
+const shortlistWhere = (db, ...condition) => db.selectFrom(
   db.selectFrom('books').select(['id', 'level', 'gradeMin', 'gradeMax', 'wordCount', 'memberOnly', 'pack'])
     .select(eb => eb.fn.agg('row_number').over(over => over.partitionBy('level').orderBy('memberOnly').orderBy('wordCount').orderBy('id')).as('place'))
-    .where('hasQuiz', '=', true).where('pageCount', '>', 0).where(openToClass(org, 'orgId')).as('ranked')
+    .where('hasQuiz', '=', true).where('pageCount', '>', 0).where(...condition).as('ranked')
 ).selectAll().where('place', '<=', SHORTLIST_PER_LEVEL).orderBy('level').orderBy('place').execute()
+
+const catalogShortlist = untilCatalogChanges(db => shortlistWhere(db, 'orgId', 'is', null))
+
+/** The books to choose from, by level, and within one the free and the short first. */
+const shortlist = async (context, org) => [...await catalogShortlist(context), ...await shortlistWhere(context.db, 'orgId', 'in', homesOfClass(org))]
+  .sort((a, b) => a.level - b.level || a.memberOnly - b.memberOnly || a.wordCount - b.wordCount)
 
 /** The books that these pupils have finished or been quizzed on, or have been set in work that is not yet due. */
 export const spentBooks = ({ db, clock }, userIds) => db.selectFrom('shelf_items').select(['userId', 'bookId']).where('userId', 'in', userIds).where('status', '=', 'finished')
@@ -27,7 +34,7 @@ export const spentBooks = ({ db, clock }, userIds) => db.selectFrom('shelf_items
 export async function proposeBooks (context, org, userIds, { willBeReviewed = false } = {}) {
   if (!userIds.length) return new Map()
   const pupils = await context.db.selectFrom('users').select(['id', 'ability', 'grade']).where('id', 'in', userIds).execute()
-  const books = await shortlist(context.db, org)
+  const books = await shortlist(context, org)
   const spentBy = groupedBy(await spentBooks(context, userIds), 'userId')
   const entitlementOf = await entitlementsOf(context, userIds)
   return new Map(pupils.map(pupil => {

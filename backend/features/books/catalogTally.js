@@ -1,16 +1,9 @@
-const tallies = new WeakMap()
+import { untilCatalogChanges } from './catalogCache.js'
 
-/** How many catalog books there are of each level and grade range. It is counted again only after a book is saved, by any process. */
-async function tallyOf ({ db, dialect }) {
-  const { revision } = await db.selectFrom('book_search').select(eb => eb.fn.max('revision').as('revision')).executeTakeFirst()
-  const kept = tallies.get(dialect)
-  if (kept?.revision === revision) return kept.groups
+const GROUPED_BY = ['level', 'gradeMin', 'gradeMax']
 
-  const columns = ['level', 'gradeMin', 'gradeMax']
-  const groups = await db.selectFrom('book_search').select(eb => [...columns, eb.fn.countAll().as('count')]).where('orgId', 'is', null).groupBy(columns).execute()
-  tallies.set(dialect, { revision, groups })
-  return groups
-}
+const tallyOf = untilCatalogChanges(db => db.selectFrom('book_search').select(eb => [...GROUPED_BY, eb.fn.countAll().as('count')])
+  .where('orgId', 'is', null).groupBy(GROUPED_BY).execute())
 
 /** Counts the catalog's books in a level band, in all and for a grade, at a cost that does not grow with the catalog. */
 export async function countCatalog (context, { levelMin, levelMax }, grade) {

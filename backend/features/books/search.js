@@ -22,18 +22,25 @@ export function filteredBooks (db, userId, { levelMin, levelMax, grade, hasQuiz,
 
 const listInOrder = async (books, page) => ({ rows: await onPage(inListOrder(books), page).execute(), total: await countOf(books) })
 
+/** The first matches, one more than can be ranked, with titles that start with the keyword first. Each row also tells how far the scan went. */
+function rankFirstHits (db, hits, keyword) {
+  const ofHits = (eb, aggregate) => eb.selectFrom('hits').select(aggregate.as('value'))
+  return db.with(cte => cte('hits').materialized(), () => hits.select(['hasQuiz', 'sortTitle', 'revision']).orderBy('revision').limit(MAX_RANKED + 1)).selectFrom('hits')
+    .select(eb => ['bookId', ofHits(eb, eb.fn.countAll()).as('found'), ofHits(eb, eb.fn.max('revision')).as('reached')])
+    .orderBy(like('sortTitle', `${escapeLike(keyword)}%`), 'desc').$call(inListOrder)
+}
+
 /**
- * Every word must be in the title or the author. One scan gives both the page and the count, with titles
- * that start with the keyword first. A keyword too common to rank is listed in the usual order.
+ * Every word must be in the title or the author. The catalog is scanned once: a keyword too common
+ * to rank is listed in the usual order, and its count goes on from where the ranking stopped.
  */
 async function matchKeyword (db, books, keyword, page) {
   const hits = keyword.split(' ').slice(0, MAX_TERMS).reduce((query, term) => query.where(like('text', `%${escapeLike(term)}%`)), books)
-  const query = db.with(cte => cte('hits').materialized(), () => hits.select(['hasQuiz', 'sortTitle']).limit(MAX_RANKED + 1)).selectFrom('hits')
-    .select(eb => ['bookId', eb.selectFrom('hits').select(eb.fn.countAll().as('count')).as('total')])
-    .orderBy(like('sortTitle', `${escapeLike(keyword)}%`), 'desc')
-  const rows = await onPage(inListOrder(query), page).execute()
-  if (!rows.length && page === 1) return { rows, total: 0 }
-  return rows[0]?.total <= MAX_RANKED ? { rows, total: rows[0].total } : listInOrder(hits, page)
+  const rows = await onPage(rankFirstHits(db, hits, keyword), page).execute()
+  if (!rows.length) return page === 1 ? { rows, total: 0 } : listInOrder(hits, page)
+  const [{ found, reached }] = rows
+  if (found <= MAX_RANKED) return { rows, total: found }
+  return { rows: await onPage(inListOrder(hits), page).execute(), total: found + await countOf(hits.where('revision', '>', reached)) }
 }
 
 /** One page of a library search. A keyword that is an ISBN is taken as one. */
