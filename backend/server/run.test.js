@@ -80,6 +80,16 @@ test('a signal lets a running request finish, and then ends the process cleanly'
   assert.deepEqual([stored.displayName, typeof stored.usedAt], ['Rain', 'string'])
 })
 
+test('stopping the shell that npm ran it from stops the server too, and cleanly', async t => {
+  const deployment = await deploymentFor(t)
+  await deployment.open(addAccount)
+  // The shell's own input closes with it, which would end a test's server at once, so it gets another.
+  const server = await deployment.start({ env: { npm_lifecycle_event: 'serve' }, wrapper: ['sh', '-c', '"$@" 0<&2; exit', 'sh'] })
+  await httpClient(server.origin, await signIn(server)).get('/me')
+  await server.stop('SIGTERM')
+  assert.ok((await deployment.open(({ db }) => db.selectFrom('tokens').select('usedAt').executeTakeFirst())).usedAt)
+})
+
 test('several servers share one PostgreSQL and one folder', { skip: onSqlite && 'it needs PostgreSQL' }, async t => {
   const deployment = await deploymentFor(t)
   const servers = await Promise.all([1, 2, 3].map(() => deployment.start({ bare: false })))

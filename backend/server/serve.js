@@ -7,6 +7,14 @@ import { loadRoutes } from './features.js'
 
 const GRACE_MS = 25_000
 const IDLE_SWEEP_MS = 100
+const PARENT_CHECK_MS = 250
+
+const PARENT_AT_START = process.ppid
+
+/** npm passes a signal only to the shell that it started. Debian's shell then ends alone, and would leave the server running. */
+function onEndOfNpm (close) {
+  if (process.env.npm_lifecycle_event) setInterval(() => process.ppid !== PARENT_AT_START && close(), PARENT_CHECK_MS).unref()
+}
 
 /** Stops listening and waits for running requests. A kept-alive connection would hold it up, so each is closed once it falls idle. */
 async function drain (app) {
@@ -35,9 +43,10 @@ export async function serve (context) {
     await saveTokenUse(context).catch(logFailure)
     await context.close()
   }
-  // Under npm one Ctrl-C arrives twice: from the terminal, and passed on.
+  // Under npm one Ctrl-C can arrive twice: from the terminal, and passed on.
   let closing
   const close = () => (closing ??= shutDown())
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, close)
+  onEndOfNpm(close)
   return { app, close }
 }
