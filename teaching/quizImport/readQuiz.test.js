@@ -142,3 +142,9 @@ test('any input gives sound questions or a message', () => {
     for (const { text, options, correctIndex } of questions) assert.ok(text && options.length >= 2 && options.length <= 5 && options[correctIndex])
   }), { ...SEEDED, numRuns: 2000 })
 })
+
+test('a sheet with no question column is refused, and one whose question column has an unknown heading is read', () => {
+  const read = text => readQuiz({ bytes: Buffer.from(text), name: 'quiz.csv' })
+  assert.throws(() => read('A,B,C,答案\nA cat,A dog,A hen,A\nRed,Blue,Green,B'), { code: 'noQuizHeader' })
+  assert.deepEqual(read('内容,A,B,答案\nWho?,A cat,A dog,A\nWhich?,Red,Blue,B').questions.map(({ text }) => text), ['Who?', 'Which?'])
+})

@@ -1,4 +1,5 @@
 import { headingKeys, tidy } from '../tables/cellText.js'
+import { quizFailure } from './messages.js'
 import { letterIndex, truthOf } from './question.js'
 import { optionsIn } from './typedLine.js'
 
@@ -58,6 +59,8 @@ function draftAt ({ line, cells, hidden }, layout) {
 function bareDrafts (rows) {
   const questions = rows.filter(isBareQuestion)
   const textColumn = questions[0].cells.findIndex((_, column) => questions.some(({ cells }) => !/^[\d.、]*$/.test(tidy(cells[column] ?? ''))))
+  // Under a header with no question column, the first option would be taken for the question.
+  if (rows.some(({ cells }) => columnsOf(cells, ANSWER_HEADING).length > 0 && columnsOf(cells, OPTION_HEADING)[0] <= textColumn && !isBareQuestion({ cells }))) throw quizFailure('noQuizHeader')
   const answerColumn = Math.max(...questions.map(({ cells }) => cells.length)) - 1
   const isRagged = questions.some(({ cells }) => cells.length <= answerColumn)
   return rows.map(({ line, cells, hidden }) => {
