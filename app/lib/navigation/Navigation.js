@@ -20,7 +20,8 @@ export function Navigation () {
   const user = useUser()
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}>
+      {/* With 'lastUnhandled', a link opened while signed out is followed after signing in. */}
+      <Stack.Navigator UNSTABLE_routeNamesChangeBehavior='lastUnhandled' screenOptions={{ headerShown: false }} screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}>
         <Stack.Group navigationKey={user?.id ?? 'nobody'}>
           {user?.onboarded && <Stack.Screen name='Tabs' component={Tabs} />}
           {screensFor(user).filter(screen => !screen.tab).map(({ name, component, options }) => <Stack.Screen key={name} name={name} component={component} options={options} />)}
