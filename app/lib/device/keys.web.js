@@ -11,12 +11,13 @@ const pressesControl = event => ['Enter', ' '].includes(event.key) && event.targ
 /**
  * Runs a handler for a key while this screen is in front, unless the key is meant for a field, a control or a dialog.
  * Only the arrows repeat when held.
- * @param {Object<string, function>} handlers by `KeyboardEvent.key`
+ * @param {Object<string, function>} handlers by `KeyboardEvent.key`, or such as 'Shift+ArrowLeft'
  */
 export function useKeys (handlers) {
   const isFocused = useIsFocused()
   const onKey = useEffectEvent(event => {
-    const handler = handlers[event.key] ?? handlers[event.key?.toLowerCase()]
+    const isShiftedArrow = event.shiftKey && event.key.startsWith('Arrow')
+    const handler = isShiftedArrow ? handlers[`Shift+${event.key}`] : handlers[event.key] ?? handlers[event.key?.toLowerCase()]
     if (!handler || event.ctrlKey || event.metaKey || event.altKey) return
     if (isTyping(event.target) || pressesControl(event) || document.querySelector('[aria-modal=true]')) return
     event.preventDefault()

@@ -10,7 +10,7 @@ const MAX_PICTURE_HEIGHT = 420
 
 function Words ({ text, blockIndex, onWordPress, marked, misread }) {
   if (!onWordPress && !misread) return text
-  const styleAt = offset => [marked === offset && styles.marked, misread?.some(place => isSamePlace(place, { blockIndex, offset })) && styles.misread]
+  const styleAt = offset => [misread?.some(place => isSamePlace(place, { blockIndex, offset })) && styles.misread, marked === offset && styles.marked]
   return tokenize(text).map(({ text: word, isWord, offset }) => isWord
     ? <Text key={offset} suppressHighlighting style={styleAt(offset)} onPress={onWordPress && (() => onWordPress({ word, offset, blockIndex, text }))}>{word}</Text>
     : word)

@@ -42,9 +42,11 @@ export const marking = {
     play: { en: 'play', zh: '播放' },
     skip: { en: 'skip 5 s', zh: '进退 5 秒' },
     speed: { en: 'speed', zh: '倍速' },
-    move: { en: 'other recording', zh: '换一条' },
+    move: { en: 'recording', zh: '换一条' },
+    word: { en: 'word', zh: '选词' },
+    flag: { en: 'misread', zh: '读错' },
     stars: { en: 'stars', zh: '三项星级' },
-    saved: { en: 'saved comment', zh: '常用评语' },
-    comment: { en: 'type a comment', zh: '写评语' }
+    saved: { en: 'saved', zh: '常用评语' },
+    comment: { en: 'comment', zh: '写评语' }
   }
 }

@@ -14,6 +14,7 @@ import { CommentBox } from './CommentBox'
 import { Heading, Script } from './Script'
 import { Scores } from './Scores'
 import { usePageOf } from './usePreload'
+import { useWordKeys } from './useWordKeys'
 
 const SKIP_SEC = 5
 
@@ -45,6 +46,7 @@ export function Desk ({ recording, draft, speed, autoPlay, onChange, onSave }) {
     isSaving.current = false
   }
 
+  const cursor = useWordKeys(words, toggleWord)
   useKeys({
     Enter: () => save(false),
     r: () => save(true),
@@ -67,7 +69,7 @@ export function Desk ({ recording, draft, speed, autoPlay, onChange, onSave }) {
   const script = (
     <>
       {isTooShortFor(reading) && <Notice tone='accent' icon='hourglass-half' text={t('marking.tooShort')} />}
-      <Script source={page} misread={misread} onWordPress={toggleWord} />
+      <Script source={page} misread={misread} markedWord={cursor} onWordPress={toggleWord} />
     </>
   )
   const mark = (

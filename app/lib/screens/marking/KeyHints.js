@@ -5,7 +5,7 @@ import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
 import { colors, space } from '../../theme'
 
-const KEYS = { save: 'Enter', return: 'R', play: 'Space', skip: '← →', speed: '− +', move: '↑ ↓', stars: 'A F E', saved: '1–9', comment: 'C' }
+const KEYS = { save: 'Enter', return: 'R', play: 'Space', skip: '← →', speed: '− +', move: '↑ ↓', word: 'Shift ← →', flag: 'X', stars: 'A F E', saved: '1–9', comment: 'C' }
 
 /** The shortcuts, which only a browser has. */
 export function KeyHints () {
@@ -24,5 +24,5 @@ export function KeyHints () {
 }
 
 const styles = StyleSheet.create({
-  hints: { justifyContent: 'center', columnGap: space.l }
+  hints: { justifyContent: 'center', columnGap: space.m }
 })
