@@ -19,6 +19,9 @@ export const formatCount = count => count.toLocaleString('en-US')
 export const formatPercent = percent => percent === null ? DASH : `${Math.round(percent)}%`
 export const formatGrade = grade => i18next.t(grade === null ? 'common.adult' : `common.grades.${grade}`)
 
+/** A pupil as the register names them, since two may share a name. */
+export const registerName = ({ number, displayName }) => [number, displayName].filter(Boolean).join(' ')
+
 /** `0:07`, or `1:02:03` from an hour up. */
 export function formatDuration (seconds) {
   const whole = Math.round(seconds)

@@ -42,7 +42,7 @@ function bookPart (paper, { bookId, quizId, recordPages }, { pages, name }) {
   const quiz = paper.quizzes.find(({ id }) => id === quizId)
   const tasks = [
     paper.needsRead && t('paper.sheet.read'),
-    paper.needsRecording && (recordPages.length ? t('paper.sheet.readPagesAloud', { pages: recordPages.map(index => index + 1).join(t('quizAnalysis.nameSeparator')) }) : t('paper.sheet.readAloud')),
+    paper.needsRecording && (recordPages.length ? t('paper.sheet.readPagesAloud', { pages: recordPages.map(index => index + 1).join(t('common.comma')) }) : t('paper.sheet.readAloud')),
     quiz && t('paper.sheet.score', { minScore: paper.minScore })
   ]
   return html`
@@ -90,7 +90,7 @@ function keyPart (paper, quiz) {
     <div class="quiz">
       <h2 lang="en">${quiz.bookTitle}</h2>
       <div class="line"><p class="key">${writePaperAnswers(questions.map(question => question.correctIndex))}</p><p class="soft">${quizHead(quiz)}</p></div>
-      ${names.length < new Set(paper.rows.map(row => row.userId)).size && html`<p class="soft">${names.join(t('quizAnalysis.nameSeparator'))}</p>`}
+      ${names.length < new Set(paper.rows.map(row => row.userId)).size && html`<p class="soft">${names.join(t('common.comma'))}</p>`}
       <table>${questions.map(({ text, options, correctIndex }, index) => html`
         <tr><td>${index + 1}</td><td>${text}</td><td>${correctIndex === null ? t('quizAnalysis.credited') : html`<b>${OPTION_LETTERS[correctIndex]}.</b> ${options[correctIndex]}`}</td></tr>`)}
       </table>

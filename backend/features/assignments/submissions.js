@@ -1,6 +1,6 @@
 import { isLocked } from '@reading/rules/entitlement'
 import { deriveSubmission } from '@reading/rules/submissions'
-import { pupilMemberships } from '../orgs/pupils.js'
+import { inRegisterOrder, pupilMemberships } from '../orgs/pupils.js'
 import { entitlementsOf } from './entitlements.js'
 import { groupedBy } from './groupedBy.js'
 
@@ -21,7 +21,8 @@ async function loadWork (context, assignmentIds, userId) {
   const setBooks = chosen(context.db.selectFrom('submissions')).innerJoin('submission_books', 'submission_books.submissionId', 'submissions.id')
   return {
     rows: await chosen(currentSubmissions(context.db)).innerJoin('users', 'users.id', 'submissions.userId')
-      .selectAll('submissions').select('users.displayName').orderBy('submissions.userId').execute(),
+      .leftJoin('issued_accounts as issued', 'issued.userId', 'submissions.userId')
+      .selectAll('submissions').select('users.displayName').$call(inRegisterOrder).orderBy('submissions.userId').execute(),
     books: await setBooks.innerJoin('books', 'books.id', 'submission_books.bookId').leftJoin('shelf_items', ofPupilAndBook('shelf_items'))
       .selectAll('submission_books').select(['memberOnly', 'pack', 'pageIndex', 'pageAt', 'audioAt', 'lastPageAt', 'lastPageReceivedAt']).orderBy('position').execute(),
     // With an inner join SQLite walks every attempt that the pupil ever made. A row with no attempt matches no book.

@@ -38,7 +38,7 @@ export function AssignmentCard ({ assignment, isReadOnly }) {
   const navigation = useNavigation()
   const { id: assignmentId, title, orgName, dueAt, startsAt, tally, behindNames } = assignment
   const isOut = isSent(assignment, now().toISOString())
-  const names = behindNames.join(t('homework.comma'))
+  const names = behindNames.join(t('common.comma'))
   return (
     <Card style={styles.card}>
       <Tap onPress={() => navigation.navigate(startsAt ? 'Assignment' : 'AssignmentEditor', { assignmentId })} style={styles.body}>

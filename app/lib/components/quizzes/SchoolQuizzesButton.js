@@ -7,6 +7,7 @@ import { Button } from '../Button'
 import { ListRow } from '../List'
 import { Loaded } from '../Loaded'
 import { Sheet } from '../Sheet'
+import { Tile } from '../Tile'
 
 function QuizzesSheet ({ source, onOpen, onClose }) {
   const { t } = useTranslation()
@@ -40,7 +41,7 @@ export function SchoolQuizzesButton ({ book }) {
   }
   return (
     <>
-      <Button small kind='plain' icon='pen' title={t(hasOwn ? 'quizEditor.schoolQuizzes' : 'quizEditor.write')} onPress={() => hasOwn ? setIsListing(true) : open()} />
+      <Tile tone='good' icon='pen' title={t(hasOwn ? 'quizEditor.schoolQuizzes' : 'quizEditor.write')} onPress={() => hasOwn ? setIsListing(true) : open()} />
       {isListing && <QuizzesSheet source={source} onOpen={open} onClose={() => setIsListing(false)} />}
     </>
   )

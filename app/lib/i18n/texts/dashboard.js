@@ -1,6 +1,6 @@
 export const dashboard = {
   title: { en: '{{name}} · Dashboard', zh: '{{name}} · 学情' },
-  empty: { en: 'There are no pupils here yet. Add a roster, or share the join code.', zh: '这里还没有学生。可以导入名单，或把邀请码发给学生。' },
+  empty: { en: 'There are no pupils here yet. Add a roster, or share the join code.', zh: '这里还没有学生。可以导入名单，或把加入码发给学生。' },
   openClass: { en: 'Open the class', zh: '打开班级' },
   thisWeek: { en: 'This week', zh: '本周概况' },
   active: { en: 'Pupils reading', zh: '阅读人数' },

@@ -4,7 +4,6 @@ export const homework = {
   none: { en: 'No homework yet. Pick a book you like!', zh: '还没有作业，去挑一本喜欢的书吧！' },
   showAll: { en: 'All {{total}}', zh: '全部 {{total}} 份' },
   back: { en: 'Back to homework', zh: '返回作业' },
-  comma: { en: ', ', zh: '、' },
   due: { en: 'Due {{time}}', zh: '{{time}} 截止' },
   yesterday: { en: 'yesterday {{clock}}', zh: '昨天 {{clock}}' },
   today: { en: 'today {{clock}}', zh: '今天 {{clock}}' },
@@ -57,7 +56,7 @@ export const homework = {
     waiting: { en: 'Your work is saved. It is sent when you are online, and counts from when you did it.', zh: '作业已保存，联网后自动上传，按你完成的时间算。' },
     excused: { en: 'Your teacher says that you need not do this one.', zh: '老师说这份作业你可以不做。' },
     overdue: { en: 'The deadline has passed, but you can still hand it in.', zh: '已经过了截止时间，现在还可以补交。' },
-    returned: { en: 'Read your teacher’s comment below, and record it again.', zh: '看看下面老师的点评，再录一次吧。' },
+    returned: { en: 'Read your teacher’s comment below, and record it again.', zh: '看看下面老师的评语，再录一次吧。' },
     locked: { en: 'This book is for members. Tell your teacher if you cannot open it.', zh: '这本书是会员专享，打不开的话请告诉老师。' }
   }
 }

@@ -12,7 +12,7 @@ export const paper = {
     owing: { en: 'Not finished', zh: '未完成的学生' },
     master: { en: 'To photocopy', zh: '复印底稿' }
   },
-  namedHint: { en: 'Each pupil gets a named sheet with their own books and quizzes.', zh: '每人一份，印有姓名和各自的图书、测验题。' },
+  namedHint: { en: 'Each pupil gets a named sheet with their own books and quizzes. Print on one side only.', zh: '每人一份，印有姓名和各自的图书、测验题。请单面打印。' },
   masterHint: { en: 'One sheet without a name for each different set of books.', zh: '不印姓名，相同的作业只印一份。' },
   withText: { en: 'Include the story', zh: '附上故事原文' },
   withTextHint: { en: 'Text only, for books of up to {{words}} words.', zh: '只印文字，限 {{words}} 词以内的图书。' },
@@ -29,12 +29,12 @@ export const paper = {
     notAnOption: { en: 'Question {{number}} has no option {{mark}}.', zh: '第 {{number}} 题没有选项 {{mark}}。' },
     wrongCount: { en: '{{typed}} typed, but there are {{total}} questions.', zh: '共 {{total}} 道题，输入了 {{typed}} 个答案。' }
   },
+  answersHint: { en: 'Type {{total}} answers', zh: '输入 {{total}} 个答案' },
   retakeHint: { en: 'A retake, if any', zh: '如有纸上重做，可录入' },
   unsaved: { en: 'Unsaved', zh: '未保存' },
   scored: { en: 'Score {{score}}', zh: '{{score}} 分' },
   scoredRetake: { en: 'Retake {{score}}', zh: '重做 {{score}}' },
   scoredInApp: { en: '{{score}} in the app', zh: '线上 {{score}} 分' },
-  excused: { en: 'Excused', zh: '免做' },
   ticks: {
     isRead: { en: 'Read', zh: '已读完' },
     isHeard: { en: 'Heard aloud', zh: '已当面朗读' },

@@ -12,7 +12,6 @@ export const quizAnalysis = {
     paper: { en: 'In order', zh: '按题号' }
   },
   pupils: { en: ['{{count}} pupil', '{{count}} pupils'], zh: '{{count}} 人' },
-  nameSeparator: { en: ', ', zh: '、' },
   rightShare: { en: '{{percent}}% right', zh: '正确率 {{percent}}%' },
   blank: { en: 'Left blank', zh: '未作答' },
   credited: { en: 'Everyone credited', zh: '全员给分' },

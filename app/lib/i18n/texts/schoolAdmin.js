@@ -32,8 +32,6 @@ export const schoolAdmin = {
   inviteToSchool: { en: 'Teachers join with this code. The owner then confirms each one under People, “Add a teacher”.', zh: '老师用这个加入码加入后，由负责人在“成员”的“添加老师”里确认。' },
   copyInvitation: { en: 'Copy an invitation', zh: '复制邀请语' },
   invitation: { en: 'Join {{name}} with the code {{code}}: {{link}}', zh: '请加入“{{name}}”，加入码 {{code}}：{{link}}' },
-  copied: { en: 'Copied. You can paste it into WeChat.', zh: '已复制，可以粘贴到微信。' },
-  notCopied: { en: 'This could not be copied', zh: '无法自动复制' },
   renew: { en: 'Change the code', zh: '更换加入码' },
   renewTitle: { en: 'Change the join code?', zh: '更换加入码？' },
   renewText: { en: 'The old code and its QR code stop working. Members stay.', zh: '旧的加入码和二维码会立即失效，已加入的成员不受影响。' },
@@ -43,7 +41,7 @@ export const schoolAdmin = {
   add: { en: 'Add', zh: '添加' },
   addNamed: { en: 'Add {{name}}', zh: '添加{{name}}' },
   actions: {
-    progress: { en: 'See progress', zh: '查看学情' },
+    progress: { en: 'Pupil’s page', zh: '学生档案' },
     card: { en: 'Replace or revoke the card', zh: '补发或停用登录卡' },
     move: { en: 'Move', zh: '转班' },
     promote: { en: 'Make a teacher', zh: '设为老师' },

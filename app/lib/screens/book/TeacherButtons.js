@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { Button } from '../../components/Button'
-import { Row } from '../../components/layout'
 import { SchoolQuizzesButton } from '../../components/quizzes/SchoolQuizzesButton'
+import { Tile, Tiles } from '../../components/Tile'
 import { isStaff, useUser } from '../../data/session'
 import { DraftButton } from './DraftButton'
 
@@ -13,10 +12,10 @@ export function TeacherButtons ({ book }) {
   const user = useUser()
   if (!user || !isStaff(user)) return null
   return (
-    <Row wrap>
+    <Tiles>
       <DraftButton book={book} />
-      <Button small kind='plain' icon='clipboard-list' title={t('assignments.setThisBook')} onPress={() => navigation.navigate('AssignmentEditor', { bookId: book.id })} />
+      <Tile tone='accent' icon='clipboard-list' title={t('assignments.setThisBook')} onPress={() => navigation.navigate('AssignmentEditor', { bookId: book.id })} />
       <SchoolQuizzesButton book={book} />
-    </Row>
+    </Tiles>
   )
 }

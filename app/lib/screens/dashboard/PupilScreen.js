@@ -4,7 +4,7 @@ import { Column, Row } from '../../components/layout'
 import { ProgressCharts, useProgress } from '../../components/progress/ProgressCharts'
 import { Screen } from '../../components/Screen'
 import { useServerData } from '../../data/useServerData'
-import { DASH, formatCount, formatDay } from '../../i18n/format'
+import { DASH, formatCount, formatDay, registerName } from '../../i18n/format'
 import { useIsWide } from '../../theme'
 import { ConcernAdvice } from './Concerns'
 import { CorrectionButton } from './CorrectionButton'
@@ -48,6 +48,6 @@ function PupilPage ({ orgId, path, pupil }) {
 export function PupilScreen ({ route: { params: { orgId, userId } } }) {
   const path = `/orgs/${orgId}/students/${userId}`
   const source = useServerData(path)
-  const title = source.data && [source.data.displayName, source.data.number].filter(Boolean).join(' · ')
+  const title = source.data && registerName(source.data)
   return <Screen width='wide' title={title} source={source}>{pupil => <PupilPage key={path} orgId={orgId} path={path} pupil={pupil} />}</Screen>
 }

@@ -17,21 +17,22 @@ export function PupilTable ({ students, onOpen }) {
   const field = (key, format, width) => ({ key, width, render: student => format(student[key]), sortBy: student => student[key] })
   const name = {
     key: 'name',
-    width: isWide ? 150 : 132,
+    width: isWide ? 150 : 88,
     sortBy: student => student.displayName,
-    render: student => <Tap onPress={() => onOpen(student)} style={styles.name}><Text variant='strong' tone='info'>{student.displayName}</Text></Tap>
+    render: student => <Tap onPress={() => onOpen(student)} style={styles.name}><Text variant='strong' tone='accent'>{student.displayName}</Text></Tap>
   }
   const number = field('number', value => value ?? DASH, 88)
   const concerns = { key: 'concerns', width: 270, render: student => <ConcernTags concerns={student.concerns} />, sortBy: student => -urgencyOf(student.concerns) }
   const figures = [
-    field('ability', formatAbility, 82),
-    field('weeklyWords', formatCount, 96),
+    field('ability', formatAbility, 76),
+    field('weeklyWords', formatCount, isWide ? 96 : 86),
+    field('accuracy', formatPercent, 92),
     field('weeklyMinutes', formatCount, 96),
-    field('accuracy', formatPercent, 100),
     { ...field('lastActiveAt', formatDay, 100), sortBy: student => student.lastActiveAt ?? '' }
   ]
   const columns = (isWide ? [name, number, concerns, ...figures] : [name, ...figures, number, concerns])
     .filter(column => column !== number || students.some(student => student.number))
+    .filter(column => column !== concerns || students.some(student => student.concerns.length))
     .map(column => ({ ...column, title: t(`dashboard.columns.${column.key}`) }))
   return <Table label={t('dashboard.everyone', { count: students.length })} columns={columns} rows={students} pageSize={ROWS_AT_ONCE} />
 }

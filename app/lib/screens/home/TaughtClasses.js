@@ -17,7 +17,7 @@ export function TaughtClasses ({ orgs }) {
               icon='users'
               tone='info'
               title={name}
-              subtitle={pupilCount ? t('assignments.pupilCount', { count: pupilCount }) : t('home.addPupils')}
+              subtitle={pupilCount ? t('groups.pupilCount', { count: pupilCount }) : t('home.addPupils')}
               onPress={() => navigation.navigate('Group', { orgId })}
               actions={pupilCount > 0 && <IconButton icon='chart-line' label={t('home.progressOf', { name })} onPress={() => navigation.navigate('Dashboard', { orgId })} />}
             />

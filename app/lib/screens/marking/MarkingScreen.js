@@ -7,14 +7,16 @@ import { Sitting } from './Sitting'
 
 export function MarkingScreen ({ route }) {
   const { t } = useTranslation()
-  const { assignmentId, recordingId } = route.params
+  const { assignmentId, recordingId, userId } = route.params
   const queue = useServerList(`/assignments/${assignmentId}/recordings`)
   const kept = useKeptValue(`marking/${assignmentId}`)
   // The counts and the next recording to mark need the whole queue.
   const loadMore = !queue.error && !queue.isLoadingMore && queue.loadMore
   useEffect(() => { if (loadMore) loadMore() }, [loadMore])
 
-  if (queue.data?.length && kept[0] !== undefined) return <Sitting recordings={queue.data} kept={kept} startId={recordingId} />
+  const theirs = queue.data?.filter(recording => recording.userId === userId) ?? []
+  const startId = recordingId ?? (theirs.find(({ markedAt }) => !markedAt) ?? theirs[0])?.id
+  if (queue.data?.length && kept[0] !== undefined) return <Sitting recordings={queue.data} kept={kept} startId={startId} />
   const empty = { icon: 'microphone', title: t('marking.emptyTitle'), text: t('marking.emptyText') }
   return <Screen title={t('marking.title')} source={queue} empty={empty}>{() => null}</Screen>
 }

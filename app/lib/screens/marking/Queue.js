@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon'
 import { Column } from '../../components/layout'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
-import { formatDuration } from '../../i18n/format'
+import { formatDuration, registerName } from '../../i18n/format'
 import { colors, radius, space } from '../../theme'
 
 const ROWS_ABOVE = 3
@@ -14,9 +14,6 @@ const LOOKS = {
   marked: { name: 'check-circle', color: colors.goodInk },
   returned: { name: 'undo', color: colors.accentInk }
 }
-
-/** A pupil as the register names them, since two may share a name. */
-export const registerName = ({ number, displayName }) => [number, displayName].filter(Boolean).join(' ')
 
 export const stateOfMark = mark => !mark ? 'waiting' : mark.isReturned ? 'returned' : 'marked'
 
@@ -36,8 +33,8 @@ export function Queue ({ items, current, onPick }) {
           <Tap key={item.id} label={`${registerName(item)}, ${page}, ${t(`recordings.states.${state}`)}`} aria-current={item === current} style={[styles.row, item === current && styles.current]} onPress={() => onPick(item)}>
             <Icon size={16} {...LOOKS[state]} />
             <Column grow style={styles.lines}>
-              <Text variant='strong' numberOfLines={1}>{registerName(item)}</Text>
-              <Text variant='small' numberOfLines={1}>{page} · {formatDuration(item.durationSec)}</Text>
+              <Text variant='strong' numberOfLines={1}>{item.displayName}</Text>
+              <Text variant='small' numberOfLines={1}>{[item.number, page, formatDuration(item.durationSec)].filter(Boolean).join(' · ')}</Text>
             </Column>
           </Tap>
         )

@@ -4,9 +4,9 @@ import { Column, Row } from '../../components/layout'
 import { Loaded } from '../../components/Loaded'
 import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
-import { formatDayAndTime } from '../../i18n/format'
+import { formatDayAndTime, registerName } from '../../i18n/format'
 import { useIsWide } from '../../theme'
-import { registerName, stateOfMark } from './Queue'
+import { stateOfMark } from './Queue'
 
 /** Whose recording this is, and of what. */
 export function Heading ({ recording }) {

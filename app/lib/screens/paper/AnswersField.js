@@ -89,7 +89,7 @@ export function AnswersField ({ grid, row, who, printed: { version, questions },
       hideLabel
       ref={inputRef}
       label={t('paper.answersOf', { who })}
-      placeholder={row.inApp.score === null ? t('quizEditor.questionCount', { count: questions.length }) : t('paper.retakeHint')}
+      placeholder={row.inApp.score === null ? t('paper.answersHint', { total: questions.length }) : t('paper.retakeHint')}
       value={typed ?? saved}
       error={isFaultShown ? t(`paper.faults.${reading.fault}`, reading) : entering.error?.message}
       onChangeText={type}

@@ -19,7 +19,7 @@ function Pupil ({ row, bookTitle }) {
       <Row wrap>
         {row.number && <Text variant='small'>{row.number}</Text>}
         <Text variant='strong' style={styles.name}>{row.displayName}</Text>
-        {row.excused && <Tag text={t('paper.excused')} />}
+        {row.excused && <Tag text={t('homework.statuses.excused')} />}
         {row.inApp.score !== null && <Tag tone='info' text={t('paper.scoredInApp', { score: row.inApp.score })} />}
       </Row>
       {bookTitle && <Text variant='small' lang='en'>{bookTitle}</Text>}

@@ -25,7 +25,8 @@ const textsOf = async books => Object.fromEntries(await Promise.all(books.map(as
 export function PrintSheet ({ paper, onClose }) {
   const { t } = useTranslation()
   const [audience, setAudience] = useState('everyone')
-  const [withText, setWithText] = useState(false)
+  // Paper is for children with no device, who have no other way to the book.
+  const [withText, setWithText] = useState(true)
   const { isNamed, takes } = AUDIENCES[audience]
   const rows = paper.rows.filter(takes)
   const count = sheetsOf(rows, { isNamed }).length

@@ -23,7 +23,7 @@ function Choice ({ index, text, names, total, isRight }) {
           {names.length > 0 && <Text variant='small' style={styles.count}>{count}</Text>}
         </Row>
         {names.length > 0 && <ProgressBar share={names.length / total} label={count} color={isRight ? colors.goodInk : colors.accent} />}
-        {names.length > 0 && !isRight && <Text variant='small'>{names.join(t('quizAnalysis.nameSeparator'))}</Text>}
+        {names.length > 0 && !isRight && <Text variant='small'>{names.join(t('common.comma'))}</Text>}
       </Column>
     </Row>
   )

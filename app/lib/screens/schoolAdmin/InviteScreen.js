@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
 import { Button } from '../../components/Button'
+import { copyText } from '../../components/copyText'
 import { ask } from '../../components/dialogs'
 import { EmptyState } from '../../components/EmptyState'
 import { Card } from '../../components/layout'
@@ -13,7 +14,6 @@ import { urlOf } from '../../data/http'
 import { useAction } from '../../data/useAction'
 import { useServerData } from '../../data/useServerData'
 import { colors, radius, space, useIsWide } from '../../theme'
-import { copyText } from './copyText'
 
 function Invitation ({ org: { id, type, name, joinCode: code, isOwner } }) {
   const { t } = useTranslation()

@@ -38,7 +38,7 @@ function SetBook ({ book, form, recipients, onChange }) {
   const { t } = useTranslation()
   const lockedOut = recipients.filter(pupil => isLocked(book, pupil.entitlement))
   const outOfDepth = recipients.filter(pupil => fitOf(book.level, pupil.ability) === 'tooHard').map(pupil => pupil.displayName)
-  const names = outOfDepth.slice(0, NAMES_SHOWN).join(t('homework.comma')) + (outOfDepth.length > NAMES_SHOWN ? '…' : '')
+  const names = outOfDepth.slice(0, NAMES_SHOWN).join(t('common.comma')) + (outOfDepth.length > NAMES_SHOWN ? '…' : '')
   const remove = <IconButton icon='times' label={t('assignments.editor.removeBook', { title: book.title })} onPress={() => onChange({ books: form.books.filter(({ id }) => id !== book.id) })} />
   const setFor = field => value => onChange({ [field]: { ...form[field], [book.id]: value } })
   return (

@@ -10,7 +10,7 @@ import { Card, Column, Grid, Row, Section } from '../../../components/layout'
 import { Notice } from '../../../components/Notice'
 import { LevelTag, Tag } from '../../../components/Tag'
 import { Text } from '../../../components/Text'
-import { formatAbility, formatCount } from '../../../i18n/format'
+import { formatAbility, formatCount, registerName } from '../../../i18n/format'
 import { colors, space } from '../../../theme'
 import { BookPicker } from './BookPicker'
 
@@ -33,11 +33,11 @@ function PupilBook ({ pupil, onSwap }) {
       <Row gap='m'>
         {book ? <Cover book={book} width={54} /> : <Emblem icon='question' tone='bad' size={54} />}
         <Column grow gap='xs'>
-          <Row wrap>
-            <Text variant='strong'>{pupil.displayName}</Text>
+          <Row wrap style={{ rowGap: 0 }}>
+            <Text variant='strong'>{registerName(pupil)}</Text>
             <Text variant='small'>{t('assignments.editor.ability', { ability: formatAbility(pupil.ability) })}</Text>
           </Row>
-          {book && <Text numberOfLines={2}>{pupil.books.map(({ title }) => title).join(t('homework.comma'))}</Text>}
+          {book && <Text numberOfLines={2}>{pupil.books.map(({ title }) => title).join(t('common.comma'))}</Text>}
           <Row wrap gap='xs'>
             {book && <LevelTag level={book.level} />}
             {book && <Tag text={t('assignments.editor.words', { words: formatCount(book.wordCount) })} />}

@@ -47,7 +47,7 @@ function PageSheet ({ book, pages, onChange, onClose }) {
 export function PagesToRecord (props) {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
-  const pages = props.pages.map(pageIndex => pageIndex + 1).join(t('homework.comma'))
+  const pages = props.pages.map(pageIndex => pageIndex + 1).join(t('common.comma'))
   return (
     <>
       <Button small kind='plain' icon='microphone' title={t(pages ? 'assignments.editor.chosenPages' : 'assignments.editor.anyPage', { pages })} onPress={() => setIsOpen(true)} />

@@ -62,7 +62,7 @@ export function recipientsOf (form, proposal, sent) {
 
 export const defaultTitle = ({ byLevel, books, dueAt }) => byLevel
   ? t('assignments.editor.levelledTitle', { day: formatDay(dueAt) })
-  : [...books.map(book => book.title).join(t('homework.comma'))].slice(0, ASSIGNMENT_LIMITS.title).join('')
+  : [...books.map(book => book.title).join(t('common.comma'))].slice(0, ASSIGNMENT_LIMITS.title).join('')
 
 /** What stops a form being saved, as messages by field. A deadline that is being left as it was may be past. */
 export function problemsOf (form, keptDueAt) {

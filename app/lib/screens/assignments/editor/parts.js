@@ -11,6 +11,7 @@ import { Notice } from '../../../components/Notice'
 import { Text } from '../../../components/Text'
 import { now } from '../../../data/clock'
 import { deployment } from '../../../data/deployment'
+import { registerName } from '../../../i18n/format'
 import { TimeField } from '../TimeField'
 import { defaultTitle, toggled, usualDeadlines } from './form'
 
@@ -26,8 +27,8 @@ export function WhoPart ({ form: { orgIds, pupilIds }, classes, editing, proposa
   const { t } = useTranslation()
   const navigation = useNavigation()
   const scopes = [{ value: false, label: t('assignments.editor.wholeClass') }, { value: true, label: t('assignments.editor.somePupils') }]
-  const pupilChip = ({ id, number, displayName }) => (
-    <Chip key={id} label={[number, displayName].filter(Boolean).join(' ')} isOn={pupilIds.includes(id)} onPress={() => onChange({ pupilIds: toggled(pupilIds, id) })} />
+  const pupilChip = pupil => (
+    <Chip key={pupil.id} label={registerName(pupil)} isOn={pupilIds.includes(pupil.id)} onPress={() => onChange({ pupilIds: toggled(pupilIds, pupil.id) })} />
   )
   return (
     <Part title={t('assignments.editor.who')}>

@@ -65,7 +65,7 @@ export function AssignmentScreen ({ route, navigation }) {
         <>
           <Overview assignment={assignment} tally={tally} />
           {assignment.namesWithoutBook.length > 0 && (
-            <Notice tone='accent' text={t('assignments.grid.withoutBook', { names: assignment.namesWithoutBook.join(t('homework.comma')) })} action={{ title: t('common.edit'), onPress: edit }} />
+            <Notice tone='accent' text={t('assignments.grid.withoutBook', { names: assignment.namesWithoutBook.join(t('common.comma')) })} action={{ title: t('common.edit'), onPress: edit }} />
           )}
           <Pupils assignment={assignment} />
         </>

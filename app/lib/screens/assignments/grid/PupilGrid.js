@@ -2,7 +2,7 @@ import { isBehind, STATUSES } from '@reading/rules/submissions'
 import { t } from 'i18next'
 import { StyleSheet } from 'react-native'
 import { IconButton } from '../../../components/Button'
-import { toast } from '../../../components/dialogs'
+import { copyText } from '../../../components/copyText'
 import { Emblem } from '../../../components/EmptyState'
 import { STATUS_LOOKS, StatusTag } from '../../../components/homework/StatusTag'
 import { bookOf, formatDue } from '../../../components/homework/wording'
@@ -11,15 +11,14 @@ import { List, ListRow } from '../../../components/List'
 import { Table } from '../../../components/Table'
 import { Tap } from '../../../components/Tap'
 import { Text } from '../../../components/Text'
+import { registerName } from '../../../i18n/format'
 import { colors, space, TOUCH, useIsWide } from '../../../theme'
-import { copyNote, noteForParent } from './parentNotes'
+import { noteForParent } from './parentNotes'
 import { RetakeButtons, TaskTags } from './TaskTags'
 
 const say = (name, values) => t(`assignments.grid.${name}`, values)
 
-export const nameOf = ({ number, displayName }) => [number, displayName].filter(Boolean).join(' ')
-
-const titlesOf = (assignment, { bookIds }) => bookIds.map(bookId => bookOf(assignment, bookId).title).join(t('homework.comma'))
+const titlesOf = (assignment, { bookIds }) => bookIds.map(bookId => bookOf(assignment, bookId).title).join(t('common.comma'))
 
 /** The times worth a glance: an extension, a reminder, and work done in time that arrived after the deadline. */
 export function timesOf (submission) {
@@ -37,7 +36,7 @@ const NoteButton = ({ assignment, submission }) => (
     icon='copy'
     color={colors.accentInk}
     label={t('assignments.note.copyFor', { name: submission.displayName })}
-    onPress={async () => toast(await copyNote(noteForParent(assignment, submission)))}
+    onPress={() => copyText(noteForParent(assignment, submission))}
   />
 )
 
@@ -50,7 +49,7 @@ function taskColumns (assignment) {
     return {
       key: `${bookId}/${kind}`,
       title: [bookId && bookOf(assignment, bookId).title, say(`kinds.${kind}`)].filter(Boolean).join('\n'),
-      width: 170,
+      width: 160,
       sortBy: row => kind === 'quiz' ? tasksOf(row)[0].score : STATUSES.indexOf(tasksOf(row)[0].status),
       render: row => <Row wrap style={styles.cell}><TaskTags assignment={assignment} tasks={tasksOf(row)} /><RetakeButtons submission={row} tasks={tasksOf(row)} /></Row>
     }
@@ -58,7 +57,7 @@ function taskColumns (assignment) {
 }
 
 const columnsOf = (assignment, onOpen) => [
-  { key: 'pupil', title: say('pupil'), width: 170, sortBy: nameOf, render: row => <Tap onPress={() => onOpen(row)} style={styles.name}><Text variant='strong' tone='accent'>{nameOf(row)}</Text></Tap> },
+  { key: 'pupil', title: say('pupil'), width: 200, sortBy: registerName, render: row => <Tap onPress={() => onOpen(row)} style={styles.name}><Text variant='strong' tone='accent'>{registerName(row)}</Text></Tap> },
   {
     key: 'status',
     title: say('status'),
@@ -80,12 +79,12 @@ export function PupilGrid ({ assignment, submissions, onOpen }) {
         <Column key={row.id} gap='xs'>
           <ListRow
             start={<Emblem {...STATUS_LOOKS[row.status]} size={32} />}
-            title={nameOf(row)}
+            title={registerName(row)}
             subtitle={[t(`homework.statuses.${row.status}`), assignment.byLevel && titlesOf(assignment, row), timesOf(row)].filter(Boolean).join(' · ')}
             onPress={() => onOpen(row)}
             actions={<NoteButton assignment={assignment} submission={row} />}
           >
-            <TaskTags isNamed assignment={assignment} tasks={row.tasks} />
+            {row.status !== 'notStarted' && <TaskTags isNamed assignment={assignment} tasks={row.tasks} />}
           </ListRow>
           {row.tasks.some(task => task.canAcceptRetake) && <Row wrap style={styles.retakes}><RetakeButtons submission={row} tasks={row.tasks} /></Row>}
         </Column>

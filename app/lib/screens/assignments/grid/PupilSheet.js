@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../../components/Button'
+import { copyText } from '../../../components/copyText'
 import { Field } from '../../../components/Field'
 import { StatusTag } from '../../../components/homework/StatusTag'
 import { bookOf, formatDue, taskTitle } from '../../../components/homework/wording'
@@ -16,10 +17,11 @@ import { api } from '../../../data/api'
 import { now } from '../../../data/clock'
 import { useAction } from '../../../data/useAction'
 import { useKeptValue } from '../../../data/useKeptValue'
+import { registerName } from '../../../i18n/format'
 import { usualDeadlines } from '../editor/form'
 import { TimeField } from '../TimeField'
-import { copyNote, noteForParent } from './parentNotes'
-import { nameOf, timesOf } from './PupilGrid'
+import { noteForParent } from './parentNotes'
+import { timesOf } from './PupilGrid'
 import { changeSubmission, RetakeButtons, TaskTags } from './TaskTags'
 
 function TaskLine ({ assignment, task }) {
@@ -77,14 +79,14 @@ export function PupilSheet ({ assignment, submission, onClose }) {
     onError
   })
 
-  function openPupil () {
+  const leaveFor = (screen, params) => () => {
     onClose()
-    navigation.navigate('Pupil', { orgId: assignment.orgId, userId })
+    navigation.navigate(screen, { ...params, userId })
   }
 
-  const action = (icon, name, onPress) => <Button small kind='plain' icon={icon} title={t(`assignments.${name}`)} onPress={onPress} />
+  const action = (icon, name, onPress) => <Button small kind='plain' icon={icon} title={t(name)} onPress={onPress} />
   return (
-    <Sheet title={nameOf(submission)} onClose={onClose} footer={outcome && <Notice {...outcome} />}>
+    <Sheet title={registerName(submission)} onClose={onClose} footer={outcome && <Notice {...outcome} />}>
       <Row wrap><StatusTag status={status} /><Text variant='small'>{timesOf(submission)}</Text></Row>
       {bookIds.map(bookId => (
         <Column key={bookId} gap='s'>
@@ -94,11 +96,12 @@ export function PupilSheet ({ assignment, submission, onClose }) {
         </Column>
       ))}
       <Row wrap>
-        {isBehind(submission) && isSent(assignment, now().toISOString()) && action('bell', 'grid.remind', remind.run)}
-        {action('calendar-plus', 'grid.extend', () => setIsExtending(!isExtending))}
-        {action('ban', excused ? 'grid.unexcuse' : 'grid.excuse', () => change.run({ excused: !excused }))}
-        {action('copy', 'note.copy', async () => succeed(await copyNote(noteForParent(assignment, submission))))}
-        {action('chart-line', 'grid.pupilPage', openPupil)}
+        {tasks.some(task => task.recordingId || task.isReturned) && action('headphones', 'marking.title', leaveFor('Marking', { assignmentId: assignment.id }))}
+        {isBehind(submission) && isSent(assignment, now().toISOString()) && action('bell', 'assignments.grid.remind', remind.run)}
+        {action('calendar-plus', 'assignments.grid.extend', () => setIsExtending(!isExtending))}
+        {action('ban', excused ? 'assignments.grid.unexcuse' : 'assignments.grid.excuse', () => change.run({ excused: !excused }))}
+        {action('copy', 'assignments.note.copy', () => copyText(noteForParent(assignment, submission), succeed))}
+        {action('chart-line', 'assignments.grid.pupilPage', leaveFor('Pupil', { orgId: assignment.orgId }))}
       </Row>
       {isExtending && <Extension assignment={assignment} submission={submission} onSave={change.run} />}
       <Field multiline label={t('assignments.grid.comment')} maxLength={ASSIGNMENT_LIMITS.comment} value={comment} onChangeText={keepDraft} />

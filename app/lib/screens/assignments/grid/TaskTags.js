@@ -13,7 +13,7 @@ export const changeSubmission = ({ assignmentId, userId }, changes) => api.patch
 
 /** What says more than the status's name: a score, a page, or that it waits to be marked. */
 function factOf (task, book) {
-  if (task.kind === 'quiz' && task.score !== null) return say(task.retakeScore === null ? 'score' : 'retake', task)
+  if (task.kind === 'quiz' && task.score !== null) return say(task.retakeScore !== null ? 'retake' : task.metAt ? 'score' : 'tooLow', task)
   if (task.kind === 'read' && !task.metAt && task.pageIndex !== null) return say('atPage', { page: task.pageIndex + 1, total: book.pageCount })
   return task.awaitsMark ? say('toMark') : t(`homework.statuses.${task.status}`)
 }
@@ -30,7 +30,7 @@ export const RetakeButtons = ({ tasks, ...props }) => tasks.filter(task => task.
 export function TaskTags ({ assignment, tasks, isNamed }) {
   const hasPages = tasks.filter(task => task.kind === 'record').length > 1
   const textOf = task => [
-    isNamed && `${say(`kinds.${task.kind}`)} ·`,
+    isNamed && say(`kinds.${task.kind}`),
     hasPages && task.kind === 'record' && task.pageIndex !== null && say('pageNumber', { page: task.pageIndex + 1 }),
     factOf(task, bookOf(assignment, task.bookId)),
     task.onPaper && `(${say('onPaper')})`,

@@ -1,10 +1,9 @@
-import { setStringAsync } from 'expo-clipboard'
 import { t } from 'i18next'
 import { bookOf, requirementsOf, taskTitle } from '../../../components/homework/wording'
 import { formatWeekdayAndTime } from '../../../i18n/format'
 
 const say = (name, values) => t(`assignments.note.${name}`, values)
-const listed = phrases => phrases.join(t('homework.comma'))
+const listed = phrases => phrases.join(t('common.comma'))
 const noteOf = lines => [...lines, say('thanks')].filter(Boolean).join('\n')
 
 /** A note about one child, made only from their own Submission. Dates are in full, since it may be read days later. */
@@ -29,6 +28,3 @@ export function noticeForParents (assignment) {
   const lines = byLevel ? [say('ownBook', { tasks })] : bookIds.map(bookId => say('line', { title: bookOf(assignment, bookId).title, tasks }))
   return noteOf([say('greetingAll'), say('forAll', { title, time: formatWeekdayAndTime(dueAt) }), ...lines, instructions])
 }
-
-/** Puts a note on the clipboard, and resolves to what to tell the teacher: the note itself, if the clipboard refused it. */
-export const copyNote = async note => await setStringAsync(note) ? say('copied') : note

@@ -13,6 +13,7 @@ import { api } from '../../../data/api'
 import { useAction } from '../../../data/useAction'
 import { useServerData, useServerList } from '../../../data/useServerData'
 import { printDocument } from '../../../device/print'
+import { registerName } from '../../../i18n/format'
 import { cardsDocument } from './cardsDocument'
 import { NewCards } from './NewCards'
 
@@ -26,7 +27,7 @@ function Holders ({ holders, selected, onSelect }) {
       <Checkbox label={t('cards.selectAll')} value={holders.every(({ id }) => selected.includes(id))} onChange={isOn => onSelect(isOn ? holders.map(({ id }) => id) : [])} />
       {holders.map(({ id, number, displayName, cardState }) => (
         <Row key={id}>
-          <Column grow><Checkbox label={`${number}  ${displayName}`} value={selected.includes(id)} onChange={toggle(id)} /></Column>
+          <Column grow><Checkbox label={registerName({ number, displayName })} value={selected.includes(id)} onChange={toggle(id)} /></Column>
           <Tag tone={TONES[cardState]} text={t(`cards.states.${cardState}`)} />
         </Row>
       ))}

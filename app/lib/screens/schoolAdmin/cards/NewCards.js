@@ -1,6 +1,7 @@
 import { groupCardCode } from '@reading/rules/schoolCodes'
 import { useTranslation } from 'react-i18next'
 import { Button, IconButton } from '../../../components/Button'
+import { copyText } from '../../../components/copyText'
 import { ask } from '../../../components/dialogs'
 import { Row } from '../../../components/layout'
 import { List, ListRow } from '../../../components/List'
@@ -9,7 +10,6 @@ import { Screen } from '../../../components/Screen'
 import { api } from '../../../data/api'
 import { urlOf } from '../../../data/http'
 import { useAction } from '../../../data/useAction'
-import { copyText } from '../copyText'
 
 /** Cards that were just made. Their codes exist only here, until this closes. */
 export function NewCards ({ org, cards, onPrint, onClose }) {
