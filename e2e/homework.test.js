@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict'
 import { answersTo, sampleQuiz, takeQuiz } from '@reading/backend/testing/fixtures'
 import { browserTest } from './support/browserTest.js'
-import { until } from './support/device.js'
+import { SIZES, until } from './support/device.js'
 import { answerQuiz, readToTheEnd } from './support/reading.js'
+import { rowOf } from './support/school.js'
 
 // A Wednesday afternoon in Shanghai, and still Tuesday on the devices, which are in Los Angeles.
 const WEDNESDAY = { now: '2027-03-10T07:00:00Z' }
@@ -28,7 +29,6 @@ async function classOn (site, grades) {
 
 const seesPart = (device, text) => device.page.getByText(text).filter({ visible: true }).first().waitFor()
 const pickBook = (device, title) => device.page.getByRole('dialog').getByTestId('book').filter({ hasText: title }).click()
-const rowOf = (device, name) => device.page.getByRole('row').filter({ hasText: name })
 
 browserTest('Acceptance check 6: homework that needs 80 by tomorrow is done when the pupil scores 85 today', WEDNESDAY, async site => {
   const book = await site.addBook({ quiz: sampleQuiz(20) })
@@ -51,6 +51,8 @@ browserTest('Acceptance check 6: homework that needs 80 by tomorrow is done when
 
   await desk.page.reload()
   await rowOf(desk, 'Mia').getByText('Done', { exact: true }).waitFor()
+  await desk.page.setViewportSize(SIZES.phone)
+  await desk.sees('Quiz 85')
   const { minScore, dueAt, submissions: [{ state }] } = await onlyAssignment()
   assert.deepEqual({ minScore, dueAt, state }, { minScore: 80, dueAt: '2027-03-11T12:30:00.000Z', state: 'done' })
 })

@@ -1,18 +1,17 @@
 import assert from 'node:assert/strict'
-import { readFile } from 'node:fs/promises'
 import { addClass, readThrough } from '@reading/backend/features/stats/testing'
 import { takeQuiz } from '@reading/backend/testing/fixtures'
 import { COMMENT_LENGTH } from '@reading/rules/progress'
 import { readTable } from '@reading/teaching/tables/readTable'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
+import { downloaded, printed } from './support/school.js'
 
 const namesInTable = ({ page }) => page.getByRole('cell').getByRole('button').allTextContents()
 
-/** Opens what the app last sent to the printer, and resolves to each sheet's text and the number of A4 pages. */
-async function printed ({ page, context }) {
-  const paper = await context.newPage()
-  await paper.setContent(await page.locator('#printed').getAttribute('srcdoc'))
+/** Presses a button that prints, and resolves to each sheet's text and the number of A4 pages. */
+async function printedSheets (device, button) {
+  const paper = await printed(device, button)
   const pdf = (await paper.pdf({ preferCSSPageSize: true })).toString('latin1')
   const sheets = await paper.locator('.sheet').allTextContents()
   await paper.close()
@@ -32,9 +31,9 @@ browserTest('a teacher sorts the class, corrects and comments, and the pupil see
   await desk.press('Ability')
   assert.deepEqual(await namesInTable(desk), ['Ben', 'Zoe', 'Mia'])
 
-  const [download] = await Promise.all([desk.page.waitForEvent('download'), desk.press('Export to Excel')])
-  assert.match(download.suggestedFilename(), /^Class 1 progress [\d-]{10}\.xlsx$/)
-  assert.equal(readTable({ bytes: await readFile(await download.path()) })[1].cells[1], 'Mia')
+  const { name, bytes } = await downloaded(desk, 'Export to Excel')
+  assert.match(name, /^Class 1 progress [\d-]{10}\.xlsx$/)
+  assert.equal(readTable({ bytes })[1].cells[1], 'Mia')
 
   await desk.press('Mia')
   await desk.press('Correct ability')
@@ -91,15 +90,13 @@ browserTest('each family report fits one page at its fullest, keeps names as tex
   await desk.press('Family reports')
   await desk.role('radio', '20 weeks').click()
   await desk.sees('The comment for =1+1 names a classmate, so it is left off. Write a new one to have it printed.')
-  await desk.press('Print 4 reports')
-  const { sheets, pageCount } = await printed(desk)
+  const { sheets, pageCount } = await printedSheets(desk, 'Print 4 reports')
   assert.equal(pageCount, names.length)
   assert.deepEqual(sheets.map(text => names.filter(name => text.includes(name))), names.map(name => [name]))
   assert.ok(sheets[1].includes('<script>') && sheets[1].includes('<i>A very') && sheets[2].includes(comments[2]))
 
   await desk.goTo(`groups/${org.id}/pupils/${pupils[1].user.id}`)
   await desk.press('Family report')
-  await desk.press('Print 1 report')
-  const single = await printed(desk)
+  const single = await printedSheets(desk, 'Print 1 report')
   assert.deepEqual([single.pageCount, names.filter(name => single.sheets.join().includes(name))], [1, [names[1]]])
 })

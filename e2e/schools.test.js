@@ -6,8 +6,8 @@ import { addSchool, enrol, makeCards } from '@reading/backend/testing/school'
 import { browserTest } from './support/browserTest.js'
 import { launchChromium } from './support/chromium.js'
 import { openDevice, until } from './support/device.js'
-
-const CARD_FIELD = 'Or type the numbers on the card'
+import { signUpPupil } from './support/reading.js'
+import { CARD_FIELD, chooseFile, CONSENT, printed, signInByCard } from './support/school.js'
 
 /** A device whose camera films the JPEG `picture`. Chromium takes that per browser, so it gets one of its own. */
 async function withCameraOn (picture, site, options, use) {
@@ -63,15 +63,29 @@ browserTest('Acceptance check 5: a student who enters the join code is in the da
   await teacher.sees('Haoran')
 })
 
+browserTest('a join link opened while signed out is followed after signing up, and not by the next user', async site => {
+  const { klass } = await addSchool(site)
+  const phone = await site.open({ path: `join?code=${klass.joinCode}` })
+  await signUpPupil(phone, 'mia@example.test')
+  await phone.press(/^Skip/)
+  await phone.press('Join')
+  await phone.role('heading', 'Class 3A').waitFor()
+
+  await phone.press('Back')
+  await phone.openTab(/^Me$/)
+  await phone.press('Sign out')
+  await signUpPupil(phone, 'bo@example.test')
+  await phone.press(/^Skip/)
+  await phone.sees('Just right for you')
+})
+
 browserTest('a roster becomes printed cards on which names stay text, and a card’s QR code signs in', async site => {
   const { teacher, klass } = await addSchool(site)
   await enrol(teacher, klass, { '004': 'Duoduo' })
   const desk = await site.open({ as: teacher, size: 'desktop', path: `groups/${klass.id}/roster` })
-  const choosing = desk.page.waitForEvent('filechooser')
-  await desk.press('Choose an Excel or CSV file')
-  await (await choosing).setFiles({ name: '名单.csv', mimeType: 'text/csv', buffer: Buffer.from('学号,姓名\n001,李䶮\n002,=1+1\n003,<b>Bo</b>\n004,Dodo\n005,') })
+  await chooseFile(desk, 'Choose an Excel or CSV file', { name: '名单.csv', mimeType: 'text/csv', buffer: Buffer.from('学号,姓名\n001,李䶮\n002,=1+1\n003,<b>Bo</b>\n004,Dodo\n005,') })
   await desk.sees('1 line will be left out')
-  await desk.role('checkbox', 'Each pupil’s parent or guardian has agreed').click()
+  await desk.role('checkbox', CONSENT).click()
   assert.ok(await desk.button('First decide on 1 name').isDisabled())
   await desk.role('radio', 'Same child: rename').click()
   await desk.press('Import 4 pupils')
@@ -82,10 +96,8 @@ browserTest('a roster becomes printed cards on which names stay text, and a card
   await desk.sees('4 new cards')
   await desk.restart(`groups/${klass.id}/cards`)
   await desk.sees('4 cards were made but not marked as printed. Printing now replaces them.')
-  await desk.press('Print 4 cards')
-  const paper = await desk.context.newPage()
+  const paper = await printed(desk, 'Print 4 cards')
   await paper.setViewportSize({ width: 688, height: 1000 })
-  await paper.setContent(await desk.page.locator('#printed').getAttribute('srcdoc'))
   assert.deepEqual(await paper.locator('.name').allTextContents(), ['李䶮', '=1+1', '<b>Bo</b>', 'Dodo'])
   assert.equal(await paper.locator('b').count(), 0)
   const card = await paper.screenshot({ type: 'jpeg', clip: { x: 0, y: 0, width: 352, height: 256 } })
@@ -119,9 +131,7 @@ browserTest('two children share a tablet, and the first one’s offline work is 
   const signedIn = async () => (await site.context.db.selectFrom('tokens').select('userId').where('source', '=', 'card').execute()).map(token => token.userId)
 
   const tablet = await site.open()
-  await tablet.press('I have a card')
-  await tablet.field(CARD_FIELD).fill(cards[0].code)
-  await tablet.button('Switch').waitFor()
+  await signInByCard(tablet, cards[0].code)
   await tablet.untilInstalled()
   await tablet.goTo(`books/${book.id}`)
   await tablet.button('Add to shelf').waitFor()
@@ -173,7 +183,7 @@ browserTest('an owner adds a teacher, renumbers a list, moves a pupil and archiv
   await desk.field('This class’s prefix').fill('302')
   await desk.press('Use it')
   await desk.sees('302-2')
-  await desk.role('checkbox', 'Each pupil’s parent or guardian has agreed').click()
+  await desk.role('checkbox', CONSENT).click()
   await desk.press('Import 2 pupils')
   await desk.sees('The roster is in')
 

@@ -3,6 +3,7 @@ import { sampleQuiz, takeQuiz } from '@reading/backend/testing/fixtures'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
 import { answerQuiz } from './support/reading.js'
+import { chooseFile, printed } from './support/school.js'
 
 const NOW = '2027-03-10T08:00:00.000Z'
 
@@ -17,16 +18,6 @@ async function classOn (site, names = ['Mei']) {
   }
   const set = async fields => (await teacher.post('/assignments', { orgId: org.id, title: 'Week one', bookIds: [book.id], minScore: 80, dueAt: '2027-03-12T12:00:00Z', ...fields })).body
   return { teacher, pupils, book, set }
-}
-
-/** Presses a button that prints, and resolves to a page that shows what was printed. */
-async function printed (device, button) {
-  await device.page.evaluate(() => document.getElementById('printed')?.remove())
-  await device.press(button)
-  const page = await device.context.newPage()
-  await page.setContent(await device.page.locator('#printed').getAttribute('srcdoc'))
-  await device.page.bringToFront()
-  return page
 }
 
 browserTest('a quiz typed in Word is previewed, survives a closed app and a failed save, and is saved for the class', { now: NOW }, async site => {
@@ -53,9 +44,7 @@ browserTest('a quiz typed in Word is previewed, survives a closed app and a fail
   await device.press('Save quiz')
   await device.sees(/5 to 20 questions, and this one has 2/)
   await device.press('Paste or import questions')
-  const choosing = device.page.waitForEvent('filechooser')
-  await device.press('Choose a file')
-  await (await choosing).setFiles({ name: 'more.txt', mimeType: 'text/plain', buffer: Buffer.from([3, 4, 5].map(page => `What is on page ${page}?\nA. A fox\nB. A hen\nANSWER: A\n`).join('\n')) })
+  await chooseFile(device, 'Choose a file', { name: 'more.txt', mimeType: 'text/plain', buffer: Buffer.from([3, 4, 5].map(page => `What is on page ${page}?\nA. A fox\nB. A hen\nANSWER: A\n`).join('\n')) })
   await device.press('Add 3 questions')
   await device.goOffline()
   await device.press('Save quiz')
@@ -145,7 +134,6 @@ browserTest("each pupil's sheet has their own quiz and no key, and names stay te
   const assignment = await set({ title: '<script>x</script>', byLevel: true, pupilBooks: { [pupils[0].user.id]: [book.id], [pupils[1].user.id]: [other.id] } })
   const device = await site.open({ as: teacher, path: `assignments/${assignment.id}/paper` })
   await device.press('Print task sheets')
-  await device.role('checkbox', 'Include the story').click()
   const sheets = await printed(device, 'Print 2 sheets')
   assert.deepEqual(await sheets.locator('.name b').allTextContents(), ['=1+1', '<b>Bo'])
   assert.deepEqual(await sheets.locator('.sheet').evaluateAll(all => all.map(sheet => ['h1', 'h2'].map(tag => sheet.querySelector(tag).textContent).concat(sheet.querySelectorAll('.question').length))),
