@@ -10,6 +10,11 @@ function settleForm (form = null, { governor }) {
   return isAny(governor, '@have', '@be', '@article') ? 'pastParticiple' : 'past'
 }
 
+/** After "Mr" or "Granny", a word is a name whatever else it means. Its noun is kept, for "Mr Toad". */
+function asName ({ partOfSpeech, meaning, base }) {
+  return { partOfSpeech: 'name', meaning: partOfSpeech === 'noun' ? `名字（字面意思：${meaning.split('；')[0]}）` : '姓或名字', base }
+}
+
 /**
  * What a dictionary entry means where it stands, best sense first.
  * @param entry from `lookUp` or a book's glossary
@@ -25,6 +30,7 @@ export function explainInContext (entry, place = {}) {
     .map((sense, order) => ({ sense, order, points: fitOf(sense, neighbours) - order + (isPhrasalVerb && sense.partOfSpeech === 'verb' ? PHRASAL_VERB_POINTS : 0) }))
     .sort((a, b) => b.points - a.points || a.order - b.order)
     .map(({ sense }) => sense)
+  if (neighbours.isTitled && ranked[0].partOfSpeech !== 'name' && ranked[0].form !== 'possessive') ranked.unshift(asName(ranked[0]))
   const [best] = ranked
   const senses = [
     ...phrase ? [{ partOfSpeech: 'phrase', meaning: phrase.meaning, phrase: phrase.phrase }] : [],

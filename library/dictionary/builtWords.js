@@ -57,6 +57,13 @@ export function readDerived (key, read) {
   return null
 }
 
+/** "forty-five", which ECDICT takes for a pistol. */
+export function readNumberInWords (key, read) {
+  const [tens, unit, ...rest] = key.split('-')
+  const [tensAt, unitAt] = [TENS.indexOf(tens), UNITS.slice(0, 10).indexOf(unit)]
+  return tensAt >= 0 && unitAt > 0 && !rest.length ? readNumber(`${tensAt + 2}${unitAt}`, read) : null
+}
+
 /** "3rd", and numbers below 100, whose base is the English word: a child knows the digits already. */
 export function readNumber (key, read) {
   const [, ordinal] = /^(\d+)(?:st|nd|rd|th)$/.exec(key) ?? []

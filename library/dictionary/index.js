@@ -1,9 +1,9 @@
 import { wordKey } from '@reading/rules/words'
-import { readApostrophe, readCompound, readDerived, readNumber, readRomanNumeral } from './builtWords.js'
+import { readApostrophe, readCompound, readDerived, readNumber, readNumberInWords, readRomanNumeral } from './builtWords.js'
 import { isFitWord } from './childSafety.js'
 import { readListedWord } from './listedWords.js'
 import { OWN_WORDS } from './ownWords.js'
-import { phrasesWith } from './phrases.js'
+import { phrasesAmong, phrasesWith } from './phrases.js'
 import { findRow } from './store.js'
 
 const MAX_WORD_LENGTH = 64
@@ -31,9 +31,9 @@ function read (key) {
   if (!key.split('-').concat(key).every(isFitWord)) return null
   if (OWN_WORDS.has(key)) return readListedWord(key)
   const isFarCommoner = modern => OWN_WORDS.has(modern) && !findRow(key)?.rank
-  // The first three outrank ECDICT, whose rows for "dad's", "xi" or "nothin" hold rare or technical senses.
-  const listed = readApostrophe(key, read) ?? readRomanNumeral(key, read) ?? readRespelled(key, isFarCommoner) ??
-    readListedWord(key) ?? readRespelled(key)
+  // The first four outrank ECDICT, whose rows for "dad's", "xi" or "nothin" hold rare or technical senses.
+  const listed = readApostrophe(key, read) ?? readRomanNumeral(key, read) ?? readNumberInWords(key, read) ??
+    readRespelled(key, isFarCommoner) ?? readListedWord(key) ?? readRespelled(key)
   if (listed?.phonetic) return listed
   const built = readNumber(key, read) ?? readCompound(key, read) ?? readDerived(key, readListedWord)
   // ECDICT lacks many pronunciations that follow from the parts: "hurriedly", "merry-go-round".
@@ -64,8 +64,12 @@ export function lookUp (word) {
   return { ...entry, senses, ...phrases.length && { phrases } }
 }
 
-/** The entries for these words, under their keys. Words without a meaning are left out. */
+/** The entries for these words, under their keys, with only the phrases that these words can make. Words without a meaning are left out. */
 export function glossaryFor (words) {
   const keys = new Set(Array.from(new Set(words), wordKey))
-  return Object.fromEntries(Array.from(keys, key => [key, lookUp(key)]).filter(([, entry]) => entry))
+  const trim = ({ phrases = [], ...entry }) => {
+    const possible = phrasesAmong(phrases, keys)
+    return { ...entry, ...possible.length && { phrases: possible } }
+  }
+  return Object.fromEntries(Array.from(keys, lookUp).filter(Boolean).map(entry => [entry.word, trim(entry)]))
 }

@@ -16,7 +16,7 @@ const meaningsOf = word => lookUp(word)?.senses.map(sense => sense.meaning ?? lo
 /** Explains the word in [brackets] from a glossary that has been through JSON, as on a device. */
 function tap (sentence) {
   const [before, word, after] = sentence.split(/[[\]]/)
-  const glossary = JSON.parse(JSON.stringify(glossaryFor([word])))
+  const glossary = JSON.parse(JSON.stringify(glossaryFor(wordsOf(before + word + after))))
   return explainInContext(glossary[wordKey(word)], { before, word, after })
 }
 
@@ -80,13 +80,31 @@ for (const [sentence, meaning, base, form] of [
   ['It is [only] a game.', '只', 'only', null],
   ['[Who] is there?', '谁', 'who', null],
   ['Ask Gran, [who] knows.', '（指前面', 'who', null],
-  ['Yes, of [course].', '当然', 'course', null]
+  ['Yes, of [course].', '当然', 'course', null],
+  ['Gran made up her [mind].', '下定决心', 'mind', null],
+  ['The walk [took] us two hours.', '花费', 'take', 'past'],
+  ['There [was] a crab.', '有', 'be', 'past'],
+  ['She gave me a sad [look] in the hall.', '看一眼', 'look', null],
+  ['The others [can] swim.', '能', 'can', null],
+  ['The kettle [will] boil.', '将', 'will', null],
+  ['She is [selling] plums.', '卖', 'sell', 'presentParticiple'],
+  ['It is as flat [as] a plate.', '像', 'as', null],
+  ['He came [as] a pirate.', '作为', 'as', null],
+  ['[Bill] was late.', '比尔', 'bill', null],
+  ['Ask Mrs [Lamb].', '名字（字面意思：小羊', 'lamb', null],
+  ['Dad is [forty-five].', '四十五', 'forty-five', null]
 ]) {
   test(`in "${sentence}" the first sense is ${meaning}`, () => {
     const shown = tap(sentence)
     assert.deepEqual([shown.senses[0].meaning.slice(0, meaning.length), shown.base, shown.form], [meaning, base, form])
   })
 }
+
+test('a glossary holds only the phrases that its words can make', () => {
+  const { up, picked } = glossaryFor(wordsOf('She picked it up.'))
+  assert.deepEqual(up.phrases.map(({ phrase, verbForms }) => [phrase, verbForms]), [['pick up', ['picked']]])
+  assert.deepEqual(picked.phrases.map(({ phrase }) => phrase), ['pick up'])
+})
 
 test('the pronunciation follows the sense', () => {
   assert.equal(tap('A cold [wind] blew.').phonetic, 'wɪnd')
@@ -101,8 +119,13 @@ test('a word with an innocent sense keeps only that', () => {
   assert.match(meaningsOf('influenza'), /感冒/)
 })
 
+test('the name of a people or of a disability carries no insult', () => {
+  assert.deepEqual(['Jew', 'Jews', 'Mongol', 'Hun'].map(meaningsOf), ['犹太人', '犹太人', '蒙古人', '匈奴人'])
+  assert.doesNotMatch(['disabled', 'crippled', 'maim'].map(meaningsOf).join(), /残废/)
+})
+
 test('a word with no fit sense has no entry, in any form', () => {
-  for (const word of ['fucking', 'Niggers', 'whore’s', 'shit-house', 'heroin', 'brothels', 'condom']) assert.equal(lookUp(word), null, word)
+  for (const word of ['fucking', 'Niggers', 'whore’s', 'shit-house', 'heroin', 'brothels', 'condom', 'jewed', 'gypped', 'make-love', 'cuckold', 'sissy', 'son-of-a-bitch']) assert.equal(lookUp(word), null, word)
 })
 
 test('an unknown word or name gets no entry rather than an empty label', () => {

@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs'
 import { PARTS_OF_SPEECH } from './translations.js'
 
-const SENSE = /^(?:(?<short>[a-z]+)|\((?<longForm>[^)]+)\)) (?<meaning>.+?)(?: <(?<before>\S+))?(?: >(?<after>\S+))?(?: \/(?<phonetic>\S+)\/)?$/
+const SENSE = /^(?:(?<short>[a-z]+)|\((?<longForm>[^)]+)\)) (?<meaning>.+?)(?: <(?<before>\S+))?(?: >(?<after>\S+))?(?: ~(?<near>\S+))?(?: \/(?<phonetic>\S+)\/)?$/
 
 function readList (name) {
   const lines = readFileSync(new URL(`own/${name}.txt`, import.meta.url), 'utf8').split(/\r?\n/)
@@ -11,7 +11,7 @@ function readList (name) {
 
 function readSense (text) {
   if (text.startsWith('=')) return { formOf: text.slice(1) }
-  const { short, longForm, meaning, before, after, phonetic } = SENSE.exec(text)?.groups ?? {}
+  const { short, longForm, meaning, before, after, near, phonetic } = SENSE.exec(text)?.groups ?? {}
   if (!longForm && !PARTS_OF_SPEECH.has(short)) throw new Error(`Cannot read the sense "${text}".`)
   return {
     partOfSpeech: PARTS_OF_SPEECH.get(short) ?? null,
@@ -19,6 +19,7 @@ function readSense (text) {
     ...longForm && { base: longForm, form: 'contraction' },
     ...before && { before: before.split(',') },
     ...after && { after: after.split(',') },
+    ...near && { near: near.split(',') },
     ...phonetic && { phonetic }
   }
 }

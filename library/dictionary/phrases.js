@@ -1,3 +1,4 @@
+import { ANY_OWNER } from '@reading/rules/senses/phrases'
 import { OWN_PHRASES } from './ownWords.js'
 import { findVerbForms } from './store.js'
 
@@ -13,4 +14,14 @@ export function phrasesWith (key, senses) {
     ...[...verbs].flatMap(verb => OWN_PHRASES.get(verb) ?? []).filter(startsWithItsVerb),
     ...(OWN_PHRASES.get(key) ?? []).filter(phrase => !startsWithItsVerb(phrase)).map(withVerbForms)
   ]
+}
+
+/** Those phrases that can be made of these word keys, each with only the verb forms among them. */
+export function phrasesAmong (phrases, keys) {
+  return phrases.flatMap(phrase => {
+    const [first, ...rest] = phrase.phrase.split(' ')
+    const verbForms = phrase.verbForms?.filter(form => keys.has(form))
+    const canStart = startsWithItsVerb(phrase) || keys.has(first) || verbForms?.length
+    return canStart && rest.every(key => key === ANY_OWNER || keys.has(key)) ? { ...phrase, ...verbForms && { verbForms } } : []
+  })
 }

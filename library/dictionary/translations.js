@@ -28,7 +28,8 @@ const GRAMMAR_NOTE = /的(?:过去|现在分词|复数|名词复数|第三人称
 const NAME_NOTE = /人名|[男女]子名|[男女]名|姓氏/
 const CHINESE_ONLY = /^[\p{Script=Han}\d…、·]+$/u
 
-const tidy = gloss => gloss.replace(BRACKETED, '').replace(/\.{2,}|…+/g, '…').replace(/[\s。.!！?？]/g, '')
+// 残废 is an old word for a disability, and now an insult.
+const tidy = gloss => gloss.replace(BRACKETED, '').replace('残废', '残疾').replace(/\.{2,}|…+/g, '…').replace(/[\s。.!！?？]/g, '')
 
 function glossesIn (text) {
   const glosses = text.match(GLOSS) ?? []

@@ -4,7 +4,9 @@ const REACH = 80
 const CLAUSE_BREAK = /[.,;:!?“”"()—–…]|--|\n\s*\n/
 const SENTENCE_START = /(?:^|[.!?:“"‘])[\s”’]*$/
 const SPEECH_END = /[,!?][”’"']\s*(?:(?:s?he|[A-Z][a-z]*)\s+)?$/
-const TITLE = /\b(?:Mrs?|Ms|Dr|St)\.\s*$/
+const ABBREVIATION = /\b(?:Mrs?|Ms|Dr|St)\.\s*$/
+const TITLE = /\b(?:(?:Mrs?|Ms|Dr)\.?|Miss|Master|Aunt|Uncle|Granny|Grandpa|Captain|Coach|Teacher)\s+$/
+const NEAR = 4
 
 const LISTS = {
   article: 'a an the my your his its our their every thy',
@@ -19,7 +21,8 @@ const LISTS = {
   preposition: 'of in on at by for with from into upon without under through about after over between among against like',
   conjunction: 'and or but that which when if because as than while then to',
   number: 'one two three four five six seven eight nine ten eleven twelve twenty thirty forty fifty hundred thousand few several many',
-  participle: 'gone done seen made come taken given found heard known left lost told said thought brought put become kept run grown fallen eaten forgotten written caught sent shown thrown held built sold paid driven drawn spoken'
+  past: 'said came went saw took gave made got knew thought found felt stood sat lay ran fell grew began looked seemed',
+  participle: 'gone done seen made come taken given found heard known left lost told said thought brought put become kept run grown fallen eaten forgotten written caught sent shown thrown held built sold paid driven drawn spoken broken beaten hidden stolen torn worn struck hung laid led met fed taught bought blown shut set cut'
 }
 const SETS = Object.entries(LISTS).map(([name, words]) => [`@${name}`, new Set(words.split(' '))])
 const FUNCTION_CLASSES = ['@determiner', '@subject', '@object', '@modal', '@be', '@have', '@preposition', '@conjunction']
@@ -45,16 +48,22 @@ export function readNeighbours ({ before = '', after = '', word = '' }) {
   const lead = before.slice(-REACH)
   const earlier = wordsOf(lead.split(CLAUSE_BREAK).pop())
   const later = wordsOf(after.slice(0, REACH).split(CLAUSE_BREAK)[0])
-  const opensSentence = SENTENCE_START.test(lead) && !TITLE.test(lead)
+  const opensSentence = SENTENCE_START.test(lead) && !ABBREVIATION.test(lead)
+  const isCapitalised = /^[A-Z][a-z]/.test(word)
+  const isCompared = /^(?:as|so)$/i.test(earlier[earlier.length - 2])
   return {
     earlier: earlier.map(wordKey),
     later: later.map(wordKey),
-    previous: [...labelsOf(earlier[earlier.length - 1]), ...opensSentence ? ['@opening'] : [], ...SPEECH_END.test(lead) ? ['@speech'] : []],
+    near: [...earlier.slice(-NEAR), ...later.slice(0, NEAR)].map(wordKey),
+    previous: [...labelsOf(earlier[earlier.length - 1]), ...opensSentence ? ['@opening'] : [], ...SPEECH_END.test(lead) ? ['@speech'] : [], ...isCompared ? ['@compared'] : []],
     governor: labelsOf(earlier.filter(isNoAdverb).pop()),
     next: labelsOf(later[0]),
     governed: labelsOf(later.find(isNoAdverb)),
     isLowerCase: /^[a-z]/.test(word),
-    isNameLike: /^[A-Z][a-z]/.test(word) && !opensSentence
+    isAuxiliary: isAny(labelsOf(word), '@modal', '@have', '@be'),
+    isCapitalised,
+    isNameLike: isCapitalised && !opensSentence,
+    isTitled: isCapitalised && TITLE.test(lead)
   }
 }
 

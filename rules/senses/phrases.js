@@ -3,11 +3,15 @@ const ARTICLE = '(?:a|an|the|my|your|his|its|our|their)'
 const MOVABLE_PARTICLE = /^(?:up|out|off|away|back|down)$/
 const OBJECT = `(?:(?:it|them|him|her|me|us|you|(?:${ARTICLE}|her) [^ *]+) )?`
 const TAPPED = '*'
+const POSSESSIVE = "(?:my|your|his|her|its|our|their|thy|[^ ]+'s)"
+
+/** Stands in a phrase for any possessive: "make up one's mind". */
+export const ANY_OWNER = "one's"
 
 /** A pattern for the phrase in a clause whose tapped word is written as TAPPED. */
 function patternOf ({ phrase, at, isVerb, verbForms = [] }) {
   const words = phrase.split(' ')
-  const slots = words.map((word, index) => index === at ? `\\${TAPPED}` : word)
+  const slots = words.map((word, index) => index === at ? `\\${TAPPED}` : word === ANY_OWNER ? POSSESSIVE : word)
   if (!isVerb) return ` ${slots.join(' ')} `
   const verb = at === 0 ? slots[0] : `(?:${[words[0], ...verbForms].join('|')})`
   const isSplittable = words.length === 2 && MOVABLE_PARTICLE.test(words[1])
