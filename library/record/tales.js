@@ -1,6 +1,7 @@
-import { ABOUT_THE_BOOK, BARE_NUMBER, NAMED_NUMBER, sectionsOf } from '../prose/sections.js'
+import { ABOUT_THE_BOOK, BARE_NUMBER, LISTING, NAMED_NUMBER, sectionsOf } from '../prose/sections.js'
 
 const FEWEST_TALES = 3
+const COVER_CREDIT = /^Cover art: .*\n?/m
 
 const isNumbered = title => NAMED_NUMBER.test(title) || BARE_NUMBER.test(title)
 const raised = block => block.chapter ? { ...block, chapter: { ...block.chapter, depth: block.chapter.depth - 1 } } : block
@@ -11,7 +12,7 @@ const raised = block => block.chapter ? { ...block, chapter: { ...block.chapter,
  */
 export function talesOf (draft) {
   if (draft.hasOwnPages || draft.blocks.some(block => block.clips)) return null
-  const sections = sectionsOf(draft.blocks, 0).filter(([{ chapter }]) => chapter && !ABOUT_THE_BOOK.test(chapter.title))
+  const sections = sectionsOf(draft.blocks, 0).filter(([{ chapter }]) => chapter && !ABOUT_THE_BOOK.test(chapter.title) && !LISTING.test(chapter.title))
   const numbered = sections.filter(([{ chapter }]) => isNumbered(chapter.title))
   if (sections.length < FEWEST_TALES || numbered.length > sections.length / 4) return null
   const seen = new Map()
@@ -23,7 +24,7 @@ export function talesOf (draft) {
       title,
       blurb: null,
       isbn: null,
-      credits: [`From “${draft.title}”.`, draft.credits].filter(Boolean).join('\n'),
+      credits: [`From “${draft.title}”.`, draft.credits?.replace(COVER_CREDIT, '').trim()].filter(Boolean).join('\n'),
       // The collection's cover bears another title.
       cover: null,
       blocks: [first, ...rest.map(raised)]
