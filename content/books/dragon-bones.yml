@@ -31,8 +31,8 @@ pages:
       Very few rewards have been claimed, largely because many of the remaining symbols are the names of people and places that vanished without leaving any other trace.
       Others, however, present no difficulty whatever. A modern child can identify the characters for sun, rain and eye with hardly any help, for she is using their direct descendants in her homework. The Shang kings believed that they were writing to the dead, and that the bones would bring news from the future. They were mistaken only about the direction. We are the future, and it is we who receive the messages.
 quiz: |
-  What does the writer think of the story of Wang Yirong's medicine? | It lacks evidence from the time. | It is confirmed by his diary. | It was invented by a rival. | It really concerns his servant.
-  Why did villagers scrape the bones? | Shops preferred them smooth. | They feared the marks were a curse. | Officials had banned the trade. | It made them look older.
+  How does the writer think Wang Yirong really got the bones? | From an antique dealer | From a former student | From a travelling monk | From a farmer in Henan
+  What changed once collectors paid for each character? | New characters were carved. | The digging was banned. | Large bones were broken up. | The medicine shops closed.
   Which royal complaint is mentioned in the book? | Toothache | Sleeplessness | Deafness | Back pain
   What did Wang Guowei compare with the inscriptions? | A list of kings | A record of eclipses | A map of the capital | A set of poems
   What was about to happen to the ground above Fu Hao's tomb? | It was to be levelled for farming. | It was to be flooded. | A railway was to cross it. | A school was to be built.

@@ -23,7 +23,7 @@ pages:
   - scene: night-room, long-octopus 40 94 26, puddle 18 98 8, hole 76 97 18
     text: An octopus called Inky lived in an aquarium in New Zealand. One night, the top of his tank was left a little open. It seems that Inky climbed out, crossed the floor and found a pipe.
   - scene: room, Keeper 30 92 60 wow cheer, puddle 54 97 7, hole 78 97 18, red-question-mark 52 44 14
-    text: Inky was as big as a ball. The pipe was only fifteen centimetres wide. But an octopus has just one hard part, in its mouth. If that fits through a hole, the rest can usually follow.
+    text: Inky was as big as a football. The pipe was only fifteen centimetres wide. But an octopus has just one hard part, in its mouth. If that fits through a hole, the rest can usually follow.
   - scene: underwater, long-octopus 52 62 38 turn15, tropical-fish 22 44 14, fish 82 70 13, coral 20 94 22, spiral-shell 66 95 10
     text: The pipe went all the way to the sea. In the morning, the workers found nothing but a wet line on the floor. The news went around the world in 2016. Inky did not even leave a note.
 quiz: |
@@ -31,5 +31,5 @@ quiz: |
   What do some octopuses carry around? | Coconut shells | Flat stones | Empty glass bottles | Long sticks
   What may an octopus do to a person it does not like? | Shoot water | Turn its back | Throw its food | Hide all day
   Which country did Inky live in? | New Zealand | Australia | Japan | South Africa
-  How did Inky get to the sea? | Through a pipe | In a bucket | Out of a window | Under the front door
+  How wide was Inky's way out? | 15 centimetres | 5 centimetres | 30 centimetres | 50 centimetres
   What did the workers find in the morning? | A wet line | A broken jar | Some black ink | One lost arm

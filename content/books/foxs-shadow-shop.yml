@@ -8,7 +8,7 @@ cast: { Fox: fox purple }
 cover: sunset, tiger 64 74 40 dark faint air, Fox 22 96 44 wave, rabbit 66 96 20
 pages:
   - scene: shop, Fox 50 90 54 cheer, eagle 18 66 20 dark, horse 82 70 24 dark, sauropod 16 96 24 dark, camel 84 97 22 dark
-    text: At the end of the forest, Fox kept a shop that sold shadows. He had long ones and round ones, and some with wings. They hung on the wall like coats.
+    text: At the edge of the forest, young Fox kept a shop that sold shadows. He had long ones and round ones, and some with wings. They hung on the wall like coats.
   - scene: shop, Fox 72 90 54 point flip, rabbit 28 93 24 flip, carrot 46 95 11
     text: |
       One morning, Rabbit came in. "Nobody ever notices me," she said. "Yesterday a cow sat on my lunch. I want the biggest shadow you have."

@@ -46,4 +46,4 @@ quiz: |
   What is important about the white spots? | They later vanished. | They formed a circle. | They shone in the dark. | They slowly grew larger.
   Why can Tortoise not ask Earth for permission? | The Sun is in the way. | Its radio has broken. | A dust storm is blowing. | The team has been sent home.
   What does Tortoise use to excuse its disobedience? | A second meaning of a word | An emergency rule | An order from Hare | A fault in its clock
-  What does Hare do for Tortoise at the end? | It cleans the solar panels. | It repairs the wheel. | It pulls it to the top of the hill. | It shares its battery.
+  How far below the surface does Hare find ice? | Eight centimetres | Eighty centimetres | Two metres | Eleven metres

@@ -1,5 +1,5 @@
 title: Messages from a Stranger
-blurb: Somebody keeps sending Kai terrible English. He only means to correct it once.
+blurb: A stranger keeps sending messages in terrible English. The plan is to correct it only once.
 level: 7
 grades: [5, 12]
 colour: '#7a3fa8'
@@ -22,7 +22,7 @@ pages:
   - text: |
       In January, he asked for something different. "How to say, I was wrong for a long time?"
       "Wrong about what?" I asked.
-      This time he answered in Chinese. Nine years ago, his daughter had married a Canadian and moved away. Mr Gu had been so angry that he did not go to the wedding. They had not spoken since. But he had heard from a neighbour that there was a little girl, six years old, who knew no Chinese.
+      This time he answered in Chinese. Nine years before, his daughter had married a Canadian and moved away. Mr Gu had been so angry that he did not go to the wedding. They had not spoken since. But he had heard from a neighbour that there was a little girl, six years old, who knew no Chinese.
   - text: |
       Now his daughter was back in our city for one year, and the neighbour had given him her number.
       I felt terrible. For four months, the poor old man had been writing to the wrong person.

@@ -33,8 +33,8 @@ pages:
 quiz: |
   Besides collecting gravel, what harm would a dam have done? | Blocked the army's boats | Drowned a sacred temple | Ruined the fishing | Cost too much
   How does the inner channel differ from the outer one? | It is narrower and deeper. | It is wider and straighter. | It is lined with stone. | It is shallower and slower.
-  According to tradition, how was the cliff opened? | With fire and cold water | With iron drills | With swelling wooden wedges | With gunpowder
+  How long is the cutting of the cliff said to have taken? | Eight years | Three years | Twenty years | One winter
   What was installed in the Ming dynasty? | Two iron oxen | A bronze dragon | An iron turtle | Three stone lions
-  What told the winter workers to stop digging? | Buried markers | The colour of the sand | A bell in the temple | The return of the water
+  What was the weakness of the bamboo baskets? | They rotted quickly. | They burst under pressure. | They floated away. | They were costly to make.
   Which advice does the writer think is harder to obey? | Keeping the weir low | Digging the bed deep | Sharing the water fairly | Replacing the baskets
   To what does the writer compare Dujiangyan at the end? | A language | A tree | A human heart | A family recipe

@@ -47,4 +47,4 @@ quiz: |
   What would make the company close the line? | Having fewer than five riders | Being late three times | Ice on the road | The driver leaving
   What did Xiaoyu bring the next morning? | A wooden box | A bottle of hot tea | A thank-you letter | A walking stick
   What did Granny Luo always say she needed? | Salt | Tea | Oil | Medicine
-  Why were the old people still taking the bus at the end? | Another child needed it. | They wanted to visit Xiaoyu. | It had become free. | They could not sleep late.
+  Who was waiting with the old people at the end? | A very small boy | A new teacher | Xiaoyu's mother | The old driver

@@ -41,5 +41,5 @@ quiz: |
   What did the man at the market ask? | Which class Jun was in | How old Jun was | How much money Jun had | Where Jun lived
   When did Mei lose a turtle? | In October | In September | In November | In March
   Who was the first to lose one? | Miss Lin | Wei | Jun's father | Mei
-  What did the class learn from the book? | Turtles hide when it is cold. | Turtles can climb up walls. | Turtles always go back to the water. | Turtles walk at night.
+  Where did Jun look, after the beds and the shoes? | In the rice | In the bath | In his school bag | In the garden
   How many turtles are there at the end? | Five | Two | Three | Four

@@ -31,6 +31,6 @@ quiz: |
   What was the prize for the most successful governor? | A soup tureen | A gold chain | A country estate | A white horse
   How did the third governor raise his figures? | With long compulsory lectures | With free dinners | By moving a village | By forging the returns
   How does the Duke first meet the widow? | She pulls him from a river. | She stops his carriage with her geese. | She is brought to him in chains. | She mistakes him for a beggar.
-  Why did the widow keep answering four? | She hoped to be asked the reason. | She was mourning her husband. | She could count no higher. | She wanted the governor dismissed.
+  What does the widow say is really a four? | The bridge | Her cottage | The governor | The lectures
   What do the new forms contain? | One question and an empty page | A scale from one to a hundred | A list of common complaints | A promise of secrecy
   How do historians regard the end of the Duke's reign? | As a disastrous decline | As a golden age | As too dull to study | As the start of democracy

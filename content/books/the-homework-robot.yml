@@ -50,4 +50,4 @@ quiz: |
   What was on the first page of the book? | A picture of a horse | A picture of a cat | Ten wrong answers | A letter to the teacher
   What did Mum do when she saw Bobo on the floor? | She laughed. | She got angry. | She turned it off. | She helped it up.
   What did Tingting do before she showed Bobo the right way? | She put the cat outside. | She turned off the TV. | She had something to eat. | She called her friend.
-  How did Bobo clean the room? | It pushed things under the bed. | It threw things out of the window. | It washed all the books. | It asked Mum to do it.
+  How long did Tingting's homework take in the end? | Twenty minutes | Five minutes | Half an hour | Two hours

@@ -42,5 +42,5 @@ quiz: |
   How does the narrator plan to fill the large order? | By buying from a factory | By hiring her classmates | By delivering it late | By using old stock
   What is odd about her father's English? | It sounds like a school recording. | It is full of sailors' slang. | It comes from old songs. | It is barely a whisper.
   What does the buyer finally order from him? | Eighty pots | Three hundred pots | Two thousand pots | Nothing
-  Why did he let the earlier false translations pass? | He was enjoying them. | He had not been listening. | His wife had begged him to. | He was too shy to speak.
+  What does her father say that you cannot do with a pot? | Claim that it holds more | Give it a bright foreign glaze | Sell it with a crack | Make it in a mould
   What does the narrator realise years later? | He had understood her private calls. | He had arranged the visit himself. | He had sold his wheel for her fees. | He had wanted to study abroad.

@@ -33,7 +33,7 @@ pages:
 quiz: |
   Where did Vavilov concentrate his search? | In remote mountains | On tropical islands | In city markets | Along great rivers
   What was he doing when he was arrested? | Collecting plants | Giving a lecture | Boarding a ship | Visiting his son in hospital
-  What rule did the staff make? | Nobody could enter the rooms alone. | Nobody could mention food. | Everyone was searched at the door. | All bread was shared equally.
+  Why were the potatoes a special problem? | Frost would kill them. | Rats liked them best. | They filled too many rooms. | The army demanded them.
   How did they protect the boxes from rats? | They tied them together. | They hung them from the ceiling. | They kept cats. | They buried them in sand.
   What was Shchukin's speciality? | Peanuts | Rice | Oats | Potatoes
   What did Lekhnovich say about not eating the collection? | It was easier than walking. | It was his deepest regret. | It was done out of fear. | It caused bitter quarrels.

@@ -70,7 +70,7 @@ pages:
 quiz: |
   What did the king throw? | His breakfast | His clock | His best shoes | His crown
   How was the first day sent away? | In a box | On a horse | In a bottle | With a bird
-  Which day went away in the rain? | Thursday | Wednesday | Friday | Tuesday
+  How old was Rose? | Six | Ten | Two | Nine
   What did the king have to eat? | Peas | Rice | Old apples | Grass
-  Why was Rose unhappy? | She could not get older. | She missed her school friends. | Her shop was closed. | She had lost her cat.
+  On which day was Rose's birthday? | Thursday | Saturday | Monday | Friday
   What was Monday doing when the king found it? | Crying | Sleeping | Fishing | Working

@@ -43,5 +43,5 @@ quiz: |
   What did Shan use to tie the fruit? | His shoelace | His red scarf | Some long grass | Grandma's wool
   What did Shan put over the fruit? | An old hat | A paper bag | A bowl | An umbrella
   On which day did Shan get the ladder? | The fourth | The second | The fifth | The seventh
-  Why was the promise not broken? | The fruit was carried down. | Mum came back in October. | Another fruit was still on the tree. | Grandma had dried it.
+  Who helped Shan see that the promise was safe? | His grandma | His teacher | His uncle | A neighbour
   Where was the bird when Mum came home? | On the wall | On the roof | In the kitchen | In a box

@@ -42,5 +42,5 @@ quiz: |
   What did Yan find in a book? | A tea leaf | A white hair | A bus ticket | Some rice
   Why were the children at school late on Thursday? | For music practice | To hide in the library | To clean the classroom | For a football game
   Where did the man try to hide the book? | Under his hat | In his bag | Behind the door | Under a newspaper
-  Why did he take the books? | To read to a little girl | To get a job in a big hotel | To copy the pictures | To help him fall asleep
+  Where did the little girl live? | In Canada | In Britain | In Australia | In America
   What did Mrs Zhou do in the end? | She made him a card. | She taught him. | She bought a new lock. | She gave him a dictionary.

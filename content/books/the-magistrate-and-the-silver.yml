@@ -35,7 +35,7 @@ pages:
       That evening I asked how the officers had managed to find anything in such a flood.
       "They did not," said the magistrate. "Please have that chest washed before my wife notices. She keeps the winter blankets in it."
 quiz: |
-  Why does the magistrate drop his fan? | To test how well the prisoner can move | To signal to his officers | To see which hand the prisoner uses | To wake his clerk
+  What does the magistrate ask the prisoner to pick up? | A fan | A brush | A coin | A key
   What is the clue in the storeroom? | The floor has no mark. | The lock was broken from inside. | The rice jars are empty. | There are wet footprints.
   What does the magistrate admire as he leaves Hou's house? | A garden | A painting | A horse | A set of teacups
   What does the magistrate first announce in court? | That he accepts the confession | That the boatman has been caught | That the trial must be delayed | That Hou is under arrest

@@ -44,4 +44,4 @@ quiz: |
   What did Dad make on the wall first? | A rabbit | A dog | A monster | A horse
   What did Xinyi learn about Mum? | She could sing. | She could tell stories. | She was afraid of the dark. | She could draw.
   When did the lights come back? | At ten | At nine | At eleven | The next morning
-  What was strange the next Friday? | Only their home was dark. | The stars were all gone. | The neighbours were all away. | Dad came home early.
+  What had Dad bought the next Friday? | Candles and ice cream | A lamp and a radio | Cakes and games | Fruit and drinks

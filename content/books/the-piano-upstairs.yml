@@ -1,5 +1,5 @@
 title: The Piano Upstairs
-blurb: Every night, someone above Rui's room plays the same tune and stops at the same place. But the flat upstairs is empty.
+blurb: Every night, someone in the room above plays the same tune and stops at the same place. But that flat is empty.
 level: 7.5
 grades: [5, 12]
 colour: '#3d3a7a'
@@ -44,4 +44,4 @@ quiz: |
   How had Teacher Fang taught him? | By moving his fingers | By numbering the keys | By singing each note | By making recordings
   Why could he never find the right note? | He used only the white keys. | That key was broken. | A page was missing from the book. | He was deaf in one ear.
   When are the lessons held now? | On Sunday afternoons | Before school | On Saturday evenings | At eleven every night
-  What is strange at the end? | Someone played while he was away. | The piano has been moved. | The son has never heard of him. | New notes appear in the book.
+  Where does the guard say he was on Thursday? | At his sister's | At the hospital | At the main gate | At a concert

@@ -26,7 +26,7 @@ pages:
       She scored easily. So did the second.
   - text: |
       The third girl, though, had been watching all this, and I could actually see her thinking. She always shot to the left. But the paper must say that, so she should shoot to the right. But perhaps the paper said that too! She changed her mind halfway through her run and sent the ball into the car park.
-      The fourth scored. We had scored all five of ours, so when their captain walked up, she could not afford to miss.
+      The fourth scored. We had scored four of our five, so when their captain walked up, she could not afford to miss.
   - text: |
       She was tall and calm, and she did not look like someone who believed in magic. I unfolded the list again. By now I knew it by heart, so my eyes wandered over the top of the paper, and I noticed something. She glanced, just once, at the bottom right corner. Then she stared very hard at the left.
       I had seen that double look thirty-one times from the bench. I had even drawn a diagram of it.

@@ -12,7 +12,7 @@ pages:
       Nearly every expert agreed about the cause. Cholera, they believed, was carried by foul air, and since the poorest neighbourhoods had both the worst smells and the most deaths, the evidence seemed to be all around them.
   - text: |
       John Snow disagreed. He was a quiet, serious doctor who specialised in putting patients to sleep for operations, and his work had taught him how gases behave. If the poison was in the air, why did it attack the stomach rather than the lungs? And why did it destroy one household while sparing the next? He suspected that the victims had swallowed something.
-      Snow obtained a list of the dead and went from door to door, asking the same question. Almost all of them had drunk from the public pump on Broad Street.
+      Snow obtained a list of the dead and went from door to door, asking the same question. Most of them had drunk from the public pump on Broad Street.
   - heading: The exceptions
     text: |
       That alone proved little, because people who shared a pump also shared the air around it. What Snow needed were exceptions: people who lived close by and survived, or lived far away and died.
@@ -33,8 +33,8 @@ pages:
 quiz: |
   What was Snow's usual medical work? | Putting patients to sleep | Treating children's diseases | Setting broken bones | Inspecting hospitals
   Which group on Broad Street escaped the disease? | The workers at a brewery | The children at a school | The soldiers in a barracks | A family of bakers
-  Why did the widow in Hampstead have the water delivered? | She liked its taste. | Her doctor advised it. | It was cheaper. | Her own well had dried up.
+  Why did the widow's death matter to Snow's argument? | She lived far from Soho. | She was the first to fall ill. | She drank only boiled water. | She had nursed the victims.
   According to the book, why were deaths already falling? | Most residents had left. | The weather had turned cold. | People had begun boiling water. | Heavy rain had washed the streets.
   Why did Whitehead begin his investigation? | He expected to disprove Snow. | Snow had asked him for help. | His own child had died. | The church ordered it.
   Whose illness was the source of the outbreak? | A baby's | A sailor's | A butcher's | A nurse's
-  What does the writer find rare about Whitehead? | He published evidence against his own view. | He stayed when others ran away. | He refused any reward. | He gave up the church for science.
+  What did Whitehead keep in his study? | A portrait of the doctor | The handle of the pump | A map of the deaths | A brick from the pit

@@ -30,7 +30,7 @@ pages:
       I hesitated for a week. Then I left the passenger where he was and submitted a complete account to the museum. The scandal cost Master Lu his titles, a loss under which he became noticeably more cheerful, and he died the following winter.
       Attendance, I am told, has doubled. The authorities, after prolonged embarrassment, consulted me about the wording of a new label, and I occasionally go in to read it. "Landscape, anonymous, thirteenth century," it says. "Passenger by Lu Wenqing, 1971." It is his only known work.
 quiz: |
-  What did Master Lu teach his apprentice to do where silk was missing? | Leave a blank patch | Copy a similar painting | Trim the picture | Ask the owner
+  What was the narrator's only task for two years? | Preparing paste | Sweeping floors | Grinding ink | Sorting silk
   How does the narrator know who made the repair? | From the angle of its edges | From a hidden signature | From the smell of paste | From a note in the backing
   How was the painting damaged? | A kettle was overturned. | A candle fell on it. | A knife slipped. | Rats got at it.
   How did the original figure differ? | He faced forwards. | He was standing up. | He held an umbrella. | He had a companion.

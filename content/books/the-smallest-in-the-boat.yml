@@ -44,6 +44,6 @@ quiz: |
   What job did Uncle Bo give Ling at first? | Looking after shoes | Bringing the team tea | Washing the boat | Counting the minutes
   Why was Mr Tang not watching the drum? | He was waving to his wife. | He was eating his breakfast. | He was asleep. | He was talking to Ling.
   How many boats were in the race? | Four | Three | Six | Eight
-  How did Ling know that the first boat was in danger? | She heard where it was going. | She saw a red flag. | Her uncle told her. | She saw that it was full of water.
+  What was the first boat going to hit? | A rock | A bridge | A tree | A ship
   Where did Ling's boat finish? | Second | First | Third | Last
   What did the winners do? | They gave Ling their cup. | They asked for another race. | They carried Ling home. | They bought a new drum.

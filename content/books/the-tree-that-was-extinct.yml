@@ -28,7 +28,7 @@ quiz: |
   What did Miki notice about the fossil leaves? | They grew in opposite pairs. | They had toothed edges. | They were unusually broad. | They lacked a central vein.
   What stood at the foot of the tree in Moudao? | A shrine | A well | A schoolhouse | A tomb
   Why could the first specialist not identify the tree? | Its branches were bare. | The villagers kept him away. | His books had been lost. | Soldiers closed the road.
-  What advantage did Hu Xiansu have? | He had read a Japanese paper. | He had grown up near the village. | He owned a powerful microscope. | He had worked in California.
-  What did two American professors quarrel about? | Who deserved the credit | What to call the tree | How old the fossils were | Who should pay for the expedition
+  Who first saw that the specimens matched no living tree? | Zheng Wanjun | Wang Zhan | Hu Xiansu | Shigeru Miki
+  How much did Harvard give for the collecting of seeds? | 250 dollars | 50 dollars | 2,500 dollars | 10,000 dollars
   Why do the wild trees have so few successors? | Their ground is farmed and their seed taken. | An imported insect eats the seedlings. | The winters have become too warm. | They are too old to bear seed.
   To what are the roadside trees compared? | Copies of a single book | Soldiers on parade | Animals in a zoo | Portraits of the dead

@@ -39,9 +39,9 @@ pages:
   - scene: room, Rui 30 93 46 laugh cheer, Master 72 92 58 laugh, sailboat 51 92 22, cat 51 90 10 air, red-heart 50 50 10
     text: His hand shook, and every line went up and down like water. Rui thought it was just right for a story about the sea. It is still on her wall today.
 quiz: |
-  What did Rui hand in on Friday? | Paper with a hole in it | A story with no ending | A picture of her teacher | Her friend's work
+  How long did the class have for the story? | An hour | A week | Ten minutes | All morning
   What was the old man's poem about? | The moon | The spring | A river | His home
   What did Rui's name look like? | A dead chicken | A wet cat | A broken old chair | A fat snake
   Why did the man stop writing on paper? | His hand shook after he was ill. | Paper and ink cost too much money. | His eyes were bad. | Nobody liked his poems.
   How many words were crossed out in Rui's story? | Eleven | Three | Seven | Twenty
-  Why did Rui like what he wrote for her? | The lines looked like waves. | It had no mistakes at all. | It was bright red. | It looked just like her own writing.
+  What did Rui ask the old man to write in ink? | The name of her story | A poem about the sea | Her own name | A letter to her teacher
