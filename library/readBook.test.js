@@ -7,8 +7,8 @@ import { collectionOf, epubFiles, epubOf, outline, prose, readContent, zipOf } f
 
 const split = upload => openBook('book.epub', { upload, split: true }).read()
 
-test('a collection gives a book for each tale, and none for its introduction or its list of pictures', async () => {
-  const tales = await split(collectionOf(['Introduction', 'The Owl', 'The Crab', 'The Owl', 'Illustrations']))
+test('a collection gives a book for each tale, and none for its introduction', async () => {
+  const tales = await split(collectionOf(['Introduction', 'The Owl', 'The Crab', 'The Owl']))
   assert.deepEqual(tales.map(({ title, wordCount, credits }) => [title, wordCount, credits]), [
     ['The Owl', 38, 'From “River Tales”.'], ['The Crab', 50, 'From “River Tales”.'], ['The Owl', 62, 'From “River Tales”.']
   ])

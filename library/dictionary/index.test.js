@@ -111,6 +111,10 @@ test('the pronunciation follows the sense', () => {
   assert.equal(tap('You must [wind] the clock.').phonetic, 'waɪnd')
 })
 
+test('a past tense spelled like its base lends nothing to other forms', () => {
+  assert.deepEqual(['He [read] it.', 'He [reads] it.', 'He is [reading] it.'].map(sentence => tap(sentence).phonetic), ['red', 'riːdz', 'ˈriːdɪŋ'])
+})
+
 test('a word with an innocent sense keeps only that', () => {
   assert.equal(meaningsOf('ass'), '驴')
   assert.equal(meaningsOf('queer'), '奇怪的')

@@ -8,6 +8,8 @@ import { readTranslation } from './translations.js'
 
 const PART_OF_TAG = { NN: 'noun', VB: 'verb', JJ: 'adjective', RB: 'adverb' }
 const NO_ROW = { phonetic: '', translation: '', rank: null, tags: '' }
+// Marks a sense that is already a form, as "read" /red/ is, and so takes no ending.
+const PAST_TENSE_NOTE = '过去式'
 const DEGREES = { comparative: '更', superlative: '最' }
 
 const moveToFront = (senses, belongsFirst) => [...senses.filter(belongsFirst), ...senses.filter(sense => !belongsFirst(sense))]
@@ -34,7 +36,7 @@ function inflectedSenses (key, { base, forms }) {
   const headword = readHeadword(base)
   const ending = endingBetween(base, key)
   const inflect = senses => senses.flatMap(({ phonetic = headword.phonetic, ...sense }) => {
-    const form = !sense.formOf && !sense.form && formFor(sense.partOfSpeech, forms)
+    const form = !sense.formOf && !sense.form && !sense.meaning.includes(PAST_TENSE_NOTE) && formFor(sense.partOfSpeech, forms)
     if (!form) return []
     const meaning = DEGREES[form] ? sense.meaning.replace(/^|(?<=；)/g, DEGREES[form]) : sense.meaning
     return { ...sense, meaning, base, form, ...ending && phonetic && { phonetic: soundWithEnding(base, phonetic, ending) } }

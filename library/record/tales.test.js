@@ -1,0 +1,18 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { talesOf } from './tales.js'
+
+const collection = {
+  title: 'River Tales',
+  identity: ['river'],
+  credits: 'Published by Otter Press.\nCover art: A. Heron.',
+  blocks: ['The Owl', 'The Crab', 'The Goat', 'Illustrations'].map(title => ({ kind: 'heading', text: title, chapter: { title, depth: 0 } }))
+}
+
+test('a list of pictures is no tale', () => {
+  assert.deepEqual(talesOf(collection).map(tale => tale.title), ['The Owl', 'The Crab', 'The Goat'])
+})
+
+test('a tale does not credit the cover that it lacks', () => {
+  assert.equal(talesOf(collection)[0].credits, 'From “River Tales”.\nPublished by Otter Press.')
+})
