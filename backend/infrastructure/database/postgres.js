@@ -1,5 +1,6 @@
 import { PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
+import { preparedQuery, statementNames } from './preparedQuery.js'
 import { toStored } from './values.js'
 
 const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins
@@ -13,7 +14,7 @@ const ABANDONED_TRANSACTION_MS = 120_000
 const clientWithin = seconds => class extends pg.Client {
   query (text, values) {
     const timer = setTimeout(() => this.connection.stream.destroy(), seconds * 1000)
-    return super.query(text, values?.map(toStored)).finally(() => clearTimeout(timer))
+    return super.query({ text, name: statementNames.get(text), values: values?.map(toStored) }).finally(() => clearTimeout(timer))
   }
 }
 
@@ -55,6 +56,6 @@ export const postgres = (url, timeoutSeconds) => ({
   types: { sortedText: sql`text collate "C"`, serial: 'bigserial' },
   beginSnapshot: sql`begin isolation level repeatable read read only; set local idle_in_transaction_session_timeout = 0`,
   loadInBulk,
-  lock: (db, name) => sql`select pg_advisory_xact_lock(hashtextextended(current_schema() || ${name}, 0))`.execute(db),
+  lock: preparedQuery((db, { name }) => sql`select pg_advisory_xact_lock(hashtextextended(current_schema() || ${name}, 0))`),
   transaction: (db, work) => db.transaction().execute(work)
 })

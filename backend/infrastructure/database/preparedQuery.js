@@ -8,6 +8,15 @@ class Slot {
 
 const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) })
 
+/** The name of each prepared query's text, under which PostgreSQL keeps its plan. */
+export const statementNames = new Map()
+
+function compile (builder, db) {
+  const query = builder.compile(db)
+  if (!statementNames.has(query.sql)) statementNames.set(query.sql, `prepared_${statementNames.size}`)
+  return query
+}
+
 /**
  * A query of fixed shape that is built once, for the paths that every page turn takes.
  * `build(db, slots)` uses a slot wherever a value goes; the result is `(context, values) => rows`.
@@ -15,7 +24,7 @@ const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) })
 export function preparedQuery (build) {
   const compiled = {}
   return async ({ db, dialect }, values) => {
-    const query = compiled[dialect.name] ??= build(db, slots).compile()
+    const query = compiled[dialect.name] ??= compile(build(db, slots), db)
     const parameters = query.parameters.map(parameter => parameter instanceof Slot ? values[parameter.name] : parameter)
     return (await db.executeQuery({ ...query, parameters })).rows
   }

@@ -7,9 +7,10 @@ export const transact = (context, work) => context.db.isTransaction
   : context.dialect.transaction(context.db, db => work({ ...context, db, heldLocks: new Set() }))
 
 /** Makes other transactions that take the same named lock wait until this one ends. */
-export async function lock ({ db, dialect, heldLocks }, name) {
+export async function lock (context, name) {
+  const { dialect, heldLocks } = context
   if (heldLocks.has(name)) return
-  await dialect.lock(db, name)
+  await dialect.lock(context, { name })
   heldLocks.add(name)
 }
 
