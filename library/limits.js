@@ -6,6 +6,7 @@ export const LIMITS = {
   textBytes: 20 * MB,
   besideBytes: MB,
   unzippedBytes: 400 * MB,
+  unzippedGrowthBytes: 100 * MB,
   entries: 10_000,
   nesting: 100,
   picturePixels: 50_000_000

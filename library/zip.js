@@ -3,11 +3,14 @@ import { BookError } from './BookError.js'
 import { asBuffer } from './disk.js'
 import { LIMITS, megabytes } from './limits.js'
 
+// Pictures and sound hardly shrink in a zip, so only markup makes an honest one grow.
+const mostUnzipped = ({ length }) => Math.min(LIMITS.unzippedBytes, length + LIMITS.unzippedGrowthBytes)
+
 /**
  * A zip's wanted files by name, in memory. Its directory is checked first, and no file grows past the size given there.
  * @throws {BookError} `brokenZip`, `encrypted`, `tooManyEntries` or `tooLargeUnzipped`
  */
-export function unzipWithinLimits (bytes, { wants = () => true, mostBytes = LIMITS.unzippedBytes } = {}) {
+export function unzipWithinLimits (bytes, { wants = () => true, mostBytes = mostUnzipped(bytes) } = {}) {
   try {
     const zip = new AdmZip(asBuffer(bytes), { noSort: true })
     if (zip.getEntryCount() > LIMITS.entries) throw new BookError('tooManyEntries', { limit: LIMITS.entries })

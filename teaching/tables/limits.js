@@ -1,6 +1,6 @@
 export const MEGABYTE = 1024 * 1024
 
-/** Limits on a class list or quiz file; see docs/school-files.md. */
+/** Limits on a class list or quiz file; see docs/limits.md. */
 export const MAX_FILE_BYTES = 5 * MEGABYTE
 export const MAX_UNPACKED_BYTES = 20 * MEGABYTE
 export const MAX_TEXT_LENGTH = 1_000_000

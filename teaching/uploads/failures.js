@@ -11,6 +11,7 @@ const FAILURES = {
   brokenFile: ({ name }) => [`"${name}" is damaged, or is not what its name says. Open it and save it again.`, `“${name}”已损坏，或内容与扩展名不符。请打开后重新保存。`],
   needsPassword: () => ['The PDF has a password. Save a copy without one.', '这个 PDF 设有密码，请另存一份不带密码的文件。'],
   tooManyPages: ({ count, limit }) => [`The PDF has ${count} pages, and courseware holds ${limit}. Split it first.`, `这个 PDF 有 ${count} 页，课件最多 ${limit} 页，请先拆分。`],
+  pdfTooHeavy: () => ['This PDF needs too much memory to open. Save it at a lower resolution, or split it.', '打开这个 PDF 所需的内存过多，请降低分辨率后另存，或拆成几份。'],
   tooManyPixels: ({ limit }) => [`The picture is larger than ${limit} million pixels.`, `图片超过 ${limit * 100} 万像素。`],
   notForSlides: () => ['Only a picture or a PDF can go on slides. Save this file as a PDF first.', '只有图片和 PDF 能放进课件，请先把文件另存为 PDF。']
 }

@@ -1,9 +1,9 @@
-import { PDFiumLibrary } from '@hyzyla/pdfium'
 import { LIMITS } from '@reading/library/limits'
 import { hashOf } from '@reading/library/record/hash'
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import sharp from 'sharp'
 import { failure } from './failures.js'
+import { openPdfium } from './pdfium.js'
 
 const LONGEST_SIDE = 1920
 
@@ -28,9 +28,9 @@ async function pictureOfPage (page) {
   return slidePicture(sharp(data, { raw: { width, height, channels: 4 } }), alt)
 }
 
-/** Opens a PDF, and with `draw` gives a picture of each page. Each file gets its own PDFium, whose memory goes with it. */
+/** Opens a PDF, and with `draw` gives a picture of each page. */
 export async function picturesOfPdf (bytes, draw) {
-  const library = await PDFiumLibrary.init()
+  const library = await openPdfium()
   const pdf = await library.loadDocument(bytes).catch(error => { throw /password/i.test(error.message) ? failure('needsPassword') : error })
   const count = pdf.getPageCount()
   if (!count) throw failure('emptyFile')
