@@ -6,8 +6,11 @@ import { holderFor } from './heldBytes.js'
 const MOST_FIELDS = 10
 const UPLOADS_FROM_USER = { name: 'uploadsFromUser', limit: 600, windowMs: HOUR_MS }
 
-async function readFile ({ filename, file }, hold) {
+async function readFile ({ filename, file }, maxMegabytes, hold) {
   const chunks = []
+  const refuse = () => file.destroy(commonErrors.fileTooLarge(maxMegabytes))
+  if (file.truncated) refuse()
+  file.once('limit', refuse)
   for await (const chunk of file) {
     hold(chunk.length)
     chunks.push(chunk)
@@ -19,8 +22,7 @@ async function readForm (request, maxMegabytes, hold) {
   request.body = {}
   for await (const part of request.parts({ limits: { fileSize: maxMegabytes * 2 ** 20, files: 1, fields: MOST_FIELDS } })) {
     if (part.type === 'file') {
-      request.upload = await readFile(part, hold)
-      if (part.file.truncated) throw commonErrors.fileTooLarge(maxMegabytes)
+      request.upload = await readFile(part, maxMegabytes, hold)
     } else {
       if (part.valueTruncated) throw commonErrors.tooLarge()
       // A field that calls itself JSON would get round the limit on a JSON body's values.
