@@ -1,15 +1,20 @@
+import { HOUR_MS } from '@reading/rules/calendar'
 import { complaint, Id, optionalText } from '@reading/rules/fields'
 import { LESSON_STEPS, powersOver } from '@reading/rules/lessons/sharing'
 import { LIMITS } from '@reading/rules/limits'
 import { z } from 'zod'
 import { commonErrors } from '../../infrastructure/errors.js'
 import { Empty, listOf } from '../../infrastructure/http/schemas.js'
+import { spendTry } from '../../infrastructure/throttle.js'
 import { browseLessons, BrowseQuery } from './browse.js'
 import { copyFiles, copyLesson } from './copy.js'
 import { deleteLesson, readLesson } from './lessons.js'
 import { canOpenLesson, canSeeLesson, isEducator, seeLesson } from './permissions.js'
 import { takeStep } from './review.js'
 import { IdParams, Lesson, LessonSummary } from './schemas.js'
+
+// A copy stores all the lesson's files again, at no cost to whoever asks.
+const COPIES_BY_USER = { name: 'copiesByUser', limit: 60, windowMs: HOUR_MS }
 
 const Step = z.object({
   step: z.enum(Object.keys(LESSON_STEPS)),
@@ -42,7 +47,10 @@ export const lessonRoutes = [{
   params: IdParams,
   body: z.object({}),
   response: Lesson,
-  prepare: async (context, { lesson }) => ({ id: await copyFiles(context, lesson) }),
+  async prepare (context, { user, lesson }) {
+    await spendTry(context, { ...COPIES_BY_USER, subject: user.id })
+    return { id: await copyFiles(context, lesson) }
+  },
   handler: async (context, { user, lesson, id }) => readLesson(context, user, await copyLesson(context, user, await seeLesson(context, user, lesson.id), { id }))
 }, {
   method: 'POST',
