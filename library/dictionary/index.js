@@ -64,11 +64,14 @@ export function lookUp (word) {
   return { ...entry, senses, ...phrases.length && { phrases } }
 }
 
-/** The entries for these words, under their keys, with only the phrases that these words can make. Words without a meaning are left out. */
-export function glossaryFor (words) {
+/**
+ * The entries for these words, under their keys, with only the phrases that these words can make. Words without a meaning are left out.
+ * @param {Set<string>} [keysOfText] All of a text's keys, when `words` are only some of them.
+ */
+export function glossaryFor (words, keysOfText) {
   const keys = new Set(Array.from(new Set(words), wordKey))
   const trim = ({ phrases = [], ...entry }) => {
-    const possible = phrasesAmong(phrases, keys)
+    const possible = phrasesAmong(phrases, keysOfText ?? keys)
     return { ...entry, ...possible.length && { phrases: possible } }
   }
   return Object.fromEntries(Array.from(keys, lookUp).filter(Boolean).map(entry => [entry.word, trim(entry)]))

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises'
 import { glossaryFor } from '@reading/library/dictionary/index'
 import { pageText } from '@reading/rules/pages'
-import { wordsOf } from '@reading/rules/words'
+import { wordKey, wordsOf } from '@reading/rules/words'
 import { pagesOf } from '../books/books.js'
 
 // A long novel takes a while to look up, so other requests get a turn between these.
@@ -20,7 +20,8 @@ export async function glossaryOfBook (context, book, texts) {
     }
     await setImmediate()
   }
+  const keys = new Set(Array.from(words, wordKey))
   const entries = {}
-  for (const unseen = [...words]; unseen.length; await setImmediate()) Object.assign(entries, glossaryFor(unseen.splice(0, WORDS_AT_A_TIME)))
+  for (const unseen = [...keys]; unseen.length; await setImmediate()) Object.assign(entries, glossaryFor(unseen.splice(0, WORDS_AT_A_TIME), keys))
   return entries
 }
