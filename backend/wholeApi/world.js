@@ -135,5 +135,5 @@ export async function worldFor (t) {
   for (const add of [addHomework, addLessons, addTalk]) Object.assign(world, await add(world))
   await ok(world.people.head.delete(`/orgs/${world.school.id}/members/${world.people.removed.user.id}`))
   const ids = Object.fromEntries(Object.entries(world.people).map(([name, client]) => [name, client.user?.id]))
-  return { ...world, ids, routes: backend.routes, undoing: await rememberState(backend) }
+  return { ...world, backend, ids, routes: backend.routes, undoing: await rememberState(backend) }
 }

@@ -27,7 +27,8 @@ export function httpClient (origin, token) {
   return { request, get: path => request('GET', path), post: (...args) => request('POST', ...args), put: (...args) => request('PUT', ...args) }
 }
 
-function spawnServer ({ env, wrapper = [], ...options }) {
+/** A server as a process of its own, on the data that `env` names. Its `ready` resolves as a deployment's `start` does. */
+export function spawnServer ({ env, wrapper = [], ...options }) {
   const script = `${END_WITH_PARENT}; (await import(${JSON.stringify(RUN)})).runServer(${JSON.stringify({ kind: 'real', bare: true, ...options })})`
   const [command, ...args] = [...wrapper, process.execPath, '--input-type=module', '-e', script]
   const child = spawn(command, args, { env: { PATH: process.env.PATH, ...NO_SETTINGS, PORT: '0', ...env } })
