@@ -14,6 +14,9 @@ const nodeTest = (files, { env, concurrency = availableParallelism() } = {}) =>
 
 const inApp = args => succeeds('npx', args, { cwd: join(ROOT, 'app'), env: EXPO_ENV })
 
+// Hermes's compiler is not published for Linux on Arm.
+const HAS_HERMES = process.platform !== 'linux' || process.arch === 'x64'
+
 const SUITES = {
   lint: { run: () => succeeds('npm', ['run', '--silent', 'lint']) },
   units: { run: () => nodeTest(testsIn('rules', 'library', 'teaching', 'content', 'scripts')) },
@@ -23,8 +26,7 @@ const SUITES = {
     run: () => nodeTest(testsIn('backend'), { env: { TEST_DATABASE: 'postgres' } })
   },
   app: { run: () => inApp(['jest']) },
-  // Hermes's compiler is not published for every processor, and the imports are what this checks.
-  bundles: { run: () => inApp(['expo', 'export', '--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', 'dist-phones']) },
+  bundles: { run: () => inApp(['expo', 'export', '--platform', 'ios', '--platform', 'android', '--output-dir', 'dist-phones', ...HAS_HERMES ? [] : ['--no-bytecode']]) },
   browser: {
     lacks: !chromiumPath && 'Chromium is not on the PATH or at CHROMIUM_PATH',
     run: () => nodeTest(testsIn('e2e'), { concurrency: Math.ceil(availableParallelism() / 2) })
