@@ -87,10 +87,10 @@ test('an upload gives its fields and file, within its limit and its permission',
   }
   const { addUser } = await backendFor(t, { extraRoutes: [upload] })
   const [teacher, pupil] = [await addUser({ role: 'teacher' }), await addUser()]
-  async function send (client, size) {
+  async function send (client, size, fileName = '名单.csv') {
     const form = new FormData()
     form.append('note', '你好')
-    if (size) form.append('file', new Blob([Buffer.alloc(size)]), '名单.csv')
+    if (size) form.append('file', new Blob([Buffer.alloc(size)]), fileName)
     const { name, code } = (await client.post('/rows', form)).body
     return name ?? code
   }
@@ -98,6 +98,8 @@ test('an upload gives its fields and file, within its limit and its permission',
     [await send(teacher, 5), await send(teacher, 0), await send(teacher, 2 ** 20 + 1), await send(pupil, 5)],
     ['你好 名单.csv 5', 'fileMissing', 'fileTooLarge', 'forbidden']
   )
+  assert.equal(await send(teacher, 5, encodeURIComponent('五 (1) 班.csv')), '你好 五 (1) 班.csv 5', 'as a phone sends it')
+  assert.equal(await send(teacher, 5, '100%25 名单.csv'), '你好 100%25 名单.csv 5')
 })
 
 test('the request limit is per user, so one pupil cannot use up a school’s', async t => {

@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring'
 import { HOUR_MS } from '@reading/rules/calendar'
 import { ApiError, commonErrors } from '../errors.js'
 import { spendTry } from '../throttle.js'
@@ -5,6 +6,9 @@ import { holderFor } from './heldBytes.js'
 
 const MOST_FIELDS = 10
 const UPLOADS_FROM_USER = { name: 'uploadsFromUser', limit: 600, windowMs: HOUR_MS }
+
+// A phone sends a file's name percent-encoded, and a browser as it is.
+const decodeName = name => /^[\w.!~*'()%-]+$/.test(name) ? unescape(name).replace(/\p{Cc}/gu, '').split(/[/\\]/).pop() : name
 
 async function readFile ({ filename, file }, maxMegabytes, hold) {
   const chunks = []
@@ -15,7 +19,7 @@ async function readFile ({ filename, file }, maxMegabytes, hold) {
     hold(chunk.length)
     chunks.push(chunk)
   }
-  return { name: filename ?? '', data: Buffer.concat(chunks) }
+  return { name: decodeName(filename ?? ''), data: Buffer.concat(chunks) }
 }
 
 async function readForm (request, maxMegabytes, hold) {
