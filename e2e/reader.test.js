@@ -48,6 +48,7 @@ browserTest('changing the font size keeps the page and the paragraph in view', a
   const blocks = Array.from({ length: 24 }, (_, index) => textPage(`Part ${index}. ${'The fox walked on and on. '.repeat(2 + index % 5)}`).blocks[0])
   const book = await site.addBook({ pages: [{ wordCount: 600, blocks }, textPage('The end.')] })
   const device = await site.open({ as: await site.addUser(), path: `books/${book.id}/read` })
+  await device.testId('moreBelow').waitFor()
   const partAtTop = () => device.testId('leaf').evaluate(leaf => {
     const { left, top } = leaf.getBoundingClientRect()
     return document.elementFromPoint(left + 60, top + 1).closest('[data-testid=page] > div').textContent.split('.')[0]
@@ -116,4 +117,6 @@ browserTest('keys, swipes and the contents list turn pages, and verse keeps its 
   await device.button(/A Song/).click()
   await device.sees('9 / 9')
   assert.equal((await device.testId('page').innerText()).trim(), 'Row on,\nrow on')
+  await device.testId('page').getByText('row', { exact: true }).click()
+  await device.role('dialog', 'row').waitFor()
 })

@@ -21,7 +21,8 @@ const page = readFileSync(join(DIST, 'index.html'), 'utf8')
 // Scripts that load on demand are kept when first used, so a pupil never fetches a teacher's.
 const build = {
   id: createHash('sha256').update(page + files).digest('hex').slice(0, 16),
-  files: files.filter(path => path.endsWith('.ttf') || (path.endsWith('.js') && page.includes(path)))
+  files: files.filter(path => path.endsWith('.ttf') || (path.endsWith('.js') && page.includes(path))),
+  onDemand: files.filter(path => path.endsWith('.js') && !page.includes(path))
 }
 writeFileSync(join(DIST, 'service-worker.js'), `const BUILD = ${JSON.stringify(build)};\n${readFileSync(join(APP, 'web/serviceWorker.js'))}`)
 

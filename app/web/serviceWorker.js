@@ -4,9 +4,19 @@
 
 const SHELL = new URL('./', self.location).href
 
-self.addEventListener('install', event => {
-  event.waitUntil(caches.open(BUILD.id).then(cache => cache.addAll([SHELL, ...BUILD.files])).then(() => self.skipWaiting()))
-})
+// Kept beside the first script that was loaded on demand.
+const USES_ON_DEMAND = `${SHELL}uses-on-demand`
+
+// A new release replaces the old scripts, and a lesson that a teacher prepared must still play offline.
+async function install () {
+  const usesOnDemand = await caches.match(USES_ON_DEMAND)
+  const cache = await caches.open(BUILD.id)
+  await cache.addAll([SHELL, ...BUILD.files, ...usesOnDemand ? BUILD.onDemand : []])
+  if (usesOnDemand) await cache.put(USES_ON_DEMAND, new Response())
+  await self.skipWaiting()
+}
+
+self.addEventListener('install', event => event.waitUntil(install()))
 
 self.addEventListener('activate', event => {
   event.waitUntil(caches.keys()
@@ -30,6 +40,9 @@ async function keptOrFetched (request) {
   const kept = await cache.match(request, { ignoreVary: true })
   if (kept) return kept
   const response = await fetch(request)
-  if (response.status === 200) await cache.put(request, response.clone())
+  if (response.status !== 200) return response
+  const isOnDemand = BUILD.onDemand.some(path => request.url === SHELL + path)
+  // A full disk must not hide a file that did arrive.
+  await Promise.allSettled([cache.put(request, response.clone()), isOnDemand && cache.put(USES_ON_DEMAND, new Response())])
   return response
 }

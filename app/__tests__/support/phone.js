@@ -13,7 +13,7 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
 jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [], stop: async () => {} }))
-jest.mock('expo-audio', () => ({ RecordingPresets: {} }))
+jest.mock('expo-audio', () => ({ RecordingPresets: {}, setAudioModeAsync: async () => {} }))
 jest.mock('expo-secure-store', () => {
   const items = new Map()
   return {

@@ -1,6 +1,7 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native'
+import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native'
+import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { BackHandler, Platform, StyleSheet } from 'react-native'
 import { space } from '../theme'
 import { IconButton } from './Button'
 import { Column, Row } from './layout'
@@ -8,6 +9,25 @@ import { ProgressBar } from './ProgressBar'
 import { Text } from './Text'
 
 export const useIsTab = () => useNavigationState(state => state.type === 'tab')
+
+/** Android's Back button does what the header's does, and the swipe on iOS, which would skip it, is off. */
+function useOwnBack (onBack) {
+  const navigation = useNavigation()
+  const isOwn = useIsFocused() && Boolean(onBack) && Platform.OS !== 'web'
+  const goBack = useEffectEvent(() => onBack())
+  useEffect(() => {
+    if (!isOwn) return
+    navigation.setOptions({ gestureEnabled: false })
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack()
+      return true
+    })
+    return () => {
+      listener.remove()
+      navigation.setOptions({ gestureEnabled: true })
+    }
+  }, [isOwn, navigation])
+}
 
 /**
  * A screen's title, way back and actions.
@@ -18,6 +38,7 @@ export function Header ({ title, progress, actions, onBack }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isTab = useIsTab()
+  useOwnBack(onBack)
   const hasBack = !isTab && (onBack || navigation.canGoBack())
   const count = progress && `${progress.done} / ${progress.total}`
   return (

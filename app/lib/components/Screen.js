@@ -5,7 +5,7 @@ import { refreshServerData } from '../data/queryClient'
 import { colors, contentWidths, space } from '../theme'
 import { Header, useIsTab } from './Header'
 import { Loaded } from './Loaded'
-import { SyncNotice } from './SyncNotice'
+import { StorageNotice, SyncNotice } from './SyncNotice'
 
 function Scroller ({ canRefresh, contentStyle, scrollRef, children }) {
   const [isRefreshing, setIsRefreshing] = useState(false)
@@ -45,6 +45,7 @@ export function Screen ({ source, empty, footer, width = 'text', scroll = true, 
       <KeyboardAvoidingView behavior='padding' style={styles.fill}>
         <View style={column}>
           <Header {...header} />
+          <StorageNotice />
           {!hideSync && <SyncNotice />}
         </View>
         {scroll

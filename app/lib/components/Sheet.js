@@ -1,43 +1,14 @@
-import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { colors, radius, space, useIsWide } from '../theme'
-import { IconButton } from './Button'
-import { Column, Row } from './layout'
-import { Text } from './Text'
+import { SheetDialogs } from './dialogs'
+import { Layer, Panel } from './Panel'
 
 /**
  * A panel over the screen: from the bottom on a phone, centred on a desktop. Render it only while it is open.
+ * An iPhone shows one at a time, so close one before opening the next; `ask` and `toast` work over it.
  * @param {boolean} [props.scroll] false when the child is a list that scrolls by itself
  */
-export function Sheet ({ title, label = title, onClose, footer, scroll = true, children }) {
-  const { t } = useTranslation()
-  const insets = useSafeAreaInsets()
-  const isWide = useIsWide()
-  return (
-    <Modal transparent statusBarTranslucent animationType='none' aria-label={label} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
-      <KeyboardAvoidingView behavior='padding' style={[styles.veil, isWide && styles.centred]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.panel, isWide && styles.floating, { paddingBottom: space.l + insets.bottom }]}>
-          <Row style={styles.header}>
-            <Text variant='heading' style={styles.title}>{title}</Text>
-            <IconButton icon='times' label={t('common.close')} onPress={onClose} />
-          </Row>
-          {scroll ? <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>{children}</ScrollView> : children}
-          {footer ? <Column gap='s' style={styles.footer}>{footer}</Column> : null}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
-  )
-}
-
-const styles = StyleSheet.create({
-  veil: { flex: 1, backgroundColor: colors.veil, alignItems: 'center', justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center' },
-  panel: { width: '100%', maxWidth: 560, maxHeight: '88%', backgroundColor: colors.card, borderTopLeftRadius: radius.l, borderTopRightRadius: radius.l },
-  floating: { borderRadius: radius.l },
-  header: { paddingLeft: space.l, padding: space.s },
-  title: { flex: 1 },
-  content: { paddingHorizontal: space.l, paddingBottom: space.xs, gap: space.l },
-  footer: { paddingHorizontal: space.l, paddingTop: space.l }
-})
+export const Sheet = ({ label, ...panel }) => (
+  <Layer label={label ?? panel.title} onClose={panel.onClose}>
+    <Panel {...panel} />
+    <SheetDialogs />
+  </Layer>
+)

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { useIsOnline } from '../data/connection'
 import { useUnsentWrites } from '../data/queue'
 import { useUser } from '../data/session'
+import { storageFault, useStore } from '../data/store'
 import { space } from '../theme'
 import { Notice } from './Notice'
 
@@ -18,6 +19,13 @@ export function SyncNotice () {
   if (!refusedCount) return null
   const action = { title: t('sync.see'), onPress: () => navigation.navigate('Unsent') }
   return <Notice tone='bad' text={t('sync.refused', { count: refusedCount })} action={action} style={styles.notice} />
+}
+
+/** Says, until it is acknowledged, that the device could not save something. */
+export function StorageNotice () {
+  const { t } = useTranslation()
+  if (useStore(storageFault) !== 'new') return null
+  return <Notice tone='bad' text={t('sync.storageFull')} action={{ title: t('common.ok'), onPress: () => storageFault.set('seen') }} style={styles.notice} />
 }
 
 const styles = StyleSheet.create({

@@ -1,47 +1,57 @@
-import { useEffect } from 'react'
+import { useEffect, useId, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { createStore, useStore } from '../data/store'
 import { colors, radius, shadow, space } from '../theme'
 import { Button } from './Button'
 import { Row } from './layout'
-import { Sheet } from './Sheet'
+import { Layer, Panel } from './Panel'
 import { Text } from './Text'
 
 const TOAST_MS = 3000
+// iOS refuses to present a second Modal beside an open one, and shows nothing.
+const ASKS_INSIDE_SHEETS = Platform.OS === 'ios'
 
 const openQuestion = createStore(null)
 const openToast = createStore(null)
+const openSheets = createStore([])
+
+function answer (isYes) {
+  openQuestion.get()?.resolve(isYes)
+  openQuestion.set(null)
+}
 
 /**
  * Asks before something that cannot be undone. Without `action` it only informs. (`Alert` does nothing in a browser.)
  * @param {{ title: string, text?: string, action?: string, danger?: boolean }} question
  * @returns {Promise<boolean>}
  */
-export const ask = question => new Promise(resolve => openQuestion.set({ ...question, resolve }))
+export const ask = question => new Promise(resolve => {
+  answer(false)
+  openQuestion.set({ ...question, resolve })
+})
 
 /** Confirms in passing that something worked. */
 export const toast = text => openToast.set({ text })
 
-function Question ({ title, text, action, danger, resolve }) {
+function Question ({ title, text, action, danger }) {
   const { t } = useTranslation()
-  function answer (isYes) {
-    openQuestion.set(null)
-    resolve(isYes)
-  }
   const buttons = (
     <Row>
       <Button grow kind='plain' title={t(action ? 'common.cancel' : 'common.ok')} onPress={() => answer(false)} />
       {action && <Button grow kind={danger ? 'danger' : 'main'} title={action} onPress={() => answer(true)} />}
     </Row>
   )
-  return <Sheet title={title} onClose={() => answer(false)} footer={buttons}>{text && <Text>{text}</Text>}</Sheet>
+  return <Panel title={title} onClose={() => answer(false)} footer={buttons}>{text && <Text>{text}</Text>}</Panel>
 }
+
+const Toast = ({ text }) => <View role='status' style={styles.toast}><Text center style={styles.toastText}>{text}</Text></View>
 
 /** Draws what `ask` and `toast` open. The app has one. */
 export function DialogHost () {
   const question = useStore(openQuestion)
   const message = useStore(openToast)
+  const isCovered = useStore(openSheets).length > 0
   useEffect(() => {
     if (!message) return
     const timer = setTimeout(() => openToast.set(null), TOAST_MS)
@@ -49,8 +59,27 @@ export function DialogHost () {
   }, [message])
   return (
     <>
-      {question && <Question {...question} />}
-      {message && <View role='status' style={styles.toast}><Text center style={styles.toastText}>{message.text}</Text></View>}
+      {question && !(isCovered && ASKS_INSIDE_SHEETS) && <Layer label={question.title} onClose={() => answer(false)}><Question {...question} /></Layer>}
+      {message && !isCovered && <Toast {...message} />}
+    </>
+  )
+}
+
+/** Takes over from DialogHost inside the topmost Sheet, which covers it. */
+export function SheetDialogs () {
+  const id = useId()
+  const question = useStore(openQuestion)
+  const message = useStore(openToast)
+  const isTopmost = useStore(openSheets).at(-1) === id
+  useLayoutEffect(() => {
+    openSheets.set([...openSheets.get(), id])
+    return () => openSheets.set(openSheets.get().filter(other => other !== id))
+  }, [id])
+  if (!isTopmost) return null
+  return (
+    <>
+      {question && ASKS_INSIDE_SHEETS && <View aria-modal style={StyleSheet.absoluteFill}><Question {...question} /></View>}
+      {message && <Toast {...message} />}
     </>
   )
 }

@@ -4,11 +4,12 @@ import { currentUser, endSession, tokenOf } from './session'
 /** A call under one user's token. A 401 ends their session, which leads to Sign in. */
 export async function callAs (userId, method, path, options) {
   const token = await tokenOf(userId)
-  if (!token) throw new ApiError(401, { code: 'unauthorized' })
   try {
+    // A phone restored from a backup can have the user without the token.
+    if (!token) throw new ApiError(401, { code: 'unauthorized' })
     return await request(method, path, { ...options, token })
   } catch (error) {
-    if (error.status === 401 && token === await tokenOf(userId)) await endSession(userId)
+    if (error.status === 401 && userId && token === await tokenOf(userId)) await endSession(userId)
     throw error
   }
 }

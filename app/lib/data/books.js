@@ -2,14 +2,16 @@ import { pagePictures } from '@reading/rules/pages'
 import { wordKey } from '@reading/rules/words'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
-import { readJson, writeJson } from '../device/files'
+import { readJson } from '../device/files'
 import { callAs } from './api'
-import { mayOpenOffline } from './entitlement'
+import { checkEntitlement, lockedError, mayOpenOffline } from './entitlement'
 import { ApiError, withQuery } from './http'
 import { bookFilePath, keepMedia } from './media'
 import { positionIn } from './progress'
 import { queryClient } from './queryClient'
 import { currentUser, useUser } from './session'
+import { keepJson } from './storage'
+import { createKeptStore } from './store'
 import { fetchAndKeep } from './useServerData'
 
 const OPENING_PAGES = 3
@@ -17,14 +19,15 @@ const PATIENCE_WITH_A_COPY_MS = 1500
 const LARGE_READ_TIMEOUT_MS = 120_000
 // Lets the first page paint before the rest of the book competes for the network and the processor.
 const KEEP_DELAY_MS = 300
+const MOST_UNFINISHED = 20
 
 /** A part of a book that only changes with its version, from the device if it is there. */
 async function versionedPart (userId, book, part) {
   const key = `/books/${book.id}/${part}`
   const kept = await readJson(userId, key)
   if (kept?.version === book.version) return kept
-  const fetched = { ...await callAs(userId, 'GET', key, { timeoutMs: LARGE_READ_TIMEOUT_MS }), version: book.version }
-  await writeJson(userId, key, fetched).catch(console.warn)
+  const fetched = { version: book.version, ...await callAs(userId, 'GET', key, { timeoutMs: LARGE_READ_TIMEOUT_MS }) }
+  await keepJson(userId, key, fetched)
   return fetched
 }
 
@@ -34,14 +37,35 @@ const partQuery = (userId, book, part) => ({
   staleTime: Infinity
 })
 
-/** Puts a book's text, meanings, quiz, pictures and audio on the device. What fails is tried at the next opening. */
+/** Puts a book's text, quiz, meanings, pictures and audio on the device. A part that fails does not stop the rest, and is thrown last. */
 export async function keepBook (userId, book) {
-  if (book.quiz) await fetchAndKeep(userId, `/books/${book.id}/quiz`)
-  if (!book.pageCount) return
-  const { pages } = await queryClient.fetchQuery(partQuery(userId, book, 'text'))
-  await queryClient.fetchQuery(partQuery(userId, book, 'glossary'))
-  for (const file of [...pages.flatMap(pagePictures), ...(book.narration?.tracks ?? []).map(track => track.file)]) {
-    await keepMedia(userId, bookFilePath(book.id, file))
+  const { pages } = book.pageCount ? await queryClient.fetchQuery(partQuery(userId, book, 'text')) : {}
+  const files = pages ? [...pages.flatMap(pagePictures), ...(book.narration?.tracks ?? []).map(track => track.file)] : []
+  const steps = [
+    book.quiz && (() => fetchAndKeep(userId, `/books/${book.id}/quiz`)),
+    book.memberOnly && (() => checkEntitlement(userId)),
+    pages && (() => queryClient.fetchQuery(partQuery(userId, book, 'glossary'))),
+    ...files.map(file => () => keepMedia(userId, bookFilePath(book.id, file)))
+  ]
+  let failure
+  for (const step of steps.filter(Boolean)) await step().catch(error => { failure = error })
+  if (failure) throw failure
+}
+
+// The books whose download has not ended well yet, as `{ userId, bookId }`.
+const unfinished = createKeptStore('unfinishedBooks', [])
+
+async function keepOpenedBook (userId, bookId, findBook) {
+  const others = () => unfinished.get().filter(entry => entry.userId !== userId || entry.bookId !== bookId)
+  unfinished.set([...others(), { userId, bookId }].slice(-MOST_UNFINISHED))
+  const isOver = await findBook().then(book => keepBook(userId, book)).then(() => true, error => [403, 404].includes(error.status))
+  if (isOver) await unfinished.set(others())
+}
+
+/** Goes on with the downloads that a lost network or a closed app cut short. */
+export async function finishKeepingBooks (userId) {
+  for (const { bookId } of unfinished.get().filter(entry => entry.userId === userId)) {
+    await keepOpenedBook(userId, bookId, () => fetchAndKeep(userId, `/books/${bookId}`))
   }
 }
 
@@ -53,12 +77,15 @@ async function openBook (userId, book) {
   asking.catch(() => {}) // A failure is handled below, once the copy has been read.
   const copy = await readJson(userId, `/books/${book.id}/text`)
   const pages = copy?.version === book.version ? copy.pages : undefined
+  const mayUseCopy = pages && await mayOpenOffline(userId, book)
   try {
-    const opening = await (pages ? Promise.race([asking, giveUpAfter(PATIENCE_WITH_A_COPY_MS)]) : asking)
+    const opening = await (mayUseCopy ? Promise.race([asking, giveUpAfter(PATIENCE_WITH_A_COPY_MS)]) : asking)
+    // The book was imported anew. Its fresh record opens it again, under the new version.
+    if (opening.version !== book.version) queryClient.setQueryData(['server', userId, `/books/${book.id}`], await fetchAndKeep(userId, `/books/${book.id}`))
     return { position: await positionIn(userId, book.id, opening.shelf), pages, opening }
   } catch (error) {
     if (!error.isPassing || !pages) throw error
-    if (!await mayOpenOffline(userId, book)) throw new ApiError(403, { code: 'locked' })
+    if (!mayUseCopy) throw lockedError()
     return { position: await positionIn(userId, book.id, book.shelf), pages }
   }
 }
@@ -83,9 +110,7 @@ export function useOpenBook (bookSource) {
   const isOpen = opened.isSuccess
   const text = useQuery({ ...partQuery(userId, book ?? {}, 'text'), enabled: query => isOpen && query.state.errorUpdateCount > 0 })
   useEffect(() => {
-    if (!isOpen) return
-    const timer = setTimeout(() => keepBook(userId, book).catch(() => {}), KEEP_DELAY_MS)
-    return () => clearTimeout(timer)
+    if (isOpen) setTimeout(keepOpenedBook, KEEP_DELAY_MS, userId, book.id, async () => book)
   }, [isOpen, userId, book])
 
   if (!book) return bookSource
@@ -99,7 +124,7 @@ export function useOpenBook (bookSource) {
 /** A word's dictionary entry, or null: from the book's glossary if that is on the device, else from the server. */
 export async function lookUpWord (userId, book, word) {
   const glossary = partQuery(userId, book, 'glossary')
-  const entries = (queryClient.getQueryData(glossary.queryKey) ?? await readJson(userId, `/books/${book.id}/glossary`))?.entries
-  if (entries) return Object.hasOwn(entries, wordKey(word)) ? entries[wordKey(word)] : null
+  const { version, entries } = queryClient.getQueryData(glossary.queryKey) ?? await readJson(userId, `/books/${book.id}/glossary`) ?? {}
+  if (version === book.version) return Object.hasOwn(entries, wordKey(word)) ? entries[wordKey(word)] : null
   return callAs(userId, 'GET', `/dictionary/${encodeURIComponent(word)}`).catch(error => error.status === 404 ? null : Promise.reject(error))
 }

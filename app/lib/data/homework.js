@@ -1,10 +1,10 @@
 import { isOwed } from '@reading/rules/submissions'
 import { useEffect } from 'react'
-import { writeJson } from '../device/files'
 import { keepBook } from './books'
 import { keepMedia } from './media'
 import { useUnsentWrites } from './queue'
 import { useUser } from './session'
+import { keepJson } from './storage'
 import { withUnsentWork } from './unsentHomework'
 import { fetchAndKeep, useServerData } from './useServerData'
 
@@ -27,7 +27,7 @@ async function keepSetBook (userId, homework, { id, version, coverUrl }) {
 
 /** Puts each checklist on the device, and then the books of those still to do, the nearest deadline first. */
 async function keepHomework (userId, items) {
-  await Promise.all(items.map(homework => writeJson(userId, homeworkPath(homework.id), homework)))
+  await Promise.all(items.map(homework => keepJson(userId, homeworkPath(homework.id), homework)))
   for (const homework of items.filter(({ submission }) => isOwed(submission))) {
     for (const book of homework.books.filter(book => !book.locked)) await keepSetBook(userId, homework, book)
   }

@@ -19,14 +19,15 @@ async function revoke (userId) {
 
 /** Signs out. Unsent work stays on the device until this user signs in again. */
 export async function signOut () {
-  await revoke(currentUser.get().id)
+  await revoke(currentUser.get()?.id)
   queryClient.clear()
 }
 
 /** Hands the device to the next child. The last one's queue keeps sending under their own token. */
 export async function switchUser () {
-  await departedUserIds.set([...departedUserIds.get(), currentUser.get().id])
-  await currentUser.set(null)
+  const user = currentUser.get()
+  if (!user) return
+  await Promise.all([departedUserIds.set([...departedUserIds.get(), user.id]), currentUser.set(null)])
   queryClient.clear()
   await releaseDepartedUsers()
 }
@@ -36,8 +37,9 @@ export async function releaseDepartedUsers () {
   const isWaiting = userId => writeQueue.writes.get().some(write => write.userId === userId && !write.refusal)
   const departed = departedUserIds.get().filter(userId => userId !== currentUser.get()?.id)
   if (!departedUserIds.get().length) return
-  await Promise.all(departed.filter(userId => !isWaiting(userId)).map(revoke))
-  await departedUserIds.set(departed.filter(isWaiting))
+  const done = departed.filter(userId => !isWaiting(userId))
+  await Promise.all(done.map(revoke))
+  await departedUserIds.set(departedUserIds.get().filter(userId => !done.includes(userId) && userId !== currentUser.get()?.id))
 }
 
 /** Deletes the account on the server, then all that this device holds of it. */

@@ -1,8 +1,8 @@
 import { applyProgress, newShelfItem } from '@reading/rules/shelf'
-import { readJson, writeJson } from '../device/files'
+import { readJson } from '../device/files'
 import { now } from './clock'
 import { queueWrite } from './queue'
-import { currentUser } from './session'
+import { keepJson } from './storage'
 
 const keyOf = bookId => `progress/${bookId}`
 
@@ -32,13 +32,15 @@ export function progressWrite (book, position, updatedAt) {
   }
 }
 
-/** @param {{ pageIndex?: number, audioPositionSec?: number }} position */
-export async function saveProgress (book, position) {
-  const userId = currentUser.get().id
+/**
+ * @param {string} userId named, since a screen also saves as it closes, when its user may be gone
+ * @param {{ pageIndex?: number, audioPositionSec?: number }} position
+ */
+export async function saveProgress (userId, book, position) {
   const updatedAt = now().toISOString()
-  await queueWrite(progressWrite(book, position, updatedAt))
+  await queueWrite({ userId, ...progressWrite(book, position, updatedAt) })
   const kept = await readJson(userId, keyOf(book.id)) ?? newShelfItem(updatedAt)
-  await writeJson(userId, keyOf(book.id), applyProgress(kept, book, { ...position, at: updatedAt }))
+  await keepJson(userId, keyOf(book.id), applyProgress(kept, book, { ...position, at: updatedAt }))
 }
 
 export const addToShelf = book => queueWrite({

@@ -1,17 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import i18next from 'i18next'
 import { useMemo } from 'react'
-import { formPart, removeFile } from '../device/files'
+import { formPart, hasFile, removeFile } from '../device/files'
 import { newId } from '../device/ids'
 import { callAs } from './api'
 import { createWriteQueue } from './createWriteQueue'
-import { formOf } from './http'
+import { ApiError, formOf } from './http'
 import { refreshServerData } from './queryClient'
 import { currentUser, useUser } from './session'
-import { useStore } from './store'
+import { noteStorageFault, useStore } from './store'
 
 export const writeQueue = createWriteQueue({
   storage: AsyncStorage,
+  onStorageFault: noteStorageFault,
   async send (write) {
+    // A phone would report the missing file as a network fault, and hold up the queue for ever.
+    if (write.file && !await hasFile(write.userId, write.file)) throw new ApiError(410, { message: i18next.t('sync.fileGone') })
     const body = write.file ? formOf(write.body, { part: await formPart(write.userId, write.file), name: write.file.split('/').pop() }) : write.body
     await callAs(write.userId, write.method, write.path, { body, headers: { 'Idempotency-Key': write.id } })
   },

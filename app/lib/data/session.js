@@ -1,5 +1,5 @@
 import { readToken, removeToken, writeToken } from '../device/tokens'
-import { createKeptStore, useStore } from './store'
+import { createKeptStore, noteStorageFault, useStore } from './store'
 
 /** The signed-in User, or null. */
 export const currentUser = createKeptStore('user', null)
@@ -14,13 +14,16 @@ export const isModerator = user => user.role === 'moderator'
 
 /** A user's token. A child who has handed the tablet on keeps one until their queue is sent. */
 export async function tokenOf (userId) {
-  if (!tokens.has(userId)) tokens.set(userId, await readToken(userId))
+  if (!tokens.has(userId)) {
+    const token = await readToken(userId).catch(() => null)
+    if (!tokens.has(userId)) tokens.set(userId, token)
+  }
   return tokens.get(userId)
 }
 
 /** Takes the answer of any sign-in route. */
 export async function startSession ({ token, user }) {
-  await writeToken(user.id, token)
+  await writeToken(user.id, token).catch(noteStorageFault)
   tokens.set(user.id, token)
   await currentUser.set(user)
 }
@@ -34,5 +37,5 @@ export function updateUser (user) {
 export async function endSession (userId) {
   tokens.set(userId, null)
   if (currentUser.get()?.id === userId) await currentUser.set(null)
-  await removeToken(userId)
+  await removeToken(userId).catch(noteStorageFault)
 }

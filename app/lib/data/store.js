@@ -17,6 +17,14 @@ export function createStore (value) {
   }
 }
 
+/** Whether the device has failed to save something: 'none', 'new', or 'seen' by the user. */
+export const storageFault = createStore('none')
+
+export function noteStorageFault (error) {
+  console.warn(error)
+  if (storageFault.get() === 'none') storageFault.set('new')
+}
+
 const keptStores = []
 
 /** A store that outlives the app. It is the device's, not a user's, and holds `initial` until `restoreStores` has run. */
@@ -25,9 +33,10 @@ export function createKeptStore (key, initial) {
   keptStores.push({ key, store })
   return {
     ...store,
+    key,
     set (next) {
       store.set(next)
-      return AsyncStorage.setItem(key, JSON.stringify(next))
+      return AsyncStorage.setItem(key, JSON.stringify(next)).catch(noteStorageFault)
     }
   }
 }

@@ -1,9 +1,9 @@
 import { homeworkOf } from '@reading/rules/lessons/references'
-import { writeJson } from '../device/files'
 import { newId } from '../device/ids'
 import { now } from './clock'
 import { queueWrite, useUnsentWrites } from './queue'
 import { currentUser } from './session'
+import { keepJson } from './storage'
 import { useServerData } from './useServerData'
 
 // A classroom's network is weak, so all that follows a lesson goes through the queue.
@@ -15,7 +15,7 @@ export async function recordTaught ({ lessonId, title, org, book, plan, coursewa
   const user = currentUser.get()
   const body = { id: newId(), orgId: org.id, lessonId, bookId: book?.id ?? null, title, taughtAt: now().toISOString(), plan, courseware }
   const untilSent = { className: org.name, teacherId: user.id, teacherName: user.displayName, assignmentId: null, reflection: '', homework: homeworkOf(courseware) }
-  await writeJson(user.id, pathOf(body.id), { ...body, ...untilSent })
+  await keepJson(user.id, pathOf(body.id), { ...body, ...untilSent })
   await queueWrite({ method: 'POST', path: '/taught-lessons', body, label: { key: 'taught.unsent.record', name: title } })
   return body.id
 }

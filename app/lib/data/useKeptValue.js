@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query'
 import { useCallback, useState } from 'react'
-import { readJson, writeJson } from '../device/files'
+import { readJson } from '../device/files'
 import { useUser } from './session'
+import { keepJson } from './storage'
 
 /**
  * State that belongs to the signed-in user and survives a closed app, such as a half-done quiz.
@@ -14,7 +15,7 @@ export function useKeptValue (key) {
   const [change, setChange] = useState()
   const keep = useCallback(value => {
     setChange({ key, value })
-    return writeJson(userId, key, value)
+    return keepJson(userId, key, value)
   }, [userId, key])
   return [change?.key === key ? change.value : kept, keep]
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react'
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState } from 'react-native'
 import { newId } from '../device/ids'
 import { now } from './clock'
@@ -11,9 +11,10 @@ const SEND_AFTER_MS = 60 * 1000
 /**
  * Measures time spent with a book and sends it as reading sessions. Call the result at each sign of reading:
  * time counts from one sign to the next, so a book left open adds little and opening one adds nothing.
+ * With `afterBreak`, the time since the last sign was not spent reading.
  */
 export function useReadingTime (book) {
-  const userId = useUser()?.id
+  const [userId] = useState(useUser()?.id)
   const span = useRef({ lastSignAt: 0, spentMs: 0 })
 
   const send = useCallback(() => {
@@ -37,8 +38,8 @@ export function useReadingTime (book) {
     }
   }, [])
 
-  return useCallback(() => {
-    span.current.spentMs += Math.min(Math.max(0, Date.now() - span.current.lastSignAt), LONGEST_GAP_MS)
+  return useCallback(({ afterBreak } = {}) => {
+    if (!afterBreak) span.current.spentMs += Math.min(Math.max(0, Date.now() - span.current.lastSignAt), LONGEST_GAP_MS)
     span.current.lastSignAt = Date.now()
     if (span.current.spentMs >= SEND_AFTER_MS) send()
   }, [send])

@@ -1,20 +1,20 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
-import { readJson, removeFile, writeJson } from '../device/files'
+import { readJson, removeFile } from '../device/files'
 import { callAs } from './api'
 import { withQuery } from './http'
 import { useUser } from './session'
+import { keepJson } from './storage'
 
 /** Reads `path` and keeps the answer for offline use. What the server now refuses is no longer kept. */
 export async function fetchAndKeep (userId, path, options) {
   try {
     const answer = await callAs(userId, 'GET', path, options)
-    // A full disk must not hide an answer that did arrive.
-    writeJson(userId, path, answer).catch(console.warn)
+    keepJson(userId, path, answer)
     return answer
   } catch (error) {
-    if (error.status === 403 || error.status === 404) await removeFile(userId, path)
+    if (error.status === 403 || error.status === 404) await removeFile(userId, path).catch(console.warn)
     throw error
   }
 }

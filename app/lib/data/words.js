@@ -1,10 +1,10 @@
 import { wordKey } from '@reading/rules/words'
 import { useMemo } from 'react'
-import { writeJson } from '../device/files'
 import { now } from './clock'
 import { withQuery } from './http'
 import { queryClient } from './queryClient'
 import { queueWrite, useUnsentWrites, writeQueue } from './queue'
+import { keepJson } from './storage'
 import { useServerData } from './useServerData'
 import { applyWordWrite, FIRST_WORD_BOOKS } from './wordChanges'
 
@@ -51,7 +51,7 @@ writeQueue.writes.subscribe(() => {
   const writes = writeQueue.writes.get()
   for (const write of waiting.filter(({ id }) => !writes.some(other => other.id === id))) {
     const list = queryClient.setQueryData(['server', write.userId, PATH], saved => saved && { ...saved, items: applyWordWrite(saved.items, write) })
-    if (list) writeJson(write.userId, PATH, list).catch(console.warn)
+    if (list) keepJson(write.userId, PATH, list)
   }
   waiting = writes.filter(isWaitingWordWrite)
 })

@@ -6,15 +6,15 @@ import { shareAsync } from 'expo-sharing'
 export async function pickDocument () {
   const asset = (await getDocumentAsync()).assets?.[0]
   if (!asset) return null
-  // The upload carries the name of the file on disk, and the picker's copy has a random one.
-  const part = new File(Paths.cache, asset.name)
-  await new File(asset.uri).move(part, { overwrite: true })
+  // Expo's fetch takes an upload's name from the part itself, and the picker's copy has a random one.
+  const part = { name: asset.name, bytes: () => new File(asset.uri).bytes() }
   return { name: asset.name, size: asset.size, part }
 }
 
 /** Hands a fetched file to the user, through the share sheet. */
 export async function saveDocument (name, response) {
-  const file = new File(Paths.cache, name)
+  // Android refuses these in a file's address.
+  const file = new File(Paths.cache, name.replace(/[[\]^]/g, ' '))
   file.write(new Uint8Array(await response.arrayBuffer()))
   await shareAsync(file.uri)
 }

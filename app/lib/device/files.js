@@ -1,26 +1,35 @@
 // Each user's files on the phone. A file is named by its owner and a key, such as an API path.
 import { Directory, File, Paths } from 'expo-file-system'
 
-const folderOf = userId => new Directory(Paths.document, 'users', userId)
+const folderOf = (...names) => new Directory(Paths.document, 'users', ...names)
+
+// One flat name, of characters that both systems accept in a file's address.
+const nameOf = key => encodeURIComponent(key).replaceAll('~', '%7E').replaceAll('%', '~')
+const keyOf = name => decodeURIComponent(name.replaceAll('~', '%'))
 
 function fileOf (userId, key) {
   const folder = folderOf(userId)
   folder.create({ intermediates: true, idempotent: true })
-  return new File(folder, key.replace(/[^\w.-]/g, character => `~${character.charCodeAt(0).toString(36)}`))
+  return new File(folder, nameOf(key))
 }
 
 let partCount = 0
 
-// A file appears whole or not at all, even if the app is closed halfway.
+// A file appears whole or not at all. Moving and reading are synchronous: in the background, two
+// writes could overtake each other, and a read could fall between the old file and the new.
 async function replace (userId, key, fill) {
   const part = new File(Paths.cache, `${Date.now()}-${partCount++}.part`)
   await fill(part)
-  await part.move(fileOf(userId, key), { overwrite: true })
+  part.moveSync(fileOf(userId, key), { overwrite: true })
 }
 
+/** A kept value, or null if there is none that can be read. */
 export async function readJson (userId, key) {
-  const file = fileOf(userId, key)
-  return file.exists ? file.json() : null
+  try {
+    return JSON.parse(fileOf(userId, key).textSync())
+  } catch {
+    return null
+  }
 }
 
 export const writeJson = (userId, key, value) => replace(userId, key, part => part.write(JSON.stringify(value)))
@@ -45,6 +54,12 @@ export const formPart = async (userId, key) => fileOf(userId, key)
 export async function removeFile (userId, key) {
   const file = fileOf(userId, key)
   if (file.exists) file.delete()
+}
+
+/** Every user's files, as `{ userId, key, size, savedAt }`. */
+export async function listFiles () {
+  const folders = folderOf().exists ? folderOf().list() : []
+  return folders.flatMap(folder => folder.list().map(file => ({ userId: folder.name, key: keyOf(file.name), size: file.size, savedAt: file.lastModified })))
 }
 
 export async function removeAllFiles (userId) {

@@ -1,18 +1,23 @@
 // The browser's twin of files.js, on IndexedDB.
-import { del, delMany, get, keys, set } from 'idb-keyval'
+import { delMany, get, getMany, keys, setMany } from 'idb-keyval'
 
 const nameOf = (userId, key) => `${userId}:${key}`
 const objectUrls = new Map()
 
-export const readJson = async (userId, key) => await get(nameOf(userId, key)) ?? null
+// IndexedDB tells neither size nor age, so each file has a note of them beside it.
+const NOTE = '#note'
+const save = (userId, key, content, size) => setMany([[nameOf(userId, key), content], [nameOf(userId, key) + NOTE, { userId, key, size, savedAt: Date.now() }]])
 
-export const writeJson = (userId, key, value) => set(nameOf(userId, key), value)
+export const readJson = async (userId, key) => await get(nameOf(userId, key)).catch(() => null) ?? null
+
+export const writeJson = (userId, key, value) => save(userId, key, value, JSON.stringify(value)?.length ?? 0)
 
 export async function download (userId, key, { url, headers }) {
   // The browser's own cache is shared by every child who uses the device.
   const response = await fetch(url, { headers, cache: 'no-store' })
   if (!response.ok) throw new Error(`The download failed with status ${response.status}`)
-  await set(nameOf(userId, key), await response.blob())
+  const blob = await response.blob()
+  await save(userId, key, blob, blob.size)
 }
 
 export const keepFile = (userId, key, uri) => download(userId, key, { url: uri })
@@ -35,7 +40,9 @@ export function removeFile (userId, key) {
   const name = nameOf(userId, key)
   URL.revokeObjectURL(objectUrls.get(name))
   objectUrls.delete(name)
-  return del(name)
+  return delMany([name, name + NOTE])
 }
+
+export const listFiles = async () => getMany((await keys()).filter(name => name.endsWith(NOTE)))
 
 export const removeAllFiles = async userId => delMany((await keys()).filter(name => name.startsWith(nameOf(userId, ''))))

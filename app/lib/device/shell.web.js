@@ -5,6 +5,11 @@ export function keepAppOffline () {
   navigator.storage?.persist()
 }
 
+/** Calls `onChange(key, readValue)` when another tab changes what AsyncStorage holds. */
+export function watchOtherTabs (onChange) {
+  window.addEventListener('storage', ({ key }) => key === null ? restartApp() : onChange(key, () => JSON.parse(window.localStorage.getItem(key))))
+}
+
 /** Screen readers and the browser's choice of Chinese glyphs follow the page's language. */
 export function announceLanguage (locale) {
   document.documentElement.lang = locale

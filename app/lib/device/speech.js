@@ -1,10 +1,14 @@
 import * as Speech from 'expo-speech'
+import { Platform } from 'react-native'
 
 const VOICE_LIST_TIMEOUT_MS = 1500
+// Apple's list starts with novelty voices.
+const PLAIN_APPLE_VOICES = /^(Samantha|Daniel)/
 
 let englishVoice
+let turn = 0
 
-/** The device's English voice, or undefined. A browser's remote voices would send the text to an outside host. */
+/** The `language` and `voice` to speak English with, or undefined. A browser's remote voices would send the text to an outside host. */
 export async function findEnglishVoice () {
   if (englishVoice) return englishVoice
   // Listing voices never answers on a device that has none.
@@ -12,24 +16,37 @@ export async function findEnglishVoice () {
     Speech.getAvailableVoicesAsync().catch(() => []),
     new Promise(resolve => setTimeout(resolve, VOICE_LIST_TIMEOUT_MS, []))
   ])
-  const english = voices.filter(voice => /^en/i.test(voice.language) && voice.localService !== false)
-  englishVoice = english.find(voice => /^en.(US|GB)/i.test(voice.language)) ?? english[0]
+  const english = voices.filter(voice => /^en/i.test(voice.language))
+  const local = english.filter(voice => voice.localService !== false)
+  const usual = local.filter(voice => /^en.(US|GB)/i.test(voice.language))
+  const chosen = usual.find(voice => voice.isDefault || PLAIN_APPLE_VOICES.test(voice.name)) ?? usual[0] ?? local[0]
+  englishVoice = chosen && {
+    // Android's module reads the whole tag as a language, and speaks in the phone's own if it does not know that one.
+    language: Platform.OS === 'android' ? 'en' : chosen.language,
+    // The system's own choice is best, unless that could be a remote voice.
+    voice: local.length < english.length ? chosen.identifier : undefined
+  }
   return englishVoice
 }
 
-export const stopSpeaking = () => Speech.stop().catch(() => {})
+/** Also cancels a text that is still waiting for the voice. */
+export function stopSpeaking () {
+  turn++
+  return Speech.stop().catch(() => {})
+}
 
 /**
- * Says an English text in place of whatever is being said. The system picks its default voice for the language,
- * since the first one listed can be a novelty voice.
+ * Says an English text in place of whatever is being said.
  * @returns {Promise<'done'|'stopped'|'noVoice'>}
  */
 export async function speak (text, { rate = 1 } = {}) {
-  const voice = await findEnglishVoice()
+  const silence = stopSpeaking()
+  const myTurn = turn
+  const [voice] = await Promise.all([findEnglishVoice(), silence])
   if (!voice) return 'noVoice'
-  await stopSpeaking()
+  if (myTurn !== turn) return 'stopped'
   return new Promise(resolve => Speech.speak(text, {
-    language: voice.language,
+    ...voice,
     rate: rate * 0.9,
     onDone: () => resolve('done'),
     onStopped: () => resolve('stopped'),

@@ -35,15 +35,17 @@ export function createRecordedNarrator ({ tracks, findUri, onPosition, onEnd, on
     const myTurn = ++turn
     isAudible = false
     const trackIndex = tracks.filter((_, index) => startOf(index) <= seconds).length - 1
+    const loading = load(trackIndex)
     try {
-      const sound = await load(trackIndex)
+      const sound = await loading
       if (myTurn !== turn) return
       sound.setRate(rate)
       await sound.playFrom(seconds - startOf(trackIndex))
       isAudible = myTurn === turn
       if (!isAudible) sound.pause()
     } catch {
-      loaded = undefined
+      // A later track may be playing by now.
+      if (loaded?.sound === loading) close()
       if (myTurn === turn) onError('noAudio')
     }
   }

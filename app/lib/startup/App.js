@@ -8,6 +8,7 @@ import { queryClient } from '../data/queryClient'
 import { Navigation } from '../navigation/Navigation'
 import { isDark } from '../theme'
 import { startApp } from './startApp'
+import { StartFailure } from './StartFailure'
 
 SplashScreen.preventAutoHideAsync()
 
@@ -15,11 +16,12 @@ let starting
 
 export function App () {
   const [isReady, setIsReady] = useState(false)
+  const [error, setError] = useState()
   useEffect(() => {
     starting ??= startApp()
-    starting.then(() => setIsReady(true)).finally(SplashScreen.hide)
+    starting.then(() => setIsReady(true), setError).finally(SplashScreen.hide)
   }, [])
-  if (!isReady) return null
+  if (!isReady) return error ? <StartFailure error={error} /> : null
   return (
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>

@@ -1,17 +1,23 @@
 import { loadAsync } from 'expo-font'
 import { Platform } from 'react-native'
+import { finishKeepingBooks } from '../data/books'
 import { watchConnection } from '../data/connection'
+import { QUEUE_PREFIX } from '../data/createWriteQueue'
 import { checkDeployment } from '../data/deployment'
 import { checkEntitlement } from '../data/entitlement'
 import { releaseDepartedUsers } from '../data/leaving'
 import { writeQueue } from '../data/queue'
 import { currentUser } from '../data/session'
+import { trimCopies } from '../data/storage'
 import { restoreStores } from '../data/store'
-import { keepAppOffline } from '../device/shell'
+import { prepareSound } from '../device/audio'
+import { serverAddress } from '../device/serverAddress'
+import { keepAppOffline, restartApp, watchOtherTabs } from '../device/shell'
 import { startTranslations } from '../i18n'
 import { fonts } from '../theme'
 
 const RESEND_EVERY_MS = 15_000
+const TRIM_AFTER_MS = 10_000
 
 function loadFonts () {
   const loading = loadAsync({
@@ -27,7 +33,7 @@ const sendQueue = () => writeQueue.flush().then(releaseDepartedUsers)
 // Offline these fail, and the kept answers serve.
 function catchUp () {
   const user = currentUser.get()
-  return Promise.allSettled([sendQueue(), checkDeployment(), user && checkEntitlement(user.id)])
+  return Promise.allSettled([sendQueue(), checkDeployment(), user && checkEntitlement(user.id), user && finishKeepingBooks(user.id)])
 }
 
 function startSyncing () {
@@ -42,7 +48,21 @@ function startSyncing () {
   catchUp()
 }
 
-const STEPS = [loadFonts, restoreStores, startTranslations, writeQueue.load, startSyncing, keepAppOffline]
+// A browser's tabs share one queue and one user. A tab left behind must not go on showing the last child.
+const followOtherTabs = () => watchOtherTabs((key, readValue) => {
+  if (key.startsWith(QUEUE_PREFIX)) writeQueue.load()
+  if (key === currentUser.key && readValue()?.id !== currentUser.get()?.id) restartApp()
+})
+
+function requireServerAddress () {
+  if (!serverAddress()) throw new Error('This build has no server address: set EXPO_PUBLIC_SERVER_URL. 此版本未设置服务器地址。')
+}
+
+function tidyLater () {
+  setTimeout(() => trimCopies().catch(console.warn), TRIM_AFTER_MS)
+}
+
+const STEPS = [requireServerAddress, loadFonts, restoreStores, startTranslations, writeQueue.load, followOtherTabs, startSyncing, prepareSound, keepAppOffline, tidyLater]
 
 /** What happens behind the splash screen, in order. No step waits for the network. */
 export async function startApp () {

@@ -26,7 +26,7 @@ export function FinishedSheet ({ book, onClose }) {
     <Sheet title={t('reader.finishedTitle')} onClose={onClose} footer={buttons}>
       <Column center>
         <Cover book={book} width={130} />
-        <Text center>{t('reader.finishedText', { words: formatCount(book.wordCount) })}</Text>
+        {book.wordCount > 0 && <Text center>{t('reader.finishedText', { words: formatCount(book.wordCount) })}</Text>}
       </Column>
       <Confetti />
     </Sheet>

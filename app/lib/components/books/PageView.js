@@ -1,20 +1,33 @@
 import { isSamePlace } from '@reading/rules/recordings'
 import { tokenize } from '@reading/rules/words'
 import { memo } from 'react'
-import { StyleSheet, Text, View } from 'react-native'
+import { Platform, StyleSheet, Text, View } from 'react-native'
 import { bookFilePath } from '../../data/media'
 import { colors, fonts, radius } from '../../theme'
 import { Picture } from '../Picture'
 
 const MAX_PICTURE_HEIGHT = 420
 
-function Words ({ text, blockIndex, onWordPress, marked, misread }) {
-  if (!onWordPress && !misread) return text
+/** The part of a block's `text` between `start` and `end`. */
+function Words ({ text, start = 0, end, blockIndex, onWordPress, marked, misread }) {
+  const part = text.slice(start, end)
+  if (!onWordPress && !misread) return part
   const styleAt = offset => [misread?.some(place => isSamePlace(place, { blockIndex, offset })) && styles.misread, marked === offset && styles.marked]
-  return tokenize(text).map(({ text: word, isWord, offset }) => isWord
+  return tokenize(part).map(token => ({ ...token, offset: start + token.offset })).map(({ text: word, isWord, offset }) => isWord
     ? <Text key={offset} suppressHighlighting style={styleAt(offset)} onPress={onWordPress && (() => onWordPress({ word, offset, blockIndex, text }))}>{word}</Text>
     : word)
 }
+
+// A line too long for the screen must not read as two. Lines stand apart, and a browser also indents the overflow.
+const Verse = ({ text, fontSize, ...words }) => (
+  <View style={[styles.verse, { gap: fontSize * 0.4 }]}>
+    {[...text.matchAll(/.+/g)].map(line => (
+      <Text key={line.index} lang='en' style={[styles.text, styles.line, { fontSize, lineHeight: Math.round(fontSize * 1.3) }]}>
+        <Words text={text} start={line.index} end={line.index + line[0].length} {...words} />
+      </Text>
+    ))}
+  </View>
+)
 
 const Block = memo(function Block ({ bookId, block, fontSize, ...words }) {
   if (block.kind === 'picture') {
@@ -22,6 +35,7 @@ const Block = memo(function Block ({ bookId, block, fontSize, ...words }) {
     const size = { aspectRatio, maxWidth: Math.min(block.width * 1.5, MAX_PICTURE_HEIGHT * aspectRatio) }
     return <Picture path={bookFilePath(bookId, block.file)} alt={block.alt} style={[styles.picture, size]} />
   }
+  if (block.kind === 'verse') return <Verse text={block.text} fontSize={fontSize} {...words} />
   const size = block.kind === 'heading' ? fontSize * 1.2 : fontSize
   return (
     <Text lang='en' style={[styles.text, styles[block.kind], { fontSize: size, lineHeight: Math.round(size * 1.6) }]}>
@@ -51,6 +65,7 @@ const styles = StyleSheet.create({
   text: { fontFamily: fonts.reading, color: colors.ink, userSelect: 'none' },
   heading: { textAlign: 'center', color: colors.accentInk },
   verse: { paddingLeft: 14, borderLeftWidth: 3, borderLeftColor: colors.accentSoft },
+  line: Platform.select({ web: { paddingLeft: '1.2em', textIndent: '-1.2em' }, default: {} }),
   marked: { backgroundColor: colors.accent, color: colors.navy, borderRadius: 4 },
   misread: { backgroundColor: colors.badSoft, color: colors.badInk, textDecorationLine: 'underline', borderRadius: 4 },
   // Line drawings with a clear ground would vanish on a dark card.

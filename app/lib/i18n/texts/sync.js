@@ -3,6 +3,8 @@ export const sync = {
   offline: { en: 'You are offline. Your work is saved and will be sent later.', zh: '当前离线。你的记录已保存，联网后会自动发送。' },
   offlineSignedOut: { en: 'You are offline. Signing in needs the network.', zh: '当前离线，登录需要联网。' },
   refused: { en: ['{{count}} item was not sent.', '{{count}} items were not sent.'], zh: '有 {{count}} 条记录未能发送。' },
+  storageFull: { en: 'This device could not save, and may be full. Stay online so that your work is sent, and free some space.', zh: '这台设备保存失败，可能是存储空间已满。请保持联网，让记录及时发送，并清理一些空间。' },
+  fileGone: { en: 'Its file is no longer on this device. Please make it again.', zh: '这台设备上已经找不到它的文件，请重新录制。' },
   see: { en: 'See', zh: '查看' },
   waiting: { en: 'Waiting for the network', zh: '等待联网' },
   sendNow: { en: 'Send now', zh: '立即发送' },

@@ -7,7 +7,7 @@ import { PageView } from '../../components/books/PageView'
 import { IconButton } from '../../components/Button'
 import { Card } from '../../components/layout'
 import { Spinner } from '../../components/Loaded'
-import { Notice } from '../../components/Notice'
+import { ErrorNotice, Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { findEnglishVoice } from '../../device/speech'
 import { space } from '../../theme'
@@ -23,7 +23,7 @@ function useLacksVoice (isNeeded) {
 }
 
 /** The player, under the page that is being read. */
-export function Listener ({ book, position, pages, pageAt }) {
+export function Listener ({ book, position, pages, pageAt, textError, reloadText }) {
   const { t } = useTranslation()
   const [panel, setPanel] = useState()
   const listening = useListening({ book, pages, position, onFinished: () => setPanel('finished') })
@@ -44,7 +44,8 @@ export function Listener ({ book, position, pages, pageAt }) {
     <Screen scroll={false} hideSync title={book.title} progress={{ done: pageIndex + 1, total: book.pageCount }} actions={actions} footer={footer}>
       <Card style={styles.leaf}>
         <ScrollView key={pageIndex} tabIndex={0} contentContainerStyle={styles.page}>
-          {page ? <PageView bookId={book.id} page={page} /> : <Spinner />}
+          {page && <PageView bookId={book.id} page={page} />}
+          {!page && (textError ? <ErrorNotice error={textError} onRetry={reloadText} /> : <Spinner />)}
         </ScrollView>
       </Card>
       {panel === 'contents' && <ContentsSheet chapters={book.chapters} pageIndex={pageIndex} onPick={index => listening.seek(listening.timeline.startOf(index))} onClose={closePanel} />}

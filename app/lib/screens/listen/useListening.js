@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { saveProgress } from '../../data/progress'
+import { useUser } from '../../data/session'
 import { useReadingTime } from '../../data/useReadingTime'
 import { useNarrator } from '../../narration/useNarrator'
 
@@ -16,6 +17,7 @@ function resumePoint (timeline, { pageIndex, audioPositionSec }, lastPageIndex) 
 /** The state of the Listen screen, saved as it goes. Only hearing the end writes the last page. */
 export function useListening ({ book, pages, position, onFinished }) {
   const lastPageIndex = book.pageCount - 1
+  const [userId] = useState(useUser()?.id)
   const noteReading = useReadingTime(book)
   const [movedTo, setMovedTo] = useState()
   const [rate, setRate] = useState(1)
@@ -36,7 +38,7 @@ export function useListening ({ book, pages, position, onFinished }) {
     onEnd () {
       setMovedTo(timeline.durationSec)
       savedSec.current = timeline.durationSec
-      saveProgress(book, { pageIndex: lastPageIndex, audioPositionSec: Math.ceil(timeline.durationSec) })
+      saveProgress(userId, book, { pageIndex: lastPageIndex, audioPositionSec: Math.ceil(timeline.durationSec) })
       onFinished()
     }
   })
@@ -48,7 +50,7 @@ export function useListening ({ book, pages, position, onFinished }) {
     // Whole seconds are stored, and rounding down must not fall back into the page before.
     const pageIndex = timeline.pageAt(at)
     const audioPositionSec = Math.max(Math.floor(at), Math.ceil(timeline.startOf(pageIndex)))
-    saveProgress(book, pageIndex === lastPageIndex ? { audioPositionSec } : { pageIndex, audioPositionSec })
+    saveProgress(userId, book, pageIndex === lastPageIndex ? { audioPositionSec } : { pageIndex, audioPositionSec })
   }
 
   const saveOnLeaving = useEffectEvent(() => save(movedTo))
@@ -56,6 +58,7 @@ export function useListening ({ book, pages, position, onFinished }) {
 
   function play (from) {
     setTrouble()
+    if (!narrator.isPlaying) noteReading({ afterBreak: true })
     narrator.play(from)
   }
 

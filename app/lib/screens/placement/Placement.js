@@ -54,6 +54,7 @@ export function Placement ({ onDone }) {
     )
   }
 
+  const back = () => next.isBusy || (step.answers.length ? next.run(step.answers.slice(0, -1)) : setStep({}))
   const send = answer => next.isBusy || next.run([...step.answers, { itemId: step.item.id, answer }])
   const buttons = (
     <>
@@ -65,7 +66,7 @@ export function Placement ({ onDone }) {
     </>
   )
   return (
-    <Screen key={step.item.id} title={t('placement.title')} progress={{ done: step.answers.length + 1, total: step.total }} onBack={() => setStep({})} footer={buttons}>
+    <Screen key={step.item.id} title={t('placement.title')} progress={{ done: step.answers.length + 1, total: step.total }} onBack={back} footer={buttons}>
       <Card><Text variant='reading' lang='en'>{step.item.passage}</Text></Card>
       <ChoiceQuestion question={step.item} answer={step.chosen} onAnswer={chosen => setStep({ ...step, chosen })} />
     </Screen>

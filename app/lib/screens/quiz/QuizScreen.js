@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { Screen } from '../../components/Screen'
+import { useGuardedCopy } from '../../data/entitlement'
 import { useKeptValue } from '../../data/useKeptValue'
 import { useServerData } from '../../data/useServerData'
 import { QuizQuestions } from './QuizQuestions'
@@ -10,12 +11,13 @@ export function QuizScreen ({ route }) {
   const { t } = useTranslation()
   const { bookId } = route.params
   const book = useServerData(`/books/${bookId}`)
-  const quiz = useServerData(`/books/${bookId}/quiz`)
+  const quiz = useGuardedCopy(useServerData(`/books/${bookId}/quiz`), book.data)
   const [kept, keep] = useKeptValue(`sitting/${bookId}`)
 
-  const waitingFor = [book, quiz, { isLoading: kept === undefined, data: kept }].find(source => source.data === undefined)
+  // Answers that were handed in get their result even if the quiz has since been locked or withdrawn.
+  if (book.data && kept?.attemptId) return <QuizResult book={book.data} sitting={kept} onSeen={() => keep(null)} />
+  const waitingFor = [book, { isLoading: kept === undefined, data: kept }, quiz].find(source => source.data === undefined)
   if (waitingFor) return <Screen title={t('quiz.title')} source={waitingFor} />
-  if (kept?.attemptId) return <QuizResult book={book.data} sitting={kept} onSeen={() => keep(null)} />
   const sitting = kept?.quiz.id === quiz.data.id ? kept : { quiz: quiz.data, answers: [], index: 0 }
   return <QuizQuestions book={book.data} sitting={sitting} onChange={keep} />
 }

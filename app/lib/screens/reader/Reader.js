@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { chapterAt } from '@reading/rules/pages'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { ContentsSheet } from '../../components/books/ContentsSheet'
 import { FinishedSheet } from '../../components/books/FinishedSheet'
 import { HearPageButton } from '../../components/books/HearPageButton'
@@ -11,23 +12,28 @@ import { Spinner } from '../../components/Loaded'
 import { ErrorNotice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { saveProgress } from '../../data/progress'
+import { useUser } from '../../data/session'
 import { useReadingTime } from '../../data/useReadingTime'
 import { useKeys } from '../../device/keys'
+import { TOUCH } from '../../theme'
 import { FontSizeBar, useFontSize } from './FontSizeBar'
 import { Leaf } from './Leaf'
 import { WordSheet } from './WordSheet'
 
-const BUTTON_SIZE = 52
+const NARROWEST_ROOMY_WIDTH = 360
 
 /** An open book. Every turn is saved, and opening it saves nothing. */
 export function Reader ({ book, position, pageAt, textError, reloadText }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const userId = useUser()?.id
   const [pageIndex, setPageIndex] = useState(position.pageIndex)
   const [panel, setPanel] = useState()
   const [tapped, setTapped] = useState()
   const fontSize = useFontSize(book)
   const noteReading = useReadingTime(book)
+  const isRoomy = useWindowDimensions().width >= NARROWEST_ROOMY_WIDTH
+  const buttonSize = isRoomy ? 52 : TOUCH
   const page = pageAt(pageIndex)
   const isLast = pageIndex === book.pageCount - 1
   const closePanel = () => setPanel()
@@ -36,7 +42,7 @@ export function Reader ({ book, position, pageAt, textError, reloadText }) {
     if (index < 0) return
     setPageIndex(index)
     noteReading()
-    saveProgress(book, { pageIndex: index })
+    saveProgress(userId, book, { pageIndex: index })
   }
 
   function finish () {
@@ -63,10 +69,10 @@ export function Reader ({ book, position, pageAt, textError, reloadText }) {
     <>
       {panel === 'font' && <FontSizeBar fontSize={fontSize} />}
       <Row>
-        <IconButton kind='plain' size={BUTTON_SIZE} icon='arrow-left' label={t('reader.previous')} disabled={pageIndex === 0} onPress={back} />
-        <HearPageButton book={book} page={page} pageIndex={pageIndex} size={BUTTON_SIZE} />
-        <IconButton kind='plain' size={BUTTON_SIZE} icon='microphone' label={t('readAloud.title')} disabled={!page?.wordCount} onPress={() => navigation.navigate('ReadAloud', { bookId: book.id, pageIndex })} />
-        <Button grow icon={isLast ? 'flag-checkered' : 'arrow-right'} title={t(isLast ? 'reader.finish' : 'reader.next')} disabled={!page} onPress={forward} />
+        <IconButton kind='plain' size={buttonSize} icon='arrow-left' label={t('reader.previous')} disabled={pageIndex === 0} onPress={back} />
+        <HearPageButton book={book} page={page} pageIndex={pageIndex} size={buttonSize} />
+        <IconButton kind='plain' size={buttonSize} icon='microphone' label={t('readAloud.title')} disabled={!page?.wordCount} onPress={() => navigation.navigate('ReadAloud', { bookId: book.id, pageIndex })} />
+        <Button grow icon={isRoomy && (isLast ? 'flag-checkered' : 'arrow-right')} title={t(isLast ? 'reader.finish' : 'reader.next')} disabled={!page} onPress={forward} />
       </Row>
     </>
   )
