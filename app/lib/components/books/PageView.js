@@ -20,7 +20,7 @@ function Words ({ text, start = 0, end, blockIndex, onWordPress, marked, misread
 
 // A line too long for the screen must not read as two. Lines stand apart, and a browser also indents the overflow.
 const Verse = ({ text, fontSize, ...words }) => (
-  <View style={[styles.verse, { gap: fontSize * 0.4 }]}>
+  <View style={[styles.verse, { gap: fontSize * 0.4, marginBottom: fontSize * 0.4 }]}>
     {[...text.matchAll(/.+/g)].map(line => (
       <Text key={line.index} lang='en' style={[styles.text, styles.line, { fontSize, lineHeight: Math.round(fontSize * 1.3) }]}>
         <Words text={text} start={line.index} end={line.index + line[0].length} {...words} />
