@@ -35,7 +35,7 @@ test('the operator grants and revokes, for a user and for a school', async t => 
     admin('grant', '--user', pupil.user.address, '--pack', 'animals'),
     assert.rejects(admin('grant', '--user', 'nobody'), { code: 1, stderr: 'No account is nobody.\n' })
   ])
-  assert.deepEqual((await pupil.get('/entitlement')).body, { memberActive: true, memberUntil: '2999-07-31T16:00:00.000Z', packs: ['animals'] })
+  assert.deepEqual((await pupil.get('/entitlement')).body, { userId: pupil.user.id, memberActive: true, memberUntil: '2999-07-31T16:00:00.000Z', packs: ['animals'] })
   await admin('revoke', '--school', '阳光小学')
   const { memberActive, packs } = (await pupil.get('/entitlement')).body
   assert.deepEqual([memberActive, packs], [false, ['animals']])

@@ -15,6 +15,7 @@ export function installFaults (app) {
     if (!fault) return
     fault.times--
     if (fault.delayMs) await setTimeout(fault.delayMs)
+    await fault.heldUntil
     if (fault.status) throw errorFor(fault.status)
     if (fault.loseReply) lostReplies.add(request)
   })
@@ -25,7 +26,7 @@ export function installFaults (app) {
   return {
     /**
      * `match` is tried on "METHOD /url". With `loseReply` the request is carried out and then answered with 502.
-     * @param {{ match?: RegExp, times?: number, delayMs?: number, status?: number, loseReply?: boolean }} fault
+     * @param {{ match?: RegExp, times?: number, delayMs?: number, heldUntil?: Promise, status?: number, loseReply?: boolean }} fault
      */
     add (fault) { faults.push({ match: /./, times: Infinity, ...fault }) },
     clear () { faults = [] }

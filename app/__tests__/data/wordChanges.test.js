@@ -18,7 +18,7 @@ const write = fc.oneof(
   fc.record({ wordBookId, word, method: remove })
 )
 
-const unordered = books => books.map(book => ({ ...book, entries: [...book.entries].sort((a, b) => a.word.localeCompare(b.word)) }))
+const unordered = books => books.map(({ userId, ...book }) => ({ ...book, entries: [...book.entries].sort((a, b) => a.word.localeCompare(b.word)) }))
 
 test('queued changes show as the server will have them, even if applied twice', () => fc.assert(
   fc.asyncProperty(fc.array(write, { minLength: 6, maxLength: 12 }), async writes => {

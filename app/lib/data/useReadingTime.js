@@ -11,17 +11,18 @@ const SEND_AFTER_MS = 60 * 1000
 /**
  * Measures time spent with a book and sends it as reading sessions. Call the result at each sign of reading:
  * time counts from one sign to the next, so a book left open adds little and opening one adds nothing.
- * With `afterBreak`, the time since the last sign was not spent reading.
+ * With `afterBreak`, the time since the last sign was not spent reading. `wordsRead` is those of a page just finished.
  */
 export function useReadingTime (book) {
   const [userId] = useState(useUser()?.id)
-  const span = useRef({ lastSignAt: 0, spentMs: 0 })
+  const span = useRef({ lastSignAt: 0, spentMs: 0, wordsRead: 0 })
 
   const send = useCallback(() => {
     const seconds = Math.round(span.current.spentMs / 1000)
-    span.current.spentMs = 0
+    const { wordsRead } = span.current
+    Object.assign(span.current, { spentMs: 0, wordsRead: 0 })
     if (!seconds) return
-    const body = { id: newId(), bookId: book.id, seconds, startedAt: new Date(now() - seconds * 1000).toISOString() }
+    const body = { id: newId(), bookId: book.id, seconds, wordsRead, startedAt: new Date(now() - seconds * 1000).toISOString() }
     queueWrite({ userId, method: 'POST', path: '/sessions', body, label: { key: 'sync.minutes', name: book.title } })
   }, [userId, book.id, book.title])
 
@@ -38,7 +39,8 @@ export function useReadingTime (book) {
     }
   }, [])
 
-  return useCallback(({ afterBreak } = {}) => {
+  return useCallback(({ afterBreak, wordsRead = 0 } = {}) => {
+    span.current.wordsRead += wordsRead
     if (!afterBreak) span.current.spentMs += Math.min(Math.max(0, Date.now() - span.current.lastSignAt), LONGEST_GAP_MS)
     span.current.lastSignAt = Date.now()
     if (span.current.spentMs >= SEND_AFTER_MS) send()

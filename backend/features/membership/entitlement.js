@@ -14,7 +14,7 @@ export function entitlementFrom (grants, at) {
 }
 
 /** What a user holds, in their own name or through a school. */
-export const entitlementOf = async (context, userId, at = context.clock.now()) => entitlementFrom(await selectGrants(context, { userId }), at)
+export const entitlementOf = async (context, userId, at = context.clock.now()) => ({ userId, ...entitlementFrom(await selectGrants(context, { userId }), at) })
 
 /**
  * Refuses a book or resource, `{ memberOnly, pack }`, that is locked for the user. For queued work,

@@ -27,7 +27,7 @@ test('a locked book shows its cover and can be wanted; the rest opens only to a 
 
   await addGrant(context, { userId: pupil.user.id, until })
   for (const { status } of await tryEverything()) assert.equal(status, 200)
-  assert.deepEqual((await pupil.get('/entitlement')).body, { memberActive: true, memberUntil: until, packs: [] })
+  assert.deepEqual((await pupil.get('/entitlement')).body, { userId: pupil.user.id, memberActive: true, memberUntil: until, packs: [] })
 })
 
 test('a pack opens its own books until it is revoked', async t => {

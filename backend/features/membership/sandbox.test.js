@@ -11,7 +11,7 @@ test('a sandbox membership runs on from the last, and a repeated receipt counts 
   const receipt = { 'idempotency-key': randomUUID() }
   await buy(pupil, 'month', receipt)
   await buy(pupil, 'month', receipt)
-  assert.deepEqual((await pupil.get('/entitlement')).body, { memberActive: true, memberUntil: '2027-01-31T00:00:00.000Z', packs: [] })
+  assert.deepEqual((await pupil.get('/entitlement')).body, { userId: pupil.user.id, memberActive: true, memberUntil: '2027-01-31T00:00:00.000Z', packs: [] })
   assert.equal((await buy(pupil, 'year')).body.memberUntil, '2028-01-31T00:00:00.000Z')
   assert.equal((await buy(pupil, 'century')).body.code, 'noSuchPlan')
 })

@@ -2,11 +2,11 @@ import { ClientId, Id, Time } from '@reading/rules/fields'
 import { z } from 'zod'
 import { actedAt } from '../../infrastructure/clock.js'
 import { signedIn } from '../../infrastructure/http/permissions.js'
-import { Empty, listOf, pageOf, PageQuery } from '../../infrastructure/http/schemas.js'
+import { listOf, pageOf, PageQuery } from '../../infrastructure/http/schemas.js'
 import { canSeeBook } from '../books/permissions.js'
 import { recordSession } from './activity.js'
 import { commentsWhere } from './comments.js'
-import { Comment, Stats, StatsQuery } from './schemas.js'
+import { Comment, ReadingSession, Stats, StatsQuery } from './schemas.js'
 import { statsOf } from './stats.js'
 import { teacherRoutes } from './teacherRoutes.js'
 
@@ -31,7 +31,7 @@ export const routes = [{
   url: '/sessions',
   summary: 'Record time spent reading or listening',
   permission: canSeeBook('body.bookId'),
-  body: z.object({ id: ClientId, bookId: Id, seconds: z.number().min(0).max(1e9), startedAt: Time }),
-  response: Empty,
+  body: z.object({ id: ClientId, bookId: Id, seconds: z.number().min(0).max(1e9), wordsRead: z.int32().min(0).optional(), startedAt: Time }),
+  response: ReadingSession,
   handler: (context, { user, body }) => recordSession(context, { ...body, userId: user.id, startedAt: actedAt(context, body.startedAt) })
 }, ...teacherRoutes]

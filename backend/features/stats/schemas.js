@@ -47,6 +47,8 @@ export const FinishedBook = z.object({
   finishedAt: StoredTime
 })
 
+export const ReadingSession = z.object({ id: Id, userId: Id, bookId: Id, wordsRead: z.int(), minutes: z.int(), date: z.iso.date() })
+
 export const Comment = z.object({ id: Id, body: z.string(), authorName: z.string().nullable(), createdAt: StoredTime })
 
 export const Reports = z.object({

@@ -22,7 +22,7 @@ test("words count once, in the week of finishing in the deployment's zone, and s
   await pupil.put(`/shelf/${sunday.id}`, { pageIndex: 9, updatedAt: '2027-01-10T15:59:00Z' })
   await pupil.put(`/shelf/${monday.id}`, { pageIndex: 9, updatedAt: '2027-01-10T16:30:00Z' })
   await takeQuiz(pupil, sunday, { finishedAt: '2027-01-11T09:00:00Z' })
-  const session = { id: randomUUID(), bookId: monday.id, seconds: 300, startedAt: '2027-01-10T16:25:00Z' }
+  const session = { id: randomUUID(), bookId: monday.id, seconds: 300, wordsRead: 80, startedAt: '2027-01-10T16:25:00Z' }
   for (const repeat of [session, session]) await pupil.post('/sessions', repeat)
 
   const { abilityHistory, ...figures } = await statsOf(pupil)

@@ -14,7 +14,8 @@ const Stamp = z.object({ updatedAt: Time.optional() })
 
 const WordBook = z.object({
   id: z.string(),
-  name: z.string().nullable(),
+  userId: z.string(),
+  name: z.string().nullable().describe('Null for the first word book until it is renamed'),
   isDefault: z.boolean(),
   entries: z.array(z.object({ word: z.string(), definition: z.string(), phonetic: z.string().nullable(), known: z.boolean() }))
 })

@@ -18,7 +18,7 @@ export async function assertWordBookExists ({ db }, userId, id) {
 
 /** All of a user's word books with their words, the default first and the rest as they were made. */
 export async function listWordBooks ({ db }, userId) {
-  const books = new Map([[DEFAULT_ID, { id: DEFAULT_ID, name: null, isDefault: true, entries: [] }]])
+  const books = new Map([[DEFAULT_ID, { id: DEFAULT_ID, userId, name: null, isDefault: true, entries: [] }]])
   for (const book of await liveBooks(db, userId).orderBy('createdAt').orderBy('id').execute()) {
     books.set(book.id, { ...book, isDefault: book.id === DEFAULT_ID, entries: [] })
   }

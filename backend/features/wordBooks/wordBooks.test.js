@@ -20,6 +20,7 @@ test('words sync one by one: both devices’ words stay, and an older write undo
   await pupil.put(url('owl'), { definition: '猫头鹰', updatedAt: minute(4) })
   assert.deepEqual(await booksOf(pupil), [{
     id: 'default',
+    userId: pupil.user.id,
     name: null,
     isDefault: true,
     entries: [{ word: 'fox', definition: '狐狸', phonetic: 'fɒks', known: false }, { word: "don't", definition: '不要', phonetic: null, known: true }]

@@ -38,20 +38,20 @@ export function Reader ({ book, position, pageAt, textError, reloadText }) {
   const isLast = pageIndex === book.pageCount - 1
   const closePanel = () => setPanel()
 
-  function turnTo (index) {
+  function turnTo (index, wordsRead) {
     if (index < 0) return
     setPageIndex(index)
-    noteReading()
+    noteReading({ wordsRead })
     saveProgress(userId, book, { pageIndex: index })
   }
 
   function finish () {
-    turnTo(pageIndex)
+    turnTo(pageIndex, page.wordCount)
     setPanel('finished')
   }
 
   const back = () => turnTo(pageIndex - 1)
-  const forward = () => page && (isLast ? finish() : turnTo(pageIndex + 1))
+  const forward = () => page && (isLast ? finish() : turnTo(pageIndex + 1, page.wordCount))
   useKeys({ ArrowLeft: back, ArrowRight: forward })
 
   const tapWord = useCallback(word => {

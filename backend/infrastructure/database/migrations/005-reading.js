@@ -23,6 +23,7 @@ export async function up (db) {
     .addColumn('id', 'text', required)
     .addColumn('bookId', 'text', belongsTo('books'))
     .addColumn('seconds', 'integer', required)
+    .addColumn('wordsRead', 'integer', required)
     .addColumn('startedAt', 'timestamptz', required)
     .addPrimaryKeyConstraint('reading_sessions_key', ['userId', 'id'])
     .execute()
