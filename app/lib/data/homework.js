@@ -36,9 +36,10 @@ async function keepHomework (userId, items) {
 /** The homework that belongs on Home. Each fresh answer also makes it ready to be done offline. */
 export function useCurrentHomework () {
   const userId = useUser()?.id
-  const { data, isFresh } = useServerData('/me/homework/current')
+  const source = useServerData('/me/homework/current')
+  const { data, isFresh } = source
   useEffect(() => { if (isFresh) keepHomework(userId, data.items).catch(console.warn) }, [userId, isFresh, data])
-  return data?.items
+  return { ...source, data: data?.items }
 }
 
 /** A Homework's Submission, with the work that is still in this device's queue counted in. */

@@ -40,7 +40,9 @@ export function removeWord (wordBookId, word) {
 export function useWordBooks () {
   const source = useServerData(PATH)
   const writes = useUnsentWrites()
-  const saved = source.data?.items ?? (source.error?.isPassing && !source.isLoading ? FIRST_WORD_BOOKS : undefined)
+  // Words added on a device that has never seen the list can still be studied. Without any, it would look empty.
+  const hasOnlyQueue = source.error?.isPassing && !source.isLoading && writes.some(isWaitingWordWrite)
+  const saved = source.data?.items ?? (hasOnlyQueue ? FIRST_WORD_BOOKS : undefined)
   const data = useMemo(() => saved && writes.filter(isWaitingWordWrite).reduce(applyWordWrite, saved), [saved, writes])
   return { ...source, data }
 }

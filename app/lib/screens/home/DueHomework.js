@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { HomeworkCard } from '../../components/homework/HomeworkCard'
 import { Grid, Section } from '../../components/layout'
+import { ErrorNotice } from '../../components/Notice'
 import { useCurrentHomework } from '../../data/homework'
 
 const MOST_SHOWN = 3
@@ -14,7 +15,10 @@ const rankOf = ({ submission, hasNewFeedback }) => hasNewFeedback || (isOwed(sub
 export function DueHomework () {
   const { t } = useTranslation()
   const [showsAll, setShowsAll] = useState(false)
-  const items = [...useCurrentHomework() ?? []].sort((a, b) => rankOf(a) - rankOf(b))
+  const { data, error, isLoading, reload } = useCurrentHomework()
+  // Saying nothing would read as "no homework".
+  if (!data && error && !isLoading) return <Section title={t('homework.mine')}><ErrorNotice error={error} onRetry={reload} /></Section>
+  const items = [...data ?? []].sort((a, b) => rankOf(a) - rankOf(b))
   if (!items.length) return null
   const more = !showsAll && items.length > MOST_SHOWN && <Button small kind='quiet' title={t('homework.showAll', { total: items.length })} onPress={() => setShowsAll(true)} />
   return (
