@@ -51,7 +51,7 @@ browserTest('a slide of every kind is added and filled in, and the preview follo
   assert.deepEqual(slides.flatMap(slideProblems), [])
   assert.deepEqual(slides[7].sentences, [{ before: 'The ', answer: 'fox', after: ' waits.' }])
 
-  await device.press('5. Which one?')
+  await device.press(/^5\. Which one\?/)
   await device.press('Move Options 2 up')
   await untilSaved(slides => [slides[4].options, slides[4].correctIndex], [['Green', 'Red', 'Blue'], 0])
   await device.press('Remove Options 1')

@@ -107,7 +107,7 @@ browserTest('a roster becomes printed cards on which names stay text, and a card
   await withCameraOn(card, site, {}, async tablet => {
     const fetched = []
     tablet.context.on('request', request => fetched.push(request.url()))
-    await tablet.press('I have a card')
+    await tablet.press(/^I have a card/)
     assert.ok(!fetched.some(url => /qrReader|\.wasm/.test(url)))
     await tablet.press('Scan my card')
     await tablet.page.getByRole('heading', { name: /李䶮/ }).waitFor()
@@ -157,7 +157,7 @@ browserTest('two children share a tablet, and the first one’s offline work is 
 
 browserTest('the scanner says when the camera is refused or the page is not on HTTPS', async site => {
   const tablet = await site.open({ permissions: [] })
-  await tablet.press('I have a card')
+  await tablet.press(/^I have a card/)
   await tablet.press('Scan my card')
   await tablet.page.getByText('The camera is not allowed.').waitFor()
   await tablet.page.evaluate(() => Object.defineProperty(window, 'isSecureContext', { value: false }))

@@ -29,7 +29,7 @@ export async function signUpPupil (device, address) {
   await device.press('Send code')
   await device.field('Code').fill('123456')
   await device.press('Sign in')
-  await device.press('Student')
+  await device.press(/^Student/)
   await device.field('Your name').fill('Mia')
   await device.role('radio', 'Grade 5').click()
   await device.page.getByRole('checkbox').click()

@@ -12,7 +12,7 @@ test('a new pupil signs in, reads a recommended book, takes its quiz and sees ab
   fireEvent.changeText(await screen.findByLabelText('Phone number or e-mail'), address)
   fireEvent.changeText(screen.getByLabelText('Code'), '123456')
   await press('Sign in')
-  await press('Student')
+  await press(/Student/)
   fireEvent.changeText(await screen.findByLabelText('Your name'), 'Mia')
   await press('Grade 5', 'radio')
   await press(/parent or guardian/, 'checkbox')

@@ -17,7 +17,7 @@ export const Emblem = ({ icon, tone = 'accent', size = 44 }) => (
  * @param {{ title: string, onPress: function }} [props.action]
  */
 export const EmptyState = ({ icon = 'book-open', tone, title, text, action }) => (
-  <Column center style={styles.state}>
+  <Column center testID='empty-state' style={styles.state}>
     <Emblem icon={icon} tone={tone} size={88} />
     {title && <Text variant='heading' center>{title}</Text>}
     {text && <Text tone='plain' center style={styles.text}>{text}</Text>}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { formatLevel } from '../../i18n/format'
 import { colors, useIsWide } from '../../theme'
 import { Icon } from '../Icon'
@@ -16,12 +16,14 @@ function BookTile ({ book, onPress }) {
   return (
     <Tap label={facts.filter(Boolean).join(', ')} testID='book' onPress={() => onPress(book)} style={styles.tile}>
       <Cover book={book} />
-      <Row gap='xs'>
-        <LevelTag level={book.level} />
-        {book.hasQuiz && <Icon name='star' size={11} color={colors.softInk} />}
-        {book.hasAudio && <Icon name='headphones' size={11} color={colors.softInk} />}
-      </Row>
-      <Text numberOfLines={2} style={styles.title}>{book.title}</Text>
+      <View style={styles.caption}>
+        <Text numberOfLines={2} style={styles.title}>{book.title}</Text>
+        <Row gap='xs'>
+          <LevelTag level={book.level} />
+          {book.hasQuiz && <Icon name='star' size={11} color={colors.softInk} />}
+          {book.hasAudio && <Icon name='headphones' size={11} color={colors.softInk} />}
+        </Row>
+      </View>
     </Tap>
   )
 }
@@ -39,5 +41,7 @@ export function BookGrid ({ books, onPick }) {
 
 const styles = StyleSheet.create({
   tile: { gap: 6, paddingBottom: 6 },
+  // The title is read first, as in the tile's name, and drawn last so that a row's levels line up.
+  caption: { flexDirection: 'column-reverse', gap: 6 },
   title: { fontSize: 14, lineHeight: 18, fontWeight: '700' }
 })

@@ -18,13 +18,14 @@ const ROW_HEIGHT = 60
 function SlideRow ({ slide, number, isChosen, isIncomplete, onPress }) {
   const { t } = useTranslation()
   const label = slideLabel(slide, t)
+  const kind = t(`slides.kinds.${slide.kind}`)
   return (
-    <Tap aria-current={isChosen} label={`${number}. ${label}${isIncomplete ? ` (${t('courseware.incomplete')})` : ''}`} style={[styles.row, isChosen && styles.chosen]} onPress={onPress}>
+    <Tap aria-current={isChosen} label={`${number}. ${label}, ${kind}${isIncomplete ? ` (${t('courseware.incomplete')})` : ''}`} style={[styles.row, isChosen && styles.chosen]} onPress={onPress}>
       <Text variant='small' style={styles.number}>{number}</Text>
       <KindEmblem kind={slide.kind} size={34} />
       <View style={styles.grow}>
         <Text numberOfLines={1} style={styles.label}>{label}</Text>
-        <Text variant='small' numberOfLines={1} style={styles.kind}>{t(`slides.kinds.${slide.kind}`)}</Text>
+        <Text variant='small' numberOfLines={1} style={styles.kind}>{kind}</Text>
       </View>
       {isIncomplete && <Icon name='exclamation-circle' size={15} color={colors.accentInk} />}
     </Tap>

@@ -8,6 +8,7 @@ import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
 import { useKeys } from '../../device/keys'
 import { formatDuration } from '../../i18n/format'
+import { TOUCH } from '../../theme'
 
 const SKIP_SEC = 15
 const RATES = [0.75, 1, 1.25, 1.5]
@@ -38,7 +39,7 @@ export function PlayerControls ({ listening: { timeline, seconds, rate, isPlayin
           <IconButton kind='main' size={64} icon={isPlaying ? 'pause' : 'play'} label={t(isPlaying ? 'listen.pause' : 'listen.play')} onPress={toggle} />
           <Skip icon='redo-alt' label={t('listen.forward', { seconds: SKIP_SEC })} onPress={forward} />
         </Row>
-        <Text variant='small' center style={styles.side}>{t(`listen.voices.${voice}`)}</Text>
+        <Text variant='small' center style={[styles.side, styles.voice]}>{t(`listen.voices.${voice}`)}</Text>
       </Row>
     </Column>
   )
@@ -46,6 +47,7 @@ export function PlayerControls ({ listening: { timeline, seconds, rate, isPlayin
 
 const styles = StyleSheet.create({
   time: { fontVariant: ['tabular-nums'] },
-  skip: { width: 48, height: 52, alignItems: 'center', justifyContent: 'center' },
-  side: { width: 72 }
+  skip: { width: TOUCH, height: 52, alignItems: 'center', justifyContent: 'center' },
+  side: { width: 72, flexShrink: 1 },
+  voice: { fontSize: 12, lineHeight: 16 }
 })

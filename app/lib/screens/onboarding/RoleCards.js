@@ -14,7 +14,7 @@ const ROLES = [
 export function RoleCards ({ onPick }) {
   const { t } = useTranslation()
   return ROLES.map(({ role, icon, tone }) => (
-    <Card key={role} label={t(`common.roles.${role}`)} onPress={() => onPick(role)}>
+    <Card key={role} onPress={() => onPick(role)}>
       <Row gap='l'>
         <Emblem icon={icon} tone={tone} size={68} />
         <Column grow gap='xs'>

@@ -20,7 +20,7 @@ export function Toolbar ({ place: { index, count }, hasNames, isDrawing, onPen, 
       <StageButton icon='chevron-right' kind='dark' label={t('player.next')} onPress={onNext} />
     </View>
   )
-  const counter = <StageButton kind='quiet' icon='th' isNamed label={`${index + 1} / ${count}`} aria-label={t('player.overviewAt', { number: index + 1, count })} onPress={() => onPanel('overview')} />
+  const counter = <StageButton kind='quiet' icon='th' isNamed label={t('player.counter', { number: index + 1, count })} aria-label={t('player.overviewAt', { number: index + 1, count })} onPress={() => onPanel('overview')} />
   const tools = (
     <View style={[group, !isOneRow && styles.fill]}>
       <StageButton kind={isDrawing ? 'dark' : 'quiet'} icon='pen' label={t('player.pen')} aria-pressed={isDrawing} onPress={onPen} />

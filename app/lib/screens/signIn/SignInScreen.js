@@ -22,7 +22,7 @@ const usesCards = createKeptStore('usesCards', false)
 function CardChoice () {
   const { t } = useTranslation()
   return (
-    <Card label={t('signIn.useCard')} onPress={() => usesCards.set(true)} style={styles.cardChoice}>
+    <Card onPress={() => usesCards.set(true)} style={styles.cardChoice}>
       <Emblem icon='id-card' size={64} />
       <Column grow gap='xs'>
         <Text variant='strong' style={styles.cardTitle}>{t('signIn.useCard')}</Text>
