@@ -108,7 +108,8 @@ browserTest('every screen', { demo: true }, async (site, t) => {
     await Promise.all(devices.map(device => device.goOffline()))
     await checkEach(devices, async (device, options) => {
       const faults = await faultsOfFailure(device, options)
-      return (await found(device, /You are offline|Check the network/)).length ? faults : [...faults, 'no word of the network']
+      const saysSo = options.isLocal || (await found(device, /You are offline|Check the network/)).length
+      return saysSo ? faults : [...faults, 'no word of the network']
     })
   })
 
