@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
 import { readJson, removeFile } from '../device/files'
 import { callAs } from './api'
 import { withQuery } from './http'
@@ -77,4 +77,12 @@ export function useServerList (path, options) {
     loadMore: query.hasNextPage ? () => query.fetchNextPage({ cancelRefetch: false }) : undefined,
     isLoadingMore: query.isFetchingNextPage
   }
+}
+
+/** As `useServerList`, for a list that is filtered or counted on the device: its later pages load by themselves. */
+export function useWholeList (path) {
+  const list = useServerList(path)
+  const loadMore = !list.error && !list.isLoadingMore && list.loadMore
+  useEffect(() => { if (loadMore) loadMore() }, [loadMore])
+  return list
 }

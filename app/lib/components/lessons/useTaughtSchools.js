@@ -1,7 +1,7 @@
-import { useServerList } from '../../data/useServerData'
+import { useWholeList } from '../../data/useServerData'
 
 /** The `schools` where the user is staff. */
 export function useTaughtSchools () {
-  const { data = [], isLoading } = useServerList('/orgs')
+  const { data = [], isLoading } = useWholeList('/orgs')
   return { isLoading, schools: data.filter(org => org.type === 'school' && org.isStaff) }
 }

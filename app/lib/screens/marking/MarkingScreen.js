@@ -1,18 +1,14 @@
-import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Screen } from '../../components/Screen'
 import { useKeptValue } from '../../data/useKeptValue'
-import { useServerList } from '../../data/useServerData'
+import { useWholeList } from '../../data/useServerData'
 import { Sitting } from './Sitting'
 
 export function MarkingScreen ({ route }) {
   const { t } = useTranslation()
   const { assignmentId, recordingId, userId } = route.params
-  const queue = useServerList(`/assignments/${assignmentId}/recordings`)
+  const queue = useWholeList(`/assignments/${assignmentId}/recordings`)
   const kept = useKeptValue(`marking/${assignmentId}`)
-  // The counts and the next recording to mark need the whole queue.
-  const loadMore = !queue.error && !queue.isLoadingMore && queue.loadMore
-  useEffect(() => { if (loadMore) loadMore() }, [loadMore])
 
   const theirs = queue.data?.filter(recording => recording.userId === userId) ?? []
   const startId = recordingId ?? (theirs.find(({ markedAt }) => !markedAt) ?? theirs[0])?.id

@@ -12,7 +12,7 @@ import { Sheet } from '../../components/Sheet'
 import { Text } from '../../components/Text'
 import { api } from '../../data/api'
 import { useAction } from '../../data/useAction'
-import { useServerList } from '../../data/useServerData'
+import { useWholeList } from '../../data/useServerData'
 
 const isPupil = member => !member.isStaff && !member.canTeach
 const pathOf = (org, member) => `/orgs/${org.id}/members/${member.id}`
@@ -31,7 +31,7 @@ function ClassChoice ({ org, ...choice }) {
   const { t } = useTranslation()
   const schoolId = org.type === 'school' ? org.id : org.parentId
   return (
-    <Loaded source={useServerList('/orgs')}>
+    <Loaded source={useWholeList('/orgs')}>
       {orgs => {
         const targets = orgs.filter(other => other.isStaff && other.type !== 'school' && other.id !== org.id && other.parentId === schoolId)
         return <Choices label={t('schoolAdmin.moveTo')} hint={!targets.length && t('schoolAdmin.nowhereToMove')} options={targets.map(({ id, name }) => ({ value: id, label: name }))} {...choice} />

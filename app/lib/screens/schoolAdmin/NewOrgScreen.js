@@ -11,14 +11,14 @@ import { api } from '../../data/api'
 import { useUser } from '../../data/session'
 import { useAction } from '../../data/useAction'
 import { useKeptValue } from '../../data/useKeptValue'
-import { useServerList } from '../../data/useServerData'
+import { useWholeList } from '../../data/useServerData'
 import { ORG_LOOKS } from '../groups/OrgRow'
 import { GradeSelect } from './GradeSelect'
 
 export function NewOrgScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const user = useUser()
-  const orgs = useServerList('/orgs')
+  const orgs = useWholeList('/orgs')
   const schools = (orgs.data ?? []).filter(org => org.type === 'school' && org.isStaff)
   const [name, keepName] = useKeptValue('draft:newOrgName')
   const [chosen, setChosen] = useState({ parentId: route.params?.parentId })
