@@ -119,7 +119,7 @@ browserTest('the shelf has wanted, open and finished books, and the seller’s l
   await device.sees('Page 3 of 10')
   await device.role('radio', 'Finished').click()
   await device.sees('Done')
-  await device.role('radio', 'Want to read').click()
+  await device.role('radio', 'To read').click()
   await device.button('Buy print copy').waitFor()
   await device.press('Take Wanted off the shelf')
   await device.press('Take off')

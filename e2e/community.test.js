@@ -29,8 +29,9 @@ browserTest('Acceptance check 9: a post that three users report is hidden from o
   const bystander = await site.open({ as: await site.addUser(), path: 'forum/books' })
   await bystander.sees('No topics yet. Start the first one.')
 
-  const moderator = await site.open({ as: await site.addUser({ role: 'moderator' }), path: 'me' })
-  await moderator.text('Moderator queue').click()
+  const moderator = await site.open({ as: await site.addUser({ role: 'moderator' }) })
+  await moderator.sees('1 reported post is waiting for you.')
+  await moderator.press('Review')
   await moderator.sees('Buy them from me')
   await moderator.sees('3 reports')
   await moderator.press('Restore')

@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   chipText: { fontSize: 15, fontWeight: '600', flexShrink: 1 },
   checkbox: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: TOUCH },
   box: { width: 26, height: 26, justifyContent: 'center', borderRadius: 7, borderWidth: 2, borderColor: colors.softInk, backgroundColor: colors.card },
-  checkboxText: { flex: 1 }
+  checkboxText: { flexShrink: 1 }
 })

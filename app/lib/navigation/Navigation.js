@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
 import { useUser } from '../data/session'
 import { colors, isDark } from '../theme'
 import { ScreenBoundary } from './ScreenBoundary'
@@ -12,6 +13,8 @@ const Stack = createNativeStackNavigator()
 const theme = {
   ...DefaultTheme,
   dark: isDark,
+  // In a browser the library's font list differs from that of the app's own text.
+  fonts: Platform.OS === 'web' ? Object.fromEntries(Object.entries(DefaultTheme.fonts).map(([name, font]) => [name, { ...font, fontFamily: 'System' }])) : DefaultTheme.fonts,
   colors: { ...DefaultTheme.colors, primary: colors.accentInk, background: colors.ground, card: colors.card, text: colors.ink, border: colors.line }
 }
 

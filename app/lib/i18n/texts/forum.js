@@ -8,6 +8,7 @@ export const forum = {
   isPublic: { en: 'Every user can read the forum. Never post a phone number, an address or your school.', zh: '论坛是公开的，请不要写出电话、住址或学校。' },
   publish: { en: 'Post', zh: '发布' },
   writeReply: { en: 'Write a reply', zh: '写回复' },
+  noReplies: { en: 'No replies yet. Write the first one below.', zh: '还没有回复，在下面写第一条吧。' },
   replied: { en: 'Reply posted', zh: '回复成功' },
   aReply: { en: 'Reply', zh: '回复' },
   replyCount: { en: ['{{count}} reply', '{{count}} replies'], zh: '{{count}} 条回复' },
@@ -31,6 +32,8 @@ export const forum = {
     reported: { en: 'No reports are waiting.', zh: '没有待处理的举报。' },
     hidden: { en: 'Moderators have hidden nothing.', zh: '没有被版主隐藏的内容。' }
   },
+  waiting: { en: ['{{count}} reported post is waiting for you.', '{{count}} reported posts are waiting for you.'], zh: '有 {{count}} 条被举报的内容等你处理。' },
+  review: { en: 'Review', zh: '去处理' },
   reportCount: { en: ['{{count}} report', '{{count}} reports'], zh: '{{count}} 人举报' },
   openThread: { en: 'Open thread', zh: '查看原帖' },
   hide: { en: 'Hide', zh: '隐藏' },

@@ -1,7 +1,7 @@
 export const shelf = {
   title: { en: 'Shelf', zh: '我的书架' },
   statuses: {
-    want: { en: 'Want to read', zh: '想读' },
+    want: { en: 'To read', zh: '想读' },
     reading: { en: 'Reading', zh: '在读' },
     finished: { en: 'Finished', zh: '已读完' }
   },

@@ -21,7 +21,7 @@ export function TopicScreen ({ route: { params: { postId } } }) {
         <>
           <PostCard post={post} />
           <Section title={t('forum.replyCount', { count: post.replyCount })}>
-            <Loaded source={replies}>{posts => posts.map(reply => <PostCard key={reply.id} post={reply} />)}</Loaded>
+            <Loaded source={replies} empty={post.hidden ? undefined : { icon: 'comment', text: t('forum.noReplies') }}>{posts => posts.map(reply => <PostCard key={reply.id} post={reply} />)}</Loaded>
           </Section>
         </>
       )}

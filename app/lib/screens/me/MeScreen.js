@@ -6,9 +6,9 @@ import { Screen } from '../../components/Screen'
 import { SignOutButton } from '../../components/SignOutButton'
 import { SwitchUserButton } from '../../components/SwitchUserButton'
 import { useUnreadCount } from '../../data/messages'
+import { useReportCount } from '../../data/moderation'
 import { useUnsentWrites } from '../../data/queue'
 import { isModerator, isStaff, useUser } from '../../data/session'
-import { useServerData } from '../../data/useServerData'
 import { formatGrade } from '../../i18n/format'
 
 /** The way to everything that has no tab. */
@@ -17,7 +17,7 @@ export function MeScreen ({ navigation }) {
   const user = useUser()
   const unreadCount = useUnreadCount()
   const unsentCount = useUnsentWrites().length
-  const reportCount = useServerData(user && isModerator(user) && '/moderation/posts').data?.total
+  const reportCount = useReportCount()
   if (!user) return null
 
   const link = (screen, title, icon, tone, { count, params } = {}) =>

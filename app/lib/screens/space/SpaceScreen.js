@@ -12,24 +12,16 @@ import { Screen } from '../../components/Screen'
 import { useUser } from '../../data/session'
 import { useServerData, useServerList } from '../../data/useServerData'
 
-function Books ({ userId }) {
-  const { t } = useTranslation()
-  return <Loaded source={useServerList(`/spaces/${userId}/books`)} empty={{ text: t('space.noBooks') }}>{books => <BookGrid books={books} />}</Loaded>
-}
+const Books = ({ userId, emptyText }) =>
+  <Loaded source={useServerList(`/spaces/${userId}/books`)} empty={{ text: emptyText }}>{books => <BookGrid books={books} />}</Loaded>
 
-function Recordings ({ userId }) {
-  const { t } = useTranslation()
-  return <RecordingList userId={userId} visibility='space' emptyText={t('space.noRecordings')} />
-}
+const Recordings = props => <RecordingList visibility='space' {...props} />
 
-function Posts ({ userId }) {
-  const { t } = useTranslation()
-  return (
-    <Loaded source={useServerList(`/spaces/${userId}/posts`)} empty={{ icon: 'comments', text: t('space.noPosts') }}>
-      {posts => <List>{posts.map(post => <PostRow key={post.id} post={post} />)}</List>}
-    </Loaded>
-  )
-}
+const Posts = ({ userId, emptyText }) => (
+  <Loaded source={useServerList(`/spaces/${userId}/posts`)} empty={{ icon: 'comments', text: emptyText }}>
+    {posts => <List>{posts.map(post => <PostRow key={post.id} post={post} />)}</List>}
+  </Loaded>
+)
 
 const PARTS = { books: Books, recordings: Recordings, posts: Posts }
 
@@ -47,7 +39,7 @@ export function SpaceScreen ({ navigation, route: { params: { userId } } }) {
         <>
           <ProfileCard person={person} detail={isOwn && person.role === 'student' && t('space.whoSees')} />
           <Choices hideLabel label={t('space.title')} options={options} value={part} onChange={setPart} />
-          <Part userId={userId} />
+          <Part userId={userId} emptyText={t(isOwn ? `space.ownEmpty.${part}` : `space.empty.${part}`)} />
         </>
       )}
     </Screen>

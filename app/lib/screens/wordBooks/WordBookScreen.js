@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '@reading/rules/limits'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, IconButton } from '../../components/Button'
-import { Chip } from '../../components/Choices'
+import { Checkbox } from '../../components/Choices'
 import { ask } from '../../components/dialogs'
 import { EmptyState } from '../../components/EmptyState'
 import { List, ListRow } from '../../components/List'
@@ -18,7 +18,7 @@ function EntryRow ({ wordBookId, entry: { word, definition, known } }) {
   const remove = async () => await ask({ title: removal, action: t('common.delete'), danger: true }) && removeWord(wordBookId, word)
   const actions = (
     <>
-      <Chip icon={known ? 'check' : undefined} label={t('wordBooks.known')} isOn={known} onPress={() => saveWord(wordBookId, word, { known: !known })} />
+      <Checkbox label={t('wordBooks.known')} value={known} onChange={value => saveWord(wordBookId, word, { known: value })} />
       <IconButton icon='times' color={colors.softInk} label={removal} onPress={remove} />
     </>
   )

@@ -8,5 +8,5 @@ export function useWordBook (wordBookId) {
   const source = useWordBooks()
   const data = source.data?.find(({ id }) => id === wordBookId)
   const error = source.data && !data && source.isFresh ? new ApiError(404, { message: t('wordBooks.gone') }) : source.error
-  return { ...source, data, error, title: data && (data.name ?? t('word.defaultBook')) }
+  return { ...source, data, error, isLoading: source.isLoading || (!data && !error), title: data && (data.name ?? t('word.defaultBook')) }
 }
