@@ -74,7 +74,7 @@ browserTest('a teacher sees who missed a question, credits everyone after a prev
   await takeQuiz(mei, book, { answers })
   const device = await site.open({ as: teacher, path: `assignments/${assignment.id}/answers` })
   await device.sees('Mei')
-  await device.press('Correct question 2')
+  await device.press(/^Question 2: fix/)
   await device.role('radio', 'Credit everyone').click()
   await device.sees('60 → 80')
   assert.equal((await mei.get('/me')).body.ability, 4.966667)

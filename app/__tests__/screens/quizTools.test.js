@@ -53,7 +53,7 @@ test('on a phone a teacher imports a question, prints, enters a paper and credit
   screen.unmount()
 
   open(QuizAnalysisScreen, { assignmentId })
-  await press('Correct question 1')
+  await press(/^Question 1: fix/)
   await press(/Credit everyone/, 'radio')
   await screen.findByText('0 → 17')
   await press('Regrade')

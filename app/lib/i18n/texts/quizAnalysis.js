@@ -18,7 +18,7 @@ export const quizAnalysis = {
   keyFixed: { en: 'Key fixed', zh: '答案已更正' },
   earlier: { en: 'Earlier wording', zh: '修改前的题目' },
   correct: { en: 'Fix the key or credit everyone', zh: '更正答案或全员给分' },
-  correctNumber: { en: 'Correct question {{number}}', zh: '更正第 {{number}} 题' },
+  correctNumber: { en: 'Question {{number}}: fix the key or credit everyone', zh: '第 {{number}} 题：更正答案或全员给分' },
   rightAnswer: { en: 'What should count as right?', zh: '这道题应该怎样判分？' },
   creditEveryone: { en: 'Credit everyone', zh: '全员给分' },
   willChange: { en: ['{{count}} score will change', '{{count}} scores will change'], zh: '{{count}} 人的成绩将会改变' },

@@ -7,7 +7,7 @@ import { stageColors } from '../../theme'
 // How many buttons wide the bar must be to hold everything in one row.
 const ONE_ROW_BUTTONS = 22
 
-/** Page buttons in both corners, for a teacher on either side of the screen. `children` are the slide's own controls. */
+/** Page buttons in both corners of a wide screen, for a teacher on either side of it. `children` are the slide's own controls. */
 export function Toolbar ({ place: { index, count }, hasNames, isDrawing, onPen, onPanel, onBack, onNext, children }) {
   const { t } = useTranslation()
   const size = useButtonSize()
@@ -39,7 +39,7 @@ export function Toolbar ({ place: { index, count }, hasNames, isDrawing, onPen, 
         {!isOneRow && <View style={styles.group}>{controls}</View>}
         {!isTwoRows && <View style={styles.group}>{tools}</View>}
         <View style={[styles.group, styles.spread, { gap: size * 0.3 }]}>
-          {turner}
+          {isTwoRows && turner}
           {counter}
           {isTwoRows && tools}
           {isOneRow && controls}
