@@ -7,7 +7,7 @@ export const rowOf = (device, text) => device.page.getByRole('row').filter({ has
 
 /** Types a card's numbers on the sign-in screen, and waits for Home. */
 export async function signInByCard (device, code) {
-  await device.press('I have a card')
+  await device.press(/^I have a card/)
   await device.field(CARD_FIELD).fill(code)
   await device.button('Switch').waitFor()
 }
