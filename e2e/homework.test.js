@@ -52,7 +52,7 @@ browserTest('Acceptance check 6: homework that needs 80 by tomorrow is done when
   await desk.page.reload()
   await rowOf(desk, 'Mia').getByText('Done', { exact: true }).waitFor()
   await desk.page.setViewportSize(SIZES.phone)
-  await desk.sees('Quiz 85')
+  await desk.sees('Quiz · 85')
   const { minScore, dueAt, submissions: [{ state }] } = await onlyAssignment()
   assert.deepEqual({ minScore, dueAt, state }, { minScore: 80, dueAt: '2027-03-11T12:30:00.000Z', state: 'done' })
 })

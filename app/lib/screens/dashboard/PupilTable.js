@@ -10,6 +10,9 @@ import { ConcernTags } from './Concerns'
 
 const ROWS_AT_ONCE = 60
 
+// Most Chinese names have four characters or fewer, which leaves a phone room for three figures.
+const hasLongNames = students => students.filter(({ displayName }) => displayName.length > 4).length > students.length / 4
+
 /** The class as a sortable table. Until a head is pressed, those who need help come first. */
 export function PupilTable ({ students, onOpen }) {
   const { t } = useTranslation()
@@ -17,7 +20,7 @@ export function PupilTable ({ students, onOpen }) {
   const field = (key, format, width) => ({ key, width, render: student => format(student[key]), sortBy: student => student[key] })
   const name = {
     key: 'name',
-    width: isWide ? 150 : 88,
+    width: isWide ? 150 : hasLongNames(students) ? 132 : 80,
     sortBy: student => student.displayName,
     render: student => <Tap onPress={() => onOpen(student)} style={styles.name}><Text variant='strong' tone='accent'>{student.displayName}</Text></Tap>
   }
@@ -25,7 +28,7 @@ export function PupilTable ({ students, onOpen }) {
   const concerns = { key: 'concerns', width: 270, render: student => <ConcernTags concerns={student.concerns} />, sortBy: student => -urgencyOf(student.concerns) }
   const figures = [
     field('ability', formatAbility, 76),
-    field('weeklyWords', formatCount, isWide ? 96 : 86),
+    field('weeklyWords', formatCount, 96),
     field('accuracy', formatPercent, 92),
     field('weeklyMinutes', formatCount, 96),
     { ...field('lastActiveAt', formatDay, 100), sortBy: student => student.lastActiveAt ?? '' }

@@ -30,7 +30,7 @@ export const RetakeButtons = ({ tasks, ...props }) => tasks.filter(task => task.
 export function TaskTags ({ assignment, tasks, isNamed }) {
   const hasPages = tasks.filter(task => task.kind === 'record').length > 1
   const textOf = task => [
-    isNamed && say(`kinds.${task.kind}`),
+    isNamed && `${say(`kinds.${task.kind}`)} ·`,
     hasPages && task.kind === 'record' && task.pageIndex !== null && say('pageNumber', { page: task.pageIndex + 1 }),
     factOf(task, bookOf(assignment, task.bookId)),
     task.onPaper && `(${say('onPaper')})`,
