@@ -1,7 +1,7 @@
 import { formatAbility } from '@reading/rules/ability'
 import { wallClock } from '@reading/rules/calendar'
 import { describeConcern } from '@reading/rules/progress'
-import { writeWorkbook } from '@reading/teaching/tables/writeWorkbook'
+import { runOffThread } from '../../infrastructure/offThread.js'
 import { pupilsOf } from '../orgs/pupils.js'
 import { describePupils } from './dashboard.js'
 import { homeworkOf, homeworkTally } from './homework.js'
@@ -35,7 +35,7 @@ export async function workbookOf (context, { org, user }) {
     rows: [[...texts.who, ...head], ...pupils.flatMap(pupil => rowsOf(pupil).map(cells => [pupil.number, pupil.displayName, ...cells]))]
   })
 
-  return writeWorkbook([
+  return runOffThread('@reading/teaching/tables/writeWorkbook', 'writeWorkbook', [
     sheet('pupils', texts.figures, pupil => [[
       Number(formatAbility(pupil.ability)), pupil.weeklyWords, pupil.weeklyMinutes, pupil.totalWords, pupil.booksFinished, pupil.accuracy,
       when(pupil.lastActiveAt), pupil.concerns.map(concern => describeConcern(concern, user.locale)).join('; ')
