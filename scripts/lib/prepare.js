@@ -1,4 +1,4 @@
-import { run } from './run.js'
+import { run, runAlongside } from './run.js'
 import { makeIfStale } from './staleness.js'
 
 // Build output goes to stderr, so that a command's own JSON stays alone on stdout.
@@ -13,23 +13,21 @@ export const installDependencies = () => makeIfStale(
 
 export const buildDictionary = () => makeIfStale(
   { output: 'library/dictionary/built', sources: ['library/dictionary', 'library/levelling', 'rules/words.js'] },
-  () => run(process.execPath, ['library/dictionary/build.js'], TO_STDERR)
+  () => runAlongside('library/dictionary/build.js', TO_STDERR)
 )
 
 export const buildContent = () => makeIfStale(
   { output: 'content/built', sources: ['content'] },
-  () => run(process.execPath, ['content/build.js'], TO_STDERR)
+  () => runAlongside('content/build.js', TO_STDERR)
 )
 
 export const buildWebApp = () => makeIfStale(
   { output: 'app/dist', sources: ['app/lib', 'app/assets', 'app/public', 'app/web', 'app/index.js', 'app/app.config.js', 'app/metro.config.js', 'rules', 'package-lock.json'] },
-  () => run(process.execPath, ['app/web/build.mjs'], { ...TO_STDERR, env: EXPO_ENV })
+  () => runAlongside('app/web/build.mjs', { ...TO_STDERR, env: EXPO_ENV })
 )
 
 /** Everything that a server needs. Each step is skipped while its output is fresh. */
 export async function prepareAll () {
   await installDependencies()
-  await buildDictionary()
-  await buildContent()
-  await buildWebApp()
+  await Promise.all([buildDictionary(), buildContent(), buildWebApp()])
 }

@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process'
+import { spawn, spawnSync } from 'node:child_process'
+import { once } from 'node:events'
 import { fileURLToPath } from 'node:url'
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url))
@@ -13,4 +14,10 @@ export function succeeds (command, args, { env, ...options } = {}) {
 /** Runs a command, and ends this process if it fails. */
 export function run (command, args, options) {
   if (!succeeds(command, args, options)) process.exit(1)
+}
+
+/** As `run`, for a script of ours that may run beside others. */
+export async function runAlongside (script, { env, ...options }) {
+  const [status] = await once(spawn(process.execPath, [script], { cwd: ROOT, env: { ...process.env, ...env }, ...options }), 'exit')
+  if (status !== 0) process.exit(1)
 }
