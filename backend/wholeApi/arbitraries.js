@@ -70,8 +70,8 @@ function changed (whole, base, name, ids) {
 
 const damaged = ({ name, bytes }) => fc.record({
   name: fc.oneof({ arbitrary: fc.constant(name), weight: 2 }, anyOf([...AWKWARD_TEXTS, 'a'.repeat(400)]).map(text => text + name), anyOf(['a', 'a.epub', 'a.xlsx', 'a.png', 'a.md', 'a.yml'])),
-  bytes: fc.tuple(fc.nat(bytes.length * 3), fc.array(fc.tuple(fc.nat(bytes.length - 1), fc.nat(255)), { maxLength: 4 }))
-    .map(([length, flips]) => flips.reduce((copy, [at, byte]) => copy.fill(byte, at, at + 1), Buffer.from(bytes)).subarray(0, length))
+  bytes: fc.tuple(fc.nat(bytes.length * 3), fc.array(fc.tuple(fc.nat(Math.max(0, bytes.length - 1)), fc.nat(255)), { maxLength: 4 }))
+    .map(([length, flips]) => flips.reduce((copy, [at, byte]) => copy.fill(byte, at, Math.min(at + 1, copy.length)), Buffer.from(bytes)).subarray(0, length))
 })
 
 const PART = '--x\r\ncontent-disposition: form-data; name='
