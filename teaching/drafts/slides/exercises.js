@@ -11,7 +11,7 @@ const LEAST = 3
 const ALIASES_FROM = 8
 
 const longestFor = level => 10 + level
-const holds = (sentence, word) => sentence.words.some(other => other.key === word.key)
+const holds = (sentence, { word, base }) => sentence.words.some(({ key }) => key === word.key || key.startsWith(base))
 
 /** Match the key words with their meanings. */
 export function matchWords ({ keyWords, say }) {
@@ -28,17 +28,16 @@ function hasTwin ({ sentence, word }, sentences) {
   return sentences.some(({ words }) => words.some((_, start) => fitsAt(words, start)))
 }
 
-/** Fill the gaps of the book's own sentences. Gaps that want different kinds of word come first, since no two of them can swap. */
+/** Fill the gaps of the book's own sentences. Each gap wants a different kind or form of word, so that no two answers can swap. */
 export function fillGaps ({ keyWords, otherWords, passage, level, say }) {
   const isSound = use => !use.sentence.isSpoiler && !use.isAskew && use.sentence.words.length > 3 && use.sentence.words.length <= longestFor(level) + 4 &&
     use.sentence.words.filter(word => word.key === use.word.key).length === 1 && !hasTwin(use, passage.sentences)
   // The first example is on the word's card, so a second one is the better test. Untaught words only make up the number.
   const usesOf = words => bestFirst(words.flatMap(word => word.examples.filter(isSound)), use => use.fit + (words.some(word => word.examples[0] === use) ? 0 : 0.7))
-  const uses = usesOf(keyWords)
-  const goTogether = (a, b) => a.base !== b.base && !holds(a.sentence, b.word) && !holds(b.sentence, a.word)
   const slotOf = use => `${use.partOfSpeech} ${use.form?.replace('Participle', '').replace(/^(?:com|sup).*/, '') ?? ''}`
-  const distinct = takeCompatible(uses, level < 8 ? 4 : LEAST, (a, b) => goTogether(a, b) && slotOf(a) !== slotOf(b))
-  const chosen = bestFirst(takeCompatible([...distinct, ...uses, ...usesOf(otherWords)], Math.max(distinct.length, LEAST), goTogether), use => -use.sentence.position)
+  const goTogether = (a, b) => a.base !== b.base && slotOf(a) !== slotOf(b) && !holds(a.sentence, b) && !holds(b.sentence, a)
+  const taught = takeCompatible(usesOf(keyWords), level < 8 ? 4 : LEAST, goTogether)
+  const chosen = bestFirst(takeCompatible([...taught, ...usesOf(otherWords)], Math.max(taught.length, LEAST), goTogether), use => -use.sentence.position)
   if (chosen.length < 2) return null
   return {
     kind: 'gap',

@@ -4,7 +4,7 @@ import { bestFirst, evenRuns, joinLines } from '../lists.js'
 import { cite, lengthFit } from '../text/sentences.js'
 
 const FEELING = /^(?:(?:And|But|So|Now|Then) )?((?:[A-Z]|the )[\p{L}. ]{0,24}?|I) (was|were|felt|is|am|feels|became|got|looked) (?:(?:very|so|really|quite|greatly|much|still) )*(happy|sad|angry|afraid|scared|frightened|worried|excited|surprised|proud|ashamed|lonely|nervous|upset|glad|pleased|disappointed|puzzled|shocked|unhappy|delighted|embarrassed|jealous|furious)[.!]$/u
-const REASON = /^([^"“”]{12,}?),? because (?!of)[^"“”]{8,}$/
+const REASON = /^([^"“”]{12,}?)(?<!\b(?:but|and|so|or|not|only|just|is|was|that),?),? because (?!of)[^"“”]{8,}$/
 
 export const spanOf = pages => ({ from: pages[0].index, to: pages.at(-1).index })
 
