@@ -1,4 +1,4 @@
 import { lazy } from 'react'
 
-/** A component whose code the browser fetches when it is first shown. `load` is an `import()`, and `name` one of its exports. */
-export const onDemand = (load, name) => lazy(async () => ({ default: (await load())[name] }))
+/** A component for staff, whose code the browser fetches when it is first shown. `name` is an export of screens/staff. */
+export const onDemand = name => lazy(async () => ({ default: (await import('../screens/staff'))[name] }))

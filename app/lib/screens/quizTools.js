@@ -1,4 +1,3 @@
-// The teachers' quiz screens, which the browser fetches together.
 export { PaperScreen } from './paper/PaperScreen'
 export { QuizAnalysisScreen } from './quizAnalysis/QuizAnalysisScreen'
 export { QuizEditorScreen } from './quizEditor/QuizEditorScreen'

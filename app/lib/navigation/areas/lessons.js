@@ -1,7 +1,7 @@
 import { isStaff } from '../../data/session'
 import { onDemand } from '../onDemand'
 
-const screen = (name, path, more) => ({ name, path, when: isStaff, component: onDemand(() => import('../../screens/resources'), `${name}Screen`), ...more })
+const screen = (name, path, more) => ({ name, path, when: isStaff, component: onDemand(`${name}Screen`), ...more })
 
 export const lessons = [
   screen('Resources', 'resources', { tab: { order: 4, icon: 'chalkboard-teacher', title: 'resources.title' } }),

@@ -5,5 +5,5 @@ import { onDemand } from '../onDemand'
 export const recordings = [
   { name: 'ReadAloud', path: 'books/:bookId/aloud', component: ReadAloudScreen },
   { name: 'Recordings', path: 'recordings', component: RecordingsScreen },
-  { name: 'Marking', path: 'assignments/:assignmentId/marking', component: onDemand(() => import('../../screens/marking/MarkingScreen'), 'MarkingScreen') }
+  { name: 'Marking', path: 'assignments/:assignmentId/marking', component: onDemand('MarkingScreen') }
 ]

@@ -4,7 +4,7 @@ import { GroupsScreen } from '../../screens/groups/GroupsScreen'
 import { JoinScreen } from '../../screens/groups/JoinScreen'
 import { onDemand } from '../onDemand'
 
-const forStaff = (name, path) => ({ name, path, when: isStaff, component: onDemand(() => import('../../screens/schoolAdmin'), `${name}Screen`) })
+const forStaff = (name, path) => ({ name, path, when: isStaff, component: onDemand(`${name}Screen`) })
 
 export const schools = [
   { name: 'Groups', path: 'groups', component: GroupsScreen, tab: { order: 3, icon: 'users', title: 'groups.title' } },

@@ -14,9 +14,8 @@ import { useServerList } from '../../data/useServerData'
 import { onDemand } from '../../navigation/onDemand'
 import { colors } from '../../theme'
 
-const loadAdmin = () => import('../schoolAdmin')
-const MemberSheet = onDemand(loadAdmin, 'MemberSheet')
-const AddTeacherSheet = onDemand(loadAdmin, 'AddTeacherSheet')
+const MemberSheet = onDemand('MemberSheet')
+const AddTeacherSheet = onDemand('AddTeacherSheet')
 
 function standingOf ({ isOwner, isStaff, canTeach }) {
   if (isOwner) return 'owner'

@@ -1,4 +1,3 @@
-// Everything here is for staff, and loads together on demand.
 export { AddTeacherSheet } from './AddTeacherSheet'
 export { CardsScreen } from './cards/CardsScreen'
 export { InviteScreen } from './InviteScreen'
