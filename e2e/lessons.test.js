@@ -116,6 +116,7 @@ browserTest('the head returns and approves a lesson, and its teacher exports and
   await own.sees('Awaiting review')
   await heads.text('Teaching overview').click()
   await heads.text('The Wrong Bag').click()
+  await heads.text(/^It is waiting for you/).waitFor()
   await heads.press('Return')
   await heads.press('Return this lesson')
   await heads.sees('Say what should be changed.')

@@ -69,6 +69,18 @@ test('no exercise is built on a sentence that answers the homework quiz', () => 
   assert.equal(homeworkOf(lesson.courseware).minScore, 60)
 })
 
+test('no two gaps want the same kind of word, so their answers cannot swap', () => {
+  const book = bookOf(['The farmer found a ladder in the barn.', 'My sister carried a basket up the hill.', 'Our teacher wanted a blanket for the night.', 'It was a very narrow and muddy one.'])
+  const [{ sentences }] = draftRecord(book).courseware.slides.filter(slide => slide.kind === 'gap')
+  assert.equal(sentences.filter(({ answer }) => /^(?:farmer|ladder|barn|sister|basket|hill|teacher|blanket|night)$/.test(answer)).length, 1)
+})
+
+test('a reason is asked for only where it follows what it explains', () => {
+  const asked = text => draftRecord(bookOf([text]), { minutes: 90 }).courseware.slides.find(slide => slide.title.startsWith('Find the reason'))?.question
+  assert.equal(asked('He did not go out because he was ill.'), 'He did not go out because …')
+  assert.equal(asked('He was very ill but because he was brave, he went out.'), undefined)
+})
+
 test('a long chapter is shared evenly among periods, after the front matter, and the quiz waits for the end', () => {
   const chapters = [{ title: 'Preface', pageIndex: 0, depth: 0 }, { title: 'I', pageIndex: 6, depth: 0 }, { title: 'II: Down', pageIndex: 186, depth: 0 }]
   const quiz = { questions: [{ text: 'How many?', options: ['Nine', 'Ten'], correctIndex: 0 }] }

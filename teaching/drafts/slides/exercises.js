@@ -4,13 +4,15 @@ import { bestFirst, evenRuns, joinLines, takeCompatible } from '../lists.js'
 import { findSpeeches, isNameIn } from '../text/names.js'
 import { around, cite, lengthFit } from '../text/sentences.js'
 
-// Each exercise is `{ kind, title, …, notes }`, or null when the text cannot give it with one right answer.
+// Each exercise is `{ kind, title, …, notes, sources }`, or null when the text cannot give it with one right answer.
+// Its `sources` are the sentences that it is built on.
 
 const LEANS_ON_CONTEXT = /^(?:he|she|it|they|this|that|these|those|his|her|their|and|but|so|or|for|yet|there|then|what|how)$/
 const LEAST = 3
 const ALIASES_FROM = 8
 
 const longestFor = level => 10 + level
+const openingOf = ({ words }) => words.slice(0, 3).map(word => word.key).join(' ')
 const holds = (sentence, { word, base }) => sentence.words.some(({ key }) => key === word.key || key.startsWith(base))
 
 /** Match the key words with their meanings. */
@@ -30,7 +32,7 @@ function hasTwin ({ sentence, word }, sentences) {
 
 /** Fill the gaps of the book's own sentences. Each gap wants a different kind or form of word, so that no two answers can swap. */
 export function fillGaps ({ keyWords, otherWords, passage, level, say }) {
-  const isSound = use => !use.sentence.isSpoiler && !use.isAskew && use.sentence.words.length > 3 && use.sentence.words.length <= longestFor(level) + 4 &&
+  const isSound = use => passage.usable.includes(use.sentence) && !use.isAskew && use.sentence.words.length > 3 && use.sentence.words.length <= longestFor(level) + 4 &&
     use.sentence.words.filter(word => word.key === use.word.key).length === 1 && !hasTwin(use, passage.sentences)
   // The first example is on the word's card, so a second one is the better test. Untaught words only make up the number.
   const usesOf = words => bestFirst(words.flatMap(word => word.examples.filter(isSound)), use => use.fit + (words.some(word => word.examples[0] === use) ? 0 : 0.7))
@@ -43,7 +45,8 @@ export function fillGaps ({ keyWords, otherWords, passage, level, say }) {
     kind: 'gap',
     title: 'Which word is in the book?',
     sentences: chosen.map(({ sentence, word }) => ({ ...around(sentence, word), answer: word.text })),
-    notes: joinLines(say.notes.gap, chosen.map(use => cite(use.sentence)))
+    notes: joinLines(say.notes.gap, chosen.map(use => cite(use.sentence))),
+    sources: chosen.map(use => use.sentence)
   }
 }
 
@@ -59,9 +62,14 @@ export function orderEvents ({ passage, level, say }) {
     (LEANS_ON_CONTEXT.test(sentence.words[0].key) ? 1 : 0) -
     (/\b(?:was|were|had|is|are|would|could|not|never|knew|loved|liked|wanted|thought|seemed|used|always|every)\b/.test(sentence.keys) ? 1.2 : 0)
   const events = new Set(usable.filter(sentence => isEvent(sentence) && hasEarlyVerb(sentence) && standsOnce(sentence)))
-  const chosen = evenRuns(sentences, level < 3 ? 3 : 4).flatMap(run => bestFirst(run.filter(sentence => events.has(sentence)), clarity).slice(0, 1))
+  const chosen = []
+  for (const run of evenRuns(sentences, level < 3 ? 3 : 4)) {
+    // Two sentences that open alike can be put in order only from memory.
+    const isEcho = sentence => chosen.some(other => openingOf(other) === openingOf(sentence))
+    chosen.push(...bestFirst(run.filter(sentence => events.has(sentence)), sentence => clarity(sentence) - (isEcho(sentence) ? 2 : 0)).slice(0, 1))
+  }
   if (chosen.length < LEAST) return null
-  return { kind: 'order', title: 'Put them in the order of the book', items: chosen.map(sentence => sentence.text), notes: joinLines(say.notes.order, chosen.map(cite)) }
+  return { kind: 'order', title: 'Put them in the order of the book', items: chosen.map(sentence => sentence.text), notes: joinLines(say.notes.order, chosen.map(cite)), sources: chosen }
 }
 
 /** Put a poem's first lines in order. */
@@ -72,7 +80,7 @@ export function orderLines ({ passage: { isVerse, usable, sentences }, say }) {
   const neighbours = first => usable.filter(({ position }) => position === first.position || position === first.position + 1)
   const [items] = usable.filter(sentence => sentence.isVerse).map(first => neighbours(first).flatMap(sentence => sentence.text.split('\n')).slice(0, 4))
     .filter(lines => lines.length >= LEAST && lines.every(isOnce) && !hasRepeats(lines))
-  return items ? { kind: 'order', title: 'Put the lines in order', items, notes: say.notes.lines } : null
+  return items ? { kind: 'order', title: 'Put the lines in order', items, notes: say.notes.lines, sources: usable.filter(({ text }) => items.some(line => text.includes(line))) } : null
 }
 
 const partsOf = name => wordsOf(name).map(wordKey).filter(part => !/^(?:the|mrs?|ms|dr)$/.test(part))
@@ -94,7 +102,7 @@ export function whoSays (lesson) {
   const { passage, level, say } = lesson
   const speeches = findSpeeches(passage.sentences)
   const cast = [...new Set([...speeches.map(line => line.speaker), ...passage.characters])]
-  const isFair = line => line.isQuotable && !line.isSpoiler && !mentions(line.speech, line.speaker) && line.speech.split(' ').length > 3 + level / 4 &&
+  const isFair = line => passage.usable.some(({ position }) => position === line.position) && !mentions(line.speech, line.speaker) && line.speech.split(' ').length > 3 + level / 4 &&
     line.words.length <= longestFor(level) + 4 && passage.sentences.filter(other => other.text.includes(line.speech)).length === 1
   const asked = speeches.filter(isFair).map(line => ({ line, people: takeCompatible([line.speaker, ...cast], 4, (a, b) => areTwoPeople(a, b, lesson)) }))
   const [best] = bestFirst(asked.filter(({ people }) => people.length > 1), ({ line, people }) => lengthFit(line, level + 3) + people.length / 2)
@@ -102,7 +110,7 @@ export function whoSays (lesson) {
   const offered = best.people.map(name => name.replace(/^the/, 'The'))
   const options = offered.toSorted()
   const notes = joinLines(say.notes.whoSays, cite(best.line))
-  return { kind: 'choice', title: 'Who says it?', question: `“${best.line.speech}”`, options, correctIndex: options.indexOf(offered[0]), notes }
+  return { kind: 'choice', title: 'Who says it?', question: `“${best.line.speech}”`, options, correctIndex: options.indexOf(offered[0]), notes, sources: [best.line] }
 }
 
 /** Build one short sentence from its words, for beginners. Its capital and its full stop fix the ends. */
@@ -113,5 +121,5 @@ export function buildSentence ({ passage, level, keyWords, say }) {
   const keyWordsIn = sentence => keyWords.filter(word => word.examples.some(use => use.sentence === sentence)).length
   const [sentence] = bestFirst(passage.usable.filter(isPlain), candidate => keyWordsIn(candidate) + lengthFit(candidate, 0))
   if (!sentence) return null
-  return { kind: 'order', title: 'Make the sentence in the book', items: sentence.text.split(' '), notes: joinLines(say.notes.build, cite(sentence)) }
+  return { kind: 'order', title: 'Make the sentence in the book', items: sentence.text.split(' '), notes: joinLines(say.notes.build, cite(sentence)), sources: [sentence] }
 }

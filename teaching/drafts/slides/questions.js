@@ -16,7 +16,7 @@ export function findReason ({ passage, level, say }) {
   const [sentence] = bestFirst(passage.usable.filter(({ text }) => REASON.test(text) && !/^(?:This|That|It|And|But)\b/.test(text)), candidate => lengthFit(candidate, level + 3))
   if (!sentence) return null
   const question = `${REASON.exec(sentence.text)[1]} because …`
-  return { kind: 'question', title: `Find the reason on page ${sentence.pageIndex + 1}`, question, answer: sentence.text, notes: say.notes.reason }
+  return { kind: 'question', title: `Find the reason on page ${sentence.pageIndex + 1}`, question, answer: sentence.text, notes: say.notes.reason, sources: [sentence] }
 }
 
 /** A feeling that the text names, whose cause pupils must infer. */

@@ -34,11 +34,23 @@ export function before (lesson) {
   }
 }
 
+/** Each writer's exercise, on sentences of its own: on a worksheet, one would otherwise show another's answer. */
+function writeExercises (lesson, writers) {
+  let { usable } = lesson.passage
+  return writers.flatMap(write => {
+    const exercise = write({ ...lesson, passage: { ...lesson.passage, usable } })
+    if (!exercise) return []
+    const { sources = [], ...slide } = exercise
+    usable = usable.filter(({ keys }) => !sources.some(source => source.keys === keys))
+    return [slide]
+  })
+}
+
 export function practice (lesson, stage) {
   const byWorth = lesson.level < 4
     ? [matchWords, fillGaps, orderEvents, orderLines, buildSentence, whoSays, findReason]
     : [orderEvents, orderLines, fillGaps, whoSays, findReason, matchWords]
-  const exercises = byWorth.map(write => write(lesson)).filter(Boolean)
+  const exercises = writeExercises(lesson, byWorth)
   if (!exercises.length) return { slides: [], teacher: prompt(lesson.say.prompts.exercise) }
   const count = Math.max(2, Math.round(stage.minutes / MINUTES_PER_EXERCISE))
   const { steps } = lesson.say

@@ -72,6 +72,8 @@ export function assertSound (record, lesson) {
     for (const sentence of QUOTED[slide.kind]?.(slide) ?? []) assert.ok(text.includes(flat(sentence)), `not in the book: ${sentence}`)
     assert.ok(ONE_ANSWER[slide.kind]?.(slide, text) ?? true, `more than one answer: ${JSON.stringify(slide)}`)
   }
+  const practised = slides.filter(slide => ['gap', 'order'].includes(slide.kind)).flatMap(slide => QUOTED[slide.kind](slide))
+  assert.ok(!hasRepeats(practised), `one exercise shows another's answer: ${practised.join(' / ')}`)
   for (const { word } of plan.keyPoints.words) {
     assert.doesNotMatch(prose, new RegExp(`[a-z,] ${word[0].toUpperCase()}${word.slice(1)}\\b(?![-‐‑])`), `a name: ${word}`)
   }

@@ -31,7 +31,7 @@ export const choice = {
 
 export const storyMap = {
   draw ({ parts }, { box, texts }) {
-    const boxes = equalRows(box, parts.length).map(row => columns(row, [1, 2.5]))
+    const boxes = equalRows(box, parts.length).map(row => columns(row, [1, 2]))
     texts(parts.map(part => part.label), boxes.map(([label]) => label), { size: 24, look: 'accent', align: 'right' })
     texts(parts.map(part => part.text), boxes.map(([, told]) => told), { size: 28, look: 'card' }, index => ({ click: parts[index].text && index + 1 }))
   },

@@ -47,7 +47,7 @@ export const wordFile = ({ title, creator = '', latinFont, size, children }) => 
   creator,
   styles: {
     default: {
-      document: { run: { font: fonts(latinFont, '宋体'), size, language: { value: 'en-GB', eastAsia: 'zh-CN' } }, paragraph: { spacing: { after: 50, line: 264 } } },
+      document: { run: { font: fonts(latinFont, '宋体'), size, language: { value: 'en-GB', eastAsia: 'zh-CN' } }, paragraph: { spacing: { after: 50, line: 264, lineRule: 'auto' } } },
       title: { run: { font: fonts(latinFont, '黑体'), size: 36, bold: true }, paragraph: { alignment: AlignmentType.CENTER } },
       heading1: { run: { font: fonts(latinFont, '黑体'), size: 25, bold: true, color: '000000' }, paragraph: { keepNext: true, spacing: { before: 220, after: 90 } } }
     }

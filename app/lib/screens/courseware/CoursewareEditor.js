@@ -42,6 +42,7 @@ export function CoursewareEditor ({ lesson }) {
 
   const footer = (
     <>
+      {lesson.state === 'approved' && <Notice text={t('plan.approvedNote')} />}
       {lastDeleted && <Notice icon='trash-alt' text={t('courseware.deleted', { name: slideLabel(lastDeleted, t) })} action={{ title: t('courseware.undo'), disabled: !editing.room, onPress: editing.undoRemove }} />}
       <SaveBar autosave={autosave}><Button small icon='play' title={t('courseware.play')} disabled={!slide} onPress={play} /></SaveBar>
     </>

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { BookRow } from '../../components/books/BookRow'
 import { Card, Grid } from '../../components/layout'
 import { optionsOf, useLessonTerms } from '../../components/lessons/useLessonTerms'
+import { Notice } from '../../components/Notice'
 import { Select } from '../../components/Select'
 import { Text } from '../../components/Text'
+import { formatLevel } from '../../i18n/format'
 
 const PERIOD_LENGTHS = [40, 45, 60, 90]
+const FAR_ABOVE_GRADE = 3
 
 export function DraftOptions ({ book, classes, range, options, onChange }) {
   const { t } = useTranslation()
@@ -17,6 +20,7 @@ export function DraftOptions ({ book, classes, range, options, onChange }) {
   )
   const periods = Array.from({ length: range?.period.of ?? 0 }, (_, index) => ({ value: index + 1, label: t('plan.periodOf', { number: index + 1, of: range.period.of }) }))
   const covered = range && [range.chapter, t('plan.pages', { pages: pageNumbers({ from: range.from, to: range.from + range.count - 1 }) })].filter(Boolean).join(' · ')
+  const grade = classes.find(org => org.id === options.orgId)?.grade ?? Infinity
   return (
     <Card>
       <BookRow book={book} subtitle={covered} />
@@ -27,6 +31,7 @@ export function DraftOptions ({ book, classes, range, options, onChange }) {
         {periods.length > 1 && <Select label={t('plan.period')} options={periods} value={options.period ?? 1} onChange={period => onChange({ period })} />}
         {select('method', optionsOf(terms.methods))}
       </Grid>
+      {book.level >= grade + FAR_ABOVE_GRADE && <Notice text={t('lesson.draft.tooHard', { level: formatLevel(book.level), grade })} />}
       <Text variant='small'>{t('lesson.draft.help')}</Text>
     </Card>
   )

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button, IconButton } from '../../components/Button'
@@ -15,7 +16,7 @@ import { useServerData } from '../../data/useServerData'
 import { formatDayAndTime } from '../../i18n/format'
 import { Contents } from './Contents'
 import { CoursewareCard, FilesCard, PlanCard } from './ResourceCards'
-import { Sharing } from './Sharing'
+import { Sharing, VerdictSheet, awaitsMyVerdict } from './Sharing'
 
 function hasSequel ({ draftedWith, book, plan }) {
   const pages = draftedWith && plan.document.book.pages
@@ -25,6 +26,7 @@ function hasSequel ({ draftedWith, book, plan }) {
 function Heading ({ lesson }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const byline = [lesson.authorName, lesson.schoolName].filter(Boolean).join(' · ')
   const cover = <LessonCover lesson={lesson} width={78} />
   return (
     <Row top gap='l'>
@@ -32,9 +34,32 @@ function Heading ({ lesson }) {
       <Column grow gap='s' style={styles.heading}>
         <Text variant='title' style={styles.title}>{lesson.title}</Text>
         <LessonTags lesson={lesson} />
-        {lesson.state !== 'catalog' && <Text variant='small'>{[lesson.authorName, lesson.schoolName, formatDayAndTime(lesson.updatedAt)].filter(Boolean).join(' · ')}</Text>}
+        {lesson.state !== 'catalog' && <Text variant='small'>{[byline, formatDayAndTime(lesson.updatedAt)].filter(Boolean).join('\n')}</Text>}
         {hasSequel(lesson) && <Button small kind='plain' icon='forward' title={t('lesson.draft.next')} onPress={() => navigation.push('Draft', { bookId: lesson.bookId, after: lesson.id })} />}
       </Column>
+    </Row>
+  )
+}
+
+/** The main buttons. For a head who has a lesson to review, they are the decision. */
+function MainButtons ({ lesson, copy, onVerdict }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const teach = () => navigation.navigate('Player', { lessonId: lesson.id })
+  if (awaitsMyVerdict(lesson)) {
+    return (
+      <Row>
+        <IconButton icon='copy' label={t('lesson.copy')} disabled={copy.isBusy} onPress={copy.run} />
+        {lesson.courseware && <IconButton icon='play' label={t('lesson.teach')} onPress={teach} />}
+        <Button grow kind='plain' title={t('lesson.steps.return')} onPress={() => onVerdict('return')} />
+        <Button grow title={t('lesson.steps.approve')} onPress={() => onVerdict('approve')} />
+      </Row>
+    )
+  }
+  return (
+    <Row>
+      <Button grow kind='plain' icon='copy' title={t('lesson.copy')} busy={copy.isBusy} onPress={copy.run} />
+      {lesson.courseware && <Button grow icon='play' title={t('lesson.teach')} onPress={teach} />}
     </Row>
   )
 }
@@ -43,6 +68,7 @@ export function LessonScreen ({ route: { params: { lessonId } }, navigation }) {
   const { t } = useTranslation()
   const path = `/lessons/${lessonId}`
   const source = useServerData(path)
+  const [verdict, setVerdict] = useState(null)
   const copy = useAction(() => api.post(`${path}/copy`, {}), {
     onDone (copied) {
       toast(t('lesson.copied'))
@@ -58,10 +84,7 @@ export function LessonScreen ({ route: { params: { lessonId } }, navigation }) {
   const footer = source.data && (
     <>
       <ErrorNotice error={copy.error ?? remove.error} />
-      <Row>
-        <Button grow kind='plain' icon='copy' title={t('lesson.copy')} busy={copy.isBusy} onPress={copy.run} />
-        {source.data.courseware && <Button grow icon='play' title={t('lesson.teach')} onPress={() => navigation.navigate('Player', { lessonId })} />}
-      </Row>
+      <MainButtons lesson={source.data} copy={copy} onVerdict={setVerdict} />
     </>
   )
   const actions = source.data?.canDelete && <IconButton icon='trash-alt' label={t('lesson.delete')} onPress={confirmRemoval} />
@@ -73,10 +96,11 @@ export function LessonScreen ({ route: { params: { lessonId } }, navigation }) {
           <Grid minWidth={420}>
             {lesson.plan && <PlanCard lesson={lesson} />}
             {lesson.courseware && <CoursewareCard lesson={lesson} />}
-            {lesson.state !== 'catalog' && <Sharing lesson={lesson} />}
+            {lesson.state !== 'catalog' && <Sharing lesson={lesson} onVerdict={setVerdict} />}
             {(lesson.canEdit || lesson.resources.some(resource => resource.isUpload)) && <FilesCard lesson={lesson} />}
           </Grid>
           {lesson.courseware && <Contents lesson={lesson} />}
+          {verdict && <VerdictSheet lesson={lesson} step={verdict} onClose={() => setVerdict(null)} />}
         </>
       )}
     </Screen>
