@@ -1,11 +1,13 @@
+import { setImmediate } from 'node:timers/promises'
 import { toIsbn13 } from '@reading/rules/isbn'
+import { insertAll } from '../../infrastructure/database/insertAll.js'
 import { preparedInsert } from '../../infrastructure/database/preparedQuery.js'
 import { lock, transact } from '../../infrastructure/database/transact.js'
 import { digest } from '../../infrastructure/secrets.js'
 import { catalogQuizId, saveQuiz } from '../quizzes/saveQuiz.js'
 import { foldForSearch } from './searchText.js'
 
-const PAGES_PER_INSERT = 200
+const PAGES_PER_TURN = 50
 const SORTED_LENGTH = 100
 const BOOK_FIELDS = ['title', 'author', 'level', 'gradeMin', 'gradeMax', 'pack', 'isbn', 'buyUrl', 'source', 'cover', 'fingerprint']
 const DETAIL_FIELDS = ['illustrator', 'translator', 'licence', 'credits', 'blurb', 'levelSource', 'levelReason', 'chapters', 'narration']
@@ -17,6 +19,9 @@ const insertSearchRow = preparedInsert('book_search')
 const pick = (record, names) => Object.fromEntries(names.map(name => [name, record[name] ?? null]))
 const shortDigest = value => digest(JSON.stringify(value)).slice(0, 20)
 
+/** The fingerprint of a book whose pages are still being stored. Nothing lists it. */
+export const UNFINISHED = ''
+
 /** Where a book's files are in the file store. */
 export const bookFolder = bookId => `books/${bookId}`
 
@@ -25,12 +30,22 @@ export const bookIdOf = (key, orgId = null) => shortDigest([orgId, key])
 
 const findSaved = ({ db }, id) => db.selectFrom('books').select(['fingerprint', 'version', 'createdAt']).where('id', '=', id).executeTakeFirst()
 
-async function replacePages ({ db }, bookId, pages) {
-  await db.deleteFrom('book_pages').where('bookId', '=', bookId).execute()
-  const rows = pages.map(({ wordCount, blocks }, pageIndex) => ({ bookId, pageIndex, wordCount, blocks }))
-  for (let start = 0; start < rows.length; start += PAGES_PER_INSERT) {
-    await db.insertInto('book_pages').values(rows.slice(start, start + PAGES_PER_INSERT)).execute()
-  }
+const bookRow = (record, placing) => ({
+  ...pick(record, BOOK_FIELDS),
+  ...placing,
+  wordCount: record.wordCount ?? 0,
+  pageCount: record.pages.length,
+  hasQuiz: Boolean(record.quiz),
+  memberOnly: Boolean(record.memberOnly),
+  audio: record.narration?.tracks[0].file ?? null,
+  version: shortDigest([record.pages, record.chapters, record.narration, record.cover])
+})
+
+const pageRows = (bookId, pages) => pages.map(({ wordCount, blocks }, pageIndex) => ({ bookId, pageIndex, wordCount, blocks }))
+
+async function replacePages (context, bookId, pages) {
+  await context.db.deleteFrom('book_pages').where('bookId', '=', bookId).execute()
+  await insertAll(context, 'book_pages', pageRows(bookId, pages))
 }
 
 async function replaceSearchRow (context, book) {
@@ -51,25 +66,29 @@ async function replaceSearchRow (context, book) {
 const saveRows = (context, record, { id, orgId }) => transact(context, async context => {
   await lock(context, 'catalog')
   const saved = await findSaved(context, id)
-  const book = {
-    ...pick(record, BOOK_FIELDS),
-    id,
-    orgId,
-    wordCount: record.wordCount ?? 0,
-    pageCount: record.pages.length,
-    hasQuiz: Boolean(record.quiz),
-    memberOnly: Boolean(record.memberOnly),
-    audio: record.narration?.tracks[0].file ?? null,
-    version: shortDigest([record.pages, record.chapters, record.narration, record.cover]),
-    createdAt: saved?.createdAt ?? context.clock.now()
-  }
+  const book = bookRow(record, { id, orgId, createdAt: saved?.createdAt ?? context.clock.now() })
   await upsertBook(context, book)
   await upsertDetails(context, { bookId: id, ...pick(record, DETAIL_FIELDS) })
   await replaceSearchRow(context, book)
   if (saved?.version !== book.version) await replacePages(context, id, record.pages)
   if (record.quiz) await saveQuiz(context, { ...record.quiz, id: catalogQuizId(id), bookId: id })
-  return saved ? 'updated' : 'added'
+  return saved && saved.fingerprint !== UNFINISHED ? 'updated' : 'added'
 })
+
+/**
+ * Stores a new book's pages a few at a time, so that requests are served in between and `saveBook` is then brief.
+ * It carries on where an earlier try stopped, so the record's key must depend on its content.
+ */
+export async function savePagesAhead (context, record, { orgId }) {
+  const id = bookIdOf(record.key, orgId)
+  await insertAll(context, 'books', [bookRow(record, { id, orgId, fingerprint: UNFINISHED, createdAt: context.clock.now() })], { skipExisting: true })
+  if ((await findSaved(context, id)).fingerprint !== UNFINISHED) return
+  const rows = pageRows(id, record.pages)
+  for (let start = 0; start < rows.length; start += PAGES_PER_TURN) {
+    await setImmediate()
+    await insertAll(context, 'book_pages', rows.slice(start, start + PAGES_PER_TURN), { skipExisting: true })
+  }
+}
 
 /**
  * Stores a book record (docs/book-format.md) in the catalog, or with `orgId` for that school alone.

@@ -3,6 +3,7 @@ import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { z } from 'zod'
 import { Empty, listOf, pageOf, PageQuery } from '../../infrastructure/http/schemas.js'
 import { presentBooks } from '../books/books.js'
+import { UNFINISHED } from '../books/saveBook.js'
 import { Book } from '../books/schemas.js'
 import { isStaffOf } from '../orgs/permissions.js'
 import { addSchoolBook, removeSchoolBook } from './schoolBooks.js'
@@ -18,7 +19,7 @@ export const routes = [{
   query: PageQuery,
   response: listOf(Book),
   async handler (context, { user, org, query }) {
-    const list = await pageOf(context.db.selectFrom('books').selectAll().where('orgId', '=', org.id).orderBy('createdAt', 'desc').orderBy('id'), query.page)
+    const list = await pageOf(context.db.selectFrom('books').selectAll().where('orgId', '=', org.id).where('fingerprint', '!=', UNFINISHED).orderBy('createdAt', 'desc').orderBy('id'), query.page)
     return { ...list, items: await presentBooks(context, user.id, list.items) }
   }
 }, {

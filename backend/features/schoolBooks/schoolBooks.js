@@ -1,14 +1,16 @@
 import { runOffThread } from '../../infrastructure/offThread.js'
 import { errors as bookErrors } from '../books/errors.js'
-import { bookFolder, saveBook } from '../books/saveBook.js'
+import { bookFolder, saveBook, savePagesAhead } from '../books/saveBook.js'
 import { TEACHING_ROLES } from '../orgs/pupils.js'
 import { errors } from './errors.js'
 
 /** Reads a book with the importer and stores it for one school. It is keyed by its content, so it never replaces another of the same title. */
 export async function addSchoolBook (context, school, { name, data }) {
   if (school.type !== 'school') throw errors.notASchool()
-  const record = await runOffThread('@reading/library/readBook', 'readBook', name, { upload: data })
-  return saveBook(context, { ...record, key: record.fingerprint, memberOnly: false, pack: null, buyUrl: null }, { orgId: school.id })
+  const read = await runOffThread('@reading/library/readBook', 'readBook', name, { upload: data })
+  const record = { ...read, key: read.fingerprint, memberOnly: false, pack: null, buyUrl: null }
+  await savePagesAhead(context, record, { orgId: school.id })
+  return saveBook(context, record, { orgId: school.id })
 }
 
 /** Deleting a book would take pupils' records and teachers' quizzes with it, so only one that nothing uses can go. */
