@@ -70,8 +70,8 @@ test('no exercise is built on a sentence that answers the homework quiz', () => 
 })
 
 test('no two gaps want the same kind of word, so their answers cannot swap', () => {
-  const book = bookOf(['The farmer found a ladder in the barn.', 'My sister carried a basket up the hill.', 'Our teacher wanted a blanket for the night.', 'We were too nervous to move.'])
-  const [{ sentences }] = draftRecord(book, { minutes: 90 }).courseware.slides.filter(slide => slide.kind === 'gap')
+  const book = bookOf(['The farmer found a ladder in the barn.', 'My sister carried a basket up the hill.', 'Our teacher wanted a blanket for the night.', 'We were too nervous to move.'], { level: 3 })
+  const [{ sentences }] = draftRecord(book).courseware.slides.filter(slide => slide.kind === 'gap')
   assert.equal(sentences.filter(({ answer }) => /^(?:farmer|ladder|barn|sister|basket|hill|teacher|blanket|night)$/.test(answer)).length, 1)
 })
 
