@@ -129,7 +129,7 @@ test('what cannot be imported is refused with its cause, and nothing is saved', 
   assert.deepEqual(await register(klass), [])
 })
 
-test('a list of 1,000 takes about as many queries as a list of two, with homework waiting for them', async t => {
+test('a list of 1,000 takes no more queries than a list of two, with homework waiting for them', async t => {
   const backend = await backendFor(t)
   const { teacher, openClass } = await addSchool(backend)
   const book = await backend.addBook({ level: 3 })
@@ -141,6 +141,7 @@ test('a list of 1,000 takes about as many queries as a list of two, with homewor
     assert.deepEqual((await teacher.get(`/assignments/${id}`)).body.submissions.map(({ bookIds }) => bookIds), Array(size).fill([book.id]))
     return count
   }
-  // Whether a commit is shared with the request before can change the count by one or two.
-  assert.ok(await queriesFor(1000) <= await queriesFor(2) + 2)
+  // The first import also loads the shortlist of books, which is then kept.
+  await queriesFor(1)
+  assert.equal(await queriesFor(1000), await queriesFor(2))
 })
