@@ -20,10 +20,12 @@ test("a child's onboarding needs and records consent, and starts ability at the 
   assert.equal((await pupil.patch('/me', { ...profile, grade: 9, ability: 12 })).body.ability, 3)
 })
 
-test('an adult has no grade and starts at 6', async t => {
+test('an adult has no grade and starts at 6, and needs consent to take one', async t => {
   const adult = await (await backendFor(t)).signIn(address)
   const { body } = await adult.patch('/me', { role: 'student', grade: null })
   assert.deepEqual([body.grade, body.ability], [null, 6])
+  assert.equal((await adult.patch('/me', { grade: 4 })).body.code, 'consentNeeded')
+  assert.equal((await adult.patch('/me', { grade: 4, guardianConsent: true })).body.grade, 4)
   assert.doesNotMatch(body.displayName, /^$|mia/)
 })
 

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { transact } from '../../infrastructure/database/transact.js'
 import { pageOf } from '../../infrastructure/http/schemas.js'
-import { orgIdsOf } from './belonging.js'
 import { errors } from './errors.js'
 import { unusedJoinCode } from './joinCodes.js'
 import { addMember, findMember, isEnrolled } from './members.js'
-import { assertActive, assertStaffOf, getOrg, orgsSeenBy, taughtOrgIds, withStanding } from './permissions.js'
+import { assertActive, assertStaffOf, getOrg, joinedOrgIds, orgsSeenBy, taughtOrgIds, withStanding } from './permissions.js'
 import { followClassGrade, pupilMemberships, pupilsOf } from './pupils.js'
 
 const ORGS_PAGE_SIZE = 100
@@ -47,10 +46,10 @@ export async function showOrg (context, user, orgId) {
   return { ...org, canLeave }
 }
 
-/** The orgs that a user teaches or belongs to: classes, then groups, then schools. Only staff see archived ones. */
+/** The orgs that a user teaches or belongs to: classes, then groups, then schools. */
 export async function listOrgs (context, user, { page, archived = false, parentId }) {
   const { db } = context
-  const query = orgsSeenBy(db, user.id).where('orgs.id', 'in', taughtOrgIds(db, user.id).union(orgIdsOf(db, user.id)))
+  const query = orgsSeenBy(db, user.id).where(eb => eb.or([taughtOrgIds, joinedOrgIds].map(idsOf => eb('orgs.id', 'in', idsOf(db, user.id)))))
     .where('orgs.archivedAt', archived ? 'is not' : 'is', null)
     .$if(Boolean(parentId), query => query.where('orgs.parentId', '=', parentId))
     .orderBy('orgs.type').orderBy('orgs.grade', order => order.asc().nullsLast()).orderBy('orgs.createdAt').orderBy('orgs.id')
@@ -68,7 +67,7 @@ export async function changeOrg (context, org, changes) {
   if (changes.grade) await followClassGrade(context, { ...org, ...changes })
 }
 
-/** Archiving hides an org from its pupils and keeps its records for its teachers. An archived school holds no active class. */
+/** Archiving closes an org to changes and keeps its records. An archived school holds no active class. */
 export async function setArchived (context, org, archived) {
   const findActive = match => context.db.selectFrom('orgs').select('id').where(eb => eb.and(match)).where('archivedAt', 'is', null).executeTakeFirst()
   if (archived && await findActive({ parentId: org.id })) throw errors.hasClasses()

@@ -7,13 +7,16 @@ export const taughtOrgIds = (db, userId) => db.selectFrom('org_members as teachi
   .where('teaching.userId', '=', userId).where('teaching.isStaff', '=', true)
   .union(db.selectFrom('orgs as owned').innerJoin('orgs as inside', 'inside.parentId', 'owned.id').select('inside.id').where('owned.ownerId', '=', userId))
 
+/** A subquery of the ids of the orgs that a user can open as a member. An archived one counts, so that they can still leave it. */
+export const joinedOrgIds = (db, userId) => db.selectFrom('org_members as own').select('own.orgId as id').where('own.userId', '=', userId).union(orgIdsOf(db, userId))
+
 /** A query of `orgs` rows, each with the user's standing in it. Pass its rows through `withStanding`. */
 export const orgsSeenBy = (db, userId) => db.selectFrom('orgs').leftJoin('orgs as school', 'school.id', 'orgs.parentId').selectAll('orgs')
   .select(eb => [
     'school.name as schoolName',
     'school.ownerId as schoolOwnerId',
     eb('orgs.id', 'in', taughtOrgIds(db, userId)).as('isStaff'),
-    eb('orgs.id', 'in', orgIdsOf(db, userId)).as('belongs')
+    eb('orgs.id', 'in', joinedOrgIds(db, userId)).as('belongs')
   ])
 
 /** A school's owner has an owner's powers in each of its classes and groups. */

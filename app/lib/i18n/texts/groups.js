@@ -19,7 +19,7 @@ export const groups = {
   joinCode: { en: 'Join code', zh: '加入码' },
   joinHint: { en: 'Six letters and numbers, large or small.', zh: '6 位字母和数字，不分大小写。' },
   settings: { en: 'Settings', zh: '设置' },
-  isArchived: { en: 'This is archived. Pupils no longer see it, and its records are kept.', zh: '已归档。学生不再看到它，记录仍然保留。' },
+  isArchived: { en: 'This is archived. Its records are kept, and nothing new can be added.', zh: '已归档。记录仍然保留，但不能再添加新内容。' },
   notStaffYet: { en: 'You are a plain member here until the owner makes you a teacher.', zh: '你目前是普通成员，负责人把你设为老师后才能管理。' },
   firstStep: { en: 'Start with the roster: each pupil gets a card and needs no phone. Pupils with an account can use the join code.', zh: '先导入名单：每名学生会得到一张登录卡，不需要手机号。已有账号的学生可以用加入码加入。' },
   links: {

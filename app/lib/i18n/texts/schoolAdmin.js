@@ -25,7 +25,7 @@ export const schoolAdmin = {
   forumHint: { en: 'The forum is public, with people from outside the school. Only the owner can change this.', zh: '论坛是公开的，里面有校外用户。只有负责人可以修改。' },
   archive: { en: 'Archive', zh: '归档' },
   archiveTitle: { en: 'Archive {{name}}?', zh: '归档“{{name}}”？' },
-  archiveText: { en: 'Pupils stop seeing it, and its code stops working. They keep their cards and work, you can still read its records, and you can restore it.', zh: '归档后学生不再看到它，加入码也会失效。学生的登录卡和阅读记录不受影响，你仍可查看记录，也可以随时恢复。' },
+  archiveText: { en: 'It moves to everyone’s Archived list, and its code stops working. They keep their cards and work, you can still read its records, and you can restore it.', zh: '归档后它会移到“已归档”列表，加入码也会失效。学生的登录卡和阅读记录不受影响，你仍可查看记录，也可以随时恢复。' },
   restore: { en: 'Restore', zh: '恢复' },
   qrCode: { en: 'QR code for joining', zh: '加入二维码' },
   inviteToClass: { en: 'Pupils open Groups, press “Join a class”, and scan or type this.', zh: '学生打开“班级”，点“加入班级”，扫码或输入加入码。' },

@@ -15,7 +15,7 @@ export function GroupsScreen ({ navigation }) {
   const teaches = isStaff(useUser())
   const [wantsArchived, setWantsArchived] = useState(false)
   const active = useServerList('/orgs')
-  const archived = useServerList(teaches && '/orgs?archived=true')
+  const archived = useServerList('/orgs?archived=true')
   const hasArchived = archived.total > 0
   const footer = (
     <Row>

@@ -3,7 +3,7 @@ import { isVisible } from '@reading/rules/text'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Choices } from '../../components/Choices'
-import { toast } from '../../components/dialogs'
+import { ask, toast } from '../../components/dialogs'
 import { Field } from '../../components/Field'
 import { Card } from '../../components/layout'
 import { lengthProblem } from '../../components/lengthProblem'
@@ -46,6 +46,12 @@ function NameField ({ user }) {
 export function ProfileForm ({ user }) {
   const { t } = useTranslation()
   const change = useAction(fields => api.patch('/me', fields).then(updateUser))
+
+  async function changeGrade (grade) {
+    if (user.grade !== null || grade === null) return change.run({ grade })
+    if (await ask({ title: formatGrade(grade), text: t('onboarding.consent'), action: t('common.continue') })) change.run({ grade, guardianConsent: true })
+  }
+
   return (
     <Card>
       <Choices label={t('common.language')} options={LANGUAGES} value={user.locale} onChange={locale => change.run({ locale })} />
@@ -55,7 +61,7 @@ export function ProfileForm ({ user }) {
           hint={t('settings.gradeHint')}
           options={[...gradeOptions(), { value: null, label: formatGrade(null) }]}
           value={user.grade}
-          onChange={grade => change.run({ grade })}
+          onChange={changeGrade}
         />
       )}
       <ErrorNotice error={change.error} />
