@@ -75,12 +75,13 @@ browserTest('Acceptance check 10: a word added in the reader appears in that wor
 browserTest('word books change at once offline, across a restart, and keep another device’s word', async site => {
   const pupil = await site.addUser()
   for (const word of ['fox', 'owl']) await pupil.put(`/word-books/default/words/${word}`, {})
-  const device = await site.open({ as: pupil, path: 'words' })
+  const device = await site.open({ as: pupil })
   await device.untilKept('/word-books')
   await device.untilInstalled()
   await device.goOffline()
   await pupil.put('/word-books/default/words/bee', {})
 
+  await device.openTab('Words')
   for (const name of ['Kept', 'Dropped']) {
     await device.press('New word book')
     await device.field('Name').fill(name)

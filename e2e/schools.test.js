@@ -39,7 +39,7 @@ browserTest('Acceptance check 5: a student who enters the join code is in the da
   await student.sees('No class has this code. Check it with your teacher.')
   await student.field('Join code').fill(code.toLowerCase())
   await student.press('Join')
-  await student.sees('No announcements yet.')
+  await student.sees(/^No announcements yet/)
   await student.press('Back')
   await student.role('heading', 'Groups').waitFor()
   await student.sees('Class 5A')

@@ -1,11 +1,12 @@
 import { wordKey } from '@reading/rules/words'
 import { useMemo } from 'react'
+import { hasFile } from '../device/files'
 import { now } from './clock'
 import { withQuery } from './http'
 import { queryClient } from './queryClient'
 import { queueWrite, useUnsentWrites, writeQueue } from './queue'
 import { keepJson } from './storage'
-import { useServerData } from './useServerData'
+import { fetchAndKeep, useServerData } from './useServerData'
 import { applyWordWrite, FIRST_WORD_BOOKS } from './wordChanges'
 
 const PATH = '/word-books'
@@ -22,6 +23,11 @@ const aboutWord = (wordBookId, word) => ({
   word: wordKey(word),
   label: { key: 'sync.word', name: word }
 })
+
+/** Puts the word books on a device that has never shown them, so that they open offline. */
+export async function keepWordBooks (userId) {
+  if (!await hasFile(userId, PATH)) await fetchAndKeep(userId, PATH)
+}
 
 /** Makes a word book, or renames it. */
 export const nameWordBook = (wordBookId, name) => queueWrite({ ...aboutBook(wordBookId, name), method: 'PUT', body: { name, ...stamp() } })

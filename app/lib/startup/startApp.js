@@ -10,6 +10,7 @@ import { writeQueue } from '../data/queue'
 import { currentUser } from '../data/session'
 import { trimCopies } from '../data/storage'
 import { restoreStores } from '../data/store'
+import { keepWordBooks } from '../data/words'
 import { prepareSound } from '../device/audio'
 import { serverAddress } from '../device/serverAddress'
 import { keepAppOffline, restartApp, watchOtherTabs } from '../device/shell'
@@ -33,7 +34,8 @@ const sendQueue = () => writeQueue.flush().then(releaseDepartedUsers)
 // Offline these fail, and the kept answers serve.
 function catchUp () {
   const user = currentUser.get()
-  return Promise.allSettled([sendQueue(), checkDeployment(), user && checkEntitlement(user.id), user && finishKeepingBooks(user.id)])
+  const ownSteps = user ? [checkEntitlement, keepWordBooks, finishKeepingBooks] : []
+  return Promise.allSettled([sendQueue(), checkDeployment(), ...ownSteps.map(step => step(user.id))])
 }
 
 function startSyncing () {

@@ -38,7 +38,7 @@ export const groups = {
   noClasses: { en: 'No classes yet. Create the first one.', zh: '还没有班级，先建一个吧。' },
   newClass: { en: 'New class', zh: '创建班级' },
   newAnnouncement: { en: 'New announcement', zh: '写公告' },
-  noAnnouncements: { en: 'No announcements yet.', zh: '还没有公告。' },
+  noAnnouncements: { en: 'No announcements yet. What a teacher posts appears here.', zh: '还没有公告，老师发布后会显示在这里。' },
   deleteAnnouncement: { en: 'Delete this announcement?', zh: '删除这条公告？' },
   formerTeacher: { en: 'Deleted user', zh: '已注销用户' },
   wholeSchool: { en: 'School', zh: '全校' },
