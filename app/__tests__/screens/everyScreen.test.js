@@ -80,7 +80,7 @@ const isSpinning = node => node.type === 'ActivityIndicator' || (!node.props?.['
 const isSettled = () => !queryClient.isFetching() && [screen.toJSON()].flat().every(node => node && !isSpinning(node))
 
 // Nothing is laid out here, and a chart waits for its width.
-const layOutCharts = () => screen.UNSAFE_queryAllByProps({ role: 'img' }).forEach(chart => fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320, height: 200 } } }))
+const layOutCharts = () => screen.UNSAFE_queryAllByProps({ role: 'img' }).forEach(chart => fireEvent(chart, 'layout', { persist () {}, nativeEvent: { layout: { width: 320, height: 200 } } }))
 
 describe.each(Object.keys(ROLES))('as the demo’s %s', account => {
   test.each(SCREENS.filter(each => accountsFor(each).includes(account)))('$name opens by its address', async ({ path }) => {
