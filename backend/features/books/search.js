@@ -11,12 +11,13 @@ const MAX_RANKED = 1000
 export const inListOrder = query => query.orderBy('hasQuiz', 'desc').orderBy('sortTitle').orderBy('bookId')
 
 /** A query of `book_search` for the books that a user can see and that pass the filters which are set. */
-export function filteredBooks (db, userId, { levelMin, levelMax, grade, hasQuiz, hasAudio, isbn13 }) {
+export function filteredBooks (db, userId, { levelMin, levelMax, grade, hasQuiz, hasAudio, isbn13, terms = [] }) {
   const conditions = [
     ['level', '>=', levelMin], ['level', '<=', levelMax], ['gradeMin', '<=', grade], ['gradeMax', '>=', grade],
     ['hasQuiz', '=', hasQuiz], ['hasAudio', '=', hasAudio], ['isbn13', '=', isbn13]
   ].filter(([, , value]) => value !== undefined)
-  return conditions.reduce((query, condition) => query.where(...condition), db.selectFrom('book_search').select('book_search.bookId'))
+  // The words go first, since they leave the fewest rows for the rest to check.
+  return [...terms.map(term => [like('text', `%${escapeLike(term)}%`)]), ...conditions].reduce((query, condition) => query.where(...condition), db.selectFrom('book_search').select('book_search.bookId'))
     .where(visibleTo(db, userId, 'book_search'))
 }
 
@@ -34,8 +35,7 @@ function rankFirstHits (db, hits, keyword) {
  * Every word must be in the title or the author. The catalog is scanned once: a keyword too common
  * to rank is listed in the usual order, and its count goes on from where the ranking stopped.
  */
-async function matchKeyword (db, books, keyword, page) {
-  const hits = keyword.split(' ').slice(0, MAX_TERMS).reduce((query, term) => query.where(like('text', `%${escapeLike(term)}%`)), books)
+async function matchKeyword (db, hits, keyword, page) {
   const rows = await onPage(rankFirstHits(db, hits, keyword), page).execute()
   if (!rows.length) return page === 1 ? { rows, total: 0 } : listInOrder(hits, page)
   const [{ found, reached }] = rows
@@ -48,7 +48,8 @@ export async function searchBooks (context, userId, { q = '', isbn, page, ...fil
   const { db } = context
   const isbnInKeyword = toIsbn13(q) ?? undefined
   const keyword = isbnInKeyword ? '' : foldForSearch(q)
-  const books = filteredBooks(db, userId, { ...filters, isbn13: isbn ? toIsbn13(isbn) ?? isbn : isbnInKeyword })
+  const terms = keyword.split(' ').filter(Boolean).slice(0, MAX_TERMS)
+  const books = filteredBooks(db, userId, { ...filters, terms, isbn13: isbn ? toIsbn13(isbn) ?? isbn : isbnInKeyword })
   const { rows, total } = await (keyword ? matchKeyword(db, books, keyword, page) : listInOrder(books, page))
   return { items: await booksWithIds(context, userId, rows.map(row => row.bookId)), page, total }
 }
