@@ -1,5 +1,5 @@
 export const MAX_ABILITY = 12
-export const ADULT_ABILITY = 6
+const ADULT_ABILITY = 6
 
 /** The score at which a quiz leaves ability where it is. */
 export const NEUTRAL_SCORE = 70

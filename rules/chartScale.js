@@ -6,7 +6,7 @@ const roundStep = least => {
 const tidy = value => Math.round(value * 1e6) / 1e6
 
 /** An axis of round ticks, at least `leastStep` apart, that holds `low` to `high` in two to five steps. */
-export function axisFor (low, high, leastStep) {
+function axisFor (low, high, leastStep) {
   const step = roundStep(Math.max(leastStep, (high - low) / 4))
   const first = Math.floor(tidy(low / step))
   const steps = Math.max(2, Math.ceil(tidy(high / step)) - first)

@@ -16,12 +16,12 @@ export const buildDictionary = () => makeIfStale(
   () => runAlongside('library/dictionary/build.js', TO_STDERR)
 )
 
-export const buildContent = () => makeIfStale(
+const buildContent = () => makeIfStale(
   { output: 'content/built', sources: ['content'] },
   () => runAlongside('content/build.js', TO_STDERR)
 )
 
-export const buildWebApp = () => makeIfStale(
+const buildWebApp = () => makeIfStale(
   { output: 'app/dist', sources: ['app/lib', 'app/assets', 'app/public', 'app/web', 'app/index.js', 'app/app.config.js', 'app/metro.config.js', 'rules', 'package-lock.json'] },
   () => runAlongside('app/web/build.mjs', { ...TO_STDERR, env: EXPO_ENV })
 )

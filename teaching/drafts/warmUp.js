@@ -14,7 +14,7 @@ const isReviewId = id => id.startsWith('review-')
  * Slides for the questions that a class missed and the words that it misread. Nothing else of `review` is read, so no name can reach them.
  * @param {{ bookTitle?: string, questions: { text: string, options: string[], correctIndex: number }[], words: string[] }} review worst first
  */
-export function warmUpSlides ({ bookTitle, questions, words }, locale) {
+function warmUpSlides ({ bookTitle, questions, words }, locale) {
   const { notes } = DRAFT_WORDING[locale]
   const title = ['Let’s try again', bookTitle].filter(Boolean).join(': ').slice(0, LESSON_LIMITS.line)
   const asked = questions.map(({ text, options, correctIndex }, index) =>

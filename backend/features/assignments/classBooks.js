@@ -5,7 +5,7 @@ import { errors } from './errors.js'
 export const homesOfClass = org => [org.id, org.parentId ?? org.id]
 
 /** The condition that a row is everyone's, or belongs to this class or its school. */
-export const openToClass = (org, column) => eb => eb.or([eb(column, 'is', null), eb(column, 'in', homesOfClass(org))])
+const openToClass = (org, column) => eb => eb.or([eb(column, 'is', null), eb(column, 'in', homesOfClass(org))])
 
 /** The quiz asked for, else the catalog's, else the school's newest. */
 function quizToPin (book, quizzes, wantedId) {

@@ -4,7 +4,7 @@ import { errors } from './errors.js'
 import { assignmentsGivenTo } from './submissions.js'
 
 /** An `assignment` and its `org`, for that class's staff only. */
-export async function getStaffAssignment (context, user, id) {
+async function getStaffAssignment (context, user, id) {
   const assignment = await context.db.selectFrom('assignments').selectAll().where('id', '=', id).executeTakeFirst()
   if (!assignment) throw errors.assignmentNotFound()
   return { assignment, org: await assertStaffOf(context, user, assignment.orgId) }
@@ -13,7 +13,7 @@ export async function getStaffAssignment (context, user, id) {
 const findPupilAssignment = (context, userId, id) => assignmentsGivenTo(context, userId).where('assignments.id', '=', id).executeTakeFirst()
 
 /** An assignment that has been sent to this pupil, who is still in its class. */
-export async function getPupilAssignment (context, userId, id) {
+async function getPupilAssignment (context, userId, id) {
   const assignment = await findPupilAssignment(context, userId, id)
   if (!assignment) throw errors.assignmentNotFound()
   return assignment

@@ -41,9 +41,9 @@ const requiring = (standing, refusal) => async (context, user, orgId) => {
 }
 
 /** Each resolves to the org, archived or not, or refuses. A class's pupils are members of its school. */
-export const assertMemberOf = requiring('isMember', errors.notMember)
+const assertMemberOf = requiring('isMember', errors.notMember)
 export const assertStaffOf = requiring('isStaff', errors.notStaff)
-export const assertOwnerOf = requiring('isOwner', errors.notOwner)
+const assertOwnerOf = requiring('isOwner', errors.notOwner)
 
 /** Refuses a change to an archived org. */
 export function assertActive (org) {

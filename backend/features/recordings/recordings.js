@@ -12,7 +12,7 @@ export const recordingsFolder = userId => `recordings/${userId}`
 export const audioNameOf = ({ file }) => `audio${extname(file)}`
 
 /** A row of `allRecordings` as the API's Recording. */
-export const presentRecording = row => ({ ...row, fileUrl: `/recordings/${row.id}/${audioNameOf(row)}`, misread: row.misread ?? [] })
+const presentRecording = row => ({ ...row, fileUrl: `/recordings/${row.id}/${audioNameOf(row)}`, misread: row.misread ?? [] })
 
 export const getRecording = async ({ db }, id) => presentRecording(await allRecordings(db).where('recordings.id', '=', id).executeTakeFirst())
 
