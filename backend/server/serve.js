@@ -5,6 +5,8 @@ import { forgetOldWrites } from '../infrastructure/writeOnce.js'
 import { buildApp } from './buildApp.js'
 import { loadRoutes } from './features.js'
 
+// When a lesson begins, hundreds of browsers open six each, and Node's default of 511 drops the rest.
+const WAITING_CONNECTIONS = 4096
 const GRACE_MS = 25_000
 const IDLE_SWEEP_MS = 100
 const PARENT_CHECK_MS = 250
@@ -34,7 +36,7 @@ export async function serve (context) {
   // The log may be on the disk that is full, and that must not end the server.
   process.stderr.on('error', () => {})
   await tidy()
-  await app.listen({ port: context.settings.port, host: context.settings.host })
+  await app.listen({ port: context.settings.port, host: context.settings.host, backlog: WAITING_CONNECTIONS })
   const timer = setInterval(tidy, HOUR_MS)
 
   async function shutDown () {
