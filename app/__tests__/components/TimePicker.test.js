@@ -4,12 +4,6 @@ import { Platform } from 'react-native'
 import { TimePicker } from '../../lib/components/TimePicker'
 import { startTranslations } from '../../lib/i18n'
 
-// Android's dialogs are native modules, which Jest has none of.
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}))
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}))
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}))
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}))
-
 const DUE = '2027-03-12T12:00:00.000Z'
 const LATER = '2027-03-12T12:30:00.000Z'
 

@@ -17,8 +17,6 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: () => ({ isLoaded: true, addListener () {}, setPlaybackRate () {}, seekTo () {}, play () {}, pause () {}, remove () {}, release () {} })
 }))
 
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker', DateTimePickerAndroid: {} }))
-
 // A screen that loads on demand is first compiled during the wait.
 const WAIT = { interval: 100, timeout: 100_000 }
 const SCREENS = Object.values(areas).flat().filter(({ signedOut }) => !signedOut)
