@@ -19,7 +19,7 @@ export function AbilityCard ({ ability, facts = [] }) {
         <Column grow style={styles.steps}><LevelSteps ability={ability} /></Column>
       </Row>
       {facts.length > 0 && (
-        <Row top>
+        <Row top gap='l'>
           {facts.map(({ value, label }) => (
             <Column key={label} grow gap='xs'>
               <Text variant='strong' style={styles.value}>{value}</Text>
