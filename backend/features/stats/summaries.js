@@ -12,37 +12,31 @@ const byUser = rows => new Map(rows.map(row => [row.userId, row]))
 export async function summariesOf ({ db, clock, settings: { timeZone } }, userIds) {
   if (!userIds.length) return new Map()
   const monday = timeAt({ day: weekOf(clock.now(), timeZone) }, timeZone)
-  const totalsFrom = async (table, columns) =>
-    byUser(await db.selectFrom(table).select(({ fn }) => ['userId', ...columns(fn)]).where('userId', 'in', userIds).groupBy('userId').execute())
+  const totalsIn = async (table, narrow) => byUser(await db.selectFrom(table).select('userId').where('userId', 'in', userIds).groupBy('userId').$call(narrow).execute())
 
-  const shelves = await totalsFrom('shelf_items', fn => [
-    fn.sum('wordsCredited').filterWhere('finishedAt', '>=', monday).as('weeklyWords'),
-    fn.sum('wordsCredited').as('totalWords'),
-    fn.count('finishedAt').as('booksFinished'),
-    fn.max('updatedAt').filterWhere('status', '!=', 'want').as('lastAt')
-  ])
-  const attempts = await totalsFrom('attempts', fn => [
-    fn.sum('correctCount').filterWhere('isFirst', '=', true).as('correct'),
-    fn.sum('questionCount').filterWhere('isFirst', '=', true).as('asked'),
-    fn.max('finishedAt').as('lastAt')
-  ])
-  // Sessions are the most numerous rows, and no figure needs the old ones.
-  const own = eb => eb.selectFrom('reading_sessions').whereRef('userId', '=', 'users.id')
-  const sessions = byUser(await db.selectFrom('users').where('id', 'in', userIds).select(eb => [
+  // Only these two walk a reader's whole history, so they work out no more than they must.
+  const shelves = await totalsIn('shelf_items', query => query.where('status', '!=', 'want')
+    .select(({ fn }) => [fn.sum('wordsCredited').as('totalWords'), fn.count('finishedAt').as('booksFinished'), fn.max('updatedAt').as('lastAt')]))
+  const attempts = await totalsIn('attempts', query => query.where('isFirst', '=', true)
+    .select(({ fn }) => [fn.sum('correctCount').as('correct'), fn.sum('questionCount').as('asked')]))
+  const own = (eb, table, figure) => eb.selectFrom(table).whereRef('userId', '=', 'users.id').select(figure.as('figure'))
+  const recents = byUser(await db.selectFrom('users').where('id', 'in', userIds).select(eb => [
     'id as userId',
-    own(eb).select(eb.fn.sum('seconds').as('total')).where('startedAt', '>=', monday).as('weeklySeconds'),
-    own(eb).select(eb.fn.max('startedAt').as('last')).as('lastAt')
+    own(eb, 'shelf_items', eb.fn.sum('wordsCredited')).where('finishedAt', '>=', monday).as('weeklyWords'),
+    own(eb, 'reading_sessions', eb.fn.sum('seconds')).where('startedAt', '>=', monday).as('weeklySeconds'),
+    own(eb, 'reading_sessions', eb.fn.max('startedAt')).as('lastSessionAt'),
+    own(eb, 'attempts', eb.fn.max('finishedAt')).as('lastAttemptAt')
   ]).execute())
 
   return new Map(userIds.map(id => {
-    const [shelf, quizzes, time] = [shelves, attempts, sessions].map(totals => totals.get(id) ?? {})
+    const [shelf, quizzes, recent] = [shelves, attempts, recents].map(totals => totals.get(id) ?? {})
     return [id, {
-      weeklyWords: shelf.weeklyWords ?? 0,
+      weeklyWords: recent.weeklyWords ?? 0,
       totalWords: shelf.totalWords ?? 0,
       booksFinished: shelf.booksFinished ?? 0,
-      weeklyMinutes: toMinutes(time.weeklySeconds ?? 0),
+      weeklyMinutes: toMinutes(recent.weeklySeconds ?? 0),
       accuracy: percentOf(quizzes.correct, quizzes.asked),
-      lastActiveAt: [shelf.lastAt, quizzes.lastAt, time.lastAt].filter(Boolean).reduce(later, null)
+      lastActiveAt: [shelf.lastAt, recent.lastAttemptAt, recent.lastSessionAt].filter(Boolean).reduce(later, null)
     }]
   }))
 }
