@@ -1,3 +1,4 @@
+import { sumOf } from '@reading/rules/sum'
 import AdmZip from 'adm-zip'
 import { BookError } from './BookError.js'
 import { asBuffer } from './disk.js'
@@ -16,7 +17,7 @@ export function unzipWithinLimits (bytes, { wants = () => true, mostBytes = most
     if (zip.getEntryCount() > LIMITS.entries) throw new BookError('tooManyEntries', { limit: LIMITS.entries })
     const entries = zip.getEntries().filter(entry => !entry.isDirectory)
     if (entries.some(({ header }) => header.encrypted)) throw new BookError('encrypted')
-    const total = entries.reduce((sum, { header }) => sum + Math.max(header.size, header.compressedSize), 0)
+    const total = sumOf(entries, ({ header }) => Math.max(header.size, header.compressedSize))
     if (total > mostBytes) throw new BookError('tooLargeUnzipped', { size: megabytes(total), limit: megabytes(mostBytes) })
     return Object.fromEntries(entries.filter(entry => wants(entry.entryName)).map(entry => [entry.entryName, entry.getData()]))
   } catch (error) {

@@ -1,4 +1,6 @@
-const checkDigit = digits => (10 - [...digits].reduce((sum, digit, index) => sum + digit * (index % 2 ? 3 : 1), 0) % 10) % 10
+import { sumOf } from './sum.js'
+
+const checkDigit = digits => (10 - sumOf([...digits], (digit, index) => digit * (index % 2 ? 3 : 1)) % 10) % 10
 
 /** The 13 digits of an ISBN-10 or ISBN-13 however it is typed, or null if the text has neither shape. */
 export function toIsbn13 (typed) {

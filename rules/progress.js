@@ -1,5 +1,6 @@
 import { DAY_MS, later } from './calendar.js'
 import { isPass } from './quiz.js'
+import { sumOf } from './sum.js'
 
 /** How many weeks each range of the charts holds. "All" has a bound, so that one wild clock cannot stretch a chart over decades. */
 export const WEEKS_IN_RANGE = { '4w': 4, '12w': 12, '20w': 20, all: 15 * 52 }
@@ -88,7 +89,7 @@ export const concernsOf = (pupil, now) => CONCERN_KINDS
   .filter(({ value }) => value !== null)
 
 /** How much help a pupil needs, to sort by. It is 0 with no concern. */
-export const urgencyOf = concerns => concerns.reduce((sum, { kind }) => sum + CONCERNS[kind].weight, 0)
+export const urgencyOf = concerns => sumOf(concerns, ({ kind }) => CONCERNS[kind].weight)
 
 export const describeConcern = ({ kind, value }, locale) => CONCERNS[kind][locale](value)
 

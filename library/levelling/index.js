@@ -1,3 +1,4 @@
+import { sumOf } from '@reading/rules/sum'
 import { interpolate } from './interpolate.js'
 import { FULL_LENGTH, profileOf } from './profile.js'
 
@@ -26,8 +27,8 @@ const scoreOf = passage => WEIGHTS.reduce((score, [measure, weight]) => score + 
 function typicalScore (passages) {
   const cut = Math.floor(passages.length * TRIMMED_SHARE)
   const kept = passages.toSorted((a, b) => scoreOf(a) - scoreOf(b)).slice(cut, passages.length - cut)
-  const size = kept.reduce((sum, passage) => sum + passage.size, 0)
-  return kept.reduce((mean, passage) => mean + scoreOf(passage) * passage.size / size, 0)
+  const size = sumOf(kept, 'size')
+  return sumOf(kept, passage => scoreOf(passage) * passage.size / size)
 }
 
 function difficultyOf ({ passages, freshWords }) {

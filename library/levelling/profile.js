@@ -1,3 +1,4 @@
+import { sumOf } from '@reading/rules/sum'
 import { isName, readWords } from './readWords.js'
 
 const HARD_ABOVE = 9 // beyond the zhongkao list
@@ -65,7 +66,7 @@ export function profileOf (text) {
   const passages = tallyPassages(sentences)
   const ratio = (top, bottom) => passages.length ? sumOf(passages, top) / sumOf(passages, bottom) : 0
   return {
-    wordCount: sentences.reduce((sum, { words }) => sum + words.length, 0),
+    wordCount: sumOf(sentences, ({ words }) => words.length),
     freshWords: countFreshWords(sentences),
     wordsPerSentence: ratio('words', 'thoughts'),
     hardShare: ratio('hard', 'size'),
@@ -79,5 +80,3 @@ export function profileOf (text) {
     }))
   }
 }
-
-const sumOf = (items, field) => items.reduce((sum, item) => sum + item[field], 0)

@@ -1,3 +1,4 @@
+import { sumOf } from '@reading/rules/sum'
 import { endsSentence } from './tidy.js'
 
 const LONGEST_WRAPPED_LINE = 120
@@ -15,7 +16,7 @@ export const verse = lines => lines.length > 1 ? { kind: 'verse', text: lines.jo
 function isVerse (lines, isIndented) {
   const broken = lines.slice(0, -1)
   if (broken.some(line => line.length > LONGEST_VERSE_LINE)) return false
-  const isShort = broken.reduce((sum, line) => sum + line.length, 0) / broken.length < SHORT_LINE
+  const isShort = sumOf(broken, 'length') / broken.length < SHORT_LINE
   if (isIndented && isShort) return true
   if (lines.slice(1).some(startsLowerCase)) return false
   if (isIndented) return true

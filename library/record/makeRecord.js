@@ -1,3 +1,4 @@
+import { sumOf } from '@reading/rules/sum'
 import { BookError } from '../BookError.js'
 import { asBuffer } from '../disk.js'
 import { gradesFor, measureLevel } from '../levelling/index.js'
@@ -16,7 +17,7 @@ const textOf = blocks => blocks.filter(block => block.text).map(block => block.t
 
 /** Of a long book, evenly spaced runs of blocks: they give the same level for a fraction of the work. */
 function sampleOf (blocks) {
-  const step = Math.ceil(blocks.reduce((sum, block) => sum + (block.text?.length ?? 0), 0) / SAMPLE_LETTERS)
+  const step = Math.ceil(sumOf(blocks, block => block.text?.length ?? 0) / SAMPLE_LETTERS)
   return step > 1 ? blocks.filter((_, index) => Math.floor(index / SAMPLE_RUN) % step === 0) : blocks
 }
 
@@ -87,7 +88,7 @@ export async function makeRecord (draft, { details, cover: chosenCover, quiz, ti
   // The measured level sets the page length, so an editor's correction moves nobody's place.
   const { pages, chapters } = paginate(blocks, { level: measured.level, hasOwnPages: draft.hasOwnPages })
   const narration = timings ? await narrationOfTimings(timings, pages, files) : await narrationOfClips(blocks, pages, files)
-  const wordCount = draft.isPrintOnly ? details.wordCount ?? 0 : pages.reduce((sum, page) => sum + page.wordCount, 0)
+  const wordCount = draft.isPrintOnly ? details.wordCount ?? 0 : sumOf(pages, 'wordCount')
   return {
     key: hashOf(JSON.stringify(draft.identity)),
     ...describe(draft, details),

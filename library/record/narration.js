@@ -1,3 +1,4 @@
+import { sumOf } from '@reading/rules/sum'
 import { countWords } from '@reading/rules/words'
 import { BookError } from '../BookError.js'
 
@@ -53,7 +54,7 @@ export async function narrationOfClips (blocks, pages, files) {
   let pageStart = 0
   let next = 0
   pages.forEach((page, pageIndex) => {
-    const pageEnd = page.blocks.reduce((place, block) => place + lengthOf(block), pageStart)
+    const pageEnd = pageStart + sumOf(page.blocks, lengthOf)
     while (next < clips.length && clips[next].from + clips[next].length <= pageStart) next++
     const clip = clips[next]
     if (clip?.from < pageEnd) {

@@ -1,3 +1,4 @@
+import { sumOf } from '@reading/rules/sum'
 import { countWords } from '@reading/rules/words'
 import { endsSentence } from '../prose/tidy.js'
 import { sentencesOf } from '@reading/rules/sentences'
@@ -27,7 +28,7 @@ function verseRuns (text) {
 /** The pieces of a block that a page turn may come between. */
 function piecesOf (block) {
   if (block.kind === 'picture') return [{ block, lines: PICTURE_LINES }]
-  if (block.kind === 'verse') return verseRuns(block.text).map(run => ({ block, text: run.join('\n'), lines: run.reduce((sum, line) => sum + linesOf(line), 0) }))
+  if (block.kind === 'verse') return verseRuns(block.text).map(run => ({ block, text: run.join('\n'), lines: sumOf(run, linesOf) }))
   if (block.kind === 'heading' || linesOf(block.text) <= LONGEST_UNCUT_PARAGRAPH) return [{ block, text: block.text, lines: linesOf(block.text) + 0.5 }]
   return sentencesOf(block.text).map(text => ({ block, text, lines: (text.length + 1) / LETTERS_PER_LINE }))
 }
@@ -104,7 +105,7 @@ export function paginate (blocks, { level, hasOwnPages }) {
       if (block.chapter && !listed.has(block)) chapters.push({ title: block.chapter.title, pageIndex, depth: block.chapter.depth })
       if (block.chapter) listed.add(block)
     }
-    return { wordCount: pieces.reduce((sum, { text }) => sum + countWords(text ?? ''), 0), blocks: joinPieces(pieces) }
+    return { wordCount: sumOf(pieces, ({ text }) => countWords(text ?? '')), blocks: joinPieces(pieces) }
   })
   return { pages, chapters }
 }

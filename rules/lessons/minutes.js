@@ -1,5 +1,7 @@
+import { sumOf } from '../sum.js'
+
 /** The minutes that a plan's stages take together. */
-export const stageMinutes = plan => plan.stages.reduce((sum, stage) => sum + stage.minutes, 0)
+export const stageMinutes = plan => sumOf(plan.stages, 'minutes')
 
 /** The usual period: 40 minutes in primary school and 45 in secondary. */
 export const usualMinutes = grade => grade > 6 ? 45 : 40
@@ -8,7 +10,7 @@ export const usualMinutes = grade => grade > 6 ? 45 : 40
 export function fitStages (stages, minutes) {
   const hasMinutes = stages.some(stage => stage.minutes > 0)
   const weights = stages.map(stage => hasMinutes ? stage.minutes : 1)
-  const weightBefore = index => weights.slice(0, index).reduce((sum, weight) => sum + weight, 0)
+  const weightBefore = index => sumOf(weights.slice(0, index))
   const startOf = index => Math.round(minutes * weightBefore(index) / weightBefore(stages.length))
   return stages.map((stage, index) => ({ ...stage, minutes: startOf(index + 1) - startOf(index) }))
 }

@@ -1,6 +1,7 @@
 import { isUnwritten, prompt } from '@reading/rules/lessons/prompts'
 import { pageNumbers } from '@reading/rules/lessons/references'
 import { PASS_SCORE } from '@reading/rules/quiz'
+import { sumOf } from '@reading/rules/sum'
 import { bestFirst, joinLines } from './lists.js'
 import { spanOf, storyMap } from './slides/questions.js'
 import { irregularPasts } from './text/passage.js'
@@ -31,7 +32,7 @@ export function homeworkFor (lesson, hasQuiz) {
 
 function analysisOf ({ book, passage, patterns, isWholeBook, say }, template) {
   const { sentences, pages, characters } = passage
-  const wordsPerSentence = Math.round(sentences.reduce((sum, sentence) => sum + sentence.words.length, 0) / sentences.length)
+  const wordsPerSentence = Math.round(sumOf(sentences, ({ words }) => words.length) / sentences.length)
   const refrain = patterns.find(pattern => pattern.isRefrain)?.frame
   return {
     what: joinLines(isWholeBook && book.blurb?.length <= LONGEST_BLURB && say.analysis.blurb + book.blurb, passage.isStory && characters.length > 0 && say.analysis.characters(characters), template.what),

@@ -1,5 +1,6 @@
 import { lookUp } from '@reading/library/dictionary/index'
 import { pagePictures } from '@reading/rules/pages'
+import { sumOf } from '@reading/rules/sum'
 import { uniqueBy } from '../lists.js'
 import { findCharacters, findNames } from './names.js'
 import { readSentences, senseOf } from './sentences.js'
@@ -45,7 +46,7 @@ export function readPassage (loaded, from, quiz) {
     speechShare,
     // The sentences that an exercise may be built on.
     usable: sentences.filter(sentence => sentence.isQuotable && !sentence.isSpoiler),
-    wordCount: pages.reduce((sum, page) => sum + page.wordCount, 0),
+    wordCount: sumOf(pages, 'wordCount'),
     isIllustrated: shareOf(pages, page => page.hasPicture) >= 0.5,
     isVerse: shareOf(sentences, sentence => sentence.isInStanza) > 0.7,
     isFirstPerson: shareOf(narration, sentence => /\b(?:I|[Mm]y)\b/.test(sentence.text)) > 0.3,

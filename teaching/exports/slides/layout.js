@@ -1,3 +1,5 @@
+import { sumOf } from '@reading/rules/sum'
+
 // Lengths are in inches, on a slide of 13.33 by 7.5.
 export const WHOLE_SLIDE = { x: 0, y: 0, w: 13.333, h: 7.5 }
 export const HEADING = { x: 0.6, y: 0.3, w: 12.13, h: 0.95 }
@@ -12,9 +14,9 @@ const SMALLEST_FONT = 6
 const LINE_HEIGHT = 1.25
 
 function divide (box, shares, start, length) {
-  const total = shares.reduce((sum, share) => sum + share, 0)
+  const total = sumOf(shares)
   const room = box[length] - GAP * (shares.length - 1)
-  const before = index => shares.slice(0, index).reduce((sum, share) => sum + share, 0)
+  const before = index => sumOf(shares.slice(0, index))
   return shares.map((share, index) => ({ ...box, [start]: box[start] + GAP * index + room * before(index) / total, [length]: room * share / total }))
 }
 
@@ -38,7 +40,7 @@ export function contained (box, { width, height }) {
 
 // A little wider than bold Arial, so that a stand-in font still fits.
 const LETTER_WIDTHS = [[/[ijlft.,;:!'’|()/ ]/, 0.33], [/[mwMW]/, 0.92], [/[A-Z]/, 0.73], [/[\u0020-\u02FF“”]/, 0.59], [/./su, 1.05]]
-const emsOf = text => [...text].reduce((sum, letter) => sum + LETTER_WIDTHS.find(([letters]) => letters.test(letter))[1], 0)
+const emsOf = text => sumOf([...text], letter => LETTER_WIDTHS.find(([letters]) => letters.test(letter))[1])
 
 function countLines (wordWidths, lineWidth) {
   let count = 1
@@ -55,7 +57,7 @@ function countLines (wordWidths, lineWidth) {
 export function fittingSize (text, box, largest) {
   const paragraphs = text.split('\n').map(line => (line.match(/[\u0021-\u2E7F]+ ?|./gsu) ?? []).map(emsOf))
   const [width, height] = [box.w - 2 * TEXT_INSET.side, box.h - 2 * TEXT_INSET.top].map(length => length * 72)
-  const emsHigh = size => paragraphs.reduce((sum, words) => sum + countLines(words, width / size) * LINE_HEIGHT + PARAGRAPH_GAP, 0)
+  const emsHigh = size => sumOf(paragraphs, words => countLines(words, width / size) * LINE_HEIGHT + PARAGRAPH_GAP)
   const fits = size => emsHigh(size) * size <= height
   let size = largest
   while (size > SMALLEST_FONT && !fits(size)) size--

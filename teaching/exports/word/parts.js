@@ -1,3 +1,4 @@
+import { sumOf } from '@reading/rules/sum'
 import { AlignmentType, Document, Footer, HeadingLevel, Packer, PageNumber, Paragraph, Table, TableCell, TableLayoutType, TableRow, TextRun, WidthType } from 'docx'
 import { splitPrompts } from '@reading/rules/lessons/prompts'
 
@@ -29,7 +30,7 @@ export function wordParts (wording) {
  * @param rows each a list of cells, or `{ cells, ...options of a row }`; a cell is paragraphs, or `{ children, ...options of a cell }`
  */
 export function table (shares, rows) {
-  const total = shares.reduce((sum, share) => sum + share)
+  const total = sumOf(shares)
   const columnWidths = shares.map(share => Math.floor(TEXT_WIDTH * share / total))
   const cellAt = (cell, column) => new TableCell({ width: { size: columnWidths[column], type: WidthType.DXA }, ...(Array.isArray(cell) ? { children: cell } : cell) })
   return new Table({
