@@ -32,7 +32,7 @@ browserTest('Restore delivers a pack whose purchase did not arrive, and the lock
   await device.press('See membership')
   site.faults.add({ match: /POST \/sandbox/, status: 503, times: 1 })
   await buy(device, 'Sea Life')
-  await device.page.getByRole('alert').waitFor()
+  await device.role('alert').waitFor()
   await device.press('Restore purchases')
   await device.sees('Yours')
   await device.press('Back')
@@ -43,7 +43,7 @@ browserTest('a real deployment says that it has no store', { kind: 'real' }, asy
   await site.addBook({ memberOnly: true, pack: 'sea-life' })
   const device = await site.open({ as: await site.addUser(), path: 'membership' })
   await device.sees('Sea Life')
-  await device.page.getByText('This app has no store.').waitFor()
+  await device.sees(/This app has no store/)
   assert.equal(await device.page.getByRole('button', { name: /^Buy/ }).count(), 0)
 })
 
@@ -144,11 +144,7 @@ browserTest('Settings change the name, grade, password and language', async site
   assert.deepEqual([user.displayName, user.grade, user.ability, user.locale], ['Mia', 8, 5, 'zh-Hans'])
 })
 
-async function storedOnDevice () {
-  const resultOf = request => new Promise(resolve => { request.onsuccess = () => resolve(request.result) })
-  const database = await resultOf(window.indexedDB.open('keyval-store'))
-  return JSON.stringify([window.localStorage, await resultOf(database.transaction('keyval').objectStore('keyval').getAllKeys())])
-}
+const storedOn = async device => [await device.page.evaluate(() => JSON.stringify(window.localStorage)), ...await device.keptFiles()].join()
 
 browserTest('deleting the account also empties the device of its files and queue', async site => {
   const [pupil, book] = [await site.addUser(), await site.addBook()]
@@ -159,9 +155,9 @@ browserTest('deleting the account also empties the device of its files and queue
   await device.goTo('settings')
   await device.press('Delete account')
   await device.page.getByRole('checkbox').click()
-  assert.match(await device.page.evaluate(storedOnDevice), /queue:/)
+  assert.match(await storedOn(device), /queue:/)
   await device.press('Delete for good')
   await device.field('Phone number or e-mail').waitFor()
-  await until(async () => !(await device.page.evaluate(storedOnDevice)).includes(pupil.user.id), 'the device holds nothing of the user')
+  await until(async () => !(await storedOn(device)).includes(pupil.user.id), 'the device holds nothing of the user')
   assert.equal((await pupil.get('/me')).status, 401)
 })

@@ -52,7 +52,7 @@ browserTest('Home counts unread messages; a reply survives a restart and a lost 
   await device.field('Write a message').fill('I love it')
   site.faults.add({ match: /POST \/messages/, loseReply: true, times: 1 })
   await device.press('Send')
-  await device.page.getByRole('alert').waitFor()
+  await device.role('alert').waitFor()
 
   await device.restart(`messages/${teacher.user.id}`)
   await device.press('Send')
@@ -87,6 +87,6 @@ browserTest('a classmate sees a space’s books, shared recordings and posts, an
   await device.sees('No messages yet. Say hello!')
 
   const stranger = await site.open({ as: await site.addUser({ role: 'teacher' }), path })
-  await stranger.page.getByText('This space cannot be opened.').waitFor()
+  await stranger.sees(/This space cannot be opened/)
   assert.equal(await stranger.text('Mia').count(), 0)
 })

@@ -6,6 +6,7 @@ import { png } from '@reading/library/testing/fixtures'
 import { blankSlide, slideProblems } from '@reading/rules/activities/index'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
+import { chooseFile } from './support/files.js'
 
 async function editorOn (site, slides, size) {
   const [teacher, book] = [await site.addUser({ role: 'teacher' }), await site.addBook()]
@@ -78,16 +79,12 @@ browserTest('on a phone, slides are finished, copied, moved, deleted and brought
   await device.press('Undo')
   await untilSaved(order, ['First', 'How?', 'Why?'])
 
-  async function upload (buffer, name = 'fox.png', button = 'Upload') {
-    const [chooser] = await Promise.all([device.page.waitForEvent('filechooser'), device.press(button)])
-    await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer })
-  }
-  await upload(Buffer.from('not a picture'))
+  await chooseFile(device, 'Upload', 'fox.png', 'not a picture')
   await device.role('alert').waitFor()
-  await upload(await png())
+  await chooseFile(device, 'Upload', 'fox.png', await png())
   await device.testId('slide-picture').waitFor()
   await device.press('Add a slide')
-  await upload(pdfOf(['One', 'Two']), 'old slides.pdf', 'Slides from a PDF or a picture')
+  await chooseFile(device, 'Slides from a PDF or a picture', 'old slides.pdf', pdfOf(['One', 'Two']))
   await device.role('heading', '3. Text and picture').waitFor()
   await device.press('Play')
   await device.button('Slide 3 of 5').waitFor()

@@ -2,9 +2,7 @@ import assert from 'node:assert/strict'
 import { answersTo, textPage } from '@reading/backend/testing/fixtures'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
-import { answerQuiz } from './support/reading.js'
-
-const savedPage = async (pupil, book) => (await pupil.get(`/books/${book.id}`)).body.shelf?.pageIndex
+import { answerQuiz, savedPage } from './support/reading.js'
 
 browserTest('a full device says so, and still hands in a quiz', async site => {
   const [pupil, book] = [await site.addUser(), await site.addBook()]
@@ -16,7 +14,7 @@ browserTest('a full device says so, and still hands in a quiz', async site => {
   })
   await answerQuiz(device, answersTo(book.quiz))
   assert.equal(await device.testId('score').textContent(), '100')
-  await device.text(/^This device could not save/).waitFor()
+  await device.sees(/^This device could not save/)
 })
 
 browserTest('a second tab sends what a closed one left, and follows a change of user', async site => {
@@ -50,7 +48,7 @@ browserTest('a download that was cut short goes on by itself, and a failed part 
   site.faults.add({ match: /GET \/books\/.*\/quiz/, status: 503 })
   const device = await site.open({ as: pupil, path: `books/${book.id}/read` })
   for (let turn = 0; turn < 4; turn++) await device.press('Next page')
-  await device.text(/On page 5/).waitFor()
+  await device.sees(/On page 5/)
   await device.untilKept('/glossary')
 
   site.faults.clear()

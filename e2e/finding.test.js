@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'
+import { DEMO_CODE } from '@reading/rules/demo'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
-import { findBook, signUpPupil } from './support/reading.js'
+import { findBook, shownBooks, signUpPupil } from './support/reading.js'
 
 const NO_MATCH = 'No books match. Widen the level range.'
 
-const shownBooks = device => device.page.getByTestId('book').filter({ visible: true }).evaluateAll(tiles => tiles.map(tile => tile.ariaLabel))
 const untilBooksAre = (device, titles) => until(async () => String((await shownBooks(device)).map(label => label.split(',')[0]).sort()) === String(titles), `the books are ${titles}`)
 
 browserTest('Acceptance check 1: a new grade 5 student is recommended levels 4.5 to 6.0', { starter: true }, async site => {
@@ -48,7 +48,7 @@ browserTest('a wrong code shows beside its field, and an unreachable server offe
   await device.sees('验证码不正确或已过期。')
 
   site.faults.add({ match: /auth\/verify/, status: 503, times: 1 })
-  await device.field('验证码').fill('123456')
+  await device.field('验证码').fill(DEMO_CODE)
   await device.press('登录')
   await device.press('重试')
   await device.sees('欢迎！你是哪一位？')
@@ -99,7 +99,7 @@ browserTest('a failed search shows saved results or a retry, and never the empty
   await untilBooksAre(device, ['Ant'])
 
   await device.field('Title or author').fill('zebra')
-  await device.page.getByRole('alert').waitFor()
+  await device.role('alert').waitFor()
   assert.equal(await device.text(NO_MATCH).isVisible(), false)
   site.faults.clear()
   await device.press('Retry')

@@ -4,6 +4,7 @@ import { browserTest } from './support/browserTest.js'
 import { SIZES, until } from './support/device.js'
 import { answerQuiz, readToTheEnd } from './support/reading.js'
 import { rowOf } from './support/school.js'
+import { countTaps, tapsOn } from './support/taps.js'
 
 // A Wednesday afternoon in Shanghai, and still Tuesday on the devices, which are in Los Angeles.
 const WEDNESDAY = { now: '2027-03-10T07:00:00Z' }
@@ -27,7 +28,6 @@ async function classOn (site, grades) {
   }
 }
 
-const seesPart = (device, text) => device.page.getByText(text).filter({ visible: true }).first().waitFor()
 const pickBook = (device, title) => device.page.getByRole('dialog').getByTestId('book').filter({ hasText: title }).click()
 
 browserTest('Acceptance check 6: homework that needs 80 by tomorrow is done when the pupil scores 85 today', WEDNESDAY, async site => {
@@ -57,11 +57,6 @@ browserTest('Acceptance check 6: homework that needs 80 by tomorrow is done when
   assert.deepEqual({ minScore, dueAt, state }, { minScore: 80, dueAt: '2027-03-11T12:30:00.000Z', state: 'done' })
 })
 
-function countTaps () {
-  window.taps = 0
-  window.addEventListener('pointerdown', () => window.taps++, true)
-}
-
 browserTest("a teacher of two classes sets homework at each pupil's level, with one swap, in at most 8 taps", WEDNESDAY, async (site, t) => {
   const titles = { 2: 'Ducks', 5: 'Foxes', 5.8: 'Owls', 7: 'Whales' }
   for (const [level, title] of Object.entries(titles)) await site.addBook({ level: Number(level), title })
@@ -71,13 +66,13 @@ browserTest("a teacher of two classes sets homework at each pupil's level, with 
   await phone.press('Set homework')
   await phone.role('checkbox', 'Class One').click()
   await phone.press('Check each pupil’s book')
-  await phone.page.getByRole('button', { name: /^Lan.*Whales.*Easier than their level/ }).waitFor()
+  await phone.button(/^Lan.*Whales.*Easier than their level/).waitFor()
   await phone.text('Foxes').click()
   await pickBook(phone, 'Owls')
   await phone.press('Send')
   await phone.sees('0 of 3 finished')
 
-  const taps = await phone.page.evaluate(() => window.taps)
+  const taps = await tapsOn(phone)
   t.diagnostic(`${taps} taps`)
   assert.ok(taps > 0 && taps <= 8)
   const { books, submissions } = await onlyAssignment()
@@ -94,7 +89,7 @@ browserTest("the editor warns, keeps what was typed, and every screen says the s
   await desk.sees('Add at least one book.')
   await desk.press('Add a book')
   await pickBook(desk, book.title)
-  await seesPart(desk, '1 pupil cannot open this member-only book')
+  await desk.sees(/1 pupil cannot open this member-only book/)
   await desk.sees('It is far too hard for 1 pupil: Mia')
   await desk.field('Due time').fill('2027-03-12T20:00')
   await desk.field('Title').fill('<b>Foxes</b>')
@@ -102,22 +97,22 @@ browserTest("the editor warns, keeps what was typed, and every screen says the s
   await desk.press('Back')
   await desk.press('Set homework')
   await desk.sees('This is what you were writing last time.')
-  await seesPart(desk, /Fri,? 12 Mar,? 20:00, school time/)
+  await desk.sees(/Fri,? 12 Mar,? 20:00, school time/)
   await desk.press('Save draft')
   await desk.text('Draft').click()
   await desk.press('Send')
 
   const due = /Due Fri,? 12 Mar,? 20:00/
   await rowOf(desk, 'Mia').getByText('Locked').first().waitFor()
-  await seesPart(desk, due)
+  await desk.sees(due)
   await desk.press('Back')
   await desk.sees('Recent homework')
-  await seesPart(desk, due)
+  await desk.sees(due)
   const phone = await site.open({ as: pupils.Mia })
-  await seesPart(phone, due)
+  await phone.sees(due)
   await phone.text('<b>Foxes</b>').click()
-  await seesPart(phone, 'This book is for members')
-  await seesPart(phone, due)
+  await phone.sees(/This book is for members/)
+  await phone.sees(due)
   assert.equal((await onlyAssignment()).dueAt, DUE)
 })
 
@@ -176,7 +171,7 @@ browserTest('a teacher chases a class: accepts a retake, extends, excuses, comme
   await desk.sees('Reminded today 10:00')
 
   await desk.press('Copy a note for Kai’s parent')
-  const note = await until(() => desk.page.evaluate(() => navigator.clipboard.readText()))
+  const note = await desk.copied()
   assert.match(note, /Kai.*Week one.*20:00.*The Small Fox: Score 80 in the quiz/s)
   assert.doesNotMatch(note, /Mia|Lan|Bo/)
 
@@ -190,5 +185,5 @@ browserTest('a teacher chases a class: accepts a retake, extends, excuses, comme
 browserTest('a first-time teacher is led to create a class', async site => {
   const phone = await site.open({ as: await site.addUser({ role: 'teacher' }) })
   await phone.press('Create a class')
-  await phone.page.getByRole('textbox').waitFor()
+  await phone.button('Create class').waitFor()
 })

@@ -10,6 +10,7 @@ import { tokenize } from '@reading/rules/words'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
 import { answerQuiz, findBook, readToTheEnd } from './support/reading.js'
+import { clientByCard } from './support/school.js'
 
 const TITLE = NEEDS_SAMPLES.skip ? 'The Wrong Bag' : 'The Tale of Peter Rabbit'
 const NEXT_TITLE = 'The Coin in the Dumpling'
@@ -20,7 +21,7 @@ async function schoolWithBooks (site) {
   await enrol(teacher, klass, { 1: 'Mia Chen', 2: 'Kai Zhou' })
   const pupils = []
   for (const { code } of await makeCards(teacher, klass)) {
-    const pupil = site.clientFor((await site.guest.post('/auth/card', { code })).body)
+    const pupil = await clientByCard(site, code)
     pupils.push({ ...pupil, user: (await pupil.patch('/me', { locale: 'en' })).body })
   }
   return { head, teacher, pupils }

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict'
-import { readFile } from 'node:fs/promises'
 import { draft, step } from '@reading/backend/features/lessons/testing'
 import { addSchool } from '@reading/backend/testing/school'
 import { prose } from '@reading/library/testing/fixtures'
@@ -8,25 +7,21 @@ import { countPrompts } from '@reading/rules/lessons/prompts'
 import { pdfOf } from '@reading/teaching/uploads/testFiles'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
+import { chooseFile, downloaded, printed } from './support/files.js'
+import { countTaps, tapsOn } from './support/taps.js'
 
 const planOf = async (client, lesson) => (await client.get(`/resources/${lesson.plan.id}`)).body.document
 const openEditor = (site, as, lesson) => site.open({ as, size: 'desktop', path: `lessons/${lesson.id}/plan` })
-
-async function choose (device, button, name, content) {
-  const [chooser] = await Promise.all([device.page.waitForEvent('filechooser'), device.press(button)])
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) })
-}
 
 browserTest('Book detail leads to the first slide in two taps, for a long book and a teacher of two classes', async site => {
   const { teacher, openClass } = await addSchool(site)
   await openClass(teacher, 'Class 3B')
   const book = await site.addBook({ pageCount: 600, chapters: [0, 20, 300].map((pageIndex, index) => ({ title: `Chapter ${index + 1}`, pageIndex, depth: 0 })) })
-  const countTaps = () => window.addEventListener('pointerdown', () => { window.taps = (window.taps ?? 0) + 1 }, true)
   const device = await site.open({ as: teacher, path: `books/${book.id}`, initScript: countTaps })
   await device.press('Draft a lesson')
   await device.press('Teach now')
-  await device.role('button', /^Slide 1 of/).waitFor()
-  assert.equal(await device.page.evaluate(() => window.taps), 2)
+  await device.button(/^Slide 1 of/).waitFor()
+  assert.equal(await tapsOn(device), 2)
 
   const [{ id }] = (await teacher.get('/lessons')).body.items
   await device.goTo(`lessons/${id}`)
@@ -116,7 +111,7 @@ browserTest('the head returns and approves a lesson, and its teacher exports and
   await own.sees('Awaiting review')
   await heads.text('Teaching overview').click()
   await heads.text('The Wrong Bag').click()
-  await heads.text(/^It is waiting for you/).waitFor()
+  await heads.sees(/^It is waiting for you/)
   await heads.press('Return')
   await heads.press('Return this lesson')
   await heads.sees('Say what should be changed.')
@@ -124,16 +119,16 @@ browserTest('the head returns and approves a lesson, and its teacher exports and
   await heads.press('Return this lesson')
   await heads.sees('Returned')
   await own.page.reload()
-  await own.text(/Finish the board\./).waitFor()
+  await own.sees(/Finish the board\./)
   await heads.press('Approve')
   await heads.press('Approve this lesson')
   await heads.sees('Approved')
 
-  const [download] = await Promise.all([own.page.waitForEvent('download'), own.press('Export to Word')])
-  assert.equal(download.suggestedFilename(), 'The Wrong Bag.docx')
-  assert.match(String(unzipWithinLimits(await readFile(await download.path()))['word/document.xml']), /Ms Wang/)
-  await own.press('Print the worksheet')
-  assert.match(await own.page.locator('#printed').getAttribute('srcdoc'), /Name: _+.*number them in order.*Key \(for the teacher\)/s)
+  const { name, bytes } = await downloaded(own, 'Export to Word')
+  assert.equal(name, 'The Wrong Bag.docx')
+  assert.match(String(unzipWithinLimits(bytes)['word/document.xml']), /Ms Wang/)
+  const worksheet = await printed(own, 'Print the worksheet')
+  assert.match(await worksheet.content(), /Name: _+.*number them in order.*Key \(for the teacher\)/s)
 })
 
 browserTest('a teacher uploads slides and a book, and asks for training', async site => {
@@ -146,14 +141,14 @@ browserTest('a teacher uploads slides and a book, and asks for training', async 
 
   await device.press('New lesson')
   await device.text('From your own file').click()
-  await choose(device, 'Choose a file', 'Unit 3.png', pdfOf(['One']))
+  await chooseFile(device, 'Choose a file', 'Unit 3.png', pdfOf(['One']))
   await device.press('Upload')
   await device.sees('"Unit 3.png" is really a .pdf file. Rename it, or save it again.')
-  await choose(device, 'Unit 3.png', 'Unit 3.pdf', pdfOf(['One', 'Two']))
+  await chooseFile(device, 'Unit 3.png', 'Unit 3.pdf', pdfOf(['One', 'Two']))
   await device.press('Upload')
   await device.sees('2 slides')
 
   await device.goTo(`schools/${school.id}/books`)
-  await choose(device, 'Upload a book', 'ferry.md', `# The Ferry\n\n${prose(20)}`)
+  await chooseFile(device, 'Upload a book', 'ferry.md', `# The Ferry\n\n${prose(20)}`)
   await device.sees('The Ferry')
 })

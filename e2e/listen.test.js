@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { textPage } from '@reading/backend/testing/fixtures'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
-import { pretendVoice } from './support/reading.js'
+import { pretendVoice, spokenOn } from './support/reading.js'
 
 const heardSeconds = async device => (await device.testId('heard').textContent()).split(':').reduce((total, part) => total * 60 + Number(part), 0)
 
@@ -14,6 +14,7 @@ browserTest('narration plays, skips, resumes, follows the page and finishes the 
   const device = await site.open({ as: pupil, path: `books/${id}/listen` })
   await device.sees('Computer voice')
   await device.press('Speed 1×')
+  await device.button('Speed 1.25×').waitFor()
   await device.press('Play')
   await until(async () => await heardSeconds(device) >= 1)
   await device.press('Pause')
@@ -43,11 +44,11 @@ browserTest('the device’s voice reads a book without narration, page after pag
   const device = await site.open({ as: await site.addUser(), path: `books/${book.id}/listen`, initScript: pretendVoice })
   await device.press('Play')
   await device.sees('You finished the book!')
-  assert.deepEqual(await device.page.evaluate(() => window.spoken), ['Mr. Fox woke.', 'He yawned.', 'He ran.', 'He slept.'])
+  assert.deepEqual(await spokenOn(device), ['Mr. Fox woke.', 'He yawned.', 'He ran.', 'He slept.'])
 })
 
 browserTest('a device without an English voice gets guidance', async site => {
   const book = await site.addBook()
   const device = await site.open({ as: await site.addUser(), path: `books/${book.id}/listen`, initScript: () => { window.speechSynthesis.getVoices = () => [{ lang: 'zh-CN' }] } })
-  await device.text(/This device has no English voice/).waitFor()
+  await device.sees(/This device has no English voice/)
 })

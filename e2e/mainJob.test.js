@@ -13,7 +13,7 @@ import { NEEDS_SAMPLES, SAMPLE_BOOKS, writeFiles } from '@reading/library/testin
 import { NEEDS_CHROMIUM, sharedBrowser } from './support/browserTest.js'
 import { openDevice } from './support/device.js'
 import { convertArticle } from './support/oneStopQa.js'
-import { answerQuiz, findBook, pretendVoice, readToTheEnd, signUpPupil } from './support/reading.js'
+import { answerQuiz, findBook, pretendVoice, readToTheEnd, shownBooks, signUpPupil } from './support/reading.js'
 
 /** Runs `npm start` until the test ends, and resolves to the address that it prints. */
 async function npmStart (t, env) {
@@ -43,7 +43,7 @@ test('the main job on real books: find, read, listen, quiz, and ability moves by
   await signUpPupil(device, 'mia@example.test')
   await device.press('Skip, and start at my grade')
   await device.testId('book').waitFor()
-  const labels = await device.page.getByTestId('book').evaluateAll(tiles => tiles.map(tile => tile.ariaLabel))
+  const labels = await shownBooks(device)
   const recommended = imported.find(book => labels.includes(`${book.title}, Lv ${book.level.toFixed(1)}`))
   assert.ok(recommended.level >= 4.5 && recommended.level <= 6)
   await device.button(`${recommended.title}, Lv ${recommended.level.toFixed(1)}`).click()

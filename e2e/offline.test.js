@@ -3,7 +3,7 @@ import { answersTo } from '@reading/backend/testing/fixtures'
 import { readStarterBook } from '@reading/content/starterBooks'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
-import { answerQuiz, findBook, readToTheEnd } from './support/reading.js'
+import { answerQuiz, findBook, readToTheEnd, savedPage, signInByCode } from './support/reading.js'
 
 const SLUG = 'the-coin-in-the-dumpling'
 
@@ -18,7 +18,7 @@ browserTest('Acceptance check 4: a book read with the network cut shows finished
 
   await device.goOffline()
   await device.restart()
-  await device.text(/^You are offline/).waitFor()
+  await device.sees(/^You are offline/)
   await device.testId('book').click()
   await device.press('Listen')
   await device.press('Play')
@@ -26,7 +26,7 @@ browserTest('Acceptance check 4: a book read with the network cut shows finished
   await device.press('Back')
   await device.press('Read')
   await device.testId('page').getByText('coin', { exact: true }).first().click()
-  await device.text(/硬币/).waitFor()
+  await device.sees(/硬币/)
   await device.press('Add to word book')
   await readToTheEnd(device)
   await until(() => device.testId('page').locator('img').evaluate(picture => picture.naturalWidth > 0))
@@ -56,7 +56,7 @@ browserTest('a refused write is listed, blocks nothing and can be sent again', a
   await device.sees('1 item was not sent.')
   await device.press('Read')
   await device.press('Next page')
-  await until(async () => (await pupil.get(`/books/${book.id}`)).body.shelf?.pageIndex === 1)
+  await until(async () => await savedPage(pupil, book) === 1)
   await device.press('Back')
   await device.press('See')
   await device.sees(`Adding ${book.title} to your shelf`)
@@ -70,10 +70,8 @@ browserTest('a 401 leads to Sign in, and the queue is sent after signing in agai
   await device.testId('page').waitFor()
   site.faults.add({ match: /PUT \/shelf/, status: 401, times: 1 })
   await device.press('Next page')
-  await device.field('Phone number or e-mail').fill('mia@example.test')
-  await device.field('Code').fill('123456')
-  await device.press('Sign in')
-  await until(async () => (await pupil.get(`/books/${book.id}`)).body.shelf?.pageIndex === 1)
+  await signInByCode(device, 'mia@example.test')
+  await until(async () => await savedPage(pupil, book) === 1)
 })
 
 browserTest('a device whose clock is a day slow still has the last word', async site => {
@@ -85,5 +83,5 @@ browserTest('a device whose clock is a day slow still has the last word', async 
   }
   const device = await site.open({ as: pupil, path: `books/${book.id}/read`, initScript: slowClock })
   await device.press('Previous page')
-  await until(async () => (await pupil.get(`/books/${book.id}`)).body.shelf.pageIndex === 5)
+  await until(async () => await savedPage(pupil, book) === 5)
 })

@@ -4,7 +4,7 @@ import { png } from '@reading/library/testing/fixtures'
 import { blankSlide, SLIDE_KINDS } from '@reading/rules/activities/index'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
-import { pretendVoice } from './support/reading.js'
+import { pretendVoice, spokenOn } from './support/reading.js'
 
 const NOTE = 'A note for the teacher alone'
 const WORDY = Array.from({ length: 14 }, (_, index) => `At stop ${index + 1} the old ferry waited by the grey stones while the market people climbed aboard with their baskets.`)
@@ -53,7 +53,7 @@ browserTest('every kind of slide is played, checked and reset by touch', async s
   await device.press('Show text')
   await device.sees(/^At stop 1 /)
   await device.press('Hear this page')
-  await until(() => device.page.evaluate(() => window.spoken[0]?.startsWith('At stop 1 ')))
+  await until(async () => (await spokenOn(device))[0]?.startsWith('At stop 1 '))
   await device.press('Whole page')
   await device.sees(WORDY.join(' '))
   await device.press('Enlarge the picture')
@@ -98,7 +98,7 @@ browserTest('every kind of slide is played, checked and reset by touch', async s
 
   await turnTo('echo')
   await device.press('Here we go.')
-  await until(() => device.page.evaluate(() => window.spoken.at(-1) === 'Here we go.'))
+  await until(async () => (await spokenOn(device)).at(-1) === 'Here we go.')
   await device.press('Reset')
   assert.equal(await device.button('Here we go.').getAttribute('aria-pressed'), 'false')
 

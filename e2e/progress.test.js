@@ -5,7 +5,7 @@ import { COMMENT_LENGTH } from '@reading/rules/progress'
 import { readTable } from '@reading/teaching/tables/readTable'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
-import { downloaded, printed } from './support/school.js'
+import { downloaded, printed } from './support/files.js'
 
 const namesInTable = ({ page }) => page.getByRole('cell').getByRole('button').allTextContents()
 
@@ -68,7 +68,7 @@ browserTest('the chart library is fetched only for a chart, and Stats works with
   const pupil = await site.addUser()
   const phone = await site.open({ as: pupil, serviceWorkers: 'block' })
   await phone.sees('Just right for you')
-  assert.ok(!await phone.page.evaluate(() => performance.getEntriesByType('resource').some(({ name }) => name.includes('/charts-'))))
+  assert.doesNotMatch(String(await phone.fetched()), /\/charts-/)
   await phone.context.route('**/charts-*.js', route => route.abort())
   await phone.goTo('stats')
   await phone.sees('The chart could not be loaded. The table below has the same figures.')

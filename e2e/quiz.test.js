@@ -39,7 +39,7 @@ browserTest('a quiz survives a closed app, and a pass at 60 says why ability dip
   await device.press('Previous question')
   assert.equal(await device.page.getByRole('radio', { checked: true }).getAttribute('aria-label'), book.quiz.questions[0].options[answers[0]])
   await answerQuiz(device, answers)
-  await device.text(/^You passed! Ability grows above 70/).waitFor()
+  await device.sees(/^You passed! Ability grows above 70/)
   assert.deepEqual(await abilityChange(device), ['5.00', '4.97', '−0.03'])
   await device.sees('Question 4: not quite')
 })

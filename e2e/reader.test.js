@@ -2,9 +2,7 @@ import assert from 'node:assert/strict'
 import { textPage } from '@reading/backend/testing/fixtures'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
-import { pretendVoice } from './support/reading.js'
-
-const savedPage = async (pupil, book) => (await pupil.get(`/books/${book.id}`)).body.shelf?.pageIndex
+import { pretendVoice, savedPage, spokenOn } from './support/reading.js'
 
 async function turn (device, times, button = 'Next page') {
   for (let count = 0; count < times; count++) await device.press(button)
@@ -88,8 +86,8 @@ browserTest('a tapped word is explained in its sentence, spoken and added, and s
   await device.press('Add to word book')
   await device.press('Hear this page')
 
-  await until(async () => (await device.page.evaluate(() => window.spoken)).length === 3)
-  assert.deepEqual(await device.page.evaluate(() => window.spoken), ['said', 'don’t', sentence])
+  await until(async () => (await spokenOn(device)).length === 3)
+  assert.deepEqual(await spokenOn(device), ['said', 'don’t', sentence])
   await device.untilSent()
   const [{ entries }] = (await pupil.get('/word-books')).body.items
   assert.deepEqual(entries.map(({ word }) => word).sort(), ["don't", 'said'])
@@ -114,7 +112,7 @@ browserTest('keys, swipes and the contents list turn pages, and verse keeps its 
     await device.sees(`${place} / 9`)
   }
   await device.press('Contents')
-  await device.button(/A Song/).click()
+  await device.press(/A Song/)
   await device.sees('9 / 9')
   assert.equal((await device.testId('page').innerText()).trim(), 'Row on,\nrow on')
   await device.testId('page').getByText('row', { exact: true }).click()

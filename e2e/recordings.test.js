@@ -1,22 +1,17 @@
 import assert from 'node:assert/strict'
 import { sendRecording, TONES } from '@reading/backend/features/recordings/testing/sounds'
-import { addMs, DAY_MS } from '@reading/rules/calendar'
+import { addClass } from '@reading/backend/features/stats/testing'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
-import { pretendVoice } from './support/reading.js'
+import { pretendVoice, spokenOn } from './support/reading.js'
 import { recordPage, startRecording, WITH_MICROPHONE } from './support/recording.js'
 
 const FIRST_PAGE = 'On page 1 the small fox walked to the river.'
 
 async function homeworkFor (site, { names = ['Mia'], pages = [0] } = {}) {
-  const [teacher, book, pupils] = [await site.addUser({ role: 'teacher' }), await site.addBook(), []]
-  for (const displayName of names) pupils.push(await site.addUser({ displayName }))
-  const org = await site.addOrg({ type: 'class', owner: teacher, members: pupils })
-  const { body: assignment } = await teacher.post('/assignments', {
-    orgId: org.id, title: 'Week one', bookIds: [book.id], needsRecording: true, recordPages: { [book.id]: pages }, dueAt: addMs(site.clock.now(), DAY_MS)
-  })
+  const [{ teacher, pupils, assign }, book] = [await addClass(site, names), await site.addBook()]
+  const assignment = await assign({ bookIds: [book.id], needsRead: false, needsRecording: true, recordPages: { [book.id]: pages } })
   return {
-    teacher,
     pupils,
     book,
     assignment,
@@ -36,7 +31,7 @@ browserTest('Acceptance check 7: with the microphone refused, Read aloud shows g
   assert.match(await device.role('alert').textContent(), /allow Microphone/)
   assert.equal(await device.page.getByRole('button', { name: /record/i }).count(), 0)
   await device.press('Hear this page')
-  await until(async () => (await device.page.evaluate(() => window.spoken)).includes(FIRST_PAGE))
+  await until(async () => (await spokenOn(device)).includes(FIRST_PAGE))
 
   await device.context.grantPermissions(['microphone'])
   await device.press('Check again')
@@ -101,7 +96,7 @@ browserTest('leaving in the middle keeps the take, which can then go to homework
   await phone.press('Back')
   await phone.press('Read aloud')
   await phone.press('Submit')
-  await phone.button(/^Submit for marking/).click()
+  await phone.press(/^Submit for marking/)
   await phone.sees('Your teacher has it. Well done!')
   assert.equal((await queue()).length, 1)
 
@@ -109,7 +104,7 @@ browserTest('leaving in the middle keeps the take, which can then go to homework
   await phone.page.goBack()
   await phone.press('Read aloud')
   await phone.press('Submit')
-  await phone.button(/^Share to my space/).click()
+  await phone.press(/^Share to my space/)
   await phone.sees('It is in your space.')
   assert.equal((await pupil.get('/recordings?visibility=space')).body.total, 1)
 })
@@ -141,7 +136,7 @@ browserTest('Silent upload: WebM and M4A both show 0:07 and play, and a sitting 
   await desk.role('heading', 'Ben').waitFor()
   await untilHeard(desk)
   await desk.button('Speed 1.25×').waitFor()
-  await desk.text(/ \/ 0:07$/).waitFor()
+  await desk.sees(/ \/ 0:07$/)
   await pressKeys(desk, 'ArrowDown')
   await desk.role('heading', 'Cal').waitFor()
   await untilHeard(desk)

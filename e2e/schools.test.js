@@ -6,8 +6,11 @@ import { addSchool, enrol, makeCards } from '@reading/backend/testing/school'
 import { browserTest } from './support/browserTest.js'
 import { launchChromium } from './support/chromium.js'
 import { openDevice, until } from './support/device.js'
+import { chooseFile, printed } from './support/files.js'
 import { signUpPupil } from './support/reading.js'
-import { CARD_FIELD, chooseFile, CONSENT, printed, signInByCard } from './support/school.js'
+import { CARD_FIELD, CONSENT, signInByCard } from './support/school.js'
+
+const QR_READER = /qrReader|\.wasm/
 
 /** A device whose camera films the JPEG `picture`. Chromium takes that per browser, so it gets one of its own. */
 async function withCameraOn (picture, site, options, use) {
@@ -83,7 +86,7 @@ browserTest('a roster becomes printed cards on which names stay text, and a card
   const { teacher, klass } = await addSchool(site)
   await enrol(teacher, klass, { '004': 'Duoduo' })
   const desk = await site.open({ as: teacher, size: 'desktop', path: `groups/${klass.id}/roster` })
-  await chooseFile(desk, 'Choose an Excel or CSV file', { name: '名单.csv', mimeType: 'text/csv', buffer: Buffer.from('学号,姓名\n001,李䶮\n002,=1+1\n003,<b>Bo</b>\n004,Dodo\n005,') })
+  await chooseFile(desk, 'Choose an Excel or CSV file', '名单.csv', '学号,姓名\n001,李䶮\n002,=1+1\n003,<b>Bo</b>\n004,Dodo\n005,')
   await desk.sees('1 line will be left out')
   await desk.role('checkbox', CONSENT).click()
   assert.ok(await desk.button('First decide on 1 name').isDisabled())
@@ -105,12 +108,11 @@ browserTest('a roster becomes printed cards on which names stay text, and a card
   await desk.sees('Not used yet')
 
   await withCameraOn(card, site, {}, async tablet => {
-    const fetched = []
-    tablet.context.on('request', request => fetched.push(request.url()))
     await tablet.press(/^I have a card/)
-    assert.ok(!fetched.some(url => /qrReader|\.wasm/.test(url)))
+    assert.doesNotMatch(String(await tablet.fetched()), QR_READER)
     await tablet.press('Scan my card')
-    await tablet.page.getByRole('heading', { name: /李䶮/ }).waitFor()
+    await tablet.role('heading', /李䶮/).waitFor()
+    assert.match(String(await tablet.fetched()), QR_READER)
 
     await desk.role('checkbox', '001 李䶮').click()
     await desk.press('Revoke 1')
@@ -147,7 +149,7 @@ browserTest('two children share a tablet, and the first one’s offline work is 
 
   await tablet.goOnline()
   await tablet.field(CARD_FIELD).fill(cards[1].code)
-  await tablet.page.getByRole('heading', { name: /Anan/ }).waitFor()
+  await tablet.role('heading', /Anan/).waitFor()
   await tablet.untilSent()
   assert.deepEqual(await shelved(), [cards[0].id])
   await until(async () => !(await signedIn()).includes(cards[0].id), 'the first child is signed out')
@@ -159,10 +161,10 @@ browserTest('the scanner says when the camera is refused or the page is not on H
   const tablet = await site.open({ permissions: [] })
   await tablet.press(/^I have a card/)
   await tablet.press('Scan my card')
-  await tablet.page.getByText('The camera is not allowed.').waitFor()
+  await tablet.sees(/The camera is not allowed/)
   await tablet.page.evaluate(() => Object.defineProperty(window, 'isSecureContext', { value: false }))
   await tablet.press('Scan my card')
-  await tablet.page.getByText('only on an HTTPS address').waitFor()
+  await tablet.sees(/only on an HTTPS address/)
 })
 
 browserTest('an owner adds a teacher, renumbers a list, moves a pupil and archives a class', async site => {

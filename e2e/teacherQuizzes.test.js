@@ -1,22 +1,16 @@
 import assert from 'node:assert/strict'
+import { addClass } from '@reading/backend/features/stats/testing'
 import { sampleQuiz, takeQuiz } from '@reading/backend/testing/fixtures'
 import { browserTest } from './support/browserTest.js'
 import { until } from './support/device.js'
+import { chooseFile, printed } from './support/files.js'
 import { answerQuiz } from './support/reading.js'
-import { chooseFile, printed } from './support/school.js'
 
 const NOW = '2027-03-10T08:00:00.000Z'
 
 async function classOn (site, names = ['Mei']) {
-  const teacher = await site.addUser({ role: 'teacher' })
-  const pupils = []
-  for (const displayName of names) pupils.push(await site.addUser({ displayName }))
-  const [org, book] = [await site.addOrg({ type: 'class', owner: teacher }), await site.addBook()]
-  for (const pupil of pupils) {
-    site.clock.advance(1000)
-    await pupil.post('/orgs/join', { code: org.joinCode })
-  }
-  const set = async fields => (await teacher.post('/assignments', { orgId: org.id, title: 'Week one', bookIds: [book.id], minScore: 80, dueAt: '2027-03-12T12:00:00Z', ...fields })).body
+  const [{ teacher, pupils, assign }, book] = [await addClass(site, names), await site.addBook()]
+  const set = fields => assign({ bookIds: [book.id], needsRead: false, minScore: 80, dueAt: '2027-03-12T12:00:00Z', ...fields })
   return { teacher, pupils, book, set }
 }
 
@@ -44,7 +38,7 @@ browserTest('a quiz typed in Word is previewed, survives a closed app and a fail
   await device.press('Save quiz')
   await device.sees(/5 to 20 questions, and this one has 2/)
   await device.press('Paste or import questions')
-  await chooseFile(device, 'Choose a file', { name: 'more.txt', mimeType: 'text/plain', buffer: Buffer.from([3, 4, 5].map(page => `What is on page ${page}?\nA. A fox\nB. A hen\nANSWER: A\n`).join('\n')) })
+  await chooseFile(device, 'Choose a file', 'more.txt', [3, 4, 5].map(page => `What is on page ${page}?\nA. A fox\nB. A hen\nANSWER: A\n`).join('\n'))
   await device.press('Add 3 questions')
   await device.goOffline()
   await device.press('Save quiz')

@@ -5,10 +5,10 @@ import { answersTo, takeQuiz } from '@reading/backend/testing/fixtures'
 import { readTable } from '@reading/teaching/tables/readTable'
 import { writeWorkbook } from '@reading/teaching/tables/writeWorkbook'
 import { browserTest } from './support/browserTest.js'
-import { until } from './support/device.js'
+import { chooseFile, downloaded, printed } from './support/files.js'
 import { answerQuiz, readToTheEnd } from './support/reading.js'
 import { recordPage, WITH_MICROPHONE } from './support/recording.js'
-import { chooseFile, CONSENT, downloaded, printed, rowOf, signInByCard } from './support/school.js'
+import { clientByCard, CONSENT, rowOf, signInByCard } from './support/school.js'
 
 // The school is in Shanghai, eight hours ahead. The homework is due on Tuesday at 20:30.
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY] = [8, 9, 10, 11, 12].map(day => `2027-03-${String(day).padStart(2, '0')}T08:00:00Z`)
@@ -34,8 +34,8 @@ async function createSchoolAndClass (desk) {
 /** Resolves to the numbers that are printed on each card. */
 async function importAndPrintCards (desk) {
   await desk.press('Roster')
-  const buffer = await writeWorkbook([{ name: '名单', rows: [['五（1）班名单'], ['学号', '姓名'], ...ROSTER] }])
-  await chooseFile(desk, 'Choose an Excel or CSV file', { name: '名单.xlsx', mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', buffer })
+  const workbook = await writeWorkbook([{ name: '名单', rows: [['五（1）班名单'], ['学号', '姓名'], ...ROSTER] }])
+  await chooseFile(desk, 'Choose an Excel or CSV file', '名单.xlsx', workbook)
   await desk.role('checkbox', CONSENT).click()
   await desk.press('Import 45 pupils')
   await desk.press('Next: sign-in cards')
@@ -86,7 +86,7 @@ async function doHomeworkOffline (tablet, book) {
 
 /** A classmate's whole homework, through the API. */
 async function handIn (site, code, book) {
-  const pupil = site.clientFor((await site.guest.post('/auth/card', { code })).body)
+  const pupil = await clientByCard(site, code)
   const { items: [{ id }] } = (await pupil.get('/me/homework')).body
   await readThrough(pupil, book, 300)
   await takeQuiz(pupil, book)
@@ -100,7 +100,7 @@ async function chase (desk) {
   await desk.press('Remind 3 pupils')
   await rowOf(desk, '002 张伟').getByText('Reminded today 16:00').waitFor()
   await desk.press('Copy a note for 张伟’s parent')
-  assert.match(await until(() => desk.page.evaluate(() => navigator.clipboard.readText())), /张伟.*Week one.*can still be handed in.*Foxes/s)
+  assert.match(await desk.copied(), /张伟.*Week one.*can still be handed in.*Foxes/s)
   await desk.press('045 学生45')
   await desk.press('Excuse')
   await desk.sees('Saved')

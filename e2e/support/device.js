@@ -55,8 +55,17 @@ export async function openDevice (browser, backendUrl, { as, path = '', size = '
     /** Waits until the app could start without the network. */
     untilInstalled: () => device.page.evaluate(() => navigator.serviceWorker.ready.then(() => {})),
 
+    /** The keys of the files on the device. */
+    keptFiles: () => device.page.evaluate(listKeptFiles),
+
     /** Waits until the device has a file whose key ends with `ending`. */
-    untilKept: ending => until(() => device.page.evaluate(hasKeptFile, ending), `${ending} is kept`),
+    untilKept: ending => until(async () => (await device.keptFiles()).some(key => key.endsWith(ending)), `${ending} is kept`),
+
+    /** The addresses that the page has fetched since it loaded. */
+    fetched: () => device.page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name)),
+
+    /** Waits until something has been copied, and resolves to it. */
+    copied: () => until(() => device.page.evaluate(() => navigator.clipboard.readText()), 'something is copied'),
 
     /** Waits until the queue is empty. */
     untilSent: () => until(() => device.page.evaluate(() => !Object.keys(window.localStorage).some(key => key.startsWith('queue:'))), 'the queue is empty'),
@@ -81,13 +90,12 @@ export async function openDevice (browser, backendUrl, { as, path = '', size = '
   return device
 }
 
-async function hasKeptFile (ending) {
+async function listKeptFiles () {
   // Opening a database that is not there yet would create it empty.
-  if (!(await window.indexedDB.databases()).length) return false
+  if (!(await window.indexedDB.databases()).length) return []
   const resultOf = request => new Promise(resolve => { request.onsuccess = () => resolve(request.result) })
   return resultOf(window.indexedDB.open('keyval-store'))
     .then(db => resultOf(db.transaction('keyval').objectStore('keyval').getAllKeys()))
-    .then(keys => keys.some(key => key.endsWith(ending)))
 }
 
 /** Waits for `check` to give something truthy, and returns that. */

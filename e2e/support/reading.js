@@ -1,3 +1,11 @@
+import { DEMO_CODE } from '@reading/rules/demo'
+
+/** The labels of the covers in view, each a title and a level. */
+export const shownBooks = device => device.page.getByTestId('book').filter({ visible: true }).evaluateAll(tiles => tiles.map(tile => tile.ariaLabel))
+
+/** The index of the page at which the server has a pupil. */
+export const savedPage = async (pupil, book) => (await pupil.get(`/books/${book.id}`)).body.shelf?.pageIndex
+
 /** Opens a book's detail from the library, as an English-speaking user. */
 export async function findBook (device, title) {
   await device.openTab('Library')
@@ -23,12 +31,16 @@ export async function answerQuiz (device, answers) {
   }
 }
 
-/** Signs in with a new address and onboards a grade 5 student, up to the offer of placement. */
-export async function signUpPupil (device, address) {
+export async function signInByCode (device, address) {
   await device.field('Phone number or e-mail').fill(address)
   await device.press('Send code')
-  await device.field('Code').fill('123456')
+  await device.field('Code').fill(DEMO_CODE)
   await device.press('Sign in')
+}
+
+/** Signs in with a new address and onboards a grade 5 student, up to the offer of placement. */
+export async function signUpPupil (device, address) {
+  await signInByCode(device, address)
   await device.press(/^Student/)
   await device.field('Your name').fill('Mia')
   await device.role('radio', 'Grade 5').click()
@@ -49,3 +61,6 @@ export function pretendVoice () {
     }
   })
 }
+
+/** What `pretendVoice` has been asked to say. */
+export const spokenOn = device => device.page.evaluate(() => window.spoken)
