@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { App } from '../../lib/startup/App'
+import { press } from '../support/press'
 import { signIn } from '../support/pupils'
-
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name, disabled: false }))
 
 test('a new pupil signs in, reads a recommended book, takes its quiz and sees ability move', async () => {
   const address = `${randomUUID()}@example.test`

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, render, screen } from '@testing-library/react-native'
 import { BackHandler } from 'react-native'
 import { currentUser, startSession } from '../../lib/data/session'
 import { chooseLanguage } from '../../lib/i18n'
 import { App } from '../../lib/startup/App'
+import { press } from '../support/press'
 import { newPupil, signIn } from '../support/pupils'
-
-const press = async name => fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
 
 test('the system’s Back does what the header’s does', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener')

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto'
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { QueryClientProvider } from '@tanstack/react-query'
@@ -9,12 +8,12 @@ import { queryClient } from '../../lib/data/queryClient'
 import { startSession } from '../../lib/data/session'
 import { PaperScreen, QuizAnalysisScreen, QuizEditorScreen } from '../../lib/screens/quizTools'
 import { startApp } from '../../lib/startup/startApp'
-import { newPupil, signIn } from '../support/pupils'
+import { press } from '../support/press'
+import { newPupil, newTeacher } from '../support/pupils'
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }))
 
 const Stack = createNativeStackNavigator()
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name, disabled: false }))
 
 const open = (component, params) => render(
   <QueryClientProvider client={queryClient}>
@@ -25,9 +24,8 @@ const open = (component, params) => render(
 )
 
 test('on a phone a teacher imports a question, prints, enters a paper and credits a question', async () => {
-  const { token, get } = await signIn(`${randomUUID()}@example.test`)
+  const { token, user, get } = await newTeacher()
   const send = (method, path, body) => request(method, path, { token, body })
-  const user = await send('PATCH', '/me', { role: 'teacher', locale: 'en', displayName: 'Ms Li' })
   const org = await send('POST', '/orgs', { type: 'class', name: 'Five A', grade: 5 })
   await request('POST', '/orgs/join', { token: (await newPupil()).token, body: { code: org.joinCode } })
   const [{ id: bookId }] = (await get('/books?q=dumpling')).items

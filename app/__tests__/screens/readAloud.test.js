@@ -1,10 +1,9 @@
-import { fireEvent, render, screen } from '@testing-library/react-native'
+import { render, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 import { startSession } from '../../lib/data/session'
 import { App } from '../../lib/startup/App'
+import { press } from '../support/press'
 import { newPupil } from '../support/pupils'
-
-const press = async name => fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
 
 test('a refused microphone leads to Settings, and the record button comes once it is allowed', async () => {
   let granted = false

@@ -7,9 +7,12 @@ export async function signIn (address) {
   return { token, user, get: path => request('GET', path, { token }) }
 }
 
-/** A new, onboarded student of grade 5. */
-export async function newPupil () {
+async function newUser (profile) {
   const session = await signIn(`${randomUUID()}@example.test`)
-  const body = { role: 'student', grade: 5, locale: 'en', displayName: 'Mia', guardianConsent: true }
-  return { ...session, user: await request('PATCH', '/me', { token: session.token, body }) }
+  return { ...session, user: await request('PATCH', '/me', { token: session.token, body: { locale: 'en', ...profile } }) }
 }
+
+/** A new, onboarded student of grade 5. */
+export const newPupil = () => newUser({ role: 'student', grade: 5, displayName: 'Mia', guardianConsent: true })
+
+export const newTeacher = () => newUser({ role: 'teacher', displayName: 'Ms Li' })
