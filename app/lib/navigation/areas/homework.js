@@ -1,9 +1,8 @@
-import { isStaff } from '../../data/session'
 import { HomeworkScreen } from '../../screens/homework/HomeworkScreen'
-import { onDemand } from '../onDemand'
+import { staffScreen } from '../onDemand'
 
 export const homework = [
   { name: 'Homework', path: 'homework/:assignmentId', component: HomeworkScreen },
-  { name: 'AssignmentEditor', path: 'set-homework', component: onDemand('AssignmentEditorScreen'), when: isStaff },
-  { name: 'Assignment', path: 'assignments/:assignmentId', component: onDemand('AssignmentScreen'), when: isStaff }
+  staffScreen('AssignmentEditor', 'set-homework'),
+  staffScreen('Assignment', 'assignments/:assignmentId')
 ]

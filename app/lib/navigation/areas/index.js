@@ -3,17 +3,11 @@
 
 export { account } from './account'
 export { community } from './community'
-
 export { homework } from './homework'
 export { quizTools } from './quizTools'
-
 export { classroom } from './classroom'
-
 export { lessons } from './lessons'
-
 export { reading } from './reading'
-
 export { recordings } from './recordings'
-
 export { progress } from './progress'
 export { schools } from './schools'

@@ -1,14 +1,11 @@
-import { isStaff } from '../../data/session'
-import { onDemand } from '../onDemand'
-
-const screen = (name, path, more) => ({ name, path, when: isStaff, component: onDemand(`${name}Screen`), ...more })
+import { staffScreen } from '../onDemand'
 
 export const lessons = [
-  screen('Resources', 'resources', { tab: { order: 4, icon: 'chalkboard-teacher', title: 'resources.title' } }),
-  screen('Draft', 'books/:bookId/draft'),
-  screen('Lesson', 'lessons/:lessonId'),
-  screen('PlanEditor', 'lessons/:lessonId/plan'),
-  screen('Article', 'articles/:articleId'),
-  screen('SchoolBooks', 'schools/:orgId/books'),
-  screen('Teaching', 'schools/:orgId/teaching')
+  staffScreen('Resources', 'resources', { tab: { order: 4, icon: 'chalkboard-teacher', title: 'resources.title' } }),
+  staffScreen('Draft', 'books/:bookId/draft'),
+  staffScreen('Lesson', 'lessons/:lessonId'),
+  staffScreen('PlanEditor', 'lessons/:lessonId/plan'),
+  staffScreen('Article', 'articles/:articleId'),
+  staffScreen('SchoolBooks', 'schools/:orgId/books'),
+  staffScreen('Teaching', 'schools/:orgId/teaching')
 ]
