@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking, Platform, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Scanner } from '../device/Scanner'
+import { openAppSettings } from '../device/shell'
 import { colors, radius, space } from '../theme'
 import { Button } from './Button'
 import { Icon } from './Icon'
@@ -48,7 +49,7 @@ export function CodeScanner ({ title, onScan }) {
   }
 
   if (isOpen) return <Viewfinder onScan={finish} onProblem={fail} onClose={() => setIsOpen(false)} />
-  const settings = problem === 'refused' && Platform.OS !== 'web' && { title: t('scanner.openSettings'), onPress: () => Linking.openSettings() }
+  const settings = problem === 'refused' && openAppSettings && { title: t('scanner.openSettings'), onPress: openAppSettings }
   return (
     <Column gap='s'>
       <Tap onPress={open} style={styles.opener}>

@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '@reading/rules/calendar'
 import { useQuery } from '@tanstack/react-query'
 import { readJson } from '../device/files'
 import { callAs } from './api'
@@ -7,8 +8,8 @@ import { useUser } from './session'
 import { keepJson } from './storage'
 
 const KEY = 'entitlement'
-const KEPT_FOR_MS = 72 * 60 * 60 * 1000
-const CLOCK_SLACK_MS = 5 * 60 * 1000
+const KEPT_FOR_MS = 72 * HOUR_MS
+const CLOCK_SLACK_MS = 5 * MINUTE_MS
 
 /** Asks the server what the user may open, and keeps the answer for when it cannot be asked. */
 export async function checkEntitlement (userId) {

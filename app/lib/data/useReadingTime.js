@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@reading/rules/calendar'
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState } from 'react-native'
 import { newId } from '../device/ids'
@@ -5,8 +6,8 @@ import { now } from './clock'
 import { queueWrite } from './queue'
 import { useUser } from './session'
 
-const LONGEST_GAP_MS = 4 * 60 * 1000
-const SEND_AFTER_MS = 60 * 1000
+const LONGEST_GAP_MS = 4 * MINUTE_MS
+const SEND_AFTER_MS = MINUTE_MS
 
 /**
  * Measures time spent with a book and sends it as reading sessions. Call the result at each sign of reading:

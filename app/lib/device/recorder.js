@@ -1,7 +1,8 @@
 import { getRecordingPermissionsAsync, RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState } from 'react-native'
-import { recordingObstacle, warnBeforeClosing } from './microphone'
+import { recordingObstacle } from './microphone'
+import { warnBeforeClosing } from './shell'
 
 // AAC in M4A on a phone, and Opus in WebM in most browsers. Five minutes take 2.4 MB.
 const BITS_PER_SECOND = 64_000

@@ -16,3 +16,11 @@ export function announceLanguage (locale) {
 }
 
 export const restartApp = () => window.location.reload()
+
+export const openAppSettings = undefined
+
+export function warnBeforeClosing () {
+  const warn = event => event.preventDefault()
+  window.addEventListener('beforeunload', warn)
+  return () => window.removeEventListener('beforeunload', warn)
+}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Row } from '../../components/layout'
 import { Notice } from '../../components/Notice'
-import { startOpening } from '../../data/books'
+import { startOpening } from '../../data/openBook'
 
 /** Read, Listen and Quiz, or the lock. */
 export function BookButtons ({ book }) {

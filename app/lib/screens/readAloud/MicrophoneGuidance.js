@@ -4,7 +4,7 @@ import { Button } from '../../components/Button'
 import { Emblem } from '../../components/EmptyState'
 import { Card, Column, Row } from '../../components/layout'
 import { Text } from '../../components/Text'
-import { openMicrophoneSettings } from '../../device/microphone'
+import { openAppSettings } from '../../device/shell'
 
 /** Says why there is no record button, and how to get it. */
 export function MicrophoneGuidance ({ access, onAskAgain }) {
@@ -21,7 +21,7 @@ export function MicrophoneGuidance ({ access, onAskAgain }) {
       </Row>
       {isRefused && (
         <Row>
-          {openMicrophoneSettings && <Button grow small title={t('readAloud.openSettings')} onPress={openMicrophoneSettings} />}
+          {openAppSettings && <Button grow small title={t('readAloud.openSettings')} onPress={openAppSettings} />}
           <Button grow small kind='plain' title={t('readAloud.checkAgain')} onPress={onAskAgain} />
         </Row>
       )}

@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake'
 import { Screen } from '../../components/Screen'
-import { useOpenBook } from '../../data/books'
+import { useOpenBook } from '../../data/openBook'
 import { useServerData } from '../../data/useServerData'
 import { Reader } from './Reader'
 
