@@ -1,60 +1,17 @@
 import { existsSync } from 'node:fs'
-import { copyFile, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises'
+import { copyFile, mkdir, mkdtemp, rename, rm } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
-import pLimit from 'p-limit'
-import { openContext } from '../context.js'
 import { SQLITE_FILE } from '../database/open.js'
 import { OperatorError } from '../errors.js'
 import { createFileStore, flushFolder } from '../files.js'
-import { digest } from '../secrets.js'
+import { inDataFolder, loadDatabase, saveDatabase } from './copyDatabase.js'
+import { copyFiles, copyNewFiles } from './copyFiles.js'
 import { readCheckedManifest, writeManifest } from './manifest.js'
-import { copyTables, describeTables, hasRows, inSnapshot } from './tables.js'
+import { countRows } from './tables.js'
 
-const FILES_AT_ONCE = 4
+const filesIn = folder => createFileStore(join(folder, 'files'))
 
-/** The server may delete a file or a folder at any moment. */
-function unlessDeleted (error) {
-  if (error.code !== 'ENOENT') throw error
-}
-
-/** Every stored file's key. A name that starts with a dot is a write in progress. */
-async function * keysIn (root, folder = '') {
-  for (const entry of await readdir(join(root, folder), { withFileTypes: true }).catch(unlessDeleted) ?? []) {
-    if (entry.name.startsWith('.')) continue
-    if (entry.isFile()) yield folder + entry.name
-    else yield * keysIn(root, `${folder}${entry.name}/`)
-  }
-}
-
-/** Copies the files that `checksums` lacks, and adds them to it. A key's content never changes. */
-async function copyNewFiles (source, target, checksums) {
-  const keys = []
-  for await (const key of keysIn(source.root)) if (!checksums.has(key)) keys.push(key)
-  await eachFile(keys, async key => {
-    const data = await source.read(key).catch(unlessDeleted)
-    if (!data) return
-    await target.write(key, data)
-    checksums.set(key, digest(data))
-  })
-}
-
-/** It fails only once every copy has ended, so that none is still writing when the folder is cleared away. */
-async function eachFile (keys, copy) {
-  const limit = pLimit(FILES_AT_ONCE)
-  const failures = []
-  await Promise.all(keys.map(key => limit(() => failures.length || copy(key).catch(error => failures.push(error)))))
-  if (failures.length) throw failures[0]
-}
-
-/** Runs `work` on a SQLite data folder, brought up to this release. */
-async function inDataFolder (dataDir, work) {
-  const context = await openContext({ dataDir })
-  try {
-    return await work(context, await describeTables(context))
-  } finally {
-    await context.close()
-  }
-}
+const isEmpty = rows => Object.values(rows).every(count => count === 0)
 
 async function inScratchFolder (parent, work) {
   await mkdir(parent, { recursive: true })
@@ -71,16 +28,16 @@ export async function backUp (context, folder) {
   if (existsSync(folder)) throw new OperatorError(`${folder} already exists. Name a new folder.`)
   return inScratchFolder(dirname(folder), async scratch => {
     const checksums = new Map()
-    const { madeAt, rows } = await inDataFolder(scratch, async (backup, tables) => {
-      if (!await hasRows(context, tables)) throw new OperatorError('This database is empty. Check DATA_DIR and DATABASE_URL.')
-      // Files are copied on both sides of the moment: before for those about to be deleted, after for those just added.
-      await copyNewFiles(context.files, backup.files, checksums)
-      return inSnapshot(context, async context => {
-        const madeAt = context.clock.now()
-        await copyNewFiles(context.files, backup.files, checksums)
-        return { madeAt, rows: await copyTables(context, backup, tables) }
-      })
-    })
+    const catchUpOnFiles = () => copyNewFiles(context.files, filesIn(scratch), checksums)
+    // The first pass takes long. The other two flank the moment: for files about to be deleted, and for those just added.
+    await catchUpOnFiles()
+    await catchUpOnFiles()
+    const madeAt = context.clock.now()
+    await saveDatabase(context, scratch)
+    await catchUpOnFiles()
+
+    const rows = await inDataFolder(scratch, countRows)
+    if (isEmpty(rows)) throw new OperatorError('This database is empty. Check DATA_DIR and DATABASE_URL.')
     await writeManifest(scratch, { madeAt, files: Object.fromEntries(checksums) })
     await rename(scratch, folder)
     await flushFolder(dirname(folder))
@@ -95,11 +52,11 @@ export async function restore (context, folder) {
     // It is the copy that gets migrated, so the backup stays as it was.
     await copyFile(join(folder, SQLITE_FILE), join(scratch, SQLITE_FILE))
     return inDataFolder(scratch, async (backup, tables) => {
-      if (await hasRows(context, tables)) throw new OperatorError('This database is not empty. Nothing was changed. Set DATA_DIR to a new folder, or DATABASE_URL to a new database.')
-      const saved = createFileStore(join(folder, 'files'))
+      if (!isEmpty(await countRows(context, tables))) throw new OperatorError('This database is not empty. Nothing was changed. Set DATA_DIR to a new folder, or DATABASE_URL to a new database.')
       const keys = Object.keys(files)
-      await eachFile(keys, async key => context.files.write(key, await saved.read(key)))
-      return { madeAt, rows: await copyTables(backup, context, tables), fileCount: keys.length }
+      await copyFiles(filesIn(folder), context.files, keys)
+      await loadDatabase(context, backup, tables)
+      return { madeAt, rows: await countRows(backup, tables), fileCount: keys.length }
     })
   })
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 import { transact } from '../database/transact.js'
+import { countOf } from '../http/schemas.js'
 
 const ROWS_PER_BATCH = 200
 
@@ -23,35 +24,16 @@ async function * batchesOf (db, { name, columns, key }) {
   for (let rows = await first.execute(); rows.length; rows = await after(rows.at(-1)).execute()) yield rows
 }
 
-export async function hasRows ({ db }, tables) {
-  for (const { name } of tables) {
-    if (await db.selectFrom(name).select(sql`1`.as('found')).limit(1).executeTakeFirst()) return true
-  }
-  return false
+/** Each table's number of rows. */
+export async function countRows ({ db }, tables) {
+  const counts = {}
+  for (const { name } of tables) counts[name] = await countOf(db.selectFrom(name))
+  return counts
 }
 
-/** Runs `read` on the database as it is at one moment, holding up no writer. */
-export const inSnapshot = (context, read) => context.db.connection().execute(async db => {
-  await context.dialect.beginSnapshot.execute(db)
-  try {
-    // The first read fixes the moment.
-    await db.selectFrom('migrations').select('name').execute()
-    return await read({ ...context, db })
-  } finally {
-    await sql`rollback`.execute(db)
+/** Copies every row into an empty database of either kind, all or nothing. */
+export const copyTables = (source, target, tables) => transact(target, ({ db, dialect }) => dialect.loadInBulk(db, async () => {
+  for (const table of tables) {
+    for await (const rows of batchesOf(source.db, table)) await db.insertInto(table.name).values(rows).execute()
   }
-})
-
-/** Copies every row into an empty database of either kind, all or nothing. Resolves to each table's number of rows. */
-export const copyTables = (source, target, tables) => transact(target, async ({ db, dialect }) => {
-  const counts = Object.fromEntries(tables.map(({ name }) => [name, 0]))
-  await dialect.loadInBulk(db, async () => {
-    for (const table of tables) {
-      for await (const rows of batchesOf(source.db, table)) {
-        await db.insertInto(table.name).values(rows).execute()
-        counts[table.name] += rows.length
-      }
-    }
-  })
-  return counts
-})
+}))
