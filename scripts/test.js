@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 import { join } from 'node:path'
 import { chromiumPath } from '../e2e/support/chromium.js'
+import { chosenAmong } from './lib/choose.js'
 import { EXPO_ENV, prepareAll } from './lib/prepare.js'
 import { ROOT, succeeds } from './lib/run.js'
 
@@ -33,11 +34,7 @@ const SUITES = {
   }
 }
 
-const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES)
-if (names.some(name => !Object.hasOwn(SUITES, name))) {
-  console.error(`Choose from these suites: ${Object.keys(SUITES).join(', ')}.`)
-  process.exit(1)
-}
+const names = chosenAmong(Object.keys(SUITES), 'suite')
 
 await prepareAll()
 const outcomes = names.map(name => {
