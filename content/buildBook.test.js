@@ -1,16 +1,14 @@
 import assert from 'node:assert/strict'
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { test } from 'node:test'
 import { readBook } from '@reading/library/readBook'
+import { folderOf } from '@reading/library/testing/fixtures'
 import { pagePictures, pageText } from '@reading/rules/pages'
 import { buildBook } from './buildBook.js'
 import { readStarterBook } from './starterBooks.js'
 
 async function buildAndImport (t, slug) {
-  const folder = mkdtempSync(join(tmpdir(), 'starter-book-'))
-  t.after(() => rmSync(folder, { recursive: true }))
+  const folder = folderOf(t, {})
   const book = readStarterBook(slug)
   await buildBook(book, folder)
   return { book, record: await readBook(join(folder, `${slug}.md`)) }

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process'
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { sentencesOf } from '@reading/rules/sentences'
 import { narrationFiles, spokenTextHash } from './narrationFiles.js'
 import { readStarterBook, starterSlugs } from './starterBooks.js'
 
@@ -20,7 +21,7 @@ function speak (text, scratch) {
 }
 
 // A sentence or a verse line at a time, since flite hurries from one into the next.
-const phrasesOf = blocks => blocks.flatMap(block => block.split(/\n|(?<=[.!?]["”]?) (?=["“]?[A-Z])/))
+const phrasesOf = blocks => blocks.flatMap(block => block.split('\n')).flatMap(sentencesOf)
 
 function narrate (book, scratch) {
   const pages = book.pages.map((page, index) => Buffer.concat([

@@ -1,4 +1,4 @@
-import { PASS_SCORE } from '@reading/rules/quiz'
+import { PASS_SCORE, percentOf } from '@reading/rules/quiz'
 import { countWords, wordKey, wordsOf } from '@reading/rules/words'
 
 const FILLER = new Set('a an the of to in on at by for with from and or but it its is was are were be do did does has had have he she they his her their him them you your i my we our that this not no what who why how when where which'.split(' '))
@@ -23,7 +23,7 @@ function scoreOf (questions, weigh) {
     const weights = question.options.map((option, index) => weigh(option, index, question))
     return weights[find](Math.max(...weights)) === question.correctIndex
   }).length)
-  return Math.round(100 * Math.max(...rightAnswers) / questions.length)
+  return percentOf(Math.max(...rightAnswers), questions.length)
 }
 
 const spells = (text, option) => keyWords(option).length > 0 && sharedWords(option, text) === keyWords(option).length

@@ -6,7 +6,7 @@ import { measureLevel } from '@reading/library/levelling/index'
 import { narrationFiles, spokenTextHash } from './narrationFiles.js'
 import { drawScene } from './pictures/scene.js'
 import { findGiveaways } from './quizGiveaways.js'
-import { bookText, readStarterBook, starterSlugs } from './starterBooks.js'
+import { readStarterBook, starterSlugs } from './starterBooks.js'
 
 const books = starterSlugs().map(readStarterBook)
 const freeBetween = (low, high) => books.filter(book => !book.memberOnly && book.level >= low && book.level <= high)
@@ -38,7 +38,7 @@ describe('the starter library', () => {
 for (const book of books) {
   describe(book.slug, () => {
     test('measures within one level of its editor\'s', () => {
-      const { level } = measureLevel(bookText(book))
+      const { level } = measureLevel(book.pages.flatMap(page => page.blocks).join('\n\n'))
       assert.ok(Math.abs(level - book.level) <= 1, `written for ${book.level}, measured ${level}`)
     })
 

@@ -1,11 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs'
-import { basename } from 'node:path'
-import { parse } from 'yaml'
+import { readSource, sourceNames } from '../sources.js'
 
-const HERE = new URL('.', import.meta.url)
-
-const ARTICLES = readdirSync(HERE).filter(name => name.endsWith('.yml')).sort()
-  .map(name => ({ id: basename(name, '.yml').replace(/^\d+-/, ''), texts: parse(readFileSync(new URL(name, HERE), 'utf8')) }))
+const ARTICLES = sourceNames('articles').map(name => ({ id: name.replace(/^\d+-/, ''), texts: readSource('articles', name) }))
 
 /** The model-written articles on teaching, in reading order and in one language. */
 export const articlesIn = locale => ARTICLES.map(({ id, texts: { [locale]: { title, summary, sections } } }) =>

@@ -1,11 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs'
-import { basename } from 'node:path'
-import { parse } from 'yaml'
+import { readSource, sourceNames } from '../sources.js'
 import { expandLesson } from './expandLesson.js'
-
-const HERE = new URL('.', import.meta.url)
-
-const readYaml = path => parse(readFileSync(new URL(path, HERE), 'utf8'))
 
 /**
  * The model-written lessons, each with its starter book. One whose book is not found is left out.
@@ -14,10 +8,9 @@ const readYaml = path => parse(readFileSync(new URL(path, HERE), 'utf8'))
  */
 export async function readyLessons (findBook) {
   const lessons = []
-  for (const name of readdirSync(HERE).filter(name => name.endsWith('.yml'))) {
-    const slug = basename(name, '.yml')
-    const book = await findBook({ slug, title: readYaml(`../books/${name}`).title })
-    if (book) lessons.push({ slug, book, ...expandLesson(readYaml(name), book) })
+  for (const slug of sourceNames('lessons')) {
+    const book = await findBook({ slug, title: readSource('books', slug).title })
+    if (book) lessons.push({ slug, book, ...expandLesson(readSource('lessons', slug), book) })
   }
   return lessons
 }
