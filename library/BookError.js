@@ -41,7 +41,6 @@ export class BookError extends FileError {
   constructor (code, facts = {}) {
     const [english, chinese] = (SKIPS[code] ?? FAULTS[code])(facts)
     super(code, { en: english, 'zh-Hans': chinese })
-    this.facts = facts
     /** The file is sound, but is no English book. */
     this.isSkip = code in SKIPS
   }

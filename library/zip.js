@@ -24,3 +24,9 @@ export function unzipWithinLimits (bytes, { wants = () => true, mostBytes = most
     throw error instanceof BookError ? error : new BookError('brokenZip')
   }
 }
+
+/** As `unzipWithinLimits`, giving a lookup of a file's bytes, or null. Writers disagree on the case and the slashes of a name. */
+export function openZip (bytes, options) {
+  const files = new Map(Object.entries(unzipWithinLimits(bytes, options)).map(([name, content]) => [name.replaceAll('\\', '/').toLowerCase(), content]))
+  return name => files.get(name.toLowerCase()) ?? null
+}

@@ -1,5 +1,6 @@
 import { levelBand, roundAbility } from './ability.js'
 import { addDays, dayOf, HOUR_MS, mondayOf, timeAt } from './calendar.js'
+import { leastBy } from './lists.js'
 
 export const ASSIGNMENT_LIMITS = { title: 100, instructions: 1000, comment: 1000, books: 10, recordPages: 20, classes: 30, pupils: 1000 }
 
@@ -28,8 +29,6 @@ export function fitOf (level, ability) {
   return level > roundAbility(ability + FAR_TOO_HARD) ? 'tooHard' : 'harder'
 }
 
-const best = (books, cost) => books.reduce((chosen, book) => !chosen || cost(book) < cost(chosen) ? book : chosen, undefined)
-
 /**
  * The book to propose for a pupil: one in their band, else the nearest easier one, else undefined.
  * Within the band it prefers an evening's length, then their grade, then the nearest level.
@@ -38,8 +37,8 @@ export function chooseBook (books, { ability, grade }) {
   const distance = book => Math.abs(roundAbility(book.level - ability))
   const withFit = fit => books.filter(book => fitOf(book.level, ability) === fit)
   const missesGrade = book => grade !== null && (grade < book.gradeMin || grade > book.gradeMax)
-  return best(withFit('inBand'), book => 100 * (book.wordCount > WORDS_IN_AN_EVENING) + 10 * missesGrade(book) + distance(book)) ??
-    best(withFit('easier'), distance)
+  return leastBy(withFit('inBand'), book => 100 * (book.wordCount > WORDS_IN_AN_EVENING) + 10 * missesGrade(book) + distance(book)) ??
+    leastBy(withFit('easier'), distance)
 }
 
 /**
@@ -47,7 +46,7 @@ export function chooseBook (books, { ability, grade }) {
  * else the easiest of all that are `open` to the pupil.
  */
 export function chooseStandIn ({ unread, open }, pupil) {
-  const easiest = books => best(books, book => book.level)
+  const easiest = books => leastBy(books, book => book.level)
   return easiest(unread.filter(book => fitOf(book.level, pupil.ability) === 'harder')) ?? chooseBook(open, pupil) ?? easiest(open)
 }
 

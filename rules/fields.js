@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { LOCALES } from './lessons/terms.js'
 import { LIMITS } from './limits.js'
 import { isVisible, textLength } from './text.js'
 
@@ -19,7 +20,7 @@ export const Name = visibleText(LIMITS.nameLength)
 export const Body = visibleText(LIMITS.bodyLength)
 export const Grade = z.int().min(1).max(12)
 export const Level = z.number().min(0).max(12)
-export const Locale = z.enum(['zh-Hans', 'en'])
+export const Locale = z.enum(LOCALES)
 
 export const Password = z.string().max(LIMITS.passwordMaxLength).refine(
   password => password.length >= LIMITS.passwordMinLength,

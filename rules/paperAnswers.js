@@ -11,7 +11,7 @@ const GROUP_SIZE = 5
  */
 export function readPaperAnswers (text, questions) {
   const marks = [...text.normalize('NFKC').toUpperCase().replace(SEPARATORS, '')]
-  const answers = marks.map(mark => BLANK_MARKS.includes(mark) ? BLANK : /\d/.test(mark) ? mark - 1 : mark.codePointAt(0) - 65)
+  const answers = marks.map(mark => BLANK_MARKS.includes(mark) ? BLANK : /\d/.test(mark) ? mark - 1 : OPTION_LETTERS.indexOf(mark))
   const wrong = marks.findIndex((mark, index) => questions[index] && !BLANK_MARKS.includes(mark) && !questions[index].options[answers[index]])
   if (wrong >= 0) return { fault: 'notAnOption', number: wrong + 1, mark: marks[wrong] }
   return marks.length === questions.length ? { answers } : { fault: 'wrongCount', typed: marks.length, total: questions.length }

@@ -1,4 +1,5 @@
 import { MAX_ABILITY } from './ability.js'
+import { leastBy } from './lists.js'
 
 export const PLACEMENT_LENGTH = 10
 
@@ -26,7 +27,6 @@ export function estimateAbility (results) {
 export function nextPlacementItem (bank, results, start) {
   if (results.length >= PLACEMENT_LENGTH) return null
   const target = results.length ? estimateAbility(results) : start
-  const distance = item => Math.abs(item.level - target)
-  return bank.filter(item => !results.some(result => result.id === item.id))
-    .reduce((nearest, item) => distance(item) < distance(nearest) ? item : nearest)
+  const unused = bank.filter(item => !results.some(result => result.id === item.id))
+  return leastBy(unused, item => Math.abs(item.level - target))
 }

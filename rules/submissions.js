@@ -1,11 +1,11 @@
 import { later } from './calendar.js'
+import { leastBy } from './lists.js'
 
 export const STATES = ['pending', 'done', 'late']
 
 /** What a teacher tells apart, from the most to the least in need of chasing. */
 export const STATUSES = ['overdue', 'returned', 'locked', 'notStarted', 'inProgress', 'late', 'done', 'excused']
 
-const earliestBy = (rows, field) => rows.reduce((first, row) => !first || row[field] < first[field] ? row : first, undefined)
 const latestOf = times => times.filter(Boolean).reduce(later, null)
 
 function readTask ({ shelfItem }) {
@@ -23,7 +23,7 @@ function quizTask ({ quizId, retakeAccepted, attempts }, minScore) {
   const taken = attempts.filter(attempt => attempt.quizId === quizId)
   const first = taken.find(attempt => attempt.isFirst)
   const retakes = taken.filter(attempt => !attempt.isFirst)
-  const goodRetake = earliestBy(retakes.filter(attempt => attempt.score >= minScore), 'finishedAt')
+  const goodRetake = leastBy(retakes.filter(attempt => attempt.score >= minScore), attempt => attempt.finishedAt)
   const counted = first?.score >= minScore ? first : retakeAccepted ? goodRetake : undefined
   return {
     kind: 'quiz',
@@ -44,7 +44,7 @@ function recordTask ({ recordings }, pageIndex) {
   const sent = recordings.filter(recording => pageIndex === null || recording.pageIndex === pageIndex)
   const returnedUpTo = latestOf(sent.filter(recording => recording.returnedAt).map(recording => recording.createdAt))
   const standing = sent.filter(recording => !returnedUpTo || recording.createdAt > returnedUpTo)
-  const counted = earliestBy(standing, 'createdAt')
+  const counted = leastBy(standing, recording => recording.createdAt)
   return {
     kind: 'record',
     pageIndex,

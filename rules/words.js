@@ -10,6 +10,9 @@ export const countWords = text => wordsOf(text).length
 /** The one spelling under which a word is looked up and stored. */
 export const wordKey = word => word.toLowerCase().replace(/’/g, "'").replace(/[‐‑]/g, '-')
 
+/** A word's key without its "'s". */
+export const withoutPossessive = key => key.replace(/'s$/, '')
+
 /**
  * Cuts a text into words and what lies between them. The pieces join back into the text.
  * @returns {{ text: string, isWord: boolean, offset: number }[]}

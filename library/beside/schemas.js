@@ -1,10 +1,8 @@
 import { complaint, Grade, Level, visibleText } from '@reading/rules/fields'
 import { toIsbn13 } from '@reading/rules/isbn'
+import { MAX_OPTIONS, MAX_QUESTIONS, MIN_OPTIONS, MIN_QUESTIONS, QUIZ_AUTHORS } from '@reading/rules/quizWriting'
 import { z } from 'zod'
 import { tidyLine } from '../prose/tidy.js'
-
-const QUESTIONS = { min: 5, max: 20 }
-const OPTIONS = { min: 2, max: 5 }
 
 const line = max => z.string().transform(tidyLine).pipe(visibleText(max))
 const number = schema => z.string().transform(text => text.normalize('NFKC').trim())
@@ -49,7 +47,7 @@ export const PrintOnlyDetails = Details.refine(...neededInPrint('title')).refine
 
 const Question = z.object({
   text: line(1000),
-  options: z.array(line(500)).min(OPTIONS.min).max(OPTIONS.max),
+  options: z.array(line(500)).min(MIN_OPTIONS).max(MAX_OPTIONS),
   correctIndex: number(z.int())
 }).refine(
   ({ options, correctIndex }) => correctIndex < options.length,
@@ -57,8 +55,8 @@ const Question = z.object({
 )
 
 export const Quiz = z.object({
-  author: z.enum(['teacher', 'publisher', 'model']),
-  questions: z.array(Question).min(QUESTIONS.min).max(QUESTIONS.max)
+  author: z.enum(QUIZ_AUTHORS),
+  questions: z.array(Question).min(MIN_QUESTIONS).max(MAX_QUESTIONS)
 })
 
 export const Timings = z.object({

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict'
-import { existsSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { strFromU8, unzipSync } from 'fflate'
 import { explainInContext } from '@reading/rules/senses'
 import { wordKey, wordsOf } from '@reading/rules/words'
+import { NEEDS_SAMPLES, SAMPLE_BOOKS } from '../testing/fixtures.js'
 import { glossaryFor, lookUp } from './index.js'
 import { OWN_WORDS } from './ownWords.js'
 import { cleanPhonetic } from './phonetics.js'
-
-const CLASSICS = new URL('../../../shared/books/classics/', import.meta.url)
 
 const meaningsOf = word => lookUp(word)?.senses.map(sense => sense.meaning ?? lookUp(word).definition).join('；') ?? ''
 
@@ -163,8 +163,8 @@ test('any input gives null or a few short, clean senses', () => {
 })
 
 for (const file of ['lewis-carroll_alices-adventures-in-wonderland_john-tenniel.epub', 'l-frank-baum_the-wonderful-wizard-of-oz.epub']) {
-  test(`99% of the words in ${file} have a meaning`, { skip: !existsSync(CLASSICS) && 'needs ../shared/books' }, t => {
-    const chapters = unzipSync(readFileSync(new URL(file, CLASSICS)), { filter: ({ name }) => name.includes('/chapter-') })
+  test(`99% of the words in ${file} have a meaning`, NEEDS_SAMPLES, t => {
+    const chapters = unzipSync(readFileSync(join(SAMPLE_BOOKS, 'classics', file)), { filter: ({ name }) => name.includes('/chapter-') })
     const words = Object.values(chapters).flatMap(bytes => wordsOf(strFromU8(bytes).split('</head>')[1].replace(/<[^>]+>/g, '')))
     const glossary = glossaryFor(words)
     const share = words.filter(word => Object.hasOwn(glossary, wordKey(word))).length / words.length

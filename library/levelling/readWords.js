@@ -1,5 +1,6 @@
-import { wordKey, wordsOf } from '@reading/rules/words'
+import { withoutPossessive, wordKey, wordsOf } from '@reading/rules/words'
 import { sentencesOf } from '@reading/rules/sentences'
+import { remembering } from '../remembering.js'
 import { wordLevel } from './wordLevel.js'
 
 const NOT_VOCABULARY = /\d|([a-z])\1\1|^[b-hj-z]$/ // numbers, noises ("zzz") and lone letters
@@ -12,12 +13,6 @@ const PAUSE = /[,;](?![\d"”'’])|—|--/g // not the comma that closes speech
 const FRESH_START = /[:;—\n"“‘(]|\s'/
 const PROSE_LINE = /\n[^\p{L}\n]*\p{Ll}/u
 const LINES_PER_THOUGHT = 2
-
-/** A lookup that makes each value once. */
-function remembering (make) {
-  const made = new Map()
-  return key => made.get(key) ?? made.set(key, make(key, made.size)).get(key)
-}
 
 /** A short word on no list is mostly dialect or a slip ("tha", "yer"), and a long one a technical term. */
 const guessLevel = key => Math.min(1.5 * key.length, 16)
@@ -54,7 +49,7 @@ export const isName = word => !word.seenLower && word.mayBeName
  */
 export function readWords (text) {
   const wordFor = remembering(describeWord)
-  const spellingFor = remembering(spelled => describeSpelling(spelled, wordFor(wordKey(spelled).replace(/'s$/, ''))))
+  const spellingFor = remembering(spelled => describeSpelling(spelled, wordFor(withoutPossessive(wordKey(spelled)))))
   // NFKC undoes the ligatures of a PDF and the full-width marks of a Chinese keyboard.
   return sentencesOf(text.normalize('NFKC')).map(sentence => {
     const words = []

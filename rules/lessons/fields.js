@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { Locale } from '../fields.js'
 import { LESSON_LIMITS } from './limits.js'
 import { LOCALES } from './terms.js'
 
@@ -10,7 +11,7 @@ export const line = text(LESSON_LIMITS.line)
 export const passage = text(LESSON_LIMITS.passage)
 export const section = text(LESSON_LIMITS.section)
 export const id = z.string().regex(/^[\w-]+$/).max(LESSON_LIMITS.id)
-export const locale = z.enum(LOCALES).default(LOCALES[0])
+export const locale = Locale.default(LOCALES[0])
 export const pageIndex = z.int().min(0).max(LESSON_LIMITS.pageIndex)
 
 export const orNull = schema => schema.nullable().default(null)

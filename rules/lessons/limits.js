@@ -1,3 +1,6 @@
+import { ASSIGNMENT_LIMITS } from '../assignments.js'
+import { MAX_OPTIONS } from '../quizWriting.js'
+
 /** The largest lesson that can be saved. Editors stop at these, and the schemas refuse more. */
 export const LESSON_LIMITS = {
   id: 64,
@@ -13,8 +16,8 @@ export const LESSON_LIMITS = {
   patterns: 6,
   stages: 20,
   slides: 200,
-  options: 5,
+  options: MAX_OPTIONS,
   cards: 8,
-  recordPages: 20,
+  recordPages: ASSIGNMENT_LIMITS.recordPages,
   uploadMegabytes: 50
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { slideSchema } from '../activities/schemas.js'
+import { Grade, Level } from '../fields.js'
 import { id, line, list, listWithIds, locale, orNull, pageIndex, passage, section, word } from './fields.js'
 import { LESSON_LIMITS } from './limits.js'
 import { COMPETENCIES, METHODS, THEMES } from './terms.js'
@@ -28,8 +29,8 @@ export const planSchema = z.object({
   locale,
   author: line,
   book: group({ title: line, author: line, chapter: line, pages: orNull(z.object({ from: pageIndex, to: pageIndex })) }),
-  level: orNull(z.number().min(0).max(12)),
-  grade: orNull(z.int().min(1).max(12)),
+  level: orNull(Level),
+  grade: orNull(Grade),
   method: z.enum(METHODS).default(METHODS[0]),
   period: group({ number: period, of: period }),
   minutes,

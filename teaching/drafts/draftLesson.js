@@ -1,4 +1,4 @@
-import { levelBand } from '@reading/rules/ability'
+import { fitOf } from '@reading/rules/assignments'
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { usualMinutes } from '@reading/rules/lessons/minutes'
 import { bookPicture } from '@reading/rules/lessons/references'
@@ -29,10 +29,9 @@ function methodFor ({ level, passage, isWholeBook }, grade) {
 function bandsOf (abilities, level) {
   if (!abilities?.length) return null
   const rising = abilities.toSorted((a, b) => a - b)
-  const easy = rising.filter(ability => level < levelBand(ability).levelMin).length
-  const hard = rising.filter(ability => level > levelBand(ability).levelMax).length
+  const [easy, right] = ['easier', 'inBand'].map(fit => rising.filter(ability => fitOf(level, ability) === fit).length)
   const median = (rising[(rising.length - 1) >> 1] + rising[rising.length >> 1]) / 2
-  return { easy, hard, right: rising.length - easy - hard, median, lowest: rising[0], highest: rising.at(-1) }
+  return { easy, right, hard: rising.length - easy - right, median, lowest: rising[0], highest: rising.at(-1) }
 }
 
 /** Everything that the writers of sections, stages and slides draw on. */

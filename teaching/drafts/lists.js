@@ -4,20 +4,6 @@ export const bestFirst = (items, scoreOf) => items
   .sort((a, b) => b.score - a.score)
   .map(({ item }) => item)
 
-/** The items gathered by key, in order of first sight. */
-export function groupBy (items, keyOf) {
-  const groups = new Map()
-  for (const item of items) {
-    const key = keyOf(item)
-    if (!groups.has(key)) groups.set(key, [])
-    groups.get(key).push(item)
-  }
-  return groups
-}
-
-/** The first item for each key. */
-export const uniqueBy = (items, keyOf) => [...groupBy(items, keyOf).values()].map(([first]) => first)
-
 /** Up to `count` items, in order, each of which goes with all those taken before it. */
 export function takeCompatible (items, count, goTogether) {
   const taken = []

@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict'
-import { existsSync } from 'node:fs'
 import { test } from 'node:test'
-import { fileURLToPath } from 'node:url'
 import { findClassicQuiz } from '@reading/content/classicQuizzes'
 import { findBooks } from '@reading/library/findBooks'
 import { readBook } from '@reading/library/readBook'
+import { NEEDS_SAMPLES, SAMPLE_BOOKS } from '@reading/library/testing/fixtures'
 import { LOCALES, METHODS } from '@reading/rules/lessons/terms'
 import { pageText } from '@reading/rules/pages'
 import { assertSound } from './testing/assertSound.js'
 import { draftRecord } from './testing/draftRecord.js'
-
-const BOOKS = fileURLToPath(new URL('../../../shared/books', import.meta.url))
 
 /** The usual draft, and one with another method, language, length and chapter, which differ from book to book. */
 const requestsFor = (record, index) => [{}, {
@@ -21,10 +18,10 @@ const requestsFor = (record, index) => [{}, {
   period: 2
 }]
 
-test('every sample book with text yields a sound draft', { skip: !existsSync(BOOKS) && '../shared/books is absent' }, async t => {
+test('every sample book with text yields a sound draft', NEEDS_SAMPLES, async t => {
   const faults = []
   let drafted = 0
-  for (const { path } of findBooks([BOOKS]).filter(found => !found.error)) {
+  for (const { path } of findBooks([SAMPLE_BOOKS]).filter(found => !found.error)) {
     const record = await readBook(path).catch(error => assert.ok(error.isSkip, `${path}: ${error.message}`))
     if (!record?.wordCount) continue
     record.quiz ??= findClassicQuiz({ ...record, text: record.pages.map(pageText).join('\n') })

@@ -4,6 +4,7 @@ import { PASS_SCORE } from '@reading/rules/quiz'
 import { sumOf } from '@reading/rules/sum'
 import { bestFirst, joinLines } from './lists.js'
 import { spanOf, storyMap } from './slides/questions.js'
+import { keyWordsIn } from './text/keyWords.js'
 import { irregularPasts } from './text/passage.js'
 import { cite } from './text/sentences.js'
 
@@ -12,7 +13,7 @@ const LONGEST_BLURB = 600
 
 /** The page best worth recording: rich in key words, and about half a minute long. */
 function recordPageOf ({ passage, keyWords, level }) {
-  const keyWordsOn = page => keyWords.filter(word => word.examples.some(use => use.sentence.pageIndex === page.index)).length
+  const keyWordsOn = page => keyWordsIn(keyWords, sentence => sentence.pageIndex === page.index).length
   const worth = page => Math.min(keyWordsOn(page), 2) - 2 * Math.abs(Math.log(page.wordCount / (15 + 10 * level)))
   return bestFirst(passage.pages.filter(page => page.wordCount), worth)[0]?.index
 }

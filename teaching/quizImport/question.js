@@ -1,4 +1,4 @@
-import { MAX_OPTION_LENGTH, MAX_OPTIONS, MAX_QUESTION_LENGTH, MIN_OPTIONS } from '@reading/rules/quizWriting'
+import { faultOfQuestion, MIN_OPTIONS } from '@reading/rules/quizWriting'
 import { isFormulaError, tidy } from '../tables/cellText.js'
 
 export const TRUE_FALSE = ['True', 'False']
@@ -46,13 +46,10 @@ export function settleQuestion (draft) {
 }
 
 function faultOf (text, options, answers) {
-  if (!text) return 'noText'
-  if (options.length === 0 && answers.length === 0) return 'notAQuestion'
-  if (options.length < MIN_OPTIONS) return 'tooFewOptions'
-  if (options.length > MAX_OPTIONS) return 'tooManyOptions'
-  if (options.includes('')) return 'emptyOption'
-  if (new Set(options).size < options.length) return 'repeatedOption'
-  if (text.length > MAX_QUESTION_LENGTH || options.some(option => option.length > MAX_OPTION_LENGTH)) return 'tooLong'
+  if (text && options.length === 0 && answers.length === 0) return 'notAQuestion'
+  const fault = faultOfQuestion({ text, options, correctIndex: 0 })
+  if (fault === 'optionCount') return options.length < MIN_OPTIONS ? 'tooFewOptions' : 'tooManyOptions'
+  if (fault) return fault
   if ([text, ...options].some(part => isFormulaError(part) || part.includes('\ufffd'))) return 'damagedText'
   return answers.length === 0 ? 'noAnswer' : null
 }

@@ -1,4 +1,4 @@
-import { headingKeys, tidy } from '../tables/cellText.js'
+import { columnsHeaded, headingKeys, tidy } from '../tables/cellText.js'
 import { quizFailure } from './messages.js'
 import { letterIndex, truthOf } from './question.js'
 import { optionsIn } from './typedLine.js'
@@ -9,10 +9,8 @@ const OPTION_HEADING = /^(?:(?:选项|選項|答案|option|choice|answer)([a-h1-
 const ALL_OPTIONS_HEADING = /^(?:选项|選項|options|choices)$/
 const TOTAL = /^(?:合计|总计|总分|total)[:：]?$/i
 
-const columnsOf = (cells, heading) => cells.flatMap((cell, column) => headingKeys(cell).some(key => heading.test(key)) ? [column] : [])
-
 /** Whether a row names both a question column and an answer column. */
-export const isQuizHeader = ({ cells }) => [QUESTION_HEADING, ANSWER_HEADING].every(heading => columnsOf(cells, heading).length > 0)
+export const isQuizHeader = ({ cells }) => [QUESTION_HEADING, ANSWER_HEADING].every(heading => columnsHeaded(cells, heading).length > 0)
 
 /** Whether rows are a quiz sheet: with a header, or mostly rows that run question, options, answer. */
 export const isQuizSheet = rows => rows.some(isQuizHeader) || rows.filter(isBareQuestion).length > rows.length / 2
@@ -42,10 +40,10 @@ function layoutOf (cells) {
     return Number(named) - 1 >= 0 ? Number(named) - 1 : letterIndex(named ?? bare)
   }
   return {
-    text: columnsOf(cells, QUESTION_HEADING)[0],
-    answers: columnsOf(cells, ANSWER_HEADING),
-    options: columnsOf(cells, OPTION_HEADING).sort((a, b) => place(a) - place(b)),
-    allOptions: columnsOf(cells, ALL_OPTIONS_HEADING)
+    text: columnsHeaded(cells, QUESTION_HEADING)[0],
+    answers: columnsHeaded(cells, ANSWER_HEADING),
+    options: columnsHeaded(cells, OPTION_HEADING).sort((a, b) => place(a) - place(b)),
+    allOptions: columnsHeaded(cells, ALL_OPTIONS_HEADING)
   }
 }
 
@@ -60,7 +58,7 @@ function bareDrafts (rows) {
   const questions = rows.filter(isBareQuestion)
   const textColumn = questions[0].cells.findIndex((_, column) => questions.some(({ cells }) => !/^[\d.、]*$/.test(tidy(cells[column] ?? ''))))
   // Under a header with no question column, the first option would be taken for the question.
-  if (rows.some(({ cells }) => columnsOf(cells, ANSWER_HEADING).length > 0 && columnsOf(cells, OPTION_HEADING)[0] <= textColumn && !isBareQuestion({ cells }))) throw quizFailure('noQuizHeader')
+  if (rows.some(({ cells }) => columnsHeaded(cells, ANSWER_HEADING).length > 0 && columnsHeaded(cells, OPTION_HEADING)[0] <= textColumn && !isBareQuestion({ cells }))) throw quizFailure('noQuizHeader')
   const answerColumn = Math.max(...questions.map(({ cells }) => cells.length)) - 1
   const isRagged = questions.some(({ cells }) => cells.length <= answerColumn)
   return rows.map(({ line, cells, hidden }) => {

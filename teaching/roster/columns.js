@@ -1,4 +1,4 @@
-import { headingKeys, tidy } from '../tables/cellText.js'
+import { columnsHeaded, tidy } from '../tables/cellText.js'
 import { rosterFailure } from './messages.js'
 
 /** Headings by rank: a list with both 学号 and 考号 is keyed by 学号. 序号 only counts rows, so it is never the number. */
@@ -22,10 +22,8 @@ const NAME_LIKE = /^\p{L}[\p{L}\p{M} .,·•'’-]*$/u
 const PHONE_OR_ID_CARD = /^(?:1[3-9]\d{9}|\d{6}(?:19|20)\d{9}[\dx])$/i
 const GENDER = /^(?:[男女]生?|[mf]|male|female|boy|girl)$/i
 
-const columnsMatching = (cells, heading) => cells.flatMap((cell, column) => headingKeys(cell).some(key => heading.test(key)) ? [column] : [])
-
 function bestColumns (cells, headings) {
-  const ranked = headings.map(heading => columnsMatching(cells, heading))
+  const ranked = headings.map(heading => columnsHeaded(cells, heading))
   const rank = ranked.findIndex(columns => columns.length > 0)
   return { rank, columns: ranked[rank] ?? [] }
 }
@@ -44,7 +42,7 @@ export function blocksFromHeader ({ line, cells }) {
   const numbers = bestColumns(cells, NUMBER_HEADINGS).columns
   const names = bestColumns(cells, NAME_HEADINGS)
   if (numbers.length !== names.columns.length) throw rosterFailure('repeatedHeading', { line, cells })
-  const familyNames = names.rank === GIVEN_NAME_RANK ? columnsMatching(cells, FAMILY_NAME_HEADING) : []
+  const familyNames = names.rank === GIVEN_NAME_RANK ? columnsHeaded(cells, FAMILY_NAME_HEADING) : []
   return numbers.map((number, block) => ({ number, name: names.columns[block], familyName: familyNames[block] }))
 }
 

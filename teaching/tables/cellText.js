@@ -23,6 +23,9 @@ export function headingKeys (cell) {
   return chinese && chinese !== key ? [key, chinese] : [key]
 }
 
+/** The columns of a header row whose heading, in one of its forms, matches the pattern. */
+export const columnsHeaded = (cells, heading) => cells.flatMap((cell, column) => headingKeys(cell).some(key => heading.test(key)) ? [column] : [])
+
 /** The start of a value, short enough to quote in a message. */
 export function excerpt (text, length = 40) {
   const characters = [...tidy(text)]

@@ -1,5 +1,5 @@
 import { decodeText } from '@reading/library/decodeText'
-import { unzipWithinLimits } from '@reading/library/zip'
+import { openZip } from '@reading/library/zip'
 import { tableFailure } from './failures.js'
 import { MAX_FILE_BYTES, MAX_TEXT_LENGTH, MAX_UNPACKED_BYTES } from './limits.js'
 import { readWorkbook } from './readWorkbook.js'
@@ -36,18 +36,17 @@ function checkedText (text) {
 }
 
 function workbookRows (file) {
-  const parts = xmlParts(file)
-  if (parts.has('word/document.xml')) throw tableFailure('wordDocument')
-  if (!parts.has('xl/workbook.xml')) throw tableFailure('unknownFormat')
-  const rows = readWorkbook(path => parts.has(path.toLowerCase()) ? new TextDecoder().decode(parts.get(path.toLowerCase())) : undefined)
+  const partAt = openParts(file)
+  if (partAt('word/document.xml')) throw tableFailure('wordDocument')
+  if (!partAt('xl/workbook.xml')) throw tableFailure('unknownFormat')
+  const rows = readWorkbook(path => partAt(path)?.toString())
   if (rows.length === 0) throw tableFailure('empty')
   return rows
 }
 
-function xmlParts (file) {
+function openParts (file) {
   try {
-    const parts = unzipWithinLimits(file, { wants: name => /\.(?:xml|rels)$/i.test(name), mostBytes: MAX_UNPACKED_BYTES })
-    return new Map(Object.entries(parts).map(([name, content]) => [name.replaceAll('\\', '/').toLowerCase(), content]))
+    return openZip(file, { wants: name => /\.(?:xml|rels)$/i.test(name), mostBytes: MAX_UNPACKED_BYTES })
   } catch (error) {
     throw tableFailure(FAILURE_BY_ZIP_FAULT[error.code] ?? 'corrupt')
   }

@@ -3,7 +3,7 @@ import { BookError } from '../../BookError.js'
 import { checkSize, decodeLink, textOf } from '../../disk.js'
 import { LIMITS } from '../../limits.js'
 import { elementsNamed, parseMarkup } from '../../markup.js'
-import { unzipWithinLimits } from '../../zip.js'
+import { openZip } from '../../zip.js'
 
 const NEVER_SHOWN = /\.(?:css|js|otf|ttf|woff2?)$/i
 const FONT_OBFUSCATION = ['http://www.idpf.org/2008/embedding', 'http://ns.adobe.com/pdf/enc#RC']
@@ -17,8 +17,7 @@ export function resolveLink (from, href) {
 
 /** Unzips an EPUB in memory, so no name inside it ever meets the disk. */
 export function openArchive (bytes) {
-  const entries = new Map(Object.entries(unzipWithinLimits(bytes, { wants: name => !NEVER_SHOWN.test(name) })).map(([name, content]) => [name.replaceAll('\\', '/').toLowerCase(), content]))
-  const find = name => entries.get(name.toLowerCase()) ?? null
+  const find = openZip(bytes, { wants: name => !NEVER_SHOWN.test(name) })
   let markupBytes = 0
   const archive = {
     has: name => find(name) !== null,

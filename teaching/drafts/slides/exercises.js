@@ -1,6 +1,7 @@
 import { hasRepeats } from '@reading/rules/activities/problems'
 import { wordKey, wordsOf } from '@reading/rules/words'
 import { bestFirst, evenRuns, joinLines, takeCompatible } from '../lists.js'
+import { keyWordsIn } from '../text/keyWords.js'
 import { findSpeeches, isNameIn } from '../text/names.js'
 import { around, cite, lengthFit } from '../text/sentences.js'
 
@@ -118,8 +119,7 @@ export function buildSentence ({ passage, level, keyWords, say }) {
   if (level >= 4) return null
   const isPlain = ({ text, words }) => /^[A-Z][\p{L}'’ ]+[.?!]$/u.test(text) && words.length > LEAST && words.length <= 6 &&
     new Set(words.map(word => word.key)).size === words.length && !/ (?:and|or) /.test(text)
-  const keyWordsIn = sentence => keyWords.filter(word => word.examples.some(use => use.sentence === sentence)).length
-  const [sentence] = bestFirst(passage.usable.filter(isPlain), candidate => keyWordsIn(candidate) + lengthFit(candidate, 0))
+  const [sentence] = bestFirst(passage.usable.filter(isPlain), candidate => keyWordsIn(keyWords, sentence => sentence === candidate).length + lengthFit(candidate, 0))
   if (!sentence) return null
   return { kind: 'order', title: 'Make the sentence in the book', items: sentence.text.split(' '), notes: joinLines(say.notes.build, cite(sentence)), sources: [sentence] }
 }

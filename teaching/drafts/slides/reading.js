@@ -1,13 +1,12 @@
 import { bookPicture } from '@reading/rules/lessons/references'
 import { pagePictures, pageText } from '@reading/rules/pages'
 import { bestFirst, evenRuns, joinLines } from '../lists.js'
+import { keyWordsIn } from '../text/keyWords.js'
 import { cite, lengthFit } from '../text/sentences.js'
 
 const ECHO_SENTENCES = 4
 const MOST_ECHO_LINES = 6
 const MINUTES_PER_STOP = 1.7
-
-const keyWordsOn = (keyWords, isHere) => keyWords.filter(word => word.examples.some(use => isHere(use.sentence)))
 
 /** A card for each key word, with the book's sentence and that page's picture. */
 export const wordCards = ({ keyWords, passage, say }) => keyWords.map(({ word, phonetic, meaning, examples: [{ sentence, word: written }] }) => ({
@@ -22,7 +21,7 @@ export const wordCards = ({ keyWords, passage, say }) => keyWords.map(({ word, p
 
 /** A page as it stands, with its key words in the notes. */
 export function pageSlide ({ keyWords, say }, page, fields = {}) {
-  const words = keyWordsOn(keyWords, sentence => sentence.pageIndex === page.index).map(({ word }) => word)
+  const words = keyWordsIn(keyWords, sentence => sentence.pageIndex === page.index).map(({ word }) => word)
   return { kind: 'page', pageIndex: page.index, ...fields, notes: joinLines(fields.notes, words.length > 0 && say.notes.pageWords(words)) }
 }
 
@@ -65,7 +64,7 @@ export function echoSlide ({ passage: { sentences }, keyWords, level, say }) {
     const stop = run.findIndex(sentence => !isSayable(sentence))
     return stop < 0 ? run : run.slice(0, stop)
   }
-  const worth = sentence => 1.5 + lengthFit(sentence, level) + (sentence.isSpeech ? 0.3 : 0) + keyWordsOn(keyWords, other => other === sentence).length * 0.5 - (sentence.isSpoiler ? 1 : 0)
+  const worth = sentence => 1.5 + lengthFit(sentence, level) + (sentence.isSpeech ? 0.3 : 0) + keyWordsIn(keyWords, other => other === sentence).length * 0.5 - (sentence.isSpoiler ? 1 : 0)
   const opensPage = run => sentences[run[0].position - 1]?.pageIndex !== run[0].pageIndex
   const runs = sentences.map((_, start) => runFrom(start)).filter(run => run.length)
   const [run] = bestFirst(runs, candidate => candidate.reduce((sum, sentence) => sum + worth(sentence), opensPage(candidate) ? 1.5 : 0))

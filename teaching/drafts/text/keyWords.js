@@ -1,6 +1,7 @@
 import { wordLevel } from '@reading/library/levelling/index'
+import { groupBy } from '@reading/rules/lists'
 import { wordKey, wordsOf } from '@reading/rules/words'
-import { bestFirst, groupBy, takeCompatible } from '../lists.js'
+import { bestFirst, takeCompatible } from '../lists.js'
 import { isNameIn } from './names.js'
 import { around, lengthFit, senseOf } from './sentences.js'
 
@@ -89,3 +90,6 @@ export const otherNewWords = (vocabulary, keyWords, level) => bestFirst(
   vocabulary.filter(({ word, level: met, doubt }) => met > level && doubt < 2 && keyWords.every(key => key.word !== word)),
   word => word.count - 2 * word.doubt + word.examples[0].fit
 )
+
+/** The key words that are used in a sentence that `isHere` accepts. */
+export const keyWordsIn = (keyWords, isHere) => keyWords.filter(word => word.examples.some(use => isHere(use.sentence)))

@@ -1,6 +1,7 @@
 import { wordLevel } from '@reading/library/levelling/index'
-import { wordKey } from '@reading/rules/words'
-import { bestFirst, groupBy } from '../lists.js'
+import { groupBy } from '@reading/rules/lists'
+import { withoutPossessive, wordKey } from '@reading/rules/words'
+import { bestFirst } from '../lists.js'
 import { around } from './sentences.js'
 
 const NAME = String.raw`(?:(?:Mrs?|Ms|Dr|M)\.? )?\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+){0,2}`
@@ -14,7 +15,6 @@ const LEADING_WORD = /^(?:And|But|So|Then|When|While|Now|Soon|As|If|After|Before
 const MOST_CHARACTERS = 4
 
 const isCapitalised = word => /^\p{Lu}/u.test(word.text)
-const withoutPossessive = key => key.replace(/'s$/, '')
 
 /** The keys of the words that these sentences use as names, "Rabbit" as much as "Mia". */
 export function findNames (sentences) {

@@ -1,7 +1,8 @@
 import { lookUp } from '@reading/library/dictionary/index'
+import { remembering } from '@reading/library/remembering'
+import { uniqueBy } from '@reading/rules/lists'
 import { pagePictures } from '@reading/rules/pages'
 import { sumOf } from '@reading/rules/sum'
-import { uniqueBy } from '../lists.js'
 import { findCharacters, findNames } from './names.js'
 import { readSentences, senseOf } from './sentences.js'
 import { spoilerTest } from './spoilers.js'
@@ -18,18 +19,12 @@ function tenseOf (narration) {
   return present > 0.4 && present > 2 * past ? 'present' : null
 }
 
-/** The dictionary, asked once for each word of a passage. */
-function rememberingLookUp () {
-  const entries = new Map()
-  return key => entries.has(key) ? entries.get(key) : entries.set(key, lookUp(key)).get(key)
-}
-
 /** What rules can tell about the pages of one lesson. `from` is the index of the first. */
 export function readPassage (loaded, from, quiz) {
   const pages = loaded.map((page, offset) => ({ ...page, index: from + offset, hasPicture: pagePictures(page).length > 0 }))
   const read = readSentences(pages)
   const names = findNames(read)
-  const entryOf = rememberingLookUp()
+  const entryOf = remembering(lookUp)
   const spoils = spoilerTest(quiz, names, entryOf)
   const sentences = read.map(sentence => ({ ...sentence, isSpoiler: sentence.isQuotable && spoils(sentence) }))
   const narration = sentences.filter(sentence => !sentence.isSpeech)

@@ -1,4 +1,5 @@
-import { bestFirst, groupBy, uniqueBy } from '../lists.js'
+import { groupBy, uniqueBy } from '@reading/rules/lists'
+import { bestFirst } from '../lists.js'
 import { isNameIn } from './names.js'
 import { lengthFit } from './sentences.js'
 import { STRUCTURES } from './structures.js'

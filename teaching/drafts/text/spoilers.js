@@ -1,10 +1,10 @@
-import { wordKey, wordsOf } from '@reading/rules/words'
+import { withoutPossessive, wordKey, wordsOf } from '@reading/rules/words'
 
 const SMALL_WORDS = new Set(wordsOf(`a an the and but or so of to in on at by for with from as into that this there some not be have do will would can could
   i you he she it we they me him her us them my your his its our their who what when where why how which`))
 
 function stemsOf (text, entryOf) {
-  const stems = wordsOf(text).map(word => wordKey(entryOf(wordKey(word))?.base ?? word).replace(/'s$/, ''))
+  const stems = wordsOf(text).map(word => withoutPossessive(wordKey(entryOf(wordKey(word))?.base ?? word)))
   return new Set(stems.filter(stem => !SMALL_WORDS.has(stem)))
 }
 
