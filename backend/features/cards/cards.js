@@ -68,7 +68,7 @@ export async function revokeCards (context, org, userIds) {
   for (const { id } of await pickHolders(context, org, userIds)) await replaceCard(context, id, { cardHash: null, cardState: 'revoked' })
 }
 
-/** Any teacher can bring a pupil of the school into their class by number, so that alone must not let them erase a colleague's records. */
+/** Deleting a pupil who has two classes would erase a colleague's records too. */
 const findInColleaguesClass = ({ db }, user, org, userIds) => db.selectFrom('org_members').innerJoin('orgs', 'orgs.id', 'orgId').select('orgs.name')
   .where('userId', 'in', userIds).where('parentId', '=', issuerIdOf(org)).where('archivedAt', 'is', null).where('orgId', 'not in', taughtOrgIds(db, user.id))
   .executeTakeFirst()

@@ -98,7 +98,7 @@ test('only the head deletes a pupil who is also in a colleague’s class', async
   const { head, school, hire, openClass } = await setUp(t)
   const colleague = await hire()
   const otherClass = await openClass(colleague, 'Class 3B')
-  const chosen = { userIds: [(await enrol(colleague, otherClass, { 1: 'Lele' })).body.pupils[0].id] }
+  const chosen = { userIds: [(await enrol(head, otherClass, { 1: 'Lele' })).body.pupils[0].id] }
   await colleague.post(`/orgs/${otherClass.id}/cards/revoke`, chosen)
   assert.equal((await colleague.post(`/orgs/${otherClass.id}/cards/delete-accounts`, chosen)).body.code, 'inAnotherClass')
   assert.equal((await head.post(`/orgs/${school.id}/cards/delete-accounts`, chosen)).status, 200)
@@ -115,4 +115,24 @@ test('a teacher removed from the school loses its pupils from their own groups t
   assert.equal((await teacher.post('/messages', { recipientId: pupil.user.id, body: 'Hello' })).status, 403)
   assert.equal((await pupil.post('/orgs/join', { code: group.joinCode })).body.code, 'outsideSchool')
   assert.equal((await head.get(`/orgs/${klass.id}`)).body.pupilCount, 3)
+})
+
+test('a card’s account is not moved to an outsider’s group, and leaves a group that passes to one', async t => {
+  const { addUser, teacher, klass, signInBy } = await setUp(t)
+  const [pupil, outsider] = [await signInBy((await makeCards(teacher, klass))[0]), await addUser({ role: 'teacher' })]
+  async function groupOf (owner, helper) {
+    const { body: group } = await owner.post('/orgs', { type: 'group', name: 'Evenings' })
+    await helper.post('/orgs/join', { code: group.joinCode })
+    await owner.post(`/orgs/${group.id}/staff`, { userId: helper.user.id })
+    return group
+  }
+  const [given, bequeathed, outside] = [await groupOf(teacher, outsider), await groupOf(teacher, outsider), await groupOf(outsider, teacher)]
+  for (const { joinCode } of [given, bequeathed]) await pupil.post('/orgs/join', { code: joinCode })
+  const pupilCounts = () => Promise.all([given, bequeathed, outside].map(async ({ id }) => (await outsider.get(`/orgs/${id}`)).body.pupilCount))
+
+  assert.equal((await outsider.post(`/orgs/${given.id}/members/${pupil.user.id}/move`, { toOrgId: outside.id })).body.code, 'outsideSchool')
+  await teacher.patch(`/orgs/${given.id}`, { ownerId: outsider.user.id })
+  assert.deepEqual(await pupilCounts(), [0, 1, 0])
+  assert.equal((await teacher.delete('/me')).status, 200)
+  assert.deepEqual(await pupilCounts(), [0, 0, 0])
 })

@@ -21,6 +21,12 @@ export const errors = defineErrors({
   ownerNotStaff: { status: 400, field: 'ownerId', en: 'The new owner must be one of its teachers.', zh: '新的负责人必须是这里的老师。' },
   enrolled: { status: 403, en: 'Your teacher put you in this class. Ask them if you need to leave.', zh: '你是由老师加入这个班级的，如需退出请联系老师。' },
   badMove: { status: 400, field: 'toOrgId', en: 'A pupil can be moved only to another class or group of the same school.', zh: '只能把学生转到同一所学校的其他班级或小组。' },
+  colleaguesPupil: ({ number, className }) => ({
+    status: 409,
+    en: `${number ? `Number ${number}` : 'This pupil'} is in ${className}, which you do not teach. Ask the school’s owner to add them, or give the child your class’s join code.`,
+    zh: `${number ? `学号 ${number} 的学生` : '这名学生'}在“${className}”，你不是该班的老师。请联系学校负责人添加，或让学生输入你班的加入码。`
+  }),
+  pupilsMovedOn: className => ({ status: 409, en: `Some of its pupils have since joined ${className}. Ask the school’s owner to restore it.`, zh: `归档后已有学生加入“${className}”，请联系学校负责人恢复。` }),
   prefixFixed: { status: 409, field: 'numberPrefix', en: 'This class already has numbered pupils, so its prefix cannot change. Correct the numbers in the list instead.', zh: '这个班已经导入过学生，不能再改前缀。请直接修改名单里的学号。' },
   rankingOff: { status: 403, en: 'The ranking is turned off here.', zh: '这里没有开启排行榜。' }
 })

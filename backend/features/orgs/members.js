@@ -1,9 +1,10 @@
 import { insertAll } from '../../infrastructure/database/insertAll.js'
 import { countOf, pageOf } from '../../infrastructure/http/schemas.js'
 import { giveOpenAssignments } from '../assignments/joining.js'
+import { assertWithinSchool, colleaguesPupilsAmong, isEnrolled } from './custody.js'
 import { errors } from './errors.js'
 import { assertActive, assertStaffOf } from './permissions.js'
-import { findIssuedAccount, followClassGrade, inRegisterOrder, issuerIdOf, joinNumbers, TEACHING_ROLES } from './pupils.js'
+import { followClassGrade, inRegisterOrder, issuerIdOf, joinNumbers, TEACHING_ROLES } from './pupils.js'
 
 const MEMBERS_PAGE_SIZE = 100
 
@@ -47,26 +48,14 @@ export async function getMember (context, orgId, userId) {
   return member
 }
 
-/** An org's teachers see a member's work and can write to them, so a child's issued account stays with its school's staff. */
-async function assertWithinSchool (context, userId, orgId) {
-  const issued = await findIssuedAccount(context, userId)
-  if (!issued) return
-  const org = await context.db.selectFrom('orgs').select(['id', 'parentId', 'ownerId']).where('id', '=', orgId).executeTakeFirst()
-  if (issuerIdOf(org) !== issued.issuerId && !(await findMember(context, issued.issuerId, org.ownerId))?.isStaff) throw errors.outsideSchool()
-}
-
 /** A code makes a plain member, whatever the user's role. */
 export async function joinByCode (context, user, orgId) {
   if (!user.role) throw errors.notOnboarded()
   const removal = await context.db.selectFrom('org_removals').select('orgId').where(eb => eb.and({ orgId, userId: user.id })).executeTakeFirst()
   if (removal) throw errors.removed()
-  await assertWithinSchool(context, user.id, orgId)
   await addMember(context, orgId, user.id)
+  await assertWithinSchool(context, orgId, user.id)
 }
-
-/** Whether the user is in this class by its school's roster, and so cannot leave by a slip of the finger. */
-export const isEnrolled = async (context, org, userId) =>
-  org.type === 'class' && (await findIssuedAccount(context, userId))?.issuerId === issuerIdOf(org)
 
 /** Moves a pupil between two of the user's classes in one school, or between two that have none. */
 export async function moveMember (context, user, org, { userId, toOrgId }) {
@@ -77,8 +66,11 @@ export async function moveMember (context, user, org, { userId, toOrgId }) {
   if (member.isStaff || target.id === org.id || target.type === 'school' || !staysInSchool) throw errors.badMove()
   // A class without a school owns its numbers and cards, so they would be left behind.
   if (!target.parentId && await isEnrolled(context, org, userId)) throw errors.badMove()
+  const [elsewhere] = await colleaguesPupilsAmong(context, user, target, [userId])
+  if (elsewhere) throw errors.colleaguesPupil(elsewhere)
   await dropMember(context, org.id, userId)
   await addMember(context, target.id, userId)
+  await assertWithinSchool(context, target.id, userId)
   await followClassGrade(context, target)
 }
 

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { transact } from '../../infrastructure/database/transact.js'
 import { pageOf } from '../../infrastructure/http/schemas.js'
+import { colleaguesPupilsAmong, isEnrolled } from './custody.js'
 import { errors } from './errors.js'
 import { unusedJoinCode } from './joinCodes.js'
-import { addMember, findMember, isEnrolled } from './members.js'
+import { addMember } from './members.js'
 import { assertActive, assertStaffOf, getOrg, joinedOrgIds, orgsSeenBy, taughtOrgIds, withStanding } from './permissions.js'
 import { followClassGrade, pupilMemberships, pupilsOf } from './pupils.js'
 
@@ -57,20 +58,27 @@ export async function listOrgs (context, user, { page, archived = false, parentI
   return { ...list, items: await describe(context, list.items.map(row => withStanding(row, user.id))) }
 }
 
-/** Any of its teachers may change the name, grade, prefix and ranking; only the owner the rest. */
+/** Any of its teachers may change the name, grade, prefix and ranking; only the owner the forum switch. */
 export async function changeOrg (context, org, changes) {
-  if (('ownerId' in changes || 'forumOpen' in changes) && !org.isOwner) throw errors.notOwner()
-  if (changes.ownerId && !(await findMember(context, org.id, changes.ownerId))?.isStaff) throw errors.ownerNotStaff()
+  if ('forumOpen' in changes && !org.isOwner) throw errors.notOwner()
   // With another prefix, importing the same list again would give every pupil a second account.
   if ('numberPrefix' in changes && (await pupilsOf(context, org.id)).some(pupil => pupil.number)) throw errors.prefixFixed()
   if (Object.keys(changes).length) await updateOrg(context, org.id, changes)
   if (changes.grade) await followClassGrade(context, { ...org, ...changes })
 }
 
+/** Restoring must not give last year's teacher the children whom a colleague has taken on since. */
+async function assertNobodyMovedOn (context, user, org) {
+  const pupilIds = (await pupilsOf(context, org.id)).map(({ id }) => id)
+  const moved = (await colleaguesPupilsAmong(context, user, org, pupilIds)).find(({ joinedAt }) => joinedAt > org.archivedAt)
+  if (moved) throw errors.pupilsMovedOn(moved.className)
+}
+
 /** Archiving closes an org to changes and keeps its records. An archived school holds no active class. */
-export async function setArchived (context, org, archived) {
+export async function setArchived (context, user, org, archived) {
   const findActive = match => context.db.selectFrom('orgs').select('id').where(eb => eb.and(match)).where('archivedAt', 'is', null).executeTakeFirst()
   if (archived && await findActive({ parentId: org.id })) throw errors.hasClasses()
   if (!archived && org.parentId && !await findActive({ id: org.parentId })) throw errors.schoolArchived()
+  if (!archived && org.archivedAt) await assertNobodyMovedOn(context, user, org)
   await updateOrg(context, org.id, { archivedAt: archived ? org.archivedAt ?? context.clock.now() : null })
 }

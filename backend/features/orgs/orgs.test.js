@@ -176,3 +176,14 @@ test('a full class takes nobody more by code or roster, and still takes a teache
   assert.equal((await teacher.post(`/orgs/${klass.id}/staff`, { userId: (await hire()).user.id })).status, 200)
   assert.equal((await teacher.get(`/orgs/${klass.id}`)).body.pupilCount, MOST_MEMBERS.class)
 })
+
+test('a teacher who leaves just as they are made the owner is either gone or the owner', async t => {
+  const { head, school, hire } = await setUp(t)
+  const path = `/orgs/${school.id}`
+  for (let round = 0; round < 10; round++) {
+    const heir = await hire()
+    const answers = await Promise.all([head.patch(path, { ownerId: heir.user.id }), heir.delete(`${path}/members/${heir.user.id}`)])
+    assert.equal(answers.filter(({ status }) => status === 200).length, 1)
+    await heir.patch(path, { ownerId: head.user.id })
+  }
+})

@@ -9,6 +9,7 @@ import { isMemberOf, isOwnerOf, isStaffOf } from './permissions.js'
 import { TEACHING_ROLES } from './pupils.js'
 import { rankingOf } from './ranking.js'
 import { NewOrg, Org, OrgChange, OrgParams, Ranked } from './schemas.js'
+import { changeOwner } from './staff.js'
 
 const thenShow = change => async (context, input) => {
   await change(context, input)
@@ -47,7 +48,10 @@ export const routes = [{
   params: OrgParams,
   body: OrgChange,
   response: Org,
-  handler: thenShow((context, { org, body }) => changeOrg(context, org, body))
+  handler: thenShow(async (context, { org, body: { ownerId, ...changes } }) => {
+    if (ownerId) await changeOwner(context, org, ownerId)
+    await changeOrg(context, org, changes)
+  })
 }, {
   method: 'PUT',
   url: '/orgs/:id/archived',
@@ -56,7 +60,7 @@ export const routes = [{
   params: OrgParams,
   body: z.object({ archived: z.boolean() }),
   response: Org,
-  handler: thenShow((context, { org, body }) => setArchived(context, org, body.archived))
+  handler: thenShow((context, { user, org, body }) => setArchived(context, user, org, body.archived))
 }, {
   method: 'POST',
   url: '/orgs/:id/join-code',

@@ -1,8 +1,13 @@
-import { transact } from '../../infrastructure/database/transact.js'
+import { lock, transact } from '../../infrastructure/database/transact.js'
+import { isEnrolled, takeBackIssuedAccounts } from './custody.js'
 import { errors } from './errors.js'
-import { addMember, dropMember, expelMember, findMember, getMember, isEnrolled } from './members.js'
+import { addMember, dropMember, expelMember, findMember, getMember } from './members.js'
 import { updateOrg } from './orgs.js'
-import { TEACHING_ROLES } from './pupils.js'
+import { getOrg } from './permissions.js'
+import { issuerIdOf, TEACHING_ROLES } from './pupils.js'
+
+/** Taken before an owner changes or a teacher leaves, so that no org is left to an owner who has gone. */
+const lockStaffOf = (context, org) => lock(context, `staff:${issuerIdOf(org)}`)
 
 async function setStaff (context, orgId, userId) {
   await addMember(context, orgId, userId, { isStaff: true })
@@ -25,16 +30,30 @@ export async function addStaff (context, user, org, userId) {
   await setStaff(context, org.id, userId)
 }
 
+async function setOwner (context, orgId, ownerId) {
+  await updateOrg(context, orgId, { ownerId })
+  await takeBackIssuedAccounts(context, ownerId)
+}
+
+/** The owner gives an org to another of its teachers. */
+export async function changeOwner (context, org, ownerId) {
+  if (!org.isOwner) throw errors.notOwner()
+  await lockStaffOf(context, org)
+  if (!(await findMember(context, org.id, ownerId))?.isStaff) throw errors.ownerNotStaff()
+  await setOwner(context, org.id, ownerId)
+}
+
 /** Gives an org to its longest-serving other teacher, else to its school's owner, else archives it. */
 async function handOn (context, { id, ownerId, parentId, archivedAt }) {
   const { db, clock } = context
+  await lockStaffOf(context, { id, parentId })
   const teacher = await db.selectFrom('org_members').select('userId as id').where('orgId', '=', id).where('isStaff', '=', true)
     .where('userId', '!=', ownerId).orderBy('joinedAt').orderBy('userId').executeTakeFirst()
   const school = parentId && await db.selectFrom('orgs').select('ownerId').where('id', '=', parentId).executeTakeFirst()
   const heirId = teacher?.id ?? school?.ownerId
   if (!heirId) return updateOrg(context, id, { ownerId: null, archivedAt: archivedAt ?? clock.now() })
   await setStaff(context, id, heirId)
-  await updateOrg(context, id, { ownerId: heirId })
+  await setOwner(context, id, heirId)
 }
 
 /** Hands on or archives every org that a user owns. Call it before deleting their account. Pupils keep their work. */
@@ -54,27 +73,19 @@ async function removeFromClasses (context, schoolId, userId, remove) {
   }
 }
 
-/** A school's accounts may join its teachers' own groups, and leave them when the teacher leaves the school. */
-async function takeBackIssuedAccounts (context, issuerId, teacherId) {
-  const joined = await context.db.selectFrom('org_members').innerJoin('orgs', 'orgs.id', 'orgId')
-    .innerJoin('issued_accounts as issued', 'issued.userId', 'org_members.userId').select(['orgId', 'issued.userId'])
-    .where(eb => eb.and({ issuerId, ownerId: teacherId })).where(eb => eb(eb.fn.coalesce('parentId', 'orgs.id'), '!=', issuerId)).execute()
-  for (const { orgId, userId } of joined) await dropMember(context, orgId, userId)
-}
-
 /** A member leaves, a teacher removes a pupil, or the owner removes a teacher. */
 export async function removeMember (context, user, org, userId) {
   const isLeaving = userId === user.id
   if (!isLeaving && !org.isStaff) throw errors.notStaff()
   const member = await getMember(context, org.id, userId)
   if (!isLeaving && member.isStaff && !org.isOwner) throw errors.notOwner()
-  if (userId === org.ownerId) throw errors.ownerStays()
+  if (member.isStaff) await lockStaffOf(context, org)
+  if (userId === (await getOrg(context, user, org.id)).ownerId) throw errors.ownerStays()
   if (isLeaving && await isEnrolled(context, org, userId)) throw errors.enrolled()
 
   const remove = isLeaving ? dropMember : expelMember
-  if (member.isStaff) {
-    await removeFromClasses(context, org.id, userId, remove)
-    await takeBackIssuedAccounts(context, org.id, userId)
-  }
   await remove(context, org.id, userId)
+  if (!member.isStaff) return
+  await removeFromClasses(context, org.id, userId, remove)
+  await takeBackIssuedAccounts(context, userId)
 }

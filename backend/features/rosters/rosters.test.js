@@ -102,13 +102,6 @@ test('classes that each count from 1 are kept apart by a prefix, which is then f
   assert.equal((await teacher.patch(`/orgs/${other.id}`, { numberPrefix: null })).body.code, 'prefixFixed')
 })
 
-test('two teachers who import one number at once make one account', async t => {
-  const { head, teacher, klass, openClass } = await setUp(t)
-  const other = await openClass(head, 'Class 3B')
-  const answers = await Promise.all([enrol(teacher, klass, { 1: 'Lele' }), enrol(head, other, { 1: 'Lele' })])
-  assert.deepEqual(answers.map(({ body }) => body.created).sort(), [0, 1])
-})
-
 test('what cannot be imported is refused with its cause, and nothing is saved', async t => {
   const { teacher, school, klass, register } = await setUp(t)
   const longList = `学号,姓名\n${Array.from({ length: 1001 }, (_, index) => `${index + 1},林乐`).join('\n')}`

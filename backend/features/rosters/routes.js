@@ -9,7 +9,7 @@ import { runOffThread } from '../../infrastructure/offThread.js'
 import { isStaffOf } from '../orgs/permissions.js'
 import { OrgParams } from '../orgs/schemas.js'
 import { errors } from './errors.js'
-import { compareRoster, importRoster } from './roster.js'
+import { importRoster, previewRoster } from './roster.js'
 
 const MOST_PUPILS = 1000
 const upload = { maxMegabytes: MAX_FILE_BYTES / MEGABYTE, optional: true }
@@ -51,7 +51,7 @@ export const routes = [{
     problems: Problems
   }),
   prepare: (context, input) => readList(input),
-  handler: async (context, { org, pupils, problems }) => ({ pupils: await compareRoster(context, org, pupils), problems })
+  handler: (context, input) => previewRoster(context, input.user, input.org, input)
 }, {
   method: 'POST',
   url: '/orgs/:id/roster',

@@ -49,6 +49,7 @@ export const expected = ({ ids, school, klass, otherClass, nextClass, strangeSch
   ['POST /orgs/:id/roster/preview', CLASS_STAFF, [klass.id], { file: FILES.roster }],
   ['POST /orgs/:id/roster', CLASS_STAFF, [klass.id], { body: { guardianConsent: true }, file: FILES.roster }],
   ['POST /orgs/:id/roster', CLASS_STAFF, [klass.id], { body: { guardianConsent: true, pupils: [{ number: '2027031', displayName: '周小舟' }] } }],
+  ['POST /orgs/:id/roster', HEAD, [otherClass.id], { body: { guardianConsent: true, pupils: [{ number: '2027007', displayName: 'Lin Xiaoyu' }] } }],
   ['POST /orgs/:id/roster/preview', ['stranger'], [strangeClass.id], { body: { text: '学号\t姓名\n02027007\t周小舟' } }],
   ...['/cards', '/cards/waiting', '/stats', '/stats.xlsx', '/reports', '/assignments'].map(part => [`GET /orgs/:id${part}`, CLASS_STAFF, [klass.id]]),
   ['GET /orgs/:id/stats', SCHOOL_STAFF, [school.id]],
