@@ -47,19 +47,21 @@ export async function submissionsFor (context, assignments, { userId } = {}) {
   const paperOf = groupedBy(paper, 'submissionId', 'bookId')
   const now = context.clock.now()
 
+  // The rows are filled in where they are: copying a term's worth of them cost more than reading them.
   return assignments.flatMap(assignment => rowsOf(assignment.id).map(row => {
-    const books = booksOf(row.id).map(({ bookId, quizId, recordPages, retakeAccepted, memberOnly, pack, ...shelfItem }) => ({
-      bookId,
-      quizId,
-      recordPages,
-      retakeAccepted,
-      shelfItem,
-      isLocked: memberOnly && isLocked({ memberOnly, pack }, entitlementOf(row.userId)),
-      attempts: attemptsOf(row.id, bookId),
-      paper: paperOf(row.id, bookId)[0],
-      recordings: recordingsOf(assignment.id, row.userId, bookId)
+    row.books = booksOf(row.id).map(book => ({
+      bookId: book.bookId,
+      quizId: book.quizId,
+      recordPages: book.recordPages,
+      retakeAccepted: book.retakeAccepted,
+      shelfItem: book,
+      isLocked: book.memberOnly && isLocked(book, entitlementOf(row.userId)),
+      attempts: attemptsOf(row.id, book.bookId),
+      paper: paperOf(row.id, book.bookId)[0],
+      recordings: recordingsOf(assignment.id, row.userId, book.bookId)
     }))
-    return { ...row, books, bookIds: books.map(book => book.bookId), ...deriveSubmission(assignment, { ...row, books }, now) }
+    row.bookIds = row.books.map(book => book.bookId)
+    return Object.assign(row, deriveSubmission(assignment, row, now))
   }))
 }
 

@@ -2,21 +2,23 @@ import { levelBand, roundAbility } from '@reading/rules/ability'
 import { addMs, DAY_MS } from '@reading/rules/calendar'
 import { concernsOf, RECENT_DAYS, urgencyOf } from '@reading/rules/progress'
 import { percentOf } from '@reading/rules/quiz'
+import { sumOf } from '@reading/rules/sum'
 import { finishedBooks, withPace } from './finishedBooks.js'
 import { homeworkOf } from './homework.js'
 import { rowsByUser } from './stats.js'
 import { summariesOf } from './summaries.js'
 
-const sumOf = (rows, name) => rows.reduce((sum, row) => sum + row[name], 0)
-
 const judgeQuizzes = (attempts, ability) => ({
   count: attempts.length,
-  accuracy: percentOf(sumOf(attempts, 'correctCount'), sumOf(attempts, 'questionCount')),
-  booksTooHard: roundAbility(sumOf(attempts, 'bookLevel') / attempts.length) > levelBand(ability).levelMax
+  accuracy: percentOf(sumOf(attempts, attempt => attempt.correctCount), sumOf(attempts, attempt => attempt.questionCount)),
+  booksTooHard: roundAbility(sumOf(attempts, attempt => attempt.bookLevel) / attempts.length) > levelBand(ability).levelMax
 })
 
-/** Pupils from `pupilsOf` with their figures and `concerns`, in the order given. The number of queries does not depend on how many they are. */
-export async function describePupils (context, { org, user }, pupils) {
+/**
+ * Pupils from `pupilsOf` with their figures and `concerns`, in the order given. The number of queries does not depend on how many they are.
+ * @param {object} [homework] from `homeworkOf`, if the caller has it already
+ */
+export async function describePupils (context, { org, user }, pupils, homework) {
   const { db, clock } = context
   const now = clock.now()
   const since = addMs(now, -RECENT_DAYS * DAY_MS)
@@ -24,7 +26,7 @@ export async function describePupils (context, { org, user }, pupils) {
   const summaries = await summariesOf(context, ids)
   const attemptsOf = await rowsByUser(db.selectFrom('attempts').select(['correctCount', 'questionCount', 'bookLevel']).where('isFirst', '=', true).where('finishedAt', '>=', since), ids)
   const booksOf = await rowsByUser(finishedBooks(db, user.id).where('finishedAt', '>=', since), ids)
-  const { submissionsOf } = await homeworkOf(context, org.id, { dueSince: since, userId: ids.length === 1 ? ids[0] : undefined })
+  const { submissionsOf } = homework ?? await homeworkOf(context, org.id, { dueSince: since, userId: ids.length === 1 ? ids[0] : undefined })
 
   return pupils.map(pupil => {
     const described = { ...pupil, ...summaries.get(pupil.id) }
@@ -32,7 +34,7 @@ export async function describePupils (context, { org, user }, pupils) {
       ...described,
       quizzes: judgeQuizzes(attemptsOf(pupil.id), pupil.ability),
       rushedCount: booksOf(pupil.id).filter(book => withPace(book).isRushed).length,
-      overdueCount: submissionsOf(pupil.id).filter(({ status }) => status === 'overdue').length
+      overdueCount: submissionsOf(pupil.id).filter(({ status, dueAt }) => status === 'overdue' && dueAt >= since).length
     }, now)
     return { ...described, concerns }
   })

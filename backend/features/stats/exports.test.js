@@ -42,7 +42,7 @@ test('a name or title such as =1+1 stays text in the workbook', async t => {
 
 test('an empty class has a workbook of headings and no reports', async t => {
   const { teacher, path } = await classFor(t, [])
-  assert.deepEqual(rowsOf((await teacher.get(`${path}/stats.xlsx`)).body, 'Words by week'), ['Number|Name'])
+  assert.deepEqual(rowsOf((await teacher.get(`${path}/stats.xlsx`)).body, 'Words by week'), ['Number|Name|2027-03-01'])
   assert.deepEqual((await teacher.get(`${path}/reports`)).body.reports, [])
 })
 

@@ -5,7 +5,7 @@ import { commentsWhere } from './comments.js'
 import { finishedBooks, withPace } from './finishedBooks.js'
 import { homeworkOf, homeworkTally } from './homework.js'
 import { pupilAmong } from './permissions.js'
-import { firstMondayOf, rowsByUser, statsOfMany } from './stats.js'
+import { chartsOf, firstMondayOf, rowsByUser } from './stats.js'
 
 const BOOKS_SHOWN = 6
 
@@ -23,12 +23,11 @@ export async function reportsOf (context, { org, user }, { range, userId }) {
   const from = firstMondayOf(range, to)
   const since = timeAt({ day: from }, timeZone)
 
-  const stats = await statsOfMany(context, ids, range)
+  const charts = await chartsOf(context, ids, range)
   const booksOf = await rowsByUser(finishedBooks(db, user.id).where('finishedAt', '>=', since), ids)
   const commentsOf = await rowsByUser(commentsWhere(db, { orgId: org.id }).where('pupil_comments.createdAt', '>=', since), ids)
   const readingsOf = await rowsByUser(runningRecords(db, org.id).where('createdAt', '>=', since), ids)
   const { submissionsOf } = await homeworkOf(context, org.id, { dueSince: since, userId })
-  const school = org.parentId && await db.selectFrom('orgs').select('name').where('id', '=', org.parentId).executeTakeFirst()
   const names = classmates.map(pupil => pupil.displayName)
 
   const reports = pupils.map(pupil => {
@@ -36,7 +35,7 @@ export async function reportsOf (context, { org, user }, { range, userId }) {
     const isCommentWithheld = Boolean(comment) && namesAnother(comment.body, [pupil.displayName, comment.authorName ?? ''], names)
     return {
       ...pupil,
-      ...stats.get(pupil.id),
+      ...charts.get(pupil.id),
       books: booksOf(pupil.id).slice(0, BOOKS_SHOWN).map(withPace),
       homework: homeworkTally(submissionsOf(pupil.id), clock.now()),
       readAloud: readingsOf(pupil.id)[0] ?? null,
@@ -44,5 +43,5 @@ export async function reportsOf (context, { org, user }, { range, userId }) {
       isCommentWithheld
     }
   })
-  return { schoolName: school?.name ?? null, className: org.name, from, to, reports }
+  return { schoolName: org.schoolName, className: org.name, from, to, reports }
 }

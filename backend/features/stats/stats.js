@@ -30,7 +30,8 @@ function abilitySince (events, since) {
 /** What quizzes did to ability. A placement or a teacher's correction is no progress by the reader. */
 const growthIn = events => roundAbility(events.reduce((sum, { kind, delta }) => kind === 'attempt' ? sum + delta : sum, 0))
 
-function weeksBetween (firstMonday, today, timeZone) {
+/** Each week's `weekStart` day, and the times that it runs `from` and `until`. */
+export function weeksBetween (firstMonday, today, timeZone) {
   const weeks = []
   for (let weekStart = firstMonday, from = timeAt({ day: weekStart }, timeZone); weekStart <= today; weekStart = addDays(weekStart, 7)) {
     const until = timeAt({ day: addDays(weekStart, 7) }, timeZone)
@@ -41,11 +42,11 @@ function weeksBetween (firstMonday, today, timeZone) {
 }
 
 /**
- * Each reader's Stats, in the same few queries however many they are. The range limits `inRange`, `weeks` and
- * `abilityHistory`, and not the headline figures. "All" starts at the first active week of any of them.
+ * Each reader's `streak`, and their `inRange`, `weeks` and `abilityHistory` over a range, in the same few queries
+ * however many they are. "All" starts at the first active week of any of them.
  * @returns {Promise<Map<string, object>>}
  */
-export async function statsOfMany (context, userIds, range) {
+export async function chartsOf (context, userIds, range) {
   const { db, clock, settings: { timeZone } } = context
   const today = dayOf(clock.now(), timeZone)
   const daysOf = await rowsByUser(db.selectFrom('active_days').select('day').orderBy('day'), userIds)
@@ -61,14 +62,12 @@ export async function statsOfMany (context, userIds, range) {
     await dated(db.selectFrom('reading_sessions').select('seconds'), 'startedAt')
   ]
   const eventsOf = await rowsByUser(db.selectFrom('ability_events').select(['at', 'ability', 'kind', 'delta']).orderBy('id'), userIds)
-  const summaries = await summariesOf(context, userIds)
 
   return new Map(userIds.map(id => {
     const days = daysOf(id).map(row => row.day)
     const work = sources.flatMap(rowsOf => rowsOf(id))
     const abilityHistory = range === 'all' ? eventsOf(id) : abilitySince(eventsOf(id), since)
     return [id, {
-      ...summaries.get(id),
       streak: streakOf(days, today),
       inRange: { ...totalOf(work), activeDays: days.filter(day => day >= firstDay).length, growth: growthIn(abilityHistory) },
       abilityHistory,
@@ -81,4 +80,8 @@ export async function statsOfMany (context, userIds, range) {
   }))
 }
 
-export const statsOf = async (context, userId, range) => (await statsOfMany(context, [userId], range)).get(userId)
+/** A reader's Stats. The range does not limit the headline figures. */
+export const statsOf = async (context, userId, range) => ({
+  ...(await summariesOf(context, [userId])).get(userId),
+  ...(await chartsOf(context, [userId], range)).get(userId)
+})

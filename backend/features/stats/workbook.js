@@ -1,32 +1,38 @@
 import { formatAbility } from '@reading/rules/ability'
-import { wallClock } from '@reading/rules/calendar'
+import { dayOf, wallClock } from '@reading/rules/calendar'
 import { describeConcern } from '@reading/rules/progress'
+import { sumOf } from '@reading/rules/sum'
 import { runOffThread } from '../../infrastructure/offThread.js'
 import { pupilsOf } from '../orgs/pupils.js'
 import { describePupils } from './dashboard.js'
 import { homeworkOf, homeworkTally } from './homework.js'
-import { statsOfMany } from './stats.js'
+import { firstMondayOf, rowsByUser, weeksBetween } from './stats.js'
 import { WORKBOOK_TEXTS } from './workbookTexts.js'
 
 /** The mean over an assignment's books, or null before any quiz. */
 function meanScore ({ tasks }, name) {
   const scores = tasks.map(task => task[name]).filter(Number.isFinite)
-  return scores.length ? Math.round(scores.reduce((sum, score) => sum + score) / scores.length) : null
+  return scores.length ? Math.round(sumOf(scores) / scores.length) : null
 }
 
-function weeksSinceAnyoneRead (stats) {
-  const mondays = stats[0]?.weeks.map(week => week.weekStart) ?? []
-  // With no reading at all this is -1, which leaves the present week.
-  return mondays.slice(mondays.findIndex((_, index) => stats.some(({ weeks }) => weeks[index].words)))
+/** The weeks since the first in which any of these pupils finished a book, and `wordsOf(userId)` in each. */
+async function wordsByWeek ({ db, clock, settings: { timeZone } }, userIds) {
+  const today = dayOf(clock.now(), timeZone)
+  const all = weeksBetween(firstMondayOf('20w', today), today, timeZone)
+  const creditsOf = await rowsByUser(db.selectFrom('shelf_items').select(['finishedAt', 'wordsCredited']).where('finishedAt', '>=', all[0].from), userIds)
+  const wordsIn = ({ from, until }, userId) => sumOf(creditsOf(userId), ({ finishedAt, wordsCredited }) => finishedAt >= from && finishedAt < until ? wordsCredited : 0)
+  // With no reading at all the index is -1, which leaves the present week.
+  const weeks = all.slice(all.findIndex(week => userIds.some(userId => wordsIn(week, userId))))
+  return { mondays: weeks.map(week => week.weekStart), wordsOf: userId => weeks.map(week => wordsIn(week, userId)) }
 }
 
 /** A class as an .xlsx file in the teacher's language: its pupils' figures, their homework and their weeks. */
 export async function workbookOf (context, { org, user }) {
   const texts = WORKBOOK_TEXTS[user.locale]
-  const pupils = await describePupils(context, { org, user }, await pupilsOf(context, org.id))
-  const { assignments, submissionsOf } = await homeworkOf(context, org.id)
-  const stats = await statsOfMany(context, pupils.map(({ id }) => id), '20w')
-  const weeks = weeksSinceAnyoneRead([...stats.values()])
+  const homework = await homeworkOf(context, org.id)
+  const { assignments, submissionsOf } = homework
+  const pupils = await describePupils(context, { org, user }, await pupilsOf(context, org.id), homework)
+  const { mondays, wordsOf } = await wordsByWeek(context, pupils.map(({ id }) => id))
 
   const when = time => time && Object.values(wallClock(time, context.settings.timeZone)).join(' ')
   const titles = new Map(assignments.map(({ id, title }) => [id, title]))
@@ -49,6 +55,6 @@ export async function workbookOf (context, { org, user }) {
       titles.get(submission.assignmentId), when(submission.dueAt), texts.statuses[submission.status], when(submission.metAt),
       meanScore(submission, 'score'), meanScore(submission, 'retakeScore'), submission.teacherComment
     ])),
-    sheet('weeks', weeks, ({ id }) => [stats.get(id).weeks.filter(({ weekStart }) => weeks.includes(weekStart)).map(week => week.words)])
+    sheet('weeks', mondays, ({ id }) => [wordsOf(id)])
   ])
 }
