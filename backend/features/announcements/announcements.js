@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { commonErrors } from '../../infrastructure/errors.js'
 import { pageOf } from '../../infrastructure/http/schemas.js'
+import { homesOf } from '../orgs/pupils.js'
 
 const ANNOUNCEMENTS_PAGE_SIZE = 5
 
@@ -13,7 +14,7 @@ export async function postAnnouncement ({ db, clock }, author, orgId, body) {
 /** Newest first. A class's feed also carries its school's announcements. */
 export const listAnnouncements = ({ db }, org, page) => pageOf(
   db.selectFrom('announcements').leftJoin('users', 'users.id', 'authorId').selectAll('announcements').select('users.displayName as authorName')
-    .where('orgId', 'in', [org.id, org.parentId].filter(Boolean)).orderBy('announcements.createdAt', 'desc').orderBy('announcements.id'),
+    .where('orgId', 'in', homesOf(org)).orderBy('announcements.createdAt', 'desc').orderBy('announcements.id'),
   page, ANNOUNCEMENTS_PAGE_SIZE
 )
 

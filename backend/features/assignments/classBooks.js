@@ -1,11 +1,9 @@
 import { ASSIGNMENT_LIMITS } from '@reading/rules/assignments'
+import { homesOf } from '../orgs/pupils.js'
 import { errors } from './errors.js'
 
-/** The orgs whose books and quizzes a class may use: itself and its school. */
-export const homesOfClass = org => [org.id, org.parentId ?? org.id]
-
 /** The condition that a row is everyone's, or belongs to this class or its school. */
-const openToClass = (org, column) => eb => eb.or([eb(column, 'is', null), eb(column, 'in', homesOfClass(org))])
+const openToClass = (org, column) => eb => eb.or([eb(column, 'is', null), eb(column, 'in', homesOf(org))])
 
 /** The quiz asked for, else the catalog's, else the school's newest. */
 function quizToPin (book, quizzes, wantedId) {

@@ -4,7 +4,7 @@ import { catalogQuizId } from '../quizzes/saveQuiz.js'
 import { handOut } from './handOut.js'
 import { proposeBooks } from './proposals.js'
 
-/** Taken before changing who has a class's assignments, so that a pupil who joins during a save misses nothing. */
+/** Taken before changing a class's assignments or who has them, so that no edit undoes another and a pupil who joins misses nothing. */
 export const lockAssignmentsOf = (context, orgId) => lock(context, `assignments:${orgId}`)
 
 async function giveByLevel (context, assignment, userIds) {

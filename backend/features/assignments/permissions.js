@@ -1,12 +1,14 @@
 import { permission, valueAt } from '../../infrastructure/http/permissions.js'
 import { assertActive, assertStaffOf } from '../orgs/permissions.js'
 import { errors } from './errors.js'
+import { lockAssignmentsOf } from './joining.js'
 import { assignmentsGivenTo } from './submissions.js'
+
+const getAssignment = ({ db }, id) => db.selectFrom('assignments').selectAll().where('id', '=', id).executeTakeFirstOrThrow(errors.assignmentNotFound)
 
 /** An `assignment` and its `org`, for that class's staff only. */
 async function getStaffAssignment (context, user, id) {
-  const assignment = await context.db.selectFrom('assignments').selectAll().where('id', '=', id).executeTakeFirst()
-  if (!assignment) throw errors.assignmentNotFound()
+  const assignment = await getAssignment(context, id)
   return { assignment, org: await assertStaffOf(context, user, assignment.orgId) }
 }
 
@@ -19,11 +21,16 @@ async function getPupilAssignment (context, userId, id) {
   return assignment
 }
 
-/** Loads the `assignment` whose id is at `path`, and its `org`. An archived class's can be read but not changed. */
+/**
+ * Loads the `assignment` whose id is at `path`, and its `org`. An archived class's can be read but not changed.
+ * A write waits its turn among the class's, and gets the assignment as it then stands.
+ */
 export const isAssignmentStaff = path => permission('isAssignmentStaff', async (context, input) => {
-  const loaded = await getStaffAssignment(context, input.user, valueAt(input, path))
-  if (input.request.method !== 'GET') assertActive(loaded.org)
-  return loaded
+  const { assignment, org } = await getStaffAssignment(context, input.user, valueAt(input, path))
+  if (input.request.method !== 'GET') assertActive(org)
+  if (!context.db.isTransaction) return { assignment, org }
+  await lockAssignmentsOf(context, org.id)
+  return { assignment: await getAssignment(context, assignment.id), org }
 })
 
 /** Loads the `assignment` whose id is at `path`. */

@@ -1,7 +1,7 @@
 import { chooseBook, chooseStandIn } from '@reading/rules/assignments'
 import { isLocked } from '@reading/rules/entitlement'
 import { untilCatalogChanges } from '../books/catalogCache.js'
-import { homesOfClass } from './classBooks.js'
+import { homesOf } from '../orgs/pupils.js'
 import { entitlementsOf } from './entitlements.js'
 import { groupedBy } from './groupedBy.js'
 
@@ -17,7 +17,7 @@ const shortlistWhere = (db, ...condition) => db.selectFrom(
 const catalogShortlist = untilCatalogChanges(db => shortlistWhere(db, 'orgId', 'is', null))
 
 /** The books to choose from, by level, and within one the free and the short first. */
-const shortlist = async (context, org) => [...await catalogShortlist(context), ...await shortlistWhere(context.db, 'orgId', 'in', homesOfClass(org))]
+const shortlist = async (context, org) => [...await catalogShortlist(context), ...await shortlistWhere(context.db, 'orgId', 'in', homesOf(org))]
   .sort((a, b) => a.level - b.level || a.memberOnly - b.memberOnly || a.wordCount - b.wordCount)
 
 /** The books that these pupils have finished or been quizzed on, or have been set in work that is not yet due. */

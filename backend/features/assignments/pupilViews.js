@@ -1,6 +1,6 @@
 import { addMs, DAY_MS } from '@reading/rules/calendar'
 import { isOwed } from '@reading/rules/submissions'
-import { pageOf } from '../../infrastructure/http/schemas.js'
+import { pageOf, wholeList } from '../../infrastructure/http/schemas.js'
 import { booksWithIds } from '../books/books.js'
 import { assignmentsGivenTo, submissionsFor } from './submissions.js'
 
@@ -40,7 +40,7 @@ export async function listCurrentHomework (context, userId) {
   const items = (await homeworkFrom(context, userId, recent))
     .filter(({ submission, hasNewFeedback }) => hasNewFeedback || isOwed(submission) || (submission.dueAt >= now && !submission.excused))
     .sort((a, b) => a.submission.dueAt.localeCompare(b.submission.dueAt))
-  return { items, page: 1, total: items.length }
+  return wholeList(items)
 }
 
 export async function markFeedbackSeen ({ db, clock }, userId, assignmentId) {

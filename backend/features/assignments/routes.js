@@ -2,12 +2,12 @@ import { ASSIGNMENT_LIMITS as MOST } from '@reading/rules/assignments'
 import { Id } from '@reading/rules/fields'
 import { z } from 'zod'
 import { signedIn } from '../../infrastructure/http/permissions.js'
-import { Empty, listOf, PageQuery } from '../../infrastructure/http/schemas.js'
+import { Empty, listOf, PageQuery, wholeList } from '../../infrastructure/http/schemas.js'
 import { isStaffOf } from '../orgs/permissions.js'
 import { remind, updateSubmission } from './chasing.js'
 import { isAssignedPupil, isAssignmentStaff, isAssignmentStaffOrPupil, isStaffOfAll } from './permissions.js'
 import { homeworkFrom, listCurrentHomework, listHomework, markFeedbackSeen } from './pupilViews.js'
-import { createAssignment, deleteAssignment, updateAssignment } from './saveAssignment.js'
+import { createAssignment, deleteAssignment, saveAssignment } from './saveAssignment.js'
 import { Assignment, AssignmentBody, AssignmentChanges, AssignmentDetail, AssignmentSummary, Homework, Proposal, Submission, SubmissionChanges } from './schemas.js'
 import { detailOf, listInHand, listOrgAssignments, proposalFor } from './staffViews.js'
 import { submissionsOf } from './submissions.js'
@@ -34,7 +34,7 @@ const settingRoutes = [{
     const items = []
     // One order for every caller, so that two teachers' class locks cannot cross.
     for (const each of body.assignments.toSorted((a, b) => a.orgId.localeCompare(b.orgId))) items.push(await createAssignment(context, user, each))
-    return { items, page: 1, total: items.length }
+    return wholeList(items)
   }
 }, {
   method: 'GET',
@@ -52,7 +52,7 @@ const settingRoutes = [{
   params,
   body: AssignmentChanges,
   response: Assignment,
-  handler: (context, { org, assignment, body }) => updateAssignment(context, org, assignment.id, body)
+  handler: (context, { org, assignment, body }) => saveAssignment(context, org, assignment, body)
 }, {
   method: 'DELETE',
   url: '/assignments/:id',

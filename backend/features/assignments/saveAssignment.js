@@ -40,7 +40,16 @@ async function ownBooksOf (context, org, recipients, { pupilBooks, kept, needsAl
   return new Map(recipients.filter(pupil => !without.includes(pupil)).map(({ id }) => [id, chosenFor(id) ?? [proposed.get(id)]]))
 }
 
-async function save (context, org, before, { isDraft, startsAt, pupilIds, pupilBooks = {}, ...fields }) {
+/** Those who have left are kept in step, as far as the class still has their books, in case they come back. */
+function booksOfLeavers (assignment, { pupils, given }) {
+  const present = new Set(pupils.map(({ id }) => id))
+  return [...given].filter(([id]) => !present.has(id))
+    .map(([id, own]) => [id, assignment.byLevel ? own : assignment.bookIds])
+    .filter(([, bookIds]) => bookIds.every(bookId => assignment.bookIds.includes(bookId)))
+}
+
+/** Changes the fields that are given, under `lockAssignmentsOf`. Pupils keep their work, since it is theirs and not the assignment's. */
+export async function saveAssignment (context, org, before, { isDraft, startsAt, pupilIds, pupilBooks = {}, ...fields }) {
   const { db, clock } = context
   const now = clock.now()
   assertActive(org)
@@ -59,7 +68,7 @@ async function save (context, org, before, { isDraft, startsAt, pupilIds, pupilB
   await db.insertInto('assignments').values(assignment).onConflict(conflict => conflict.column('id').doUpdateSet(assignment)).execute()
   const droppedIds = pupils.map(({ id }) => id).filter(id => given.has(id) && !booksByPupil.has(id))
   if (droppedIds.length) await db.deleteFrom('submissions').where('assignmentId', '=', assignment.id).where('userId', 'in', droppedIds).execute()
-  await handOut(context, assignment, booksByPupil)
+  await handOut(context, assignment, new Map([...booksByPupil, ...booksOfLeavers(assignment, { pupils, given })]))
   return assignment
 }
 
@@ -67,15 +76,7 @@ async function save (context, org, before, { isDraft, startsAt, pupilIds, pupilB
 export const createAssignment = (context, user, { orgId, isDraft = false, ...body }) => transact(context, async context => {
   const org = await assertStaffOf(context, user, orgId)
   await lockAssignmentsOf(context, orgId)
-  return save(context, org, { ...BLANK, id: randomUUID(), orgId, authorId: user.id, createdAt: context.clock.now() }, { ...body, isDraft })
-})
-
-/** Changes the fields that are given. Pupils keep their work, since it is theirs and not the assignment's. */
-export const updateAssignment = (context, org, id, changes) => transact(context, async context => {
-  await lockAssignmentsOf(context, org.id)
-  const before = await context.db.selectFrom('assignments').selectAll().where('id', '=', id).executeTakeFirst()
-  if (!before) throw errors.assignmentNotFound()
-  return save(context, org, before, changes)
+  return saveAssignment(context, org, { ...BLANK, id: randomUUID(), orgId, authorId: user.id, createdAt: context.clock.now() }, { ...body, isDraft })
 })
 
 /** Withdraws an assignment. What pupils recorded for it becomes private to them. */

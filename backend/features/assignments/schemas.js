@@ -14,7 +14,7 @@ const BookIds = distinct(Id, MOST.books)
 export const AssignmentChanges = z.object({
   title: visibleText(MOST.title),
   instructions: optionalText(MOST.instructions),
-  bookIds: z.array(Id).max(MOST.pupils).overwrite(ids => [...new Set(ids)]),
+  bookIds: distinct(Id, MOST.pupils),
   byLevel: z.boolean(),
   pupilBooks: byId(BookIds.min(1)),
   pupilIds: distinct(Id, MOST.pupils).min(1).nullable(),

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { setTimeout } from 'node:timers/promises'
 import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from '@reading/rules/calendar'
 import { sampleQuiz, takeQuiz } from '../../testing/fixtures.js'
+import { addMember } from '../orgs/members.js'
 import { saveQuiz } from '../quizzes/saveQuiz.js'
 import { classFor, DUE, NOW } from './testing.js'
 
@@ -178,4 +180,40 @@ test('deleting homework leaves a pupil their recording, as a private one', async
   await teacher.delete(`/assignments/${id}`)
   assert.deepEqual(await currentOf(pupil), [])
   assert.deepEqual((await pupil.get('/recordings')).body.items.map(({ visibility, assignmentId }) => [visibility, assignmentId]), [['private', null]])
+})
+
+test('a pupil who comes back finds the homework as it now stands', async t => {
+  const { teacher, pupil, org, addBook, set, submissionOf } = await classFor(t, [5, 5])
+  const [assignment, other] = [await set({ needsRead: true }), await addBook()]
+  await pupil.delete(`/orgs/${org.id}/members/${pupil.user.id}`)
+  await teacher.patch(`/assignments/${assignment.id}`, { bookIds: [other.id], needsRead: false, minScore: 60 })
+  await pupil.post('/orgs/join', { code: org.joinCode })
+  await takeQuiz(pupil, other)
+  const { bookIds, state } = await submissionOf(assignment)
+  assert.deepEqual([bookIds, state], [[other.id], 'done'])
+})
+
+test('old homework stays in hand only for a recording that can be marked', async t => {
+  const { teacher, pupils: [stayer, leaver], org, clock, set, addRecording } = await classFor(t, [5, 5])
+  const [waiting, left, unasked] = [await set({ needsRecording: true }), await set({ needsRecording: true }), await set({ needsRead: true })]
+  for (const [pupil, { id }] of [[stayer, waiting], [leaver, left], [stayer, unasked]]) await addRecording(pupil, { assignmentId: id })
+  await teacher.delete(`/orgs/${org.id}/members/${leaver.user.id}`)
+  clock.set(addMs(DUE, 8 * DAY_MS))
+  assert.deepEqual((await teacher.get('/assignments')).body.items.map(({ id }) => id), [waiting.id])
+})
+
+test('an edit that crosses a colleague’s write neither brings back deleted homework nor loses an accepted retake', async t => {
+  const { context, teacher, pupil, org, book, addUser, set, submissionOf } = await classFor(t)
+  const colleague = await addUser({ role: 'teacher' })
+  await addMember(context, org.id, colleague.user.id, { isStaff: true })
+  for (const right of [1, 5]) await takeQuiz(pupil, book, { right })
+  for (let round = 0; round < 10; round++) {
+    const assignment = await set({ minScore: 80 })
+    const path = `/assignments/${assignment.id}`
+    const whileEditing = write => Promise.all([teacher.patch(path, { title: 'Renamed' }), setTimeout(round).then(write)])
+    await whileEditing(() => colleague.patch(`${path}/submissions/${pupil.user.id}`, { acceptRetakeOf: book.id }))
+    assert.equal((await submissionOf(assignment)).state, 'done')
+    await whileEditing(() => colleague.delete(path))
+    assert.equal((await teacher.get(path)).status, 404)
+  }
 })

@@ -4,6 +4,7 @@ import { pageOf } from '../../infrastructure/http/schemas.js'
 import { booksWithIds } from '../books/books.js'
 import { taughtOrgIds } from '../orgs/permissions.js'
 import { pupilsOf } from '../orgs/pupils.js'
+import { awaitsMark } from '../recordings/hearing.js'
 import { entitlementsOf } from './entitlements.js'
 import { groupedBy } from './groupedBy.js'
 import { proposeBooks, spentBooks } from './proposals.js'
@@ -32,7 +33,7 @@ export async function listInHand (context, user, page) {
     .where(eb => eb.or([
       eb('dueAt', '>', addMs(now, -STILL_CHASED_MS)),
       eb('startsAt', 'is', null),
-      eb.exists(eb.selectFrom('recordings').select('recordings.id').whereRef('assignmentId', '=', 'assignments.id').where('markedAt', 'is', null).where('replacedAt', 'is', null))
+      eb('needsRecording', '=', true).and(eb.exists(eb.selectFrom('recordings').select('recordings.id').whereRef('assignmentId', '=', 'assignments.id').where(awaitsMark)))
     ]))
     .orderBy(eb => eb('dueAt', '>', now), 'desc').orderBy('dueAt').orderBy('assignments.id')
   return summarize(context, await pageOf(query, page))

@@ -19,7 +19,7 @@ async function bookPartsOf (context, user, lesson, courseware) {
 export async function materialFor (context, user, lesson, org) {
   const master = await documentsOf(context, lesson.id)
   if (!master.courseware?.slides.length) throw errors.noSlides()
-  const { plan = null, courseware } = org ? withWarmUp(master, await reviewFor(context, org.id, { bookId: lesson.bookId, ...master })) : master
+  const { plan = null, courseware } = org ? withWarmUp(master, await reviewFor(context, user, org.id, { bookId: lesson.bookId, ...master })) : master
   return {
     lessonId: lesson.id,
     title: lesson.title,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { blankSlide } from '@reading/rules/activities/index'
 import { takeQuiz } from '../../testing/fixtures.js'
+import { addGrant } from '../membership/grants.js'
 import { sendRecording } from '../recordings/testing/sounds.js'
 import { classroomFor } from './testing.js'
 
@@ -63,6 +64,17 @@ test('a quiz that only some of the class were set is not shown to the rest', asy
   await set({ minScore: 60, pupilIds: [pupil.user.id] })
   await takeQuiz(pupil, book, { right: 4 })
   assert.deepEqual(await warmUp(), [])
+})
+
+test('a member-only book’s questions reach only a teacher who can open it', async t => {
+  const { context, set, addBook, teacher, pupil, warmUp } = await roomWithNextLesson(t)
+  const book = await addBook({ memberOnly: true })
+  await addGrant(context, { userId: pupil.user.id, until: AFTER_DUE })
+  await set({ bookIds: [book.id], minScore: 60 })
+  await takeQuiz(pupil, book, { right: 4 })
+  assert.deepEqual(await warmUp(), [])
+  await addGrant(context, { userId: teacher.user.id, until: AFTER_DUE })
+  assert.deepEqual(await warmUp(), ['Question 5?'])
 })
 
 test('misread words come at once, and one marked after a lesson waits for the next', async t => {

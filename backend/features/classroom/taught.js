@@ -1,7 +1,8 @@
-import { dayOf, earlier } from '@reading/rules/calendar'
+import { dayOf } from '@reading/rules/calendar'
 import { isLocked } from '@reading/rules/entitlement'
 import { homeworkOf, slidePictures } from '@reading/rules/lessons/references'
 import { warmUpIn } from '@reading/teaching/drafts/warmUp'
+import { actedAt } from '../../infrastructure/clock.js'
 import { pageOf } from '../../infrastructure/http/schemas.js'
 import { visibleTo } from '../books/visibility.js'
 import { lessonFolder } from '../lessons/lessons.js'
@@ -57,8 +58,8 @@ export async function keepPictures ({ files }, { orgId, lessonId, courseware }) 
 }
 
 /** Records that `user` taught these documents to a class. The same `id` is recorded once. */
-export const recordTaught = ({ db, clock }, user, { taughtAt, ...record }) => db.insertInto('taught_lessons')
-  .values({ ...record, teacherId: user.id, taughtAt: earlier(taughtAt, clock.now()), warmUp: warmUpIn(record.courseware), reflection: '' })
+export const recordTaught = (context, user, { taughtAt, ...record }) => context.db.insertInto('taught_lessons')
+  .values({ ...record, teacherId: user.id, taughtAt: actedAt(context, taughtAt), warmUp: warmUpIn(record.courseware), reflection: '' })
   .onConflict(conflict => conflict.column('id').doNothing()).execute()
 
 export const updateTaught = ({ db }, id, fields) => db.updateTable('taught_lessons').set(fields).where('id', '=', id).execute()

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { isSent } from '@reading/rules/assignments'
 import { addMs, earlier, MINUTE_MS } from '@reading/rules/calendar'
 import { answersFit, PASS_SCORE } from '@reading/rules/quiz'
 import { gradeWithCorrections } from '@reading/rules/quizCorrections'
@@ -14,7 +15,7 @@ import { storeGrades } from '../quizzes/regrade.js'
 import { finishBook } from '../shelf/shelf.js'
 import { markActive } from '../stats/activity.js'
 import { errors } from './errors.js'
-import { entriesOf, isSent } from './paper.js'
+import { entriesOf } from './paper.js'
 
 /** Paper is typed in after it is handed in, so it is dated before the pupil's deadline unless the teacher says that it was late. */
 function doneAtOf ({ clock }, { dueAt }, saved, isLate) {
@@ -80,7 +81,7 @@ async function enterRow (context, teacher, { submission, setBook: { bookId, quiz
 
 /** Stores what a teacher enters from paper. Entering a row again corrects it, and never makes a second attempt. */
 export async function enterPaper (context, teacher, assignment, changes) {
-  if (!isSent(context, assignment)) throw errors.notSentYet()
+  if (!isSent(assignment, context.clock.now())) throw errors.notSentYet()
   const submissions = await submissionsOf(context, assignment)
   const rows = changes.map(change => {
     const submission = submissions.find(({ userId }) => userId === change.userId)

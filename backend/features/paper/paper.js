@@ -1,12 +1,10 @@
+import { isSent } from '@reading/rules/assignments'
 import { isOwed } from '@reading/rules/submissions'
 import { groupedBy } from '../assignments/groupedBy.js'
 import { submissionsOf } from '../assignments/submissions.js'
 import { booksWithIds } from '../books/books.js'
 import { pupilsOf } from '../orgs/pupils.js'
-import { quizzesSetIn, withQuizLocks } from '../teacherQuizzes/setQuizzes.js'
-
-/** Whether pupils have the assignment by now. */
-export const isSent = ({ clock }, { startsAt }) => startsAt !== null && startsAt <= clock.now()
+import { quizzesSetIn } from '../teacherQuizzes/setQuizzes.js'
 
 /** A function from a submission's id and a book's to what was entered there, with its `attempt` if that is on the quiz now set. */
 export async function entriesOf ({ db }, assignmentId) {
@@ -46,13 +44,13 @@ export async function paperOf (context, user, { assignment, org }) {
     }
   })))
   const bookIds = [...new Set(rows.map(row => row.bookId))]
-  const quizzes = await withQuizLocks(context, user.id, await quizzesSetIn(context, assignment.id))
+  const quizzes = await quizzesSetIn(context, user, assignment.id)
   return {
     ...assignment,
     orgName: org.name,
-    isSent: isSent(context, assignment),
+    isSent: isSent(assignment, context.clock.now()),
     books: await booksWithIds(context, user.id, bookIds),
-    quizzes: quizzes.filter(quiz => rows.some(row => row.quizId === quiz.id)).map(quiz => quiz.locked ? { ...quiz, versions: [] } : quiz),
+    quizzes: quizzes.map(quiz => quiz.locked ? { ...quiz, versions: [] } : quiz),
     rows
   }
 }

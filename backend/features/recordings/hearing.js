@@ -11,6 +11,9 @@ export const markingOrg = eb => eb.selectFrom('assignments').select('assignments
   .innerJoin('org_members as pupil', 'pupil.orgId', 'assignments.orgId')
   .whereRef('assignments.id', '=', 'recordings.assignmentId').whereRef('pupil.userId', '=', 'recordings.userId')
 
+/** The condition that a recording is a page's latest take, is unmarked, and is by a pupil who is still in the class. */
+export const awaitsMark = eb => eb.and([eb('markedAt', 'is', null), eb('replacedAt', 'is', null), eb.exists(markingOrg(eb))])
+
 const handedInTo = (db, userId) => eb => eb.exists(markingOrg(eb).where('assignments.orgId', 'in', taughtOrgIds(db, userId)))
 
 const sharedWithFellow = (db, userId) => eb => eb.and([

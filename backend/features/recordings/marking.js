@@ -8,7 +8,6 @@ import { allRecordings, markingOrg } from './hearing.js'
 import { getRecording, pageOfRecordings } from './recordings.js'
 
 const QUEUE_PAGE_SIZE = 100
-const RECENT_MARKS = 200
 
 /** The newest take of each page from each pupil who is still in the class, marked or not, in the register's order. */
 export const markingQueue = ({ db }, assignment, page) => pageOfRecordings(
@@ -54,24 +53,22 @@ export async function markRecording (context, markerId, recording, { misread: pl
 }
 
 /**
- * The words that a class misread in one assignment, or else in its latest marks. The one that most pupils missed is first.
- * @returns {Promise<{ word: string, pupilCount: number, bookId: string }[]>}
+ * The words that a class misread in an assignment. The one that most pupils missed is first.
+ * @returns {Promise<{ word: string, pupilCount: number }[]>}
  */
-export async function misreadWordsOf ({ db }, { orgId, assignmentId }) {
-  const marks = await db.selectFrom('recordings').select(['userId', 'bookId', 'misread'])
-    .where('assignmentId', 'in', assignmentId ? [assignmentId] : db.selectFrom('assignments').select('id').where('orgId', '=', orgId))
-    .where('markedAt', 'is not', null).where(eb => eb.exists(markingOrg(eb).where('assignments.orgId', '=', orgId)))
-    .orderBy('markedAt', 'desc').$if(!assignmentId, query => query.limit(RECENT_MARKS)).execute()
+export async function misreadWordsOf ({ db }, assignmentId) {
+  const marks = await db.selectFrom('recordings').select(['userId', 'misread']).where('assignmentId', '=', assignmentId)
+    .where('markedAt', 'is not', null).where(eb => eb.exists(markingOrg(eb))).orderBy('markedAt', 'desc').execute()
   const found = new Map()
-  for (const { userId, bookId, misread } of marks) {
+  for (const { userId, misread } of marks) {
     for (const { word } of misread ?? []) {
       const key = wordKey(word)
-      if (!found.has(key)) found.set(key, { word, bookId, pupils: new Set() })
+      if (!found.has(key)) found.set(key, { word, pupils: new Set() })
       // A word keeps its capital only if it always had one, as a name does.
       if (word === word.toLowerCase()) found.get(key).word = word
       found.get(key).pupils.add(userId)
     }
   }
-  return [...found.values()].map(({ pupils, ...entry }) => ({ ...entry, pupilCount: pupils.size }))
+  return [...found.values()].map(({ word, pupils }) => ({ word, pupilCount: pupils.size }))
     .sort((a, b) => b.pupilCount - a.pupilCount || b.word.length - a.word.length || a.word.localeCompare(b.word, 'en'))
 }

@@ -1,19 +1,16 @@
 import { BLANK, isRight } from '@reading/rules/quiz'
 import { wordingOf } from '@reading/rules/quizCorrections'
+import { sumOf } from '@reading/rules/sum'
 import { currentSubmissions } from '../assignments/submissions.js'
 import { errors as membershipErrors } from '../membership/errors.js'
 import { errors } from './errors.js'
-import { quizzesSetIn, withQuizLocks } from './setQuizzes.js'
+import { quizzesSetIn } from './setQuizzes.js'
 
-const REVIEWED_ASSIGNMENTS = 3
-
-/** A query with a row for each present pupil and quiz, joined to their first attempt if they have made it. */
-const sittings = db => currentSubmissions(db).innerJoin('submission_books', 'submission_books.submissionId', 'submissions.id')
+/** A row for each of an assignment's present pupils and quizzes, with their first attempt. `answers` is null until they have made it. */
+export const sittingsOf = ({ db }, assignmentId) => currentSubmissions(db).innerJoin('submission_books', 'submission_books.submissionId', 'submissions.id')
   .leftJoin('attempts', join => join.onRef('attempts.userId', '=', 'submissions.userId').onRef('attempts.bookId', '=', 'submission_books.bookId')
     .onRef('attempts.quizId', '=', 'submission_books.quizId').on('attempts.isFirst', '=', true))
-
-/** An assignment's sittings. `answers` is null for a pupil who has not taken the quiz. */
-export const sittingsOf = ({ db }, assignmentId) => sittings(db).innerJoin('users', 'users.id', 'submissions.userId')
+  .innerJoin('users', 'users.id', 'submissions.userId')
   .select(['submissions.userId', 'users.displayName', 'submissions.excused', 'submission_books.quizId', 'attempts.version', 'attempts.answers', 'attempts.score'])
   .where('assignments.id', '=', assignmentId).orderBy('users.displayName').orderBy('users.id').execute()
 
@@ -50,7 +47,7 @@ function tallyQuestions (quiz, rows) {
 /** How a class answered the quiz on one of an assignment's books at the first try. Without `bookId`, the book that most have answered. */
 export async function analyse (context, user, assignment, bookId) {
   const rows = await sittingsOf(context, assignment.id)
-  const quizzes = await withQuizLocks(context, user.id, await quizzesSetIn(context, assignment.id))
+  const quizzes = await quizzesSetIn(context, user, assignment.id)
   const rowsOn = bookId => rows.filter(row => quizzes.some(quiz => quiz.id === row.quizId && quiz.bookId === bookId))
   const books = [...new Map(quizzes.map(quiz => [quiz.bookId, quiz])).values()]
     .map(quiz => ({ id: quiz.bookId, title: quiz.bookTitle, locked: quiz.locked, answerCount: rowsOn(quiz.bookId).filter(row => row.answers).length }))
@@ -67,34 +64,19 @@ export async function analyse (context, user, assignment, bookId) {
     pupilCount: rowsOn(book.id).filter(row => row.answers || !row.excused).length,
     answerCount: scores.length,
     metCount: scores.filter(score => score >= assignment.minScore).length,
-    averageScore: scores.length ? Math.round(scores.reduce((sum, score) => sum + score) / scores.length) : null,
+    averageScore: scores.length ? Math.round(sumOf(scores) / scores.length) : null,
     questions: shown.flatMap(quiz => tallyQuestions(quiz, rows))
   }
 }
 
-async function lastAnsweredIds ({ db }, orgId, assignmentId) {
-  const rows = await sittings(db).select(['assignments.id', 'assignments.dueAt']).distinct()
-    .where('assignments.orgId', '=', orgId).where('assignments.startsAt', 'is not', null).where('attempts.id', 'is not', null)
-    .$if(Boolean(assignmentId), query => query.where('assignments.id', '=', assignmentId))
-    .orderBy('assignments.dueAt', 'desc').limit(REVIEWED_ASSIGNMENTS).execute()
-  return rows.map(({ id }) => id)
-}
-
 /**
- * The questions that a class got wrong, worst first, on one assignment or the last few that it answered. It holds keys, so it is for staff.
+ * The questions that a class got wrong in an assignment, worst first. It holds keys, so it is for staff who can open the quiz.
  * @returns {Promise<{ bookId, bookTitle, text, options, correctIndex, wrongCount, answerCount }[]>}
  */
-export async function missedQuestionsOf (context, { orgId, assignmentId }) {
-  const missed = new Map()
-  for (const id of await lastAnsweredIds(context, orgId, assignmentId)) {
-    const rows = await sittingsOf(context, id)
-    for (const quiz of await quizzesSetIn(context, id)) {
-      for (const question of tallyQuestions(quiz, rows)) {
-        const { text, options, correctIndex, wrongCount, answerCount } = question
-        const key = `${quiz.id} ${wordingOf(question)}`
-        if (wrongCount && !missed.has(key)) missed.set(key, { bookId: quiz.bookId, bookTitle: quiz.bookTitle, text, options, correctIndex, wrongCount, answerCount })
-      }
-    }
-  }
-  return [...missed.values()].sort((a, b) => b.wrongCount - a.wrongCount || a.answerCount - b.answerCount)
+export async function missedQuestionsOf (context, user, assignmentId) {
+  const rows = await sittingsOf(context, assignmentId)
+  return (await quizzesSetIn(context, user, assignmentId)).filter(quiz => !quiz.locked)
+    .flatMap(quiz => tallyQuestions(quiz, rows).filter(question => question.wrongCount)
+      .map(({ text, options, correctIndex, wrongCount, answerCount }) => ({ bookId: quiz.bookId, bookTitle: quiz.bookTitle, text, options, correctIndex, wrongCount, answerCount })))
+    .sort((a, b) => b.wrongCount - a.wrongCount || a.answerCount - b.answerCount)
 }

@@ -7,11 +7,11 @@ import { saveQuiz } from '../quizzes/saveQuiz.js'
 import { sittingsOf } from './analysis.js'
 import { errors } from './errors.js'
 import { latestQuizzes } from './schoolQuizzes.js'
-import { quizzesSetIn, withQuizLocks } from './setQuizzes.js'
+import { quizzesSetIn } from './setQuizzes.js'
 
 /** The row of `quiz_corrections` that a request stands for. On the catalog's quiz it belongs to the assignment. */
 async function draftCorrection (context, user, assignment, { quizId, version, questionId, correctIndex }) {
-  const quizzes = await withQuizLocks(context, user.id, await quizzesSetIn(context, assignment.id))
+  const quizzes = await quizzesSetIn(context, user, assignment.id)
   const quiz = quizzes.find(({ id }) => id === quizId)
   if (!quiz) throw quizErrors.quizNotFound()
   if (quiz.locked) throw membershipErrors.locked()

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { setTimeout } from 'node:timers/promises'
 import { takeQuiz } from '../../testing/fixtures.js'
 import { abilityHistory } from '../ability/history.js'
 import { DUE, NOW } from '../assignments/testing.js'
@@ -132,9 +133,29 @@ test('the analysis names who chose what at the first try, keeps an earlier wordi
     [[1, 3, 0, false], [2, 2, 0, false], [3, 3, 0, false], [4, 3, 0, false], [5, 3, 2, false], [2, 1, 1, true]])
   assert.deepEqual(questions[4].chosenBy, [['Pupil 1'], ['Pupil 3'], ['Pupil 2']])
 
-  const missed = async fields => (await missedQuestionsOf(context, { orgId: org.id, ...fields })).map(({ text, wrongCount }) => [text, wrongCount])
+  const missed = async () => (await missedQuestionsOf(context, teacher.user, assignment.id)).map(({ text, wrongCount }) => [text, wrongCount])
   assert.deepEqual(await missed(), [['Question 5?', 2], ['Question 2?', 1]])
   await correct(assignment, own)
-  assert.deepEqual(await missed({ assignmentId: assignment.id }), [['Question 5?', 2]])
-  assert.deepEqual(await missed({ orgId: 'another', assignmentId: assignment.id }), [])
+  assert.deepEqual(await missed(), [['Question 5?', 2]])
+})
+
+test('a pupil who joins during a correction is not missed', async t => {
+  const { org, addBook, set, correct, addUser } = await schoolClassFor(t)
+  for (let round = 0; round < 10; round++) {
+    const [book, newcomer] = [await addBook(), await addUser()]
+    const assignment = await set({ bookIds: [book.id], minScore: 80 })
+    const attempt = await takeQuiz(newcomer, book, { answers: THREE_OF_FIVE })
+    await Promise.all([newcomer.post('/orgs/join', { code: org.joinCode }), setTimeout(2 * round).then(() => correct(assignment, book))])
+    assert.equal(await scoreOf(newcomer, attempt), 80)
+  }
+})
+
+test('the analysis holds no quiz that only a pupil who has left was set', async t => {
+  const { teacher, pupils: [, leaver], org, book, addBook, set } = await schoolClassFor(t, [5, 2])
+  await addBook({ level: 2 })
+  const path = `/assignments/${(await set({ byLevel: true, needsRead: true, minScore: 60 })).id}`
+  await teacher.delete(`/orgs/${org.id}/members/${leaver.user.id}`)
+  assert.deepEqual((await teacher.get(`${path}/analysis`)).body.books.map(({ id }) => id), [book.id])
+  await teacher.patch(path, { minScore: null })
+  assert.equal((await teacher.get(`${path}/analysis`)).body.code, 'noQuizSet')
 })

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util'
 import { lock } from '../../infrastructure/database/transact.js'
 import { pageOf } from '../../infrastructure/http/schemas.js'
 import { taughtOrgIds } from '../orgs/permissions.js'
+import { homesOf } from '../orgs/pupils.js'
 import { errors as quizErrors } from '../quizzes/errors.js'
 import { saveQuiz } from '../quizzes/saveQuiz.js'
 import { errors } from './errors.js'
@@ -21,7 +22,7 @@ export const quizHomesOf = ({ db }, userId) => db.selectFrom('orgs').select(['id
 
 /** A book's quizzes that can be set in `org`, or in any of the user's classes. The newest comes first and the catalog's last. */
 export async function listQuizzes ({ db }, user, book, { org, page }) {
-  const homeIds = org ? [org.id, org.parentId ?? org.id] : quizHomeIds(db, user.id)
+  const homeIds = org ? homesOf(org) : quizHomeIds(db, user.id)
   const query = latestQuizzes(db).leftJoin('users', 'users.id', 'quizzes.createdBy').select('users.displayName as authorName')
     .where('quizzes.bookId', '=', book.id)
     .where(eb => eb.or([eb('quizzes.orgId', 'in', homeIds), ...book.hasQuiz ? [eb('quizzes.orgId', 'is', null)] : []]))
@@ -50,10 +51,13 @@ export async function writeSchoolQuiz (context, user, { id, bookId, orgId, autho
 }
 
 /** Pupils' attempts and homework would go with it, so only an unused quiz can be deleted. */
-export async function deleteSchoolQuiz ({ db }, quiz) {
+export async function deleteSchoolQuiz (context, quiz) {
+  const { db, dialect } = context
+  // Holding the row waits for an attempt or homework that is being stored just now. SQLite has one writer anyway.
+  if (dialect.name === 'postgres') await db.selectFrom('quizzes').select('id').where('id', '=', quiz.id).forUpdate().execute()
   const isSet = await db.selectFrom('submission_books').select('quizId').where('quizId', '=', quiz.id).limit(1).executeTakeFirst()
   const assignments = await db.selectFrom('assignments').innerJoin('orgs', 'orgs.id', 'assignments.orgId').select('quizIds')
     .where(eb => eb.or([eb('orgs.id', '=', quiz.orgId), eb('orgs.parentId', '=', quiz.orgId)])).execute()
-  if (quiz.isTaken || isSet || assignments.some(({ quizIds }) => quizIds[quiz.bookId] === quiz.id)) throw errors.quizInUse()
+  if (isSet || await isTaken(context, quiz.id) || assignments.some(({ quizIds }) => quizIds[quiz.bookId] === quiz.id)) throw errors.quizInUse()
   await db.deleteFrom('quizzes').where('id', '=', quiz.id).execute()
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
+import { setTimeout } from 'node:timers/promises'
 import { writeWorkbook } from '@reading/teaching/tables/writeWorkbook'
 import { takeQuiz } from '../../testing/fixtures.js'
 import { classFor } from '../assignments/testing.js'
@@ -111,6 +112,15 @@ test('only a quiz that is neither set nor taken can be deleted', async t => {
   const statuses = []
   for (const id of [unused.id, unused.id, taken.id, own.quizId]) statuses.push((await teacher.delete(`/quizzes/${id}`)).status)
   assert.deepEqual(statuses, [200, 404, 409, 409])
+})
+
+test('deleting a quiz never takes with it an attempt that is just being handed in', async t => {
+  const { teacher, pupil, write } = await schoolClassFor(t)
+  for (let round = 0; round < 10; round++) {
+    const { body: quiz } = await write()
+    const answers = await Promise.all([takeQuiz(pupil, { quizId: quiz.id, quiz }), setTimeout(round).then(() => teacher.delete(`/quizzes/${quiz.id}`))])
+    assert.equal(answers.filter(({ status }) => status === 200).length, 1)
+  }
 })
 
 test('an import reads pasted text and files, and names what it cannot take in the user’s language', async t => {
