@@ -1,14 +1,14 @@
 import { z } from 'zod'
 import { listOf, pageOf, PageQuery, StoredTime } from '../../infrastructure/http/schemas.js'
 import { isOwnerOf } from '../orgs/permissions.js'
-import { markingOrg } from '../recordings/hearing.js'
+import { awaitsMark } from '../recordings/hearing.js'
 import { IdParams } from './schemas.js'
 
 function unmarkedIn (db, schoolId) {
   const orgIds = db.selectFrom('orgs').select('id').where('archivedAt', 'is', null).where(eb => eb.or({ id: schoolId, parentId: schoolId }))
   const waiting = db.selectFrom('recordings').select(({ fn }) => ['assignmentId', fn.countAll().as('count'), fn.min('receivedAt').as('oldestAt')])
     .where('assignmentId', 'in', db.selectFrom('assignments').select('id').where('orgId', 'in', orgIds))
-    .where('markedAt', 'is', null).where('replacedAt', 'is', null).where(eb => eb.exists(markingOrg(eb))).groupBy('assignmentId')
+    .where(awaitsMark).groupBy('assignmentId')
   return db.selectFrom(waiting.as('waiting')).innerJoin('assignments', 'assignments.id', 'assignmentId')
     .innerJoin('orgs', 'orgs.id', 'assignments.orgId').leftJoin('users', 'users.id', 'assignments.authorId')
     .selectAll('waiting').select(['assignments.title', 'orgs.name as className', 'users.displayName as teacherName']).orderBy('oldestAt').orderBy('assignmentId')
