@@ -4,6 +4,8 @@ import { noteServerTime } from './clock'
 
 const TIMEOUT_MS = 15_000
 const UPLOAD_TIMEOUT_MS = 300_000
+// What a Wi-Fi login page, a school's filter or a proxy with no server behind it answers, besides 200.
+const GATEKEEPERS_STATUSES = [401, 403, 404, 407]
 
 /** A failed call. `message` is in the user's language, and `status` is 0 when no answer came. */
 export class ApiError extends Error {
@@ -60,8 +62,8 @@ export async function request (method, path, { body, token, headers, timeoutMs }
   }
   const serverTime = response.headers.get('x-server-time')
   if (serverTime) noteServerTime(serverTime, askedAt)
-  // Without our header, a 200 is a Wi-Fi login page and not an answer.
-  else if (response.ok) throw new ApiError(0)
+  // Without our header these are no answer, and must not end a session, drop a copy or refuse a write.
+  else if (response.ok || GATEKEEPERS_STATUSES.includes(response.status)) throw new ApiError(0)
   if (!response.ok) throw new ApiError(response.status, answer === response ? undefined : answer)
   return answer
 }
