@@ -53,13 +53,19 @@ export function useWordBooks () {
   return { ...source, data }
 }
 
-// A delivered change joins the saved copy as it leaves the queue, so it does not vanish until the next read.
 let waiting = []
+
+function keepDelivered (write) {
+  const list = queryClient.setQueryData(['server', write.userId, PATH], saved => saved && { ...saved, items: applyWordWrite(saved.items, write) })
+  if (list) keepJson(write.userId, PATH, list)
+  // No screen holds the list, as after a restart, so the copy is renewed once the last change is through.
+  else if (!waiting.some(other => other.userId === write.userId)) fetchAndKeep(write.userId, PATH).catch(() => {})
+}
+
+// A delivered change joins the saved copy as it leaves the queue, so it does not vanish until the next read.
 writeQueue.writes.subscribe(() => {
   const writes = writeQueue.writes.get()
-  for (const write of waiting.filter(({ id }) => !writes.some(other => other.id === id))) {
-    const list = queryClient.setQueryData(['server', write.userId, PATH], saved => saved && { ...saved, items: applyWordWrite(saved.items, write) })
-    if (list) keepJson(write.userId, PATH, list)
-  }
+  const delivered = waiting.filter(({ id }) => !writes.some(other => other.id === id))
   waiting = writes.filter(isWaitingWordWrite)
+  delivered.forEach(keepDelivered)
 })
