@@ -1,4 +1,4 @@
-const ESM_PACKAGES = ['.*react-native.*', 'expo.*', '@expo.*', '@react-navigation', '@rneui', 'gifted-charts-core', 'standard-navigation']
+const ESM_PACKAGES = ['.*react-native.*', 'expo.*', '@expo.*', '@react-navigation', '@rneui', 'gifted-charts-core', 'standard-navigation', 'uuid']
 
 const project = platform => ({
   displayName: platform,

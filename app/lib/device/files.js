@@ -1,11 +1,17 @@
 // Each user's files on the phone. A file is named by its owner and a key, such as an API path.
 import { Directory, File, Paths } from 'expo-file-system'
+import { v5 as hashOf } from 'uuid'
+
+const LONGEST_NAME = 255
 
 const folderOf = (...names) => new Directory(Paths.document, 'users', ...names)
 
 // One flat name, of characters that both systems accept in a file's address.
-const nameOf = key => encodeURIComponent(key).replaceAll('~', '%7E').replaceAll('%', '~')
+const flatten = key => encodeURIComponent(key).replaceAll('~', '%7E').replaceAll('%', '~')
 const keyOf = name => decodeURIComponent(name.replaceAll('~', '%'))
+
+// A search in Chinese takes 15 characters for each of its own, so a query that does not fit gives way to its hash.
+const nameOf = key => flatten(flatten(key).length > LONGEST_NAME ? key.replace(/\?.*/, query => `?${hashOf(query, hashOf.URL)}`) : key)
 
 function fileOf (userId, key) {
   const folder = folderOf(userId)
