@@ -10,6 +10,9 @@ import { Tabs } from './Tabs'
 
 const Stack = createNativeStackNavigator()
 
+// Since iOS 26 a swipe anywhere would go back, and take a drag away from a sound's handle.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false }
+
 const theme = {
   ...DefaultTheme,
   dark: isDark,
@@ -24,7 +27,7 @@ export function Navigation () {
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
       {/* With 'lastUnhandled', a link opened while signed out is followed after signing in. */}
-      <Stack.Navigator UNSTABLE_routeNamesChangeBehavior='lastUnhandled' screenOptions={{ headerShown: false }} screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}>
+      <Stack.Navigator UNSTABLE_routeNamesChangeBehavior='lastUnhandled' screenOptions={SCREEN_OPTIONS} screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}>
         <Stack.Group navigationKey={user?.id ?? 'nobody'}>
           {user?.onboarded && <Stack.Screen name='Tabs' component={Tabs} />}
           {screensFor(user).filter(screen => !screen.tab).map(({ name, component, options }) => <Stack.Screen key={name} name={name} component={component} options={options} />)}
