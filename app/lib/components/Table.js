@@ -13,7 +13,8 @@ const DEFAULT_WIDTH = 96
 const cellStyle = ({ width = DEFAULT_WIDTH }) => [styles.cell, { flexBasis: width, minWidth: width, flexGrow: width }]
 
 function sorted (rows, { column, isDescending }) {
-  const compare = (a, b) => typeof a === 'string' ? a.localeCompare(b, 'zh-Hans', { numeric: true }) : a - b
+  const collator = new Intl.Collator('zh-Hans', { numeric: true })
+  const compare = (a, b) => typeof a === 'string' ? collator.compare(a, b) : a - b
   // Rows without a value come last either way.
   return [...rows].sort((rowA, rowB) => {
     const [a, b] = [column.sortBy(rowA), column.sortBy(rowB)]
@@ -52,7 +53,7 @@ export function Table ({ label, columns, rows, keyOf = row => row.id, pageSize =
   const width = columns.reduce((sum, column) => sum + (column.width ?? DEFAULT_WIDTH), 0)
   return (
     <Card style={styles.card}>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.scroller, { width }]}>
+      <ScrollView horizontal keyboardShouldPersistTaps='handled' tabIndex={0} contentContainerStyle={[styles.scroller, { width }]}>
         <View role='table' aria-label={label} style={styles.table}>
           <View role='row' style={styles.row}>{columns.map(column => <HeadCell key={column.key} column={column} order={order} onSort={setOrder} />)}</View>
           {(sortColumn ? sorted(rows, { ...order, column: sortColumn }) : rows).slice(0, shownCount).map(row => (

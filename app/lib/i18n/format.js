@@ -3,10 +3,19 @@ import { deployment } from '../data/deployment'
 
 export const DASH = '—'
 
-// Times are shown in the school's time zone, whatever the device's.
-const formatMoment = options => moment => moment
-  ? new Intl.DateTimeFormat(i18next.language === 'en' ? 'en-GB' : 'zh-CN', { timeZone: deployment.get().timeZone, ...options }).format(new Date(moment))
-  : DASH
+// Times are shown in the school's time zone, whatever the device's. Formats are kept, since a phone is slow to make one.
+function formatMoment (options) {
+  const formats = {}
+  return moment => {
+    if (!moment) return DASH
+    const locale = i18next.language === 'en' ? 'en-GB' : 'zh-CN'
+    const { timeZone } = deployment.get()
+    formats[locale + timeZone] ??= new Intl.DateTimeFormat(locale, { timeZone, ...options })
+    return formats[locale + timeZone].format(new Date(moment))
+  }
+}
+
+const COUNTS = new Intl.NumberFormat('en-US')
 
 export const formatDay = formatMoment({ month: 'short', day: 'numeric' })
 export const formatDate = formatMoment({ year: 'numeric', month: 'short', day: 'numeric' })
@@ -15,7 +24,7 @@ export const formatWeekdayAndTime = formatMoment({ weekday: 'short', month: 'sho
 
 export { formatAbility } from '@reading/rules/ability'
 export const formatLevel = level => level.toFixed(1)
-export const formatCount = count => count.toLocaleString('en-US')
+export const formatCount = count => COUNTS.format(count)
 export const formatPercent = percent => percent === null ? DASH : `${Math.round(percent)}%`
 export const formatGrade = grade => i18next.t(grade === null ? 'common.adult' : `common.grades.${grade}`)
 
