@@ -9,7 +9,7 @@ import { ErrorNotice, Notice } from './Notice'
 
 export function Spinner () {
   const { t } = useTranslation()
-  return <ActivityIndicator testID='spinner' aria-label={t('common.loading')} size='large' color={colors.accent} style={styles.spinner} />
+  return <ActivityIndicator testID='spinner' accessibilityLabel={t('common.loading')} size='large' color={colors.accent} style={styles.spinner} />
 }
 
 /** Member-only content, as a non-member sees it. */

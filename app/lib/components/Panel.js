@@ -1,23 +1,19 @@
+import { useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radius, space, useIsWide } from '../theme'
 import { IconButton } from './Button'
 import { Column, Row } from './layout'
 import { Text } from './Text'
 
-/** A window over the whole app. */
-export const Layer = ({ label, onClose, children }) => (
-  <Modal transparent statusBarTranslucent animationType='none' aria-label={label} onRequestClose={onClose} supportedOrientations={['portrait', 'landscape']}>
-    {children}
-  </Modal>
-)
-
 /** What a Sheet looks like: a veil, and a card with a title. */
 export function Panel ({ title, onClose, footer, scroll = true, children }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const isWide = useIsWide()
+  // KeyboardAvoidingView does not notice a keyboard that is already up, which would then cover the panel.
+  useLayoutEffect(() => { if (Platform.OS !== 'web') Keyboard.dismiss() }, [])
   return (
     <KeyboardAvoidingView behavior='padding' style={[styles.veil, isWide && styles.centred]}>
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />

@@ -10,7 +10,7 @@ export function PositionBar ({ seconds, durationSec, onSeek }) {
   return (
     <Slider
       accessibilityLabel={t('listen.position')}
-      aria-valuetext={formatDuration(seconds)}
+      accessibilityValue={{ text: formatDuration(seconds) }}
       tapToSeek
       value={seconds}
       maximumValue={durationSec}

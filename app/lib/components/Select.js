@@ -10,7 +10,7 @@ import { controlStyle, Labelled } from './Field'
 export const Select = ({ options, value, onChange, ...labelled }) => (
   <Labelled {...labelled}>
     <Picker
-      aria-label={labelled.label}
+      accessibilityLabel={labelled.label}
       selectedValue={String(options.findIndex(option => option.value === value))}
       onValueChange={index => onChange(options[index].value)}
       style={Platform.OS === 'web' ? controlStyle : styles.picker}

@@ -24,7 +24,8 @@ const styles = StyleSheet.create({
   body: { fontSize: 16, lineHeight: 24 },
   strong: { fontSize: 16, lineHeight: 24, fontWeight: '700' },
   small: { fontSize: 14, lineHeight: 20, color: colors.softInk },
-  reading: { fontSize: 20, lineHeight: 30, fontFamily: fonts.reading },
+  // Inside a heading it would inherit bold, which the font lacks, and Android would use the system's font.
+  reading: { fontSize: 20, lineHeight: 30, fontFamily: fonts.reading, fontWeight: '400' },
   figure: { fontSize: 28, lineHeight: 34, fontWeight: '800', fontVariant: ['tabular-nums'] },
   center: { textAlign: 'center' }
 })

@@ -1,16 +1,15 @@
 import { useEffect, useId, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { createStore, useStore } from '../data/store'
 import { colors, radius, shadow, space } from '../theme'
 import { Button } from './Button'
+import { Layer, SHOWS_ONE_LAYER } from './Layer'
 import { Row } from './layout'
-import { Layer, Panel } from './Panel'
+import { Panel } from './Panel'
 import { Text } from './Text'
 
 const TOAST_MS = 3000
-// iOS refuses to present a second Modal beside an open one, and shows nothing.
-const ASKS_INSIDE_SHEETS = Platform.OS === 'ios'
 
 const openQuestion = createStore(null)
 const openToast = createStore(null)
@@ -32,7 +31,11 @@ export const ask = question => new Promise(resolve => {
 })
 
 /** Confirms in passing that something worked. */
-export const toast = text => openToast.set({ text })
+export function toast (text) {
+  openToast.set({ text })
+  // A phone's screen reader does not read a status out by itself.
+  AccessibilityInfo.announceForAccessibility(text)
+}
 
 function Question ({ title, text, action, danger }) {
   const { t } = useTranslation()
@@ -59,7 +62,7 @@ export function DialogHost () {
   }, [message])
   return (
     <>
-      {question && !(isCovered && ASKS_INSIDE_SHEETS) && <Layer label={question.title} onClose={() => answer(false)}><Question {...question} /></Layer>}
+      {question && !(isCovered && SHOWS_ONE_LAYER) && <Layer label={question.title} onClose={() => answer(false)}><Question {...question} /></Layer>}
       {message && !isCovered && <Toast {...message} />}
     </>
   )
@@ -78,7 +81,7 @@ export function SheetDialogs () {
   if (!isTopmost) return null
   return (
     <>
-      {question && ASKS_INSIDE_SHEETS && <View aria-modal style={StyleSheet.absoluteFill}><Question {...question} /></View>}
+      {question && SHOWS_ONE_LAYER && <View accessibilityViewIsModal style={StyleSheet.absoluteFill}><Question {...question} /></View>}
       {message && <Toast {...message} />}
     </>
   )

@@ -36,7 +36,7 @@ export function BookSearch ({ onPick, initialFilters = {} }) {
     <>
       <Field hideLabel label={t('library.keyword')} placeholder={t('library.keyword')} value={keyword} onChangeText={setKeyword} maxLength={LIMITS.searchLength} inputMode='search' autoCorrect={false} beside={filterButton} />
       {showsFilters && <BookFilters filters={filters} onChange={change} />}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.chips}>
+      <ScrollView horizontal keyboardShouldPersistTaps='handled' showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.chips}>
         {['hasQuiz', 'hasAudio'].map(name => (
           <Chip key={name} icon={name === 'hasQuiz' ? 'star' : 'headphones'} label={t(`book.${name}`)} isOn={Boolean(filters[name])} onPress={() => change({ [name]: filters[name] ? undefined : true })} />
         ))}
