@@ -1,3 +1,6 @@
+import { groupBy } from '@reading/rules/lists'
+import { MAX_QUESTIONS } from '@reading/rules/quizWriting'
+
 const KEY_HEADING = /^[【[]?(?:(?:参考|正确|标准)?答案(?:[与及和]解析)?|answer ?keys?|answers?|keys?)[】\]]?\s*[:：]?\s*/i
 const SECTION_PREFIX = /^(?:[一二三四五六七八九十]+|[IVX]+)[、.．]\s*(?:\p{sc=Han}+[:：]?\s*)?/u
 const MARK = '[A-HT√×✓✗对错]'
@@ -24,7 +27,8 @@ export function keyEntries (line, isInKey) {
   const entries = matches.flatMap(([, from, to, run, number, answer]) => {
     if (number) return [{ number: Number(number), answer }]
     const letters = lettersOf(run)
-    const length = Math.max(1, to - from + 1)
+    // A mistyped range may run to 999.
+    const length = Math.min(Math.max(1, to - from + 1), letters.length + MAX_QUESTIONS)
     return Array.from({ length }, (_, index) => ({ number: Number(from) + index, answer: letters.length === length ? letters[index] : null }))
   })
   const isSure = isInKey || entries.length > 1 || (isHeaded && /^\d+\s*[.．、]/.test(body))
@@ -37,10 +41,11 @@ export function applyKey (drafts, entries) {
   const questions = drafts.filter(draft => isNumbered ? draft.number !== undefined : draft.options.length > 0)
   const numberOf = isNumbered ? draft => draft.number : draft => questions.indexOf(draft) + 1
   const strays = []
-  for (const number of new Set(entries.map(entry => entry.number))) {
-    const given = entries.filter(entry => entry.number === number)
+  for (const [number, given] of groupBy(entries, entry => entry.number)) {
     const asked = questions.filter(draft => numberOf(draft) === number)
-    if (asked.length === 0) strays.push({ line: given[0].line, text: `${number}. ${given[0].answer ?? ''}`, fault: 'keyWithoutQuestion' })
+    const [{ line, answer }] = given
+    const isRestOfRange = !answer && strays.at(-1)?.line === line
+    if (asked.length === 0 && !isRestOfRange) strays.push({ line, text: `${number}. ${answer ?? ''}`, fault: 'keyWithoutQuestion' })
     asked.forEach((draft, turn) => {
       if (given.length === asked.length && given[turn].answer) draft.answers.push(given[turn].answer)
       else draft.fault ??= 'keyMismatch'

@@ -94,6 +94,30 @@ test('an answer that could be read two ways is never guessed', () => {
   assert.throws(() => readQuiz({ bytes: Buffer.from('Who ran?,Ben,Mia'), name: 'quiz.csv' }), { code: 'noQuizHeader' })
 })
 
+test('a question whose options are words such as "key" and "question" is no header', () => {
+  const expected = ['Who? | *x | y', 'Which word? | question | *key', 'When? | *now | then']
+  for (const [header, answer] of [['题目\tA\tB\t答案\n', 'B'], ['题目\tA\tB\t答案\n', 'key'], ['', 'B']]) {
+    assert.deepEqual(summary(`${header}Who?\tx\ty\tA\nWhich word?\tquestion\tkey\t${answer}\nWhen?\tnow\tthen\tA`), expected)
+  }
+  assert.deepEqual(summary('题目,A,B,答案\nWho?,x,y,A\n答案,题目,A,B\nB,When?,now,then\n解析,题目,答案,No.\n略,Ben ran.,T,3'), ['Who? | *x | y', 'When? | now | *then', 'Ben ran. | *True | False'])
+})
+
+test('an answer in a sheet means the option of that letter, wherever it stands', () => {
+  assert.deepEqual(summary('题目,A,B,D,答案\nQ?,x,y,z,C\nR?,x,y,,B'), ['R? | x | *y', '2 optionLetters'])
+  assert.deepEqual(summary('题目,选项,答案\nQ?,"A. w\tC. y\nB. x\tD. z",C\nR?,A. w B. x C. y E. z,D\nS?,A. x B. y√,A'), ['Q? | w | x | *y | z', '3 optionLetters', '4 severalAnswers'])
+})
+
+test('a mistyped range in a key is reported once', () => {
+  assert.deepEqual(summary(paper('1. Q?', '2. R?', '1-22 BA')), ['1 keyMismatch', '3 keyMismatch', '5 keyWithoutQuestion'])
+  assert.deepEqual(new Set(readQuiz({ text: '1-999 A\n'.repeat(4000) }).skipped.map(({ code }) => code)), new Set(['keyWithoutQuestion']))
+})
+
+test('a blank as long as the limit allows is named', () => {
+  for (const [opening, filler] of [['_', '_'], ['(', ' ']]) {
+    assert.deepEqual(summary(`Q?\nA. x\nB. y\nANSWER: A\n${opening.padEnd(MAX_QUIZ_LENGTH - 50, filler)}x`), ['Q? | *x | y', '5 tooLong'])
+  }
+})
+
 test('a text past the limit is refused', () => {
   assert.throws(() => readQuiz({ text: 'a'.repeat(MAX_QUIZ_LENGTH + 1) }), { code: 'quizTooLong' })
 })

@@ -1,7 +1,7 @@
-import { columnsHeaded, headingKeys, tidy } from '../tables/cellText.js'
+import { columnsHeaded, headingKeys, plainLetters, tidy } from '../tables/cellText.js'
 import { quizFailure } from './messages.js'
-import { letterIndex, truthOf } from './question.js'
-import { optionsIn } from './typedLine.js'
+import { letterIndex, settleQuestion, truthOf } from './question.js'
+import { inLetterOrder, optionsIn } from './typedLine.js'
 
 const QUESTION_HEADING = /^(?:(?:题目|题干|问题|试题|題目|問題)(?:内容|描述)?|questions?(?:text|stem)?|stem|text|prompt)$/
 const ANSWER_HEADING = /^(?:(?:正确|参考|标准|正確)?答案|正确选项|(?:correct|right)?answers?(?:key)?|correct(?:option|choice|letter)?|key)$/
@@ -9,13 +9,17 @@ const OPTION_HEADING = /^(?:(?:选项|選項|答案|option|choice|answer)([a-h1-
 const ALL_OPTIONS_HEADING = /^(?:选项|選項|options|choices)$/
 const TOTAL = /^(?:合计|总计|总分|total)[:：]?$/i
 
-/** Whether a row names both a question column and an answer column. */
-export const isQuizHeader = ({ cells }) => [QUESTION_HEADING, ANSWER_HEADING].every(heading => columnsHeaded(cells, heading).length > 0)
+const endsInLetter = ({ cells }) => /^[a-e]$/i.test(tidy(cells.at(-1)))
+const namesOptions = ({ cells }) => columnsHeaded(cells, OPTION_HEADING).length > 1
+
+/** Whether a row names both a question column and an answer column, and is no question with options such as "text" and "key". */
+export const isQuizHeader = row => [QUESTION_HEADING, ANSWER_HEADING].every(heading => columnsHeaded(row.cells, heading).length > 0) &&
+  (namesOptions(row) || !endsInLetter(row))
 
 /** Whether rows are a quiz sheet: with a header, or mostly rows that run question, options, answer. */
 export const isQuizSheet = rows => rows.some(isQuizHeader) || rows.filter(isBareQuestion).length > rows.length / 2
 
-const isBareQuestion = ({ cells }) => cells.length >= 2 && (/^[a-e]$/i.test(tidy(cells.at(-1))) || truthOf(tidy(cells.at(-1))) !== null)
+const isBareQuestion = ({ cells }) => cells.length >= 2 && (endsInLetter({ cells }) || truthOf(tidy(cells.at(-1))) !== null)
 
 /** Reads a quiz sheet, one question a row, into drafts for settleQuestion. */
 export function sheetDrafts (rows) {
@@ -28,30 +32,36 @@ function headedDrafts (rows) {
   const drafts = []
   let layout = null
   for (const row of rows) {
-    if (isQuizHeader(row)) layout = layoutOf(row.cells)
-    else if (layout && !TOTAL.test(row.cells.find(Boolean))) drafts.push(draftAt(row, layout))
+    const draft = layout && draftAt(row, layout)
+    if (isQuizHeader(row) && (!draft || namesOptions(row) || settleQuestion(draft).fault)) layout = layoutOf(row.cells)
+    else if (draft && !TOTAL.test(row.cells.find(Boolean))) drafts.push(draft)
   }
   return drafts.filter(({ text, options, answers }) => text || options.length > 0 || answers.some(Boolean))
 }
 
 function layoutOf (cells) {
-  const place = column => {
+  const indexAt = column => {
     const [, named, bare] = headingKeys(cells[column]).map(key => OPTION_HEADING.exec(key)).find(Boolean)
-    return Number(named) - 1 >= 0 ? Number(named) - 1 : letterIndex(named ?? bare)
+    return Number(named) ? named - 1 : letterIndex(named ?? bare)
   }
+  const options = columnsHeaded(cells, OPTION_HEADING).map(column => ({ column, index: indexAt(column) })).sort((a, b) => a.index - b.index)
   return {
     text: columnsHeaded(cells, QUESTION_HEADING)[0],
     answers: columnsHeaded(cells, ANSWER_HEADING),
-    options: columnsHeaded(cells, OPTION_HEADING).sort((a, b) => place(a) - place(b)),
-    allOptions: columnsHeaded(cells, ALL_OPTIONS_HEADING)
+    options: options.length > 0 ? options : columnsHeaded(cells, ALL_OPTIONS_HEADING).map((column, index) => ({ column, index }))
   }
 }
 
 function draftAt ({ line, cells, hidden }, layout) {
-  const at = column => tidy(cells[column] ?? '')
-  const columns = layout.options.length > 0 ? layout.options : layout.allOptions
-  const options = columns.length === 1 ? optionsIn(at(columns[0])).map(option => option.text) : optionCells(columns.map(at))
-  return { line, text: at(layout.text), options, answers: layout.answers.map(at), fault: hidden ? 'hiddenRow' : undefined }
+  const at = column => cells[column] ?? ''
+  const written = layout.options.map(({ column }) => at(column))
+  // In one cell, a line break parts two options as a tab does.
+  const lettered = written.length === 1
+    ? optionsIn(plainLetters(written[0]).replaceAll('\n', '\t'))
+    : optionCells(written.map(tidy)).map((text, place) => ({ text, index: layout.options[place].index }))
+  const { options, ticked, isMislettered } = inLetterOrder(lettered)
+  const fault = hidden ? 'hiddenRow' : isMislettered ? 'optionLetters' : undefined
+  return { line, text: tidy(at(layout.text)), options, answers: [...layout.answers.map(at).map(tidy), ...ticked], fault }
 }
 
 function bareDrafts (rows) {

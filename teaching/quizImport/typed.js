@@ -1,6 +1,7 @@
+import { leastBy } from '@reading/rules/lists'
 import { plainLetters } from '../tables/cellText.js'
 import { applyKey, isKeyHeading, keyEntries, spreadLetterRun } from './answerKey.js'
-import { bracketedAnswers, labelledAnswer, leadingMark, numberedQuestion, optionsIn, optionsStart } from './typedLine.js'
+import { bracketedAnswers, inLetterOrder, labelledAnswer, leadingMark, numberedQuestion, optionsIn, optionsStart } from './typedLine.js'
 
 const MAX_LINE_LENGTH = 2000
 const SECTION_HEADING = /^(?:[一二三四五六七八九十]+[、.．]|第[一二三四五六七八九十]+部分|(?:II+|I?V|VI+|[Ⅰ-Ⅹ])[、.．]|(?:part|section) (?:\d+|[A-E]|[IVX]+)\b(?:[.:：]|$))/i
@@ -119,7 +120,7 @@ function openDraft (paper, { line }) {
 function closeKey (paper) {
   paper.isInKey = false
   if (paper.key.length === 0) return
-  const highest = Math.max(...paper.key.map(entry => entry.number))
+  const highest = leastBy(paper.key, entry => -entry.number).number
   const fresh = paper.drafts.slice(paper.keyedUpTo)
   const isOwnKey = fresh.some(draft => draft.number === highest || draft.options.length > 0)
   const strays = applyKey(isOwnKey ? fresh : paper.drafts, paper.key.splice(0))
@@ -144,17 +145,15 @@ function addOptions (draft, text, next) {
   draft.options.push(...options)
 }
 
-function finish ({ line, number, stem, options, answers, fault }) {
+function finish ({ line, number, stem, options: lettered, answers, fault }) {
   const bracketed = bracketedAnswers(stem.join(' ').replace(QUESTION_TYPE, '').trim())
-  const ordered = [...options].sort((a, b) => a.index - b.index)
-  const ticked = ordered.flatMap((option, index) => option.isTicked ? [index] : [])
-  const isMislettered = ordered.some((option, index) => option.index !== index) || OPTIONS_LEFT_IN_STEM.test(bracketed.text)
+  const { options, ticked, isMislettered } = inLetterOrder(lettered)
   return {
     line,
     number,
     text: bracketed.text,
-    options: ordered.map(option => option.text),
+    options,
     answers: [...answers, ...bracketed.answers, ...ticked],
-    fault: fault ?? (isMislettered ? 'optionLetters' : undefined)
+    fault: fault ?? (isMislettered || OPTIONS_LEFT_IN_STEM.test(bracketed.text) ? 'optionLetters' : undefined)
   }
 }

@@ -3,7 +3,7 @@ import { letterIndex } from './question.js'
 const MAX_STARTS_TRIED = 5
 const OPTION_MARK = /[(（[]([a-h])[)）\]]|([a-h]) ?([.．、)）:：])/gi
 const QUESTION_NUMBER = /^(?:(?:q|question) ?(\d{1,3})\b ?[.．、:：)）]?|第 ?(\d{1,3}) ?题[.．、:：]?|[(（](\d{1,3})[)）]|(\d{1,3}) ?(?:[．、)）]|[.:：](?!\d)|\t))/i
-const ANSWER_SLOT = /^(?:[(（[【]\s*([a-h]{1,5}|[TF√×✓✗对错])?\s*[)）\]】]|_+([a-hTF])?_+|([A-ETF√×])\s)\s*(?=\d{1,3} ?(?:[．、]|\.(?!\d)))/i
+const ANSWER_SLOT = /^(?:[(（[【]\s*(?:([a-h]{1,5}|[TF√×✓✗对错])\s*)?[)）\]】]|_+(?:([a-hTF])_+|_)|([A-ETF√×])\s)\s*(?=\d{1,3} ?(?:[．、]|\.(?!\d)))/i
 const ANSWER_LABEL = /[【[(（]?(?:(?:正确|参考|标准)?答案|(?<![a-z])(?:(?:correct|right) )?(?:answer|ans|key))\s*(?:[】\]]\s*[:：]?|[:：]|(?=[a-h]$)(?<=答案\s?))\s*/gi
 const BRACKETED_ANSWER = /[(（[【]\s*([A-H]{1,5}|[a-eT√×✓✗对错]|[Tt]rue|[Ff]alse|TRUE|FALSE)\s*[)）\]】]|(?<!_)_+([A-H])_+|(?<=[.?!。]\s{1,9})([TF√×])$/g
 const BLANK_AT_END = /[(（]\s*[)）]\s*$/
@@ -81,6 +81,20 @@ export function optionsIn (line, nextLineIndex) {
     const unticked = text.replace(TICK, '').trim() || text
     return { index: mark.index, text: unticked, isTicked: mark.isStarred || unticked !== text }
   })
+}
+
+/**
+ * Options in the order of their letters, with the places of the ticked ones. With a letter missing or repeated,
+ * an answer's letter would point at the wrong option.
+ * @param {{ index: number, text: string, isTicked?: boolean }[]} lettered
+ */
+export function inLetterOrder (lettered) {
+  const ordered = lettered.toSorted((a, b) => a.index - b.index)
+  return {
+    options: ordered.map(option => option.text),
+    ticked: ordered.flatMap((option, index) => option.isTicked ? [index] : []),
+    isMislettered: ordered.some((option, index) => option.index !== index)
+  }
 }
 
 /** Where options begin on a question's own line, or -1. */
