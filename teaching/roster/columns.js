@@ -15,35 +15,33 @@ const NAME_HEADINGS = [
   /^(?:英文名|英文姓名|englishname)$/
 ]
 const FAMILY_NAME_HEADING = /^(?:姓|(?:last|family)name|surname)$/
-const GIVEN_NAME_RANK = 2
+// Beside a family name, a plain "Name" holds the given name.
+const GIVEN_NAME_HEADING = /^(?:名字?|(?:first|given)?name|forename)$/
 
 const NUMBER_LIKE = /^[='"]*[a-z]{0,4}\d[\da-z.,+"-]*$/i
 const NAME_LIKE = /^\p{L}[\p{L}\p{M} .,·•'’-]*$/u
 const PHONE_OR_ID_CARD = /^(?:1[3-9]\d{9}|\d{6}(?:19|20)\d{9}[\dx])$/i
 const GENDER = /^(?:[男女]生?|[mf]|male|female|boy|girl)$/i
 
-function bestColumns (cells, headings) {
-  const ranked = headings.map(heading => columnsHeaded(cells, heading))
-  const rank = ranked.findIndex(columns => columns.length > 0)
-  return { rank, columns: ranked[rank] ?? [] }
-}
+const bestColumns = (cells, headings) => headings.map(heading => columnsHeaded(cells, heading)).find(columns => columns.length > 0) ?? []
 
 export const looksLikeNumber = cell => NUMBER_LIKE.test(tidy(cell))
+export const looksLikeGender = cell => GENDER.test(tidy(cell))
 export const looksLikeName = cell => NAME_LIKE.test(tidy(cell))
 
 /** Whether a row names both a number column and a name column. */
-export const isHeader = ({ cells }) => [NUMBER_HEADINGS, NAME_HEADINGS].every(headings => bestColumns(cells, headings).rank >= 0)
+export const isHeader = ({ cells }) => [NUMBER_HEADINGS, NAME_HEADINGS].every(headings => bestColumns(cells, headings).length > 0)
 
 /**
  * Where a header row puts its pupils: one block of columns, or several side by side.
  * @returns {{ number: number, name: number, familyName?: number }[]}
  */
 export function blocksFromHeader ({ line, cells }) {
-  const numbers = bestColumns(cells, NUMBER_HEADINGS).columns
+  const numbers = bestColumns(cells, NUMBER_HEADINGS)
   const names = bestColumns(cells, NAME_HEADINGS)
-  if (numbers.length !== names.columns.length) throw rosterFailure('repeatedHeading', { line, cells })
-  const familyNames = names.rank === GIVEN_NAME_RANK ? columnsHeaded(cells, FAMILY_NAME_HEADING) : []
-  return numbers.map((number, block) => ({ number, name: names.columns[block], familyName: familyNames[block] }))
+  if (numbers.length !== names.length) throw rosterFailure('repeatedHeading', { line, cells })
+  const familyNames = columnsHeaded(cells, GIVEN_NAME_HEADING).includes(names[0]) ? columnsHeaded(cells, FAMILY_NAME_HEADING) : []
+  return numbers.map((number, block) => ({ number, name: names[block], familyName: familyNames[block] }))
 }
 
 /** The blocks of a list that has no header, told from what its columns hold. Throws unless there is one reading only. */
@@ -67,8 +65,8 @@ export function blocksFromContent (rows) {
 function refuseHalfHeader (rows) {
   for (const { line, cells } of rows) {
     if (cells.some(looksLikeNumber)) return
-    if (bestColumns(cells, NAME_HEADINGS).rank >= 0) throw rosterFailure('noNumberColumn', { line, cells })
-    if (bestColumns(cells, NUMBER_HEADINGS).rank >= 0) throw rosterFailure('noNameColumn', { line, cells })
+    if (bestColumns(cells, NAME_HEADINGS).length > 0) throw rosterFailure('noNumberColumn', { line, cells })
+    if (bestColumns(cells, NUMBER_HEADINGS).length > 0) throw rosterFailure('noNameColumn', { line, cells })
   }
 }
 
@@ -76,7 +74,7 @@ function refuseHalfHeader (rows) {
 function kindOf (values) {
   const mostly = test => values.filter(test).length > values.length / 2
   const neverChanges = values.length > 2 && new Set(values).size === 1
-  if (neverChanges || mostly(value => GENDER.test(value) || PHONE_OR_ID_CARD.test(value))) return ''
+  if (neverChanges || mostly(value => looksLikeGender(value) || PHONE_OR_ID_CARD.test(value))) return ''
   if (mostly(looksLikeName)) return 'P'
   if (!mostly(looksLikeNumber)) return ''
   const counts = values.every((value, index) => /^[1-9]\d{0,2}$/.test(value) && Number(value) === Number(values[0]) + index)

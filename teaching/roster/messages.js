@@ -1,7 +1,8 @@
 import { FileError } from '@reading/library/FileError'
+import { LIMITS } from '@reading/rules/limits'
 import { excerpt } from '../tables/cellText.js'
 import { onLine } from '../tables/failures.js'
-import { MAX_NAME_LENGTH, MAX_NUMBER_LENGTH } from './pupil.js'
+import { MAX_NUMBER_LENGTH } from './pupil.js'
 
 const FAILURES = {
   noPupils: () => ({
@@ -48,8 +49,8 @@ const PROBLEMS = {
     en: `“${number}” is not a pupil number. Use digits, with letters or hyphens if needed, ${MAX_NUMBER_LENGTH} at most, or delete the line.`
   }),
   badName: ({ name }) => ({
-    'zh-Hans': `“${name}”不像姓名。请只填写一名学生的姓名，不要换行，最多 ${MAX_NAME_LENGTH} 个字符。`,
-    en: `“${name}” does not look like a name. Give one pupil’s name on one line, in ${MAX_NAME_LENGTH} characters at most.`
+    'zh-Hans': `“${name}”不像姓名。请只填写一名学生的姓名，不要换行，最多 ${LIMITS.nameLength} 个字符。`,
+    en: `“${name}” does not look like a name. Give one pupil’s name on one line, in ${LIMITS.nameLength} characters at most.`
   }),
   damagedName: ({ name }) => ({
     'zh-Hans': `姓名“${name}”中有字在保存时丢失了。请重新输入，并另存为 .xlsx。`,

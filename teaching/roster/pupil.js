@@ -1,7 +1,8 @@
+import { LIMITS } from '@reading/rules/limits'
+import { isVisible, textLength } from '@reading/rules/text'
 import { isFormulaError, tidy } from '../tables/cellText.js'
 
 export const MAX_NUMBER_LENGTH = 32
-export const MAX_NAME_LENGTH = 40
 
 const NUMBER = /^(?=.*\d)[a-z\d]+(?:[-_][a-z\d]+)*$/i
 const SCIENTIFIC = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i
@@ -33,8 +34,8 @@ export function faultOf ({ number, displayName }) {
   if (SCIENTIFIC.test(number)) return 'roundedNumber'
   if (DATE.test(number)) return 'numberIsDate'
   if (number.length > MAX_NUMBER_LENGTH || !NUMBER.test(number)) return 'badNumber'
-  if (!displayName) return 'missingName'
+  if (!isVisible(displayName)) return 'missingName'
   if (/[?\ufffd]/.test(displayName) && !isFormulaError(displayName)) return 'damagedName'
-  if (displayName.length > MAX_NAME_LENGTH || /^[\d\p{P}\s]+$/u.test(displayName) || isFormulaError(displayName)) return 'badName'
+  if (textLength(displayName) > LIMITS.nameLength || /^[\d\p{P}\s]+$/u.test(displayName) || isFormulaError(displayName)) return 'badName'
   return null
 }

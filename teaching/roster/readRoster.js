@@ -1,10 +1,10 @@
 import { tidy } from '../tables/cellText.js'
 import { onlySheet, readTable } from '../tables/readTable.js'
-import { blocksFromContent, blocksFromHeader, isHeader, looksLikeName, looksLikeNumber } from './columns.js'
+import { blocksFromContent, blocksFromHeader, isHeader, looksLikeGender, looksLikeName, looksLikeNumber } from './columns.js'
 import { rosterFailure, rosterProblem } from './messages.js'
 import { cleanName, cleanNumber, faultOf, pupilNumberKey } from './pupil.js'
 
-const NOTE = /^(?:#\s|合计|总计|小计|总人数|人数|共\d|[男女]生?:?\d|[男女]生$|平均|备注|注:|说明|班主任|任课|制表|填表|审核|日期|打印|导出|第\d+页|(?:total|count|notes?|teacher|page \d|printed|exported|generated|source)(?![a-z]))/i
+const NOTE = /^(?:#\s|合计|总计|小计|总人数|人数|共\d|[男女]生?:?\d|[男女]生$|[人名]$|平均|备注|注:|说明|班主任|任课|制表|填表|审核|日期|打印|导出|第\d+页|(?:total|count|notes?|teacher|page \d|printed|exported|generated|source)(?![a-z]))/i
 const TYPED_PUPIL = /^([a-z]{0,4}\d[\d-]*)(?:[.、．,，:：)）] ?| |(?=\p{sc=Han}{2,3}$))(\D+)$/iu
 
 /**
@@ -60,12 +60,11 @@ function entriesOf (rows) {
       continue
     }
     const found = blocks.map((block, order) => ({ ...entryAt(row, block, header), order })).filter(holdsSomething)
-    const clear = found.filter(entry => !faultOf(entry))
     if (row.line < start.line) {
       const isTitle = firstHeader || row.cells.length === 1 || isNote(row) || !looksLikeName(row.cells[blocks[0].name] ?? '')
-      entries.push(...(isTitle ? clear.map(entry => ({ ...entry, fault: 'aboveHeader' })) : found))
+      entries.push(...(isTitle ? found.filter(entry => !faultOf(entry)).map(entry => ({ ...entry, fault: 'aboveHeader' })) : found))
     } else if (isNote(row)) {
-      entries.push(...clear.filter(entry => looksLikeNumber(entry.number) && !isNote({ cells: [entry.displayName] })))
+      entries.push(...found.filter(entry => isPupilBesideNote(entry, row)))
     } else if (found.length === 0 && row.cells.some(looksLikeNumber) && row.cells.some(looksLikeName)) {
       entries.push({ number: '', displayName: row.cells.join(' '), line: row.line, order: 0, fault: 'shiftedRow' })
     } else {
@@ -79,6 +78,10 @@ function entriesOf (rows) {
 const holdsSomething = ({ number, displayName }) => !/^[-—_=:`]*(?:姓名)?$/.test(number + displayName)
 
 const isNote = ({ cells }) => NOTE.test(tidy(cells.find(Boolean).normalize('NFKC')).replace(/(?<=\p{sc=Han}) /gu, ''))
+
+/** A remark or a gender in the first column makes a pupil's row start as a footer does. */
+const isPupilBesideNote = ({ number, displayName }, { cells }) => /\p{L}/u.test(displayName) && !isNote({ cells: [displayName] }) &&
+  (looksLikeNumber(number) || looksLikeGender(cells[0]))
 
 function entryAt ({ line, cells, hidden }, block, header) {
   const entry = { line, number: cleanNumber(cells[block.number] ?? ''), displayName: cleanName(cells[block.name] ?? '', cells[block.familyName]) }

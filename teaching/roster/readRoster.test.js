@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { LIMITS } from '@reading/rules/limits'
 import fc from 'fast-check'
 import iconv from 'iconv-lite'
 import { assertExplained, delimitedOf, readOrRefuse, SEEDED, xlsxOf } from '../tables/testFiles.js'
@@ -27,6 +28,8 @@ const SAME_CLASS = {
   'English headings': 'No.;Student ID;Parent name;Full Name\n1;007;A;张伟\n2;008;B;李小娜',
   'headings in both languages': '学号 Student No.\t姓名 Name\n007\t张伟\n008\t李小娜',
   'family and given names apart': 'ID,First name,Last name\n007,伟,张\n008,小娜,李',
+  'a surname beside the name': '学号,姓,名字\n007,张,伟\n008,李,小娜',
+  'a total with its unit': '序号,学号,姓名\n1,007,张伟\n2,008,李小娜\n合计,2,人',
   'full-width digits and padded names': '学号，姓名\n００７，张　伟\n００８，李小娜\u200b',
   'the marks that keep zeros': '学号,姓名\n\'007,张伟\n="008",李小娜',
   'two blocks side by side': '学号,姓名,,学号,姓名\n007,张伟,,008,李小娜',
@@ -64,6 +67,16 @@ test('each doubtful line is named, and the rest still come', () => {
     '007 张伟', '1 aboveHeader', '4 roundedNumber', '5 repeatedNumber', '6 missingNumber', '7 missingName',
     '8 numberIsDate', '9 damagedName', '10 badName', '11 badNumber', '12 shiftedRow', '13 splitName', '14 badName', '15 badNumber'
   ])
+})
+
+test('a doubtful pupil is named even when the row starts like a footer', () => {
+  assert.deepEqual(summary('性别,学号,姓名\n男生,007,张伟\n女生,,李娜\n女生,2.02E+11,王芳\n女生,2'), ['007 张伟', '3 missingNumber', '4 roundedNumber'])
+  assert.deepEqual(summary('备注,学号,姓名\n,007,张伟\n说明见后,008,李?\n班主任,,王芳'), ['007 张伟', '3 damagedName'])
+})
+
+test('a name is held to the rules of any other: visible, and counted in characters', () => {
+  const longest = '𠮷'.repeat(LIMITS.nameLength)
+  assert.deepEqual(summary(`学号,姓名\n007,\u3164\n008,${longest}\n009,${longest}𠮷`), [`008 ${longest}`, '2 missingName', '4 badName'])
 })
 
 test('a message gives the line, the value and the fix', () => {
