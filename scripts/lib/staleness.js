@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto'
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { ROOT } from './run.js'
 
@@ -19,6 +19,8 @@ export async function makeIfStale ({ output, sources }, make) {
   const digest = hash.digest('hex')
   const stamp = join(ROOT, output, '.sources')
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return
+  // A build that fails or is interrupted may already have spoiled the output.
+  rmSync(stamp, { force: true })
   await make()
   writeFileSync(stamp, digest)
 }
