@@ -3,6 +3,8 @@ import { join } from 'node:path'
 import { hashOf } from './record/hash.js'
 
 const NOT_A_RULE = /^(?:node_modules|dictionary|testing)$|\.test\.js$/
+// Word counts, pages and levels also rest on these.
+const SHARED_RULES = ['words.js', 'sentences.js'].map(name => join(import.meta.dirname, '../rules', name))
 
 const sourcesIn = folder => readdirSync(folder, { withFileTypes: true })
   .filter(({ name }) => !NOT_A_RULE.test(name))
@@ -12,6 +14,6 @@ let stamp
 
 /** Changes with the importer's and the leveller's code, so that better rules reach books already imported. */
 export function rulesStamp () {
-  stamp ??= hashOf(...sourcesIn(import.meta.dirname).sort().map(path => readFileSync(path)))
+  stamp ??= hashOf(...[...sourcesIn(import.meta.dirname).sort(), ...SHARED_RULES].map(path => readFileSync(path)))
   return stamp
 }
