@@ -1,5 +1,7 @@
 import { FileError } from './FileError.js'
 
+const LONGEST_NAME = 200
+
 const SKIPS = {
   notABook: () => ['Not a book: the importer reads .epub, .txt and .md files.', '不是图书：只能导入 .epub、.txt 和 .md 文件。'],
   companion: () => ['Not a book: it comes in with the book that uses it.', '不是图书：它会随所属的图书一起导入。'],
@@ -36,10 +38,13 @@ const FAULTS = {
   unexpected: ({ cause }) => [`The import stopped unexpectedly: ${cause}`, `导入意外中止：${cause}`]
 }
 
+/** The name of a picture that is written into a book is the whole picture. */
+const shortened = name => name?.length > LONGEST_NAME ? `${name.slice(0, LONGEST_NAME).toWellFormed()}…` : name
+
 /** Why a file gave no book, or less than all of one. */
 export class BookError extends FileError {
   constructor (code, facts = {}) {
-    const [english, chinese] = (SKIPS[code] ?? FAULTS[code])(facts)
+    const [english, chinese] = (SKIPS[code] ?? FAULTS[code])({ ...facts, name: shortened(facts.name) })
     super(code, { en: english, 'zh-Hans': chinese })
     /** The file is sound, but is no English book. */
     this.isSkip = code in SKIPS

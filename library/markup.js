@@ -3,6 +3,9 @@ import { BookError } from './BookError.js'
 import { LIMITS } from './limits.js'
 import { tidyLine } from './prose/tidy.js'
 
+export const HEADING_TAGS = new Set('h1 h2 h3 h4 h5 h6 hgroup'.split(' '))
+export const BLOCK_TAGS = new Set('address article aside blockquote body caption center dd div dl dt figcaption figure footer header hr li main ol p pre section table tr ul'.split(' '))
+
 class ShallowHandler extends DomHandler {
   onopentag (...tag) {
     if (this.tagStack.length > LIMITS.nesting) throw new BookError('tooDeep', { name: this.fileName, limit: LIMITS.nesting })

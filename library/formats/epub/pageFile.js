@@ -2,8 +2,8 @@ import { countWords } from '@reading/rules/words'
 import { verse } from '../../prose/lines.js'
 import { BARE_NUMBER, NAMED_NUMBER } from '../../prose/sections.js'
 import { tidyHeading, tidyLine } from '../../prose/tidy.js'
-import { lineOf, localName } from '../../markup.js'
-import { BLOCK_TAGS, HEADING_TAGS, holdsSpanLines, isBoilerplate, isMarkedAsVerse, isVerseLine } from './roles.js'
+import { BLOCK_TAGS, HEADING_TAGS, lineOf, localName } from '../../markup.js'
+import { holdsSpanLines, isBoilerplate, isMarkedAsVerse, isVerseLine } from './roles.js'
 
 const LONGEST_VERSE_LINE = 140
 
@@ -39,7 +39,7 @@ export function readPageFile (root, { pictureAt, clips }) {
 
   function flush (rank) {
     if (lines.length === 1 && !lines[0].trim()) return
-    const tidy = lines.map(tidyLine).map(line => line.replace(/^(?:· )+|(?: ·)+$|^·$/g, ''))
+    const tidy = lines.map(tidyLine).map(line => line.replace(/^(?:· )+|(?<! ·)(?: ·)+$|^·$/g, ''))
     lines = ['']
     if (!tidy.some(line => /[\p{L}\d]/u.test(line))) return
     if (rank) add({ ...headingOf(tidy.filter(Boolean)), rank })
@@ -74,7 +74,7 @@ export function readPageFile (root, { pictureAt, clips }) {
     if (!node.attribs || isBoilerplate(node)) return
     const name = localName(node)
     const isHeading = HEADING_TAGS.has(name) && !place.isInHeading
-    const isBlock = isHeading || BLOCK_TAGS.has(name) || HEADING_TAGS.has(name)
+    const isBlock = BLOCK_TAGS.has(name) || HEADING_TAGS.has(name)
     const isLine = place.isLine || (isBlock && (place.isInHeading || (place.isInVerse && isVerseLine(node))))
     if (isLine) endLine()
     else if (isBlock) flush()

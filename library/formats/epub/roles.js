@@ -1,17 +1,12 @@
 import { DomUtils } from 'htmlparser2'
 import { countWords } from '@reading/rules/words'
-import { elementsNamed, lineOf } from '../../markup.js'
+import { BLOCK_TAGS, elementsNamed, lineOf } from '../../markup.js'
 
-const names = list => new Set(list.split(' '))
-
-const UNSEEN_TAGS = names('head script style nav audio video object iframe rt rp noscript template title desc')
+const UNSEEN_TAGS = new Set('head script style nav audio video object iframe rt rp noscript template title desc'.split(' '))
 const BOILERPLATE_TYPES = /(?:^|[\s-])(?:cover|titlepage|halftitlepage|imprint|colophon|copyright-page|toc|loi|lot|landmarks|index|noteref|backlink|pagebreak|(?:foot|end|rear)notes?)(?:\s|$)/
 const BOILERPLATE_CLASSES = /(?:^|\s)(?:pg-boilerplate|pagenum|pageno|lnum|linenum|noteref|fnanchor|footnotes?|transnote|tnote|toc)(?:\s|$)/
 const VERSE_MARKS = /(?:^|[\s:-])(?:poem|poetry|verse|song|hymn|lyrics|stanza|linegroup)(?:\s|$)/
 const NOTE_MARK = /^[[(]?(?:\d{1,3}|[*†‡])[\])]?$/
-
-export const HEADING_TAGS = names('h1 h2 h3 h4 h5 h6 hgroup')
-export const BLOCK_TAGS = names('address article aside blockquote body caption center dd div dl dt figcaption figure footer header hr li main ol p pre section table tr ul')
 
 const linksInside = element => elementsNamed(element, 'a').filter(({ attribs }) => attribs.href && !/^\w+:/.test(attribs.href))
 

@@ -1,27 +1,34 @@
 import MarkdownIt from 'markdown-it'
 import { LIMITS } from '../../limits.js'
+import { BLOCK_TAGS, HEADING_TAGS } from '../../markup.js'
 import { blocksOfLines, verse } from '../../prose/lines.js'
 import { mendDashes, tidyHeading, tidyLine } from '../../prose/tidy.js'
 
 // Writers indent their paragraphs, and do not mean code by it.
 const parser = new MarkdownIt({ html: true, maxNesting: LIMITS.nesting }).disable(['code', 'html_block', 'table'])
 const LONGEST_LOOSE_LINE = 50
-const HTML_TAG = /^<(?:!--|\/?(?:a|b|i|u|p|em|strong|span|div|center|font|small|big|su[bp]|img)[\s/>])/i
+// Anything else in angle brackets is the writer's own text.
+const UNSEEN_TAG = /^(?:!--|a|b|i|u|s|em|strong|span|font|small|big|su[bp]|img|cite|code|del|ins|mark|q|thead|tbody)$/
+
+const tagOf = token => token.type === 'html_inline' ? /^<\/?(!--|[\w-]*)/.exec(token.content)[1].toLowerCase() : ''
 
 /** An inline run as text lines and pictures, in order. */
 function piecesOf (inline) {
   const pieces = []
-  const text = () => pieces.at(-1)?.lines ? pieces.at(-1) : pieces[pieces.push({ lines: [''], hardBreaks: 0 }) - 1]
+  const newText = () => pieces[pieces.push({ lines: [''], hardBreaks: 0 }) - 1]
+  const text = () => pieces.at(-1)?.lines ? pieces.at(-1) : newText()
   for (const token of inline.children) {
-    const isHtml = token.type === 'html_inline'
+    const tag = tagOf(token)
     if (token.type === 'image') {
       pieces.push({ link: token.attrGet('src'), alt: tidyLine(parser.renderer.renderInlineAsText(token.children ?? [], parser.options)) })
-    } else if (token.type.endsWith('break') || (isHtml && /^<br\b/i.test(token.content))) {
+    } else if (token.type.endsWith('break') || tag === 'br') {
       if (token.type !== 'softbreak') text().hardBreaks++
       text().lines.push('')
-    } else if (!(isHtml && HTML_TAG.test(token.content))) {
+    } else if (BLOCK_TAGS.has(tag) || HEADING_TAGS.has(tag)) {
+      newText()
+    } else if (!UNSEEN_TAG.test(tag)) {
       const { lines } = text()
-      lines[lines.length - 1] += token.content
+      lines[lines.length - 1] += tag === 'td' || tag === 'th' ? ' ' : token.content
     }
   }
   return pieces

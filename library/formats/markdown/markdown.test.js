@@ -69,6 +69,21 @@ test('prose with named headings is cut into pages like a novel', async () => {
   assert.deepEqual(book.chapters.map(({ title, pageIndex }) => [title, pageIndex]), [['Out', 0], ['Back', book.pages.length - 1]])
 })
 
+test('HTML tags are dropped, and those of blocks part paragraphs', async () => {
+  const book = await readContent('a.md', '# A\n\n<p>The oar.</p><p>The <s>boat</s>.</p>\n\n<hr>\n\n<ul><li>It sank.</li></ul>\n\n<table><tr><td>Tom</td><td>swam.</td></tr></table>\n\n<Tom> got home.')
+  assert.deepEqual(outline(book), [['The oar.', 'The boat.', 'It sank.', 'Tom swam.', '<Tom> got home.']])
+})
+
+test('a last page that also holds the credits keeps its story', async () => {
+  const book = await readContent('a.md', `# A\n\n##\nThe oar.\n\n${CREDITS.replace('##\n', '##\nThe end.\n\n')}`)
+  assert.deepEqual([outline(book), book.author], [[['The oar.'], ['The end.']], 'Ada Reed'])
+})
+
+test('a warning does not quote a whole embedded picture', async () => {
+  const { warnings: [warning] } = await readContent('a.md', `# A\n\nThe oar.\n\n![](data:image/png;base64,${'A'.repeat(100_000)})`)
+  for (const message of Object.values(warning)) assert.match(message, /^.{1,300}$/)
+})
+
 test('a wordless book is a book', async t => {
   const book = await readFirst(t, { 'a.md': '# Waves\n\n##\n![](1.png)\n', '1.png': await png() })
   assert.deepEqual([book.wordCount, book.level, outline(book)], [0, 0, [['[picture]']]])

@@ -15,8 +15,9 @@ export function takeCredits (markdown) {
   const lines = start === undefined ? [] : [...markdown.slice(start).matchAll(CREDIT_LINE)]
   if (lines.length < 2) return { story: markdown, credits: {} }
   const { adapter, licence, ...credits } = Object.fromEntries(lines.map(([, name, value]) => [CREDIT_FIELDS[name.slice(0, 3).toLowerCase()], tidyLine(value)]))
+  const lastPage = markdown.slice(start, start + markdown.slice(start).search(/^[*-] /m))
   return {
-    story: markdown.slice(0, start),
+    story: markdown.slice(0, start) + (lastPage.trim() === '##' ? '' : lastPage),
     credits: { ...credits, licence: licence?.replace(/[[\]]/g, '').replace(/^CC-/, 'CC '), credits: adapter && `Adapted by ${adapter}.` }
   }
 }

@@ -105,6 +105,11 @@ test('a text with no title takes the name of its file and loses no line', async 
   assert.deepEqual(outline(book), [['Tom had a boat.', 'He wrote first_name on it, and ____ too.']])
 })
 
+test('the shortest sentences of a first book are not taken for its printed contents', async () => {
+  const book = await read('My Cat\n\nContents\n\n1. I see.\n2. Run!\n\nChapter 1\n\nI see.\n\nA cat.\n\nChapter 2\n\nThe cat can run to me.\n')
+  assert.deepEqual(outline(book), [['# Chapter 1', 'I see.', 'A cat.'], ['# Chapter 2', 'The cat can run to me.']])
+})
+
 test('what is not an English text is named for what it is', async () => {
   await assert.rejects(read('小船过河。船上有一只小狗和一只小猫。'), { code: 'notEnglish', isSkip: true })
   await assert.rejects(read(' \n\n'), { code: 'nothingToRead', isSkip: true })
