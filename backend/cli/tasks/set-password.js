@@ -1,5 +1,4 @@
-import { updateUser } from '../../features/accounts/users.js'
-import { endTokens } from '../../infrastructure/tokens.js'
+import { replacePassword } from '../../features/signIn/passwords.js'
 import { choosePassword, getUser, PASSWORD_OPTION, USER_HELP } from '../taskInput.js'
 
 export const task = {
@@ -9,8 +8,7 @@ export const task = {
   async run (context, { user, password }) {
     const { id } = await getUser(context, user)
     const { passwordHash, notice } = await choosePassword(password)
-    await updateUser(context, id, { passwordHash })
-    await endTokens(context, id)
+    await replacePassword(context, id, passwordHash)
     return `Set the password of ${user}.${notice}`
   }
 }

@@ -1,7 +1,9 @@
 import { addMs, MINUTE_MS } from '@reading/rules/calendar'
+import { lockUser, transact } from '../../infrastructure/database/transact.js'
 import { isPassword } from '../../infrastructure/secrets.js'
 import { limitGuesses } from '../../infrastructure/throttle.js'
-import { findUserByAddress } from '../accounts/users.js'
+import { endTokens } from '../../infrastructure/tokens.js'
+import { findUser, findUserByAddress, updateUser } from '../accounts/users.js'
 import { errors } from './errors.js'
 
 const WRONG_FOR_ADDRESS = { name: 'wrongPasswordsForAddress', limit: 10, windowMs: 15 * MINUTE_MS }
@@ -24,3 +26,16 @@ export async function assertMayChangePassword (context, user, { currentPassword,
   if (!user.passwordHash || (justUsedCode && !currentPassword)) return
   await findByPassword(context, { address: user.address, password: currentPassword ?? '', ip }, errors.wrongCurrentPassword)
 }
+
+/** Checking a password is slow and comes before the write, so the write makes sure that `user`'s has not been replaced since. */
+export async function assertPasswordStands (context, user, refusal) {
+  await lockUser(context, user.id)
+  if ((await findUser(context, user.id))?.passwordHash !== user.passwordHash) throw refusal()
+}
+
+/** Stores a new password, and ends the user's tokens: all of them, or those but `exceptHash`. */
+export const replacePassword = (context, userId, passwordHash, { exceptHash } = {}) => transact(context, async context => {
+  await lockUser(context, userId)
+  await updateUser(context, userId, { passwordHash })
+  await endTokens(context, userId, { exceptHash })
+})

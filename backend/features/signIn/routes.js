@@ -9,7 +9,8 @@ import { hashPassword } from '../../infrastructure/secrets.js'
 import { endTokens } from '../../infrastructure/tokens.js'
 import { createUser, findUserByAddress, updateUser } from '../accounts/users.js'
 import { sendCode, useCode } from './codes.js'
-import { assertMayChangePassword, findByPassword } from './passwords.js'
+import { errors } from './errors.js'
+import { assertMayChangePassword, assertPasswordStands, findByPassword, replacePassword } from './passwords.js'
 import { Session, startSession } from './session.js'
 
 const TypedPassword = z.string().max(LIMITS.passwordMaxLength)
@@ -44,7 +45,10 @@ export const routes = [{
   body: z.object({ address: Address, password: TypedPassword }),
   response: Session,
   prepare: async (context, { body, request }) => ({ account: await findByPassword(context, { ...body, ip: request.ip }) }),
-  handler: (context, { account }) => startSession(context, account, 'password')
+  async handler (context, { account }) {
+    await assertPasswordStands(context, account, errors.wrongPassword)
+    return startSession(context, account, 'password')
+  }
 }, {
   method: 'POST',
   url: '/auth/sign-out',
@@ -67,7 +71,8 @@ export const routes = [{
     return { passwordHash: await hashPassword(body.password) }
   },
   async handler (context, { user, passwordHash }) {
-    await updateUser(context, user.id, { passwordHash })
-    if (user.passwordHash) await endTokens(context, user.id, { exceptHash: user.tokenHash })
+    await assertPasswordStands(context, user, errors.wrongCurrentPassword)
+    if (user.passwordHash) await replacePassword(context, user.id, passwordHash, { exceptHash: user.tokenHash })
+    else await updateUser(context, user.id, { passwordHash })
   }
 }]

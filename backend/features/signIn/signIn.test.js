@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { MINUTE_MS } from '@reading/rules/calendar'
+import { task as setPassword } from '../../cli/tasks/set-password.js'
+import { afterPrepare } from '../../testing/races.js'
 import { backendFor } from '../../testing/startBackend.js'
 
 const address = 'mia@example.test'
@@ -90,6 +92,23 @@ test('a password signs in, and changing it needs the old one and ends other toke
 
   const forgetful = await signIn(address)
   assert.equal((await forgetful.put('/me/password', { password: 'third secret' })).status, 200)
+})
+
+test('a password that is replaced while it is being checked neither signs in nor sets another', async t => {
+  const backend = await backendFor(t)
+  const { guest, addUser, clientFor, context } = backend
+  const replaceWith = password => setPassword.run(context, { user: address, password })
+  const signIn = password => guest.post('/auth/password', { address, password })
+  await addUser({ address })
+  await replaceWith('first secret')
+
+  afterPrepare(backend, 'POST /auth/password', () => replaceWith('second secret'))
+  assert.equal((await signIn('first secret')).body.code, 'wrongPassword')
+
+  const holder = clientFor((await signIn('second secret')).body)
+  afterPrepare(backend, 'PUT /me/password', () => replaceWith('third secret'))
+  assert.equal((await holder.put('/me/password', { password: 'their own secret', currentPassword: 'second secret' })).body.code, 'wrongCurrentPassword')
+  assert.equal((await signIn('third secret')).status, 200)
 })
 
 test('wrong passwords get 400 and are throttled, even when sent at once', async t => {
