@@ -36,7 +36,7 @@ test('three different users hide a topic and its replies, even at the same momen
   for (const list of [`/boards/${board.id}/posts`, `/spaces/${author.user.id}/posts`]) assert.deepEqual(await idsIn(reader, list), [])
   assert.equal((await reader.post(`${path}/like`)).status, 404)
   assert.equal((await author.get(path)).body.hidden, true)
-  assert.equal((await author.post('/posts', { parentId: topic.id, body: 'Why?' })).body.code, 'postHidden')
+  for (const parent of [topic, reply]) assert.equal((await author.post('/posts', { parentId: parent.id, body: 'Why?' })).body.code, 'postHidden')
 
   await reader.delete('/me')
   assert.deepEqual(await idsIn(moderator, '/moderation/posts'), [topic.id])

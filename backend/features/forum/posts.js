@@ -62,8 +62,9 @@ function placeOfTopic ({ boardId, title }) {
 // Threads are flat, so a reply to a reply joins its topic.
 async function placeOfReply (context, author, parentId) {
   const parent = await getPost(context, author, parentId)
-  if (parent.hidden) throw errors.postHidden()
-  return { boardId: parent.boardId, parentId: parent.parentId ?? parent.id }
+  const topic = parent.parentId ? await getPost(context, author, parent.parentId) : parent
+  if (parent.hidden || topic.hidden) throw errors.postHidden()
+  return { boardId: topic.boardId, parentId: topic.id }
 }
 
 /** Starts a topic, `{ boardId, title, body }`, or adds a reply, `{ parentId, body }`. */
