@@ -2,6 +2,7 @@ import { runOffThread } from '../../infrastructure/offThread.js'
 import { errors as bookErrors } from '../books/errors.js'
 import { bookFolder, saveBook, savePagesAhead } from '../books/saveBook.js'
 import { TEACHING_ROLES } from '../orgs/pupils.js'
+import { catalogQuizId } from '../quizzes/saveQuiz.js'
 import { errors } from './errors.js'
 
 /** Reads a book with the importer and stores it for one school. It is keyed by its content, so it never replaces another of the same title. */
@@ -16,10 +17,13 @@ export async function addSchoolBook (context, school, { name, data }) {
 /** Deleting a book would take pupils' records and teachers' quizzes with it, so only one that nothing uses can go. */
 async function isInUse ({ db }, orgId, bookId) {
   const rowsOf = table => db.selectFrom(table).select('bookId').where('bookId', '=', bookId)
-  const pupilsRowsOf = table => rowsOf(table).innerJoin('users', 'users.id', 'userId').where('users.role', 'not in', TEACHING_ROLES)
+  // These tables are indexed by user or by quiz, and not by book.
+  const pupilsRowsOf = table => rowsOf(table).where('userId', 'in', db.selectFrom('users').select('id').where('role', 'not in', TEACHING_ROLES))
+  const attempts = db.selectFrom('attempts').select('id').where('quizId', '=', catalogQuizId(bookId))
   const writtenQuizzes = rowsOf('quizzes').where('orgId', 'is not', null)
-  for (const uses of [rowsOf('lessons'), writtenQuizzes, rowsOf('attempts'), pupilsRowsOf('shelf_items'), rowsOf('recordings'), rowsOf('submission_books')]) {
-    if (await uses.limit(1).executeTakeFirst()) return true
+  const uses = [writtenQuizzes, attempts, ...['shelf_items', 'reading_sessions'].map(pupilsRowsOf), ...['lessons', 'taught_lessons', 'recordings', 'submission_books'].map(rowsOf)]
+  for (const use of uses) {
+    if (await use.limit(1).executeTakeFirst()) return true
   }
   const assignments = await db.selectFrom('assignments').innerJoin('orgs', 'orgs.id', 'orgId').select('bookIds')
     .where(eb => eb.or({ 'orgs.id': orgId, 'orgs.parentId': orgId })).execute()
@@ -27,7 +31,9 @@ async function isInUse ({ db }, orgId, bookId) {
 }
 
 export async function removeSchoolBook (context, school, bookId) {
-  const book = await context.db.selectFrom('books').select('id').where('id', '=', bookId).where('orgId', '=', school.id).executeTakeFirst()
+  // Locking the row waits for every write that names the book, and holds back new ones. SQLite has one writer anyway.
+  const book = await context.db.selectFrom('books').select('id').where('id', '=', bookId).where('orgId', '=', school.id)
+    .$if(context.dialect.name === 'postgres', query => query.forUpdate()).executeTakeFirst()
   if (!book) throw bookErrors.bookNotFound()
   if (await isInUse(context, school.id, bookId)) throw errors.bookInUse()
   await context.db.deleteFrom('books').where('id', '=', bookId).execute()

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import { readBook } from '@reading/library/readBook'
 import { prose } from '@reading/library/testing/fixtures'
+import { whileUncommitted } from '../../testing/races.js'
 import { savePagesAhead } from '../books/saveBook.js'
-import { schoolFor, upload } from '../lessons/testing.js'
+import { draft, schoolFor, upload } from '../lessons/testing.js'
+import { finishBook } from '../shelf/shelf.js'
 
 test('a long upload that stopped partway is not listed, and sending it again makes it whole', async t => {
   const { context, teacher, school } = await schoolFor(t)
@@ -22,4 +25,22 @@ test('a long upload that stopped partway is not listed, and sending it again mak
   assert.deepEqual(stored.map(page => page.blocks), record.pages.map(page => page.blocks))
   assert.equal((await teacher.get(path)).body.total, 1)
   assert.equal((await upload(teacher, path, 'ferry.md', bytes)).body.status, 'unchanged')
+})
+
+test('a book stays when a pupil finishes it just as it is being deleted', async t => {
+  const { context, teacher, pupil, school, addBook, clock } = await schoolFor(t)
+  const book = await addBook({ orgId: school.id })
+  const { body } = await whileUncommitted(context, context => finishBook(context, pupil.user.id, book, clock.now()), () => teacher.delete(`/orgs/${school.id}/books/${book.id}`))
+  assert.deepEqual([body.code, (await pupil.get('/me/stats')).body.booksFinished], ['bookInUse', 1])
+})
+
+test("a book stays for a pupil's reading time, and for the record of a lesson that was taught from it", async t => {
+  const { teacher, pupil, school, group, addBook, clock } = await schoolFor(t)
+  const [read, taught] = [await addBook({ orgId: school.id }), await addBook({ orgId: school.id })]
+  await pupil.post('/sessions', { id: randomUUID(), bookId: read.id, seconds: 600, startedAt: clock.now() })
+  const { id, title, plan, courseware } = await draft(teacher, taught)
+  await teacher.post('/taught-lessons', { id: randomUUID(), orgId: group.id, lessonId: id, bookId: taught.id, title, plan: plan.document, courseware: courseware.document })
+  await teacher.delete(`/lessons/${id}`)
+  const answers = await Promise.all([read, taught].map(book => teacher.delete(`/orgs/${school.id}/books/${book.id}`)))
+  assert.deepEqual(answers.map(({ body }) => body.code), ['bookInUse', 'bookInUse'])
 })
