@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto'
 import { createLesson, lessonFolder } from './lessons.js'
 import { wholeResources } from './resources.js'
 
-/** Copies a lesson's files to a new folder, and resolves to the id that the copy will have. */
-export async function copyFiles ({ files }, lesson) {
-  const copyId = randomUUID()
+/** Copies those of a lesson's files that its copy lacks, and resolves to the copy's id. It is slow, so call it ahead of the transaction. */
+export async function copyFiles ({ files }, lesson, copyId = randomUUID()) {
   for (const name of await files.list(lessonFolder(lesson.id))) {
-    await files.write(`${lessonFolder(copyId)}/${name}`, await files.read(`${lessonFolder(lesson.id)}/${name}`))
+    const [from, to] = [lesson.id, copyId].map(id => `${lessonFolder(id)}/${name}`)
+    if (files.has(from) && !files.has(to)) await files.write(to, await files.read(from))
   }
   return copyId
 }
@@ -18,7 +18,9 @@ export async function copyFiles ({ files }, lesson) {
 export async function copyLesson (context, user, master, fields) {
   const { bookId, title, level, method, draftedWith, modelWritten, memberOnly, pack } = master
   const resources = await wholeResources(context.db).where('lessonId', '=', master.id).execute()
+  // The master may have gained a file since they were copied ahead.
+  const id = await copyFiles(context, master, fields.id)
   // The copier signs the copy, but a model-written plan goes on saying so.
   const signed = resource => user && !modelWritten && resource.document?.author ? { ...resource, document: { ...resource.document, author: user.displayName } } : resource
-  return createLesson(context, user, { bookId, title, level, method, draftedWith, modelWritten, memberOnly, pack, ...fields }, resources.map(signed))
+  return createLesson(context, user, { bookId, title, level, method, draftedWith, modelWritten, memberOnly, pack, ...fields, id }, resources.map(signed))
 }

@@ -10,7 +10,7 @@ import { sendStoredFile } from '../../infrastructure/http/sendFile.js'
 import { canOpenBook } from '../books/permissions.js'
 import { exportCourseware, exportPlan, exportWorksheet, OFFICE_TYPES } from './exports.js'
 import { lessonFolder, readLesson } from './lessons.js'
-import { canEditLesson, canEditResource, canOpenLesson, canOpenResource, editLesson, isEducator } from './permissions.js'
+import { canEditLesson, canEditResource, canOpenLesson, canOpenResource, isEducator } from './permissions.js'
 import { documentsOf, presentResource } from './resources.js'
 import { IdParams, Kind, Lesson } from './schemas.js'
 import { attachFile, detachFile, lessonFromUpload, storeUpload } from './uploads.js'
@@ -90,10 +90,8 @@ export const fileRoutes = [{
   upload,
   body: z.object({}),
   response: Empty,
-  prepare: (context, { lesson, file }) => storeUpload(context, lesson.id, file, { original: true, pictures: false }),
-  async handler (context, { user, lesson, file, fileName }) {
-    await attachFile(context, user, await editLesson(context, user, lesson.id), { kind: file.endsWith('.docx') ? 'lessonPlan' : 'courseware', file, fileName })
-  }
+  prepare: async (context, { lesson, file }) => ({ stored: await storeUpload(context, lesson.id, file, { original: true, pictures: false }) }),
+  handler: (context, { user, lesson, stored }) => attachFile(context, user, lesson.id, stored)
 }, {
   method: 'DELETE',
   url: '/resources/:id',

@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import { orgIdsOf } from '../orgs/belonging.js'
-import { deleteLesson } from './lessons.js'
+import { deleteLesson, lockLesson } from './lessons.js'
 
 const bylineIn = column => sql`${sql.ref(column)} ->> 'author'`
 
@@ -37,6 +37,8 @@ async function unsignPlans ({ db }, user) {
 
 /** Before an account is deleted: its private lessons and their files go, and what it shared stays with the school, unsigned. */
 export async function forgetAuthor (context, user) {
+  const lessonIds = where => context.db.selectFrom('lessons').select('id').where(where).orderBy('id').execute()
+  for (const { id } of await lessonIds(eb => eb('authorId', '=', user.id).and('orgId', 'is not', null))) await lockLesson(context, id)
   await unsignPlans(context, user)
-  for (const { id } of await context.db.selectFrom('lessons').select('id').where('ownerId', '=', user.id).execute()) await deleteLesson(context, id)
+  for (const { id } of await lessonIds(eb => eb('ownerId', '=', user.id))) await deleteLesson(context, id)
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { isLocked } from '@reading/rules/entitlement'
 import { powersOver, stateAfterEdit } from '@reading/rules/lessons/sharing'
+import { lock } from '../../infrastructure/database/transact.js'
 import { booksWithIds } from '../books/books.js'
 import { foldForSearch } from '../books/searchText.js'
 import { entitlementOf } from '../membership/entitlement.js'
@@ -9,6 +10,9 @@ import { getVisibleLesson, locksOf } from './visibility.js'
 
 /** Where a lesson's uploads are in the file store. */
 export const lessonFolder = lessonId => `lessons/${lessonId}`
+
+/** Taken before reading a lesson in order to change it, so that two editors are served in turn. */
+export const lockLesson = (context, lessonId) => lock(context, `lesson:${lessonId}`)
 
 const searchable = ({ title }) => title && { searchText: foldForSearch(title) }
 

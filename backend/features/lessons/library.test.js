@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { png } from '@reading/library/testing/fixtures'
+import { afterPrepare, whileUncommitted } from '../../testing/races.js'
 import { sendRecording } from '../recordings/testing/sounds.js'
 import { lessonFolder } from './lessons.js'
+import { editLesson } from './permissions.js'
+import { editablesOf } from './resources.js'
 import { draft, save, schoolFor, step, upload } from './testing.js'
+import { saveDocument } from './versions.js'
 
 const read = async (client, { id }) => (await client.get(`/lessons/${id}`)).body
 
@@ -89,6 +93,27 @@ test('shared work stays when its author leaves the school, and loses their name 
   const left = await read(colleague, shared)
   assert.deepEqual([left.canEdit, left.plan.document.board, context.files.has(lessonFolder(own.id))], [true, 'Changed', false])
   assert.doesNotMatch(JSON.stringify([left, (await colleague.get(`/resources/${shared.plan.id}/versions/1`)).body]), /Wang/)
+})
+
+test("deleting the author's account does not undo what a colleague saves at that moment", async t => {
+  const { teacher, colleague, book, context } = await schoolFor(t)
+  const shared = (await step(teacher, await draft(teacher, book), 'share')).body
+  async function saveAsColleague (context) {
+    const [lesson, { plan }] = [await editLesson(context, colleague.user, shared.id), await editablesOf(context, shared.id)]
+    await saveDocument(context, colleague.user, { lesson, resource: plan }, { document: { ...plan.document, board: 'Zhao' }, baseVersion: plan.version })
+  }
+  assert.equal((await whileUncommitted(context, saveAsColleague, () => teacher.delete('/me'))).status, 200)
+  const { board, author } = (await read(colleague, shared)).plan.document
+  assert.deepEqual([board, author], ['Zhao', ''])
+})
+
+test('a copy has every file that it lists, even one attached while it was being made', async t => {
+  const school = await schoolFor(t)
+  const { teacher, colleague, book } = school
+  const { id } = (await step(teacher, await draft(teacher, book), 'share')).body
+  afterPrepare(school, 'POST /lessons/:id/copy', async () => upload(teacher, `/lessons/${id}/files`, 'map.png', await png()))
+  const { resources } = (await colleague.post(`/lessons/${id}/copy`, {})).body
+  assert.deepEqual((await colleague.get(resources.find(resource => resource.isUpload).fileUrl)).body, await png())
 })
 
 test('the library is browsed by level, kind, method, book and keyword, in a fixed number of queries', async t => {

@@ -1,10 +1,10 @@
 import { powersOver } from '@reading/rules/lessons/sharing'
-import { lock } from '../../infrastructure/database/transact.js'
 import { hasRole, permission, valueAt } from '../../infrastructure/http/permissions.js'
 import { canOpenBook } from '../books/permissions.js'
 import { assertUnlocked } from '../membership/entitlement.js'
 import { TEACHING_ROLES } from '../orgs/pupils.js'
 import { errors } from './errors.js'
+import { lockLesson } from './lessons.js'
 import { getVisibleLesson, locksOf } from './visibility.js'
 
 export const isEducator = hasRole(...TEACHING_ROLES)
@@ -14,9 +14,9 @@ const forEducators = (name, check) => permission(name, (context, input) => {
   return check(context, input)
 })
 
-/** Inside a write it takes the lesson's lock first, so that two editors are served in turn. */
+/** Inside a write it takes the lesson's lock first. */
 export async function seeLesson (context, user, lessonId) {
-  if (context.db.isTransaction) await lock(context, `lesson:${lessonId}`)
+  if (context.db.isTransaction) await lockLesson(context, lessonId)
   return getVisibleLesson(context, user.id, lessonId)
 }
 

@@ -3,6 +3,7 @@ import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { runOffThread } from '../../infrastructure/offThread.js'
 import { errors } from './errors.js'
 import { createLesson, lessonFolder, noteEdit } from './lessons.js'
+import { editLesson } from './permissions.js'
 import { addResource, summariesIn } from './resources.js'
 
 const MOST_ATTACHMENTS = 20
@@ -29,10 +30,17 @@ export function lessonFromUpload (context, user, { kind, ...fields }, { file, fi
   return createLesson(context, user, { ...fields, title }, [{ kind, file, fileName }, ...courseware])
 }
 
-export async function attachFile (context, user, lesson, attachment) {
-  if ((await summariesIn(context, [lesson.id])).filter(resource => resource.file).length >= MOST_ATTACHMENTS) throw errors.tooManyFiles(MOST_ATTACHMENTS)
-  await addResource(context, lesson.id, user.id, attachment)
-  await noteEdit(context, user, lesson)
+/** Lists a stored upload in its lesson. The lesson may have filled up or closed since the upload began, and then the file goes. */
+export async function attachFile (context, user, lessonId, { file, fileName }) {
+  try {
+    const lesson = await editLesson(context, user, lessonId)
+    if ((await summariesIn(context, [lessonId])).filter(resource => resource.file).length >= MOST_ATTACHMENTS) throw errors.tooManyFiles(MOST_ATTACHMENTS)
+    await addResource(context, lessonId, user.id, { kind: file.endsWith('.docx') ? 'lessonPlan' : 'courseware', file, fileName })
+    await noteEdit(context, user, lesson)
+  } catch (error) {
+    await context.files.remove(`${lessonFolder(lessonId)}/${file}`)
+    throw error
+  }
 }
 
 export async function detachFile (context, user, lesson, { id, file }) {

@@ -40,6 +40,14 @@ test('Word, PowerPoint and picture files are attached, fetched as they came, and
   assert.deepEqual([await context.files.list(`lessons/${id}`), (await teacher.delete(`/resources/${plan.id}`)).status], [[], 403])
 })
 
+test('an attachment too many is refused, and its file is not kept', async t => {
+  const { teacher, book, context } = await schoolFor(t)
+  const [{ id }, picture] = [await draft(teacher, book), await png()]
+  const attach = () => upload(teacher, `/lessons/${id}/files`, 'map.png', picture)
+  for (let count = 0; count < 20; count++) await attach()
+  assert.deepEqual([(await attach()).body.code, (await context.files.list(`lessons/${id}`)).length], ['tooManyFiles', 20])
+})
+
 test('a corrupt, oversized or wrongly named upload gets a clear error in each language, and leaves nothing', async t => {
   const { teacher, book, context } = await schoolFor(t)
   const word = (await teacher.get((await draft(teacher, book)).plan.fileUrl)).body
