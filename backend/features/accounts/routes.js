@@ -3,8 +3,8 @@ import { Empty } from '../../infrastructure/http/schemas.js'
 import { findIssuedAccount } from '../orgs/pupils.js'
 import { deleteAccount } from './deletion.js'
 import { errors } from './errors.js'
+import { changeProfile } from './profile.js'
 import { ProfileChange, toUser, User } from './schemas.js'
-import { changeProfile } from './users.js'
 
 export const routes = [{
   method: 'GET',
@@ -20,11 +20,7 @@ export const routes = [{
   permission: signedIn,
   body: ProfileChange,
   response: User,
-  async handler (context, { user, body }) {
-    const isRenamed = body.displayName !== undefined && body.displayName !== user.displayName
-    if (isRenamed && await findIssuedAccount(context, user.id)) throw errors.nameFixed()
-    return toUser(await changeProfile(context, user.id, body))
-  }
+  handler: async (context, { user, body }) => toUser(await changeProfile(context, user.id, body))
 }, {
   method: 'DELETE',
   url: '/me',

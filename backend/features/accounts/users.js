@@ -2,10 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { startingAbility } from '@reading/rules/ability'
 import { insertAll } from '../../infrastructure/database/insertAll.js'
 import { transact } from '../../infrastructure/database/transact.js'
-import { abilityHistory, addAbilityEvent, startHistories } from '../ability/history.js'
-import { errors } from './errors.js'
-
-const UNNAMED = { 'zh-Hans': '读者', en: 'Reader' }
+import { startHistories } from '../ability/history.js'
 
 export const findUser = ({ db }, id) => db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()
 
@@ -30,32 +27,3 @@ export const createUsers = (context, accounts) => transact(context, async contex
 
 /** Makes one account, and resolves to its row. */
 export const createUser = async (context, fields) => findUser(context, ...await createUsers(context, [fields]))
-
-const consentOf = ({ clock }, user) => ({ consentBy: user.id, consentAt: clock.now() })
-
-async function onboard (context, user, { role, guardianConsent }) {
-  const isChild = role === 'student' && user.grade !== null
-  if (isChild && !guardianConsent) throw errors.consentNeeded()
-  await updateUser(context, user.id, {
-    role,
-    displayName: user.displayName || `${UNNAMED[user.locale]} ${user.id.slice(0, 4)}`,
-    ...(guardianConsent && consentOf(context, user))
-  })
-  const history = await abilityHistory(context, user.id)
-  if (!history.length) await addAbilityEvent(context, user.id, { kind: 'start', value: startingAbility(user.grade) })
-}
-
-/** Changes a profile. The first change that names a role is onboarding, and the role is then fixed. An adult who takes a grade needs a guardian's consent. */
-export const changeProfile = (context, userId, { role, guardianConsent, ...changes }) => transact(context, async context => {
-  const before = await findUser(context, userId)
-  if (before.role === 'student' && before.grade === null && changes.grade) {
-    if (!guardianConsent) throw errors.consentNeeded()
-    await updateUser(context, userId, consentOf(context, before))
-  }
-  if (Object.keys(changes).length) await updateUser(context, userId, changes)
-  const user = await findUser(context, userId)
-  if (!role || role === user.role) return user
-  if (user.role) throw errors.roleFixed()
-  await onboard(context, user, { role, guardianConsent })
-  return findUser(context, userId)
-})
