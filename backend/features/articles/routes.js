@@ -1,6 +1,6 @@
 import { articlesIn } from '@reading/content/articles/index'
 import { z } from 'zod'
-import { listOf } from '../../infrastructure/http/schemas.js'
+import { listOf, wholeList } from '../../infrastructure/http/schemas.js'
 import { isEducator } from '../lessons/permissions.js'
 
 const Article = z.object({
@@ -16,8 +16,5 @@ export const routes = [{
   summary: "The model-written articles on teaching, whole, in the request's language",
   permission: isEducator,
   response: listOf(Article),
-  handler (context, { locale }) {
-    const items = articlesIn(locale)
-    return { items, page: 1, total: items.length }
-  }
+  handler: (context, { locale }) => wholeList(articlesIn(locale))
 }]
