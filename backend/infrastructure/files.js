@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 
 const KEY = /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/
@@ -24,6 +24,8 @@ export function createFileStore (root) {
     pathOf,
     has: key => existsSync(pathOf(key)),
     read: key => readFile(pathOf(key)),
+    /** A file that has just been deleted has no size. */
+    sizeOf: key => stat(pathOf(key)).then(({ size }) => size, () => 0),
     list: async folder => existsSync(pathOf(folder)) ? (await readdir(pathOf(folder))).filter(name => KEY.test(name)) : [],
 
     /** Removes a file, or a folder with all that is in it. */

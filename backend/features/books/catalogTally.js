@@ -1,3 +1,4 @@
+import { sumOf } from '@reading/rules/sum'
 import { untilCatalogChanges } from './catalogCache.js'
 
 const GROUPED_BY = ['level', 'gradeMin', 'gradeMax']
@@ -7,7 +8,6 @@ const tallyOf = untilCatalogChanges(db => db.selectFrom('book_search').select(eb
 
 /** Counts the catalog's books in a level band, in all and for a grade, at a cost that does not grow with the catalog. */
 export async function countCatalog (context, { levelMin, levelMax }, grade) {
-  const sum = groups => groups.reduce((total, group) => total + group.count, 0)
   const inBand = (await tallyOf(context)).filter(({ level }) => level >= levelMin && level <= levelMax)
-  return { inBand: sum(inBand), forGrade: sum(inBand.filter(group => group.gradeMin <= grade && grade <= group.gradeMax)) }
+  return { inBand: sumOf(inBand, 'count'), forGrade: sumOf(inBand.filter(group => group.gradeMin <= grade && grade <= group.gradeMax), 'count') }
 }

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto'
+import { sumOf } from '@reading/rules/sum'
 import { createLesson, lessonFolder } from './lessons.js'
 import { wholeResources } from './resources.js'
+
+/** How much a copy of the lesson would add to the file store. */
+export async function bytesToCopy ({ files }, lesson) {
+  const folder = lessonFolder(lesson.id)
+  return sumOf(await Promise.all((await files.list(folder)).map(name => files.sizeOf(`${folder}/${name}`))))
+}
 
 /** Copies those of a lesson's files that its copy lacks, and resolves to the copy's id. It is slow, so call it ahead of the transaction. */
 export async function copyFiles ({ files }, lesson, copyId = randomUUID()) {

@@ -1,5 +1,6 @@
 import { blankSlide } from '@reading/rules/activities/index'
 import { planTemplate } from '@reading/rules/lessons/templates/index'
+import { sumOf } from '@reading/rules/sum'
 import { draftLesson, draftRange } from '@reading/teaching/drafts/index'
 import { detailsOf, pagesOf } from '../books/books.js'
 import { errors as bookErrors } from '../books/errors.js'
@@ -11,7 +12,7 @@ import { errors } from './errors.js'
 import { createLesson } from './lessons.js'
 import { listingOf } from './resources.js'
 
-const meanOf = values => values.length ? Math.round(values.reduce((sum, value) => sum + value, 0) / values.length) : null
+const meanOf = values => values.length ? Math.round(sumOf(values) / values.length) : null
 
 /** What a draft is told of a class: figures, and no pupil's name. */
 async function classFacts (context, user, orgId) {

@@ -75,10 +75,10 @@ export const fileRoutes = [{
   body: NewResource,
   response: Lesson,
   async prepare (context, input) {
-    const { body, file } = input
+    const { body } = input
     if (body.bookId) await canOpenBook('body.bookId').check(context, input)
     const id = randomUUID()
-    return { id, stored: await storeUpload(context, id, file, { original: true, pictures: body.kind === 'courseware' }) }
+    return { id, stored: await storeUpload(context, id, input, { original: true, pictures: body.kind === 'courseware' }) }
   },
   handler: async (context, { user, body, id, stored }) => readLesson(context, user, await lessonFromUpload(context, user, { ...body, id }, stored))
 }, {
@@ -90,7 +90,7 @@ export const fileRoutes = [{
   upload,
   body: z.object({}),
   response: Empty,
-  prepare: async (context, { lesson, file }) => ({ stored: await storeUpload(context, lesson.id, file, { original: true, pictures: false }) }),
+  prepare: async (context, input) => ({ stored: await storeUpload(context, input.lesson.id, input, { original: true, pictures: false }) }),
   handler: (context, { user, lesson, stored }) => attachFile(context, user, lesson.id, stored)
 }, {
   method: 'DELETE',
@@ -112,7 +112,7 @@ export const fileRoutes = [{
   upload,
   body: z.object({}),
   response: z.object({ pictures: z.array(z.object({ source: z.literal('upload'), file: z.string(), alt: z.string() })) }),
-  prepare: (context, { lesson, file }) => storeUpload(context, lesson.id, file, { original: false, pictures: true }),
+  prepare: (context, input) => storeUpload(context, input.lesson.id, input, { original: false, pictures: true }),
   handler: (context, { pictures }) => ({ pictures })
 }, {
   method: 'GET',

@@ -6,8 +6,9 @@ import { z } from 'zod'
 import { commonErrors } from '../../infrastructure/errors.js'
 import { Empty, listOf } from '../../infrastructure/http/schemas.js'
 import { spendTry } from '../../infrastructure/throttle.js'
+import { spendAllowance } from '../../infrastructure/uploadAllowance.js'
 import { browseLessons, BrowseQuery } from './browse.js'
-import { copyFiles, copyLesson } from './copy.js'
+import { bytesToCopy, copyFiles, copyLesson } from './copy.js'
 import { deleteLesson, readLesson } from './lessons.js'
 import { canOpenLesson, canSeeLesson, isEducator, seeLesson } from './permissions.js'
 import { takeStep } from './review.js'
@@ -49,6 +50,7 @@ export const lessonRoutes = [{
   response: Lesson,
   async prepare (context, { user, lesson }) {
     await spendTry(context, { ...COPIES_BY_USER, subject: user.id })
+    await spendAllowance(context, user.id, await bytesToCopy(context, lesson))
     return { id: await copyFiles(context, lesson) }
   },
   handler: async (context, { user, lesson, id }) => readLesson(context, user, await copyLesson(context, user, await seeLesson(context, user, lesson.id), { id }))

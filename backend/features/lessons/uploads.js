@@ -1,6 +1,7 @@
 import { blankSlide } from '@reading/rules/activities/index'
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { runOffThread } from '../../infrastructure/offThread.js'
+import { spendOnGrowth } from '../../infrastructure/uploadAllowance.js'
 import { errors } from './errors.js'
 import { createLesson, lessonFolder, noteEdit } from './lessons.js'
 import { editLesson } from './permissions.js'
@@ -10,14 +11,16 @@ const MOST_ATTACHMENTS = 20
 const MOST_FILES = 1000
 
 /**
- * Checks an upload by its content, and stores it and its pictures in a lesson's folder.
+ * Checks a request's upload by its content, and stores it and its pictures in a lesson's folder.
  * @param {{ original: boolean, pictures: boolean }} wanted
  * @returns {Promise<{ file: string, fileName: string, pictures: object[] }>} `pictures` are ready for slides
  */
-export async function storeUpload ({ files }, lessonId, { name, data }, wanted) {
+export async function storeUpload (context, lessonId, { user, file: { name, data } }, wanted) {
+  const { files } = context
   const { file, fileName, pictures } = await runOffThread('@reading/teaching/uploads/readResource', 'readResource', { name, bytes: data }, wanted)
   const stored = [...pictures, ...(wanted.original ? [{ file, bytes: data }] : [])]
   if ((await files.list(lessonFolder(lessonId))).length + stored.length > MOST_FILES) throw errors.tooManyFiles(MOST_FILES)
+  await spendOnGrowth(context, user.id, data, stored.map(({ bytes }) => bytes))
   for (const { file, bytes } of stored) await files.write(`${lessonFolder(lessonId)}/${file}`, bytes)
   return { file, fileName, pictures: pictures.map(({ file, alt }) => ({ source: 'upload', file, alt })) }
 }

@@ -31,7 +31,7 @@ export const routes = [{
   upload: { maxMegabytes: LESSON_LIMITS.uploadMegabytes },
   body: z.object({}),
   response: z.object({ id: z.string(), status: z.enum(['added', 'updated', 'unchanged']) }),
-  prepare: async (context, { org, file }) => ({ saved: await addSchoolBook(context, org, file) }),
+  prepare: async (context, { user, org, file }) => ({ saved: await addSchoolBook(context, user, org, file) }),
   handler: (context, { saved }) => saved
 }, {
   method: 'DELETE',

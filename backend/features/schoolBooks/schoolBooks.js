@@ -1,4 +1,6 @@
+import { pageText } from '@reading/rules/pages'
 import { runOffThread } from '../../infrastructure/offThread.js'
+import { spendOnGrowth } from '../../infrastructure/uploadAllowance.js'
 import { errors as bookErrors } from '../books/errors.js'
 import { bookFolder, saveBook, savePagesAhead } from '../books/saveBook.js'
 import { TEACHING_ROLES } from '../orgs/pupils.js'
@@ -6,10 +8,11 @@ import { catalogQuizId } from '../quizzes/saveQuiz.js'
 import { errors } from './errors.js'
 
 /** Reads a book with the importer and stores it for one school. It is keyed by its content, so it never replaces another of the same title. */
-export async function addSchoolBook (context, school, { name, data }) {
+export async function addSchoolBook (context, user, school, { name, data }) {
   if (school.type !== 'school') throw errors.notASchool()
   const read = await runOffThread('@reading/library/readBook', 'readBook', name, { upload: data })
   const record = { ...read, key: read.fingerprint, memberOnly: false, pack: null, buyUrl: null }
+  await spendOnGrowth(context, user.id, data, [...record.files.values(), ...record.pages.map(pageText)])
   await savePagesAhead(context, record, { orgId: school.id })
   return saveBook(context, record, { orgId: school.id })
 }

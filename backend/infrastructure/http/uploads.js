@@ -1,7 +1,9 @@
 import { unescape } from 'node:querystring'
+import { finished } from 'node:stream'
 import { HOUR_MS } from '@reading/rules/calendar'
 import { ApiError, commonErrors } from '../errors.js'
 import { spendTry } from '../throttle.js'
+import { refundAllowance, spendAllowance } from '../uploadAllowance.js'
 import { holderFor } from './heldBytes.js'
 
 const MOST_FIELDS = 10
@@ -37,6 +39,15 @@ async function readForm (request, maxMegabytes, hold) {
   }
 }
 
+/** A device sends its upload again for as long as the server fails, and those tries must not use up its user's allowance. */
+async function countUpload (context, { user, upload, log }, reply) {
+  const bytes = upload.data.length
+  await spendAllowance(context, user.id, bytes)
+  finished(reply.raw, () => {
+    if (reply.statusCode >= 500) refundAllowance(context, user.id, bytes).catch(err => log.error({ err }, 'A failed upload stays counted'))
+  })
+}
+
 /** A hook that reads a signed-in user's multipart form: its fields become the body, and its one file `{ name, data }`. */
 export const readUpload = (context, { maxMegabytes, optional }) => async (request, reply) => {
   if (request.isMultipart()) {
@@ -51,5 +62,6 @@ export const readUpload = (context, { maxMegabytes, optional }) => async (reques
       throw error.statusCode === 413 ? commonErrors.tooLarge() : commonErrors.unreadable()
     })
   }
-  if (!request.upload && !optional) throw commonErrors.fileMissing()
+  if (request.upload) await countUpload(context, request, reply)
+  else if (!optional) throw commonErrors.fileMissing()
 }

@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
+import test from 'node:test'
+import { setTimeout } from 'node:timers/promises'
+import { collectionOf } from '@reading/library/testing/fixtures'
+import { task as renewUploads } from '../cli/tasks/renew-uploads.js'
+import { findUser, updateUser } from '../features/accounts/users.js'
+import { schoolFor, upload } from '../features/lessons/testing.js'
+import { sendRecording } from '../features/recordings/testing/sounds.js'
+import { ALLOWANCE_BYTES } from '../infrastructure/uploadAllowance.js'
+import { casesIn } from './cases.js'
+import { nameOf, send } from './send.js'
+import { FILES, worldFor } from './world.js'
+
+const TAKE_BYTES = FILES.sound.bytes.length
+
+const leaveRoom = (context, { user }, bytes) => updateUser(context, user.id, { uploadedBytes: ALLOWANCE_BYTES - bytes })
+
+test('an account with no allowance left can neither upload nor copy a file, and is told so in its language', async t => {
+  const world = await worldFor(t)
+  const storing = (await casesIn(world)).filter(({ route, input, allowed }) => allowed.length && (input.file || nameOf(route) === 'POST /lessons/:id/copy'))
+  assert.deepEqual(world.routes.filter(route => route.upload && !storing.some(each => each.route === route)), [])
+  for (const { route, input, allowed: [name] } of storing) {
+    await leaveRoom(world.backend.context, world.people[name], 0)
+    for (const [language, wording] of [['en', /used its 10 GB/], ['zh', /10 GB 上传额度/]]) {
+      const { status, body } = await send(world.people[name], route, { ...input, headers: { 'accept-language': language } })
+      assert.deepEqual([status, body.code], [413, 'allowanceUsedUp'], nameOf(route))
+      assert.match(body.message, wording)
+    }
+  }
+})
+
+test('uploads sent at once stop at the allowance, and a refused one goes through under its id once that is renewed', async t => {
+  const { context, pupil, teacher, book } = await schoolFor(t)
+  const record = (client, key = randomUUID()) => sendRecording(client, { bookId: book.id, headers: { 'idempotency-key': key } })
+  await leaveRoom(context, pupil, 2 * TAKE_BYTES)
+  const keys = Array.from({ length: 4 }, () => randomUUID())
+  const sendAll = async () => (await Promise.all(keys.map(key => record(pupil, key)))).map(({ status }) => status).sort()
+  assert.deepEqual([await sendAll(), (await record(teacher)).status], [[200, 200, 413, 413], 200])
+
+  await renewUploads.run(context, { user: pupil.user.address })
+  assert.deepEqual([await sendAll(), (await pupil.get('/recordings')).body.total], [[200, 200, 200, 200], 4])
+})
+
+test('a small file counts for all that is made from it', async t => {
+  const { context, teacher, school } = await schoolFor(t)
+  const epub = collectionOf(Array.from({ length: 30 }, (_, index) => `Tale ${index}`))
+  for (const [url, name, bytes] of [['/resources', FILES.pdf.name, FILES.pdf.bytes], [`/orgs/${school.id}/books`, 'tales.epub', epub]]) {
+    await leaveRoom(context, teacher, bytes.length)
+    assert.equal((await upload(teacher, url, name, bytes, { kind: 'courseware', level: 3 })).body.code, 'allowanceUsedUp', name)
+  }
+  assert.deepEqual([await context.files.list('lessons'), (await teacher.get(`/orgs/${school.id}/books`)).body.total], [[], 0])
+})
+
+test('an upload that the server fails on is not counted', { timeout: 60_000 }, async t => {
+  const { context, pupil, book, faults } = await schoolFor(t)
+  faults.add({ match: /^POST \/recordings/, loseReply: true, times: 1 })
+  await leaveRoom(context, pupil, TAKE_BYTES)
+  const record = async () => (await sendRecording(pupil, { bookId: book.id })).status
+  assert.equal(await record(), 502)
+  while ((await findUser(context, pupil.user.id)).uploadedBytes === ALLOWANCE_BYTES) await setTimeout(10)
+  assert.deepEqual([await record(), await record()], [200, 413])
+})
