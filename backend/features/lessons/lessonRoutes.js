@@ -14,7 +14,7 @@ import { canOpenLesson, canSeeLesson, isEducator, seeLesson } from './permission
 import { takeStep } from './review.js'
 import { IdParams, Lesson, LessonSummary } from './schemas.js'
 
-// A copy stores all the lesson's files again, at no cost to whoever asks.
+// A copy writes all the lesson's files again, for one small request.
 const COPIES_BY_USER = { name: 'copiesByUser', limit: 60, windowMs: HOUR_MS }
 
 const Step = z.object({
