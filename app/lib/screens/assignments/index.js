@@ -1,2 +1,0 @@
-export { AssignmentEditorScreen } from './editor/AssignmentEditorScreen'
-export { AssignmentScreen } from './grid/AssignmentScreen'

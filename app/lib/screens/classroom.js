@@ -1,3 +1,0 @@
-export { CoursewareEditorScreen } from './courseware/CoursewareEditorScreen'
-export { TaughtLessonScreen } from './taught/TaughtLessonScreen'
-export { PlayerScreen } from './player/PlayerScreen'

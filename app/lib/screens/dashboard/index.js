@@ -1,2 +1,0 @@
-export { DashboardScreen } from './DashboardScreen'
-export { PupilScreen } from './PupilScreen'

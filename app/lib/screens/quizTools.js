@@ -1,3 +1,0 @@
-export { PaperScreen } from './paper/PaperScreen'
-export { QuizAnalysisScreen } from './quizAnalysis/QuizAnalysisScreen'
-export { QuizEditorScreen } from './quizEditor/QuizEditorScreen'

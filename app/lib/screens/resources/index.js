@@ -1,7 +1,0 @@
-export { DraftScreen } from '../lesson/DraftScreen'
-export { LessonScreen } from '../lesson/LessonScreen'
-export { PlanEditorScreen } from '../planEditor/PlanEditorScreen'
-export { ArticleScreen } from './ArticleScreen'
-export { ResourcesScreen } from './ResourcesScreen'
-export { SchoolBooksScreen } from './SchoolBooksScreen'
-export { TeachingScreen } from './TeachingScreen'
