@@ -1,3 +1,4 @@
+import { withMoved } from '@reading/rules/lessons/editing'
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { isUnwritten } from '@reading/rules/lessons/prompts'
 import { textsIn } from '@reading/rules/lessons/texts'
@@ -19,7 +20,6 @@ export function Rows ({ name, hint, rows, blank, most = LESSON_LIMITS.cards, onC
   const label = t(`slides.fields.${name}`)
   const indexes = [...rows.keys()]
   const arrange = order => onChange(order.map(index => rows[index] ?? blank), order)
-  const swapWithLast = index => indexes.map(other => other === index ? index - 1 : other === index - 1 ? index : other)
   async function remove (index) {
     const text = textsIn(rows[index]).filter(part => !isUnwritten(part)).join(' ')
     if (text && !await ask({ title: t('slides.removeRow', { name: `${label} ${index + 1}` }), text, action: t('common.delete'), danger: true })) return
@@ -33,7 +33,7 @@ export function Rows ({ name, hint, rows, blank, most = LESSON_LIMITS.cards, onC
           return (
             <Row key={index} top gap='xs'>
               <Column grow gap='xs'>{children(row, next => onChange(rows.map((old, at) => at === index ? next : old), indexes), rowName, index)}</Column>
-              <IconButton icon='arrow-up' color={colors.softInk} label={t('slides.moveRow', { name: rowName })} disabled={index === 0} onPress={() => arrange(swapWithLast(index))} />
+              <IconButton icon='arrow-up' color={colors.softInk} label={t('slides.moveRow', { name: rowName })} disabled={index === 0} onPress={() => arrange(withMoved(indexes, index, index - 1))} />
               <IconButton icon='times' color={colors.softInk} label={t('slides.removeRow', { name: rowName })} onPress={() => remove(index)} />
             </Row>
           )

@@ -1,3 +1,4 @@
+import { withToggled } from '@reading/rules/lessons/editing'
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native'
@@ -41,7 +42,7 @@ function ClassAnswer ({ label, text, onChange }) {
 function Part ({ part: { label, text }, index, state, onChange }) {
   const { t } = useTranslation()
   const { u } = useStage()
-  const show = isShown => onChange({ ...state, shown: isShown ? [...state.shown, index] : state.shown.filter(other => other !== index) })
+  const toggle = () => onChange({ ...state, shown: withToggled(state.shown, index) })
   return (
     <View style={[styles.part, { borderRadius: u(28) }]}>
       <Stack row center gap={18} style={{ backgroundColor: brightColor(index), paddingVertical: u(12), paddingHorizontal: u(22) }}>
@@ -50,7 +51,7 @@ function Part ({ part: { label, text }, index, state, onChange }) {
       </Stack>
       <View style={[styles.body, { padding: u(22) }]}>
         {text
-          ? <Covered label={t('slides.revealPart', { label })} isShown={state.shown.includes(index)} onChange={show}><StageText text={text} size={SIZE} /></Covered>
+          ? <Covered label={t('slides.revealPart', { label })} isShown={state.shown.includes(index)} onChange={toggle}><StageText text={text} size={SIZE} /></Covered>
           : <ClassAnswer label={label} text={state.written[index] ?? ''} onChange={words => onChange({ ...state, written: { ...state.written, [index]: words } })} />}
       </View>
     </View>

@@ -18,7 +18,6 @@ export const assignments = {
     restored: { en: 'This is what you were writing last time.', zh: '已恢复上次没有提交的内容。' },
     startOver: { en: 'Start over', zh: '重新填写' },
     who: { en: 'Who', zh: '布置给谁' },
-    classes: { en: 'Classes', zh: '班级' },
     pupils: { en: 'Pupils', zh: '学生' },
     wholeClass: { en: 'Whole class', zh: '全班' },
     somePupils: { en: 'Chosen pupils', zh: '部分学生' },

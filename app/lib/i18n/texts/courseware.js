@@ -7,8 +7,6 @@ export const courseware = {
   play: { en: 'Play', zh: '放映' },
   saveFirst: { en: 'The slides must be saved before they can be played.', zh: '课件保存成功后才能放映。' },
   answers: { en: 'Answers', zh: '答案' },
-  previous: { en: 'Previous slide', zh: '上一页' },
-  next: { en: 'Next slide', zh: '下一页' },
   moveUp: { en: 'Move the slide up', zh: '上移这一页' },
   moveDown: { en: 'Move the slide down', zh: '下移这一页' },
   move: { en: 'Move the slide to…', zh: '移动到…' },

@@ -20,7 +20,6 @@ export const lesson = {
   exportWorksheet: { en: 'Export the worksheet', zh: '导出学习单' },
   noActivities: { en: 'A worksheet is made from finished activities, such as ordering, matching and gaps. Add one to the slides first.', zh: '学习单由课件中已完成的排序、配对、填空等练习生成，请先添加练习。' },
   slideCount: { en: ['{{count}} slide', '{{count}} slides'], zh: '{{count}} 页' },
-  unfinished: { en: ['{{count}} to finish', '{{count}} to finish'], zh: '{{count}} 页待完善' },
   files: { en: 'Files', zh: '附件' },
   filesText: { en: 'PDF, PowerPoint, Word and pictures', zh: 'PDF、PPT、Word 和图片' },
   attach: { en: 'Add a file', zh: '添加附件' },

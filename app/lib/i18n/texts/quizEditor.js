@@ -31,8 +31,6 @@ export const quizEditor = {
   removeQuestion: { en: 'Remove question {{number}}', zh: '删除第 {{number}} 题' },
   removeQuestionAsk: { en: 'Delete this question?', zh: '删除这道题？' },
   lookAtBook: { en: 'Look at the book', zh: '查看原文' },
-  previousPage: { en: 'Previous page', zh: '上一页' },
-  nextPage: { en: 'Next page', zh: '下一页' },
   faults: QUESTION_FAULTS,
   checkQuestions: { en: ['Check question {{numbers}}.', 'Check questions {{numbers}}.'], zh: '请检查第 {{numbers}} 题。' },
   wrongLength: { en: 'A quiz has {{min}} to {{max}} questions, and this one has {{length}}. Your draft is kept.', zh: '一份测验需要 {{min}} 到 {{max}} 道题，现在有 {{length}} 道。草稿已保留。' },

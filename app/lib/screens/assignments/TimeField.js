@@ -5,14 +5,13 @@ import { Column } from '../../components/layout'
 import { TimePicker } from '../../components/TimePicker'
 import { formatWeekdayAndTime } from '../../i18n/format'
 
-/** @param {{ name: string, time: string }[]} [props.quickTimes] from `quickDueTimes` */
+/** @param {object[]} [props.quickTimes] from `usualDeadlines` */
 export function TimeField ({ label, value, onChange, error, quickTimes = [] }) {
   const { t } = useTranslation()
-  const options = quickTimes.map(({ name, time }) => ({ value: time, label: t(`assignments.editor.quick.${name}`) }))
   return (
     <Labelled label={label} error={error} hint={t('assignments.editor.schoolTime', { time: formatWeekdayAndTime(value) })}>
       <Column gap='s'>
-        {options.length > 0 && <Choices hideLabel label={t('assignments.editor.when')} options={options} value={value} onChange={onChange} />}
+        {quickTimes.length > 0 && <Choices hideLabel label={t('assignments.editor.when')} options={quickTimes} value={value} onChange={onChange} />}
         <TimePicker label={label} value={value} onChange={onChange} />
       </Column>
     </Labelled>

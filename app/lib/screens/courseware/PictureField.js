@@ -13,6 +13,7 @@ import { Picture } from '../../components/Picture'
 import { Sheet } from '../../components/Sheet'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
+import { Turner } from '../../components/Turner'
 import { withQuery } from '../../data/http'
 import { useServerData } from '../../data/useServerData'
 import { colors, radius } from '../../theme'
@@ -24,18 +25,11 @@ function BookPictures ({ lesson: { book, plan }, onChoose, onClose }) {
   const { t } = useTranslation()
   const firstTaught = plan?.document.book.pages?.from ?? 0
   const [from, setFrom] = useState(firstTaught - firstTaught % PAGES_AT_ONCE)
-  const to = Math.min(from + PAGES_AT_ONCE, book.pageCount)
   const source = useServerData(withQuery(`/books/${book.id}/pages`, { from, count: PAGES_AT_ONCE }))
   const pathOf = picturePathIn({ bookId: book.id })
   const cover = from === 0 && book.coverUrl ? [{ label: t('courseware.cover'), file: book.coverUrl.split('/').pop() }] : []
   const choicesIn = pages => [...cover, ...pages.flatMap((page, at) => picturesOf(page).map(picture => ({ ...picture, label: t('slides.pageNumber', { number: from + at + 1 }) })))]
-  const turner = book.pageCount > PAGES_AT_ONCE && (
-    <Row spread>
-      <IconButton icon='chevron-left' label={t('slides.earlierPage')} disabled={from === 0} onPress={() => setFrom(from - PAGES_AT_ONCE)} />
-      <Text variant='small'>{t('slides.pageNumber', { number: `${from + 1}–${to}` })}</Text>
-      <IconButton icon='chevron-right' label={t('slides.laterPage')} disabled={to === book.pageCount} onPress={() => setFrom(to)} />
-    </Row>
-  )
+  const turner = book.pageCount > PAGES_AT_ONCE && <Turner index={from} count={book.pageCount} step={PAGES_AT_ONCE} onTurn={setFrom} />
   return (
     <Sheet title={t('courseware.fromBook')} footer={turner} onClose={onClose}>
       <Loaded source={{ ...source, data: source.data && choicesIn(source.data.pages) }} empty={{ icon: 'image', text: t('courseware.noPictures') }}>

@@ -1,10 +1,10 @@
 import { blankSlide } from '@reading/rules/activities/index'
+import { withMoved } from '@reading/rules/lessons/editing'
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { useState } from 'react'
 import { newId } from '../../device/ids'
 
 const inserted = (slides, index, added) => [...slides.slice(0, index), ...added, ...slides.slice(index)]
-const without = (slides, id) => slides.filter(slide => slide.id !== id)
 
 /** The chosen slide of an autosaved courseware, and all that can be done to its slides. Deletions can be undone, last first. */
 export function useSlideEditing ({ document: { slides }, change }) {
@@ -32,12 +32,12 @@ export function useSlideEditing ({ document: { slides }, change }) {
     edit: fields => changeSlides(current => current.map(each => each.id === slide.id ? { ...each, ...fields } : each)),
     moveTo (place) {
       choose(slide.id)
-      changeSlides(current => inserted(without(current, slide.id), place, [slide]))
+      changeSlides(current => withMoved(current, index, place))
     },
     remove () {
       setDeleted([...deleted, { slide, index }])
       choose((slides[index + 1] ?? slides[index - 1])?.id)
-      changeSlides(current => without(current, slide.id))
+      changeSlides(current => current.filter(({ id }) => id !== slide.id))
     },
     undoRemove () {
       const last = deleted[deleted.length - 1]

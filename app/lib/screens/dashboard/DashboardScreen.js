@@ -1,9 +1,9 @@
 import { dayOf, weekOf } from '@reading/rules/calendar'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
 import { Figure } from '../../components/Figure'
+import { FirstFew } from '../../components/FirstFew'
 import { Card, Row, Section } from '../../components/layout'
 import { List, ListRow } from '../../components/List'
 import { ErrorNotice, Notice } from '../../components/Notice'
@@ -41,17 +41,14 @@ function ClassFigures ({ students }) {
 /** On a phone the table's reasons are off to the right, so they also get a list of their own. */
 function NeedsHelp ({ students, onOpen }) {
   const { t } = useTranslation()
-  const [showsAll, setShowsAll] = useState(false)
+  const rowOf = student => (
+    <ListRow key={student.id} title={student.displayName} start={<ConcernEmblem concern={student.concerns[0]} />} onPress={() => onOpen(student)}>
+      <ConcernTags concerns={student.concerns} />
+    </ListRow>
+  )
   return (
     <Section title={t('dashboard.needHelp', { count: students.length })}>
-      <List>
-        {(showsAll ? students : students.slice(0, FIRST_FEW)).map(student => (
-          <ListRow key={student.id} title={student.displayName} start={<ConcernEmblem concern={student.concerns[0]} />} onPress={() => onOpen(student)}>
-            <ConcernTags concerns={student.concerns} />
-          </ListRow>
-        ))}
-      </List>
-      {!showsAll && students.length > FIRST_FEW && <Button small kind='quiet' title={t('common.showMore')} onPress={() => setShowsAll(true)} />}
+      <FirstFew items={students} count={FIRST_FEW} step={Infinity}>{shown => <List>{shown.map(rowOf)}</List>}</FirstFew>
     </Section>
   )
 }

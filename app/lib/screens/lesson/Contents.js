@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { slideLabel } from '../../activities'
 import { SlidePreview } from '../../activities/SlidePreview'
-import { Button } from '../../components/Button'
 import { Choices } from '../../components/Choices'
 import { TaughtLessons } from '../../components/classroom/TaughtLessons'
+import { FirstFew } from '../../components/FirstFew'
 import { Grid } from '../../components/layout'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
@@ -19,20 +19,13 @@ const SLIDES_AT_ONCE = 12
 function Slides ({ lesson: { id: lessonId, bookId, courseware: { document: { slides } } } }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [count, setCount] = useState(SLIDES_AT_ONCE)
-  return (
-    <>
-      <Grid minWidth={260}>
-        {slides.slice(0, count).map((slide, index) => (
-          <Tap key={slide.id} style={styles.slide} onPress={() => navigation.navigate('Player', { lessonId, rehearse: 'yes', slideId: slide.id })}>
-            <SlidePreview slide={slide} lessonId={lessonId} bookId={bookId} />
-            <Text variant='small' numberOfLines={1}>{index + 1}. {slideLabel(slide, t)}</Text>
-          </Tap>
-        ))}
-      </Grid>
-      {count < slides.length && <Button kind='plain' title={t('common.showMore')} onPress={() => setCount(count + SLIDES_AT_ONCE)} style={styles.more} />}
-    </>
+  const draw = (slide, index) => (
+    <Tap key={slide.id} style={styles.slide} onPress={() => navigation.navigate('Player', { lessonId, rehearse: 'yes', slideId: slide.id })}>
+      <SlidePreview slide={slide} lessonId={lessonId} bookId={bookId} />
+      <Text variant='small' numberOfLines={1}>{index + 1}. {slideLabel(slide, t)}</Text>
+    </Tap>
   )
+  return <FirstFew items={slides} count={SLIDES_AT_ONCE}>{shown => <Grid minWidth={260}>{shown.map(draw)}</Grid>}</FirstFew>
 }
 
 /** A lesson's plan, slides and records of teaching, to read. */
@@ -51,6 +44,5 @@ export function Contents ({ lesson }) {
 }
 
 const styles = StyleSheet.create({
-  slide: { gap: space.xs },
-  more: { alignSelf: 'center' }
+  slide: { gap: space.xs }
 })

@@ -16,7 +16,8 @@ import { useServerData } from '../../data/useServerData'
 import { formatDayAndTime } from '../../i18n/format'
 import { Contents } from './Contents'
 import { CoursewareCard, FilesCard, PlanCard } from './ResourceCards'
-import { Sharing, VerdictSheet, awaitsMyVerdict } from './Sharing'
+import { awaitsMyVerdict, Sharing } from './Sharing'
+import { VerdictSheet } from './VerdictSheet'
 
 function hasSequel ({ draftedWith, book, plan }) {
   const pages = draftedWith && plan.document.book.pages

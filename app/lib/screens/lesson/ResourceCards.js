@@ -67,7 +67,7 @@ export function CoursewareCard ({ lesson }) {
   }
 
   return (
-    <PartCard icon='desktop' title={t('lesson.kinds.courseware')} subtitle={t('lesson.slideCount', { count: courseware.slides.length })} end={count > 0 && <Tag tone='accent' text={t('lesson.unfinished', { count })} />}>
+    <PartCard icon='desktop' title={t('lesson.kinds.courseware')} subtitle={t('lesson.slideCount', { count: courseware.slides.length })} end={count > 0 && <Tag tone='accent' text={t('courseware.incompleteCount', { count })} />}>
       <Unsent resource={lesson.courseware} />
       <Row wrap>
         <EditButton lesson={lesson} screen='CoursewareEditor' title={t('lesson.editCourseware')} />

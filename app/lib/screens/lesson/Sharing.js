@@ -2,17 +2,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { Choices } from '../../components/Choices'
-import { Field } from '../../components/Field'
 import { Row } from '../../components/layout'
 import { useTaughtSchools } from '../../components/lessons/useTaughtSchools'
 import { ErrorNotice, Notice } from '../../components/Notice'
-import { Sheet } from '../../components/Sheet'
-import { api } from '../../data/api'
-import { refreshServerData } from '../../data/queryClient'
-import { useAction } from '../../data/useAction'
-import { useKeptValue } from '../../data/useKeptValue'
 import { formatDay } from '../../i18n/format'
 import { PartCard } from './PartCard'
+import { useStep } from './useStep'
 
 const STEP_ICONS = { share: 'users', unshare: 'user', submit: 'paper-plane', withdraw: 'undo', approve: 'check', return: 'undo' }
 const VERDICT_TONES = { approved: 'good', returned: 'bad' }
@@ -21,25 +16,6 @@ const isVerdict = step => step === 'approve' || step === 'return'
 
 /** Whether a lesson is waiting for this user's decision. */
 export const awaitsMyVerdict = lesson => lesson.state === 'submitted' && lesson.steps.includes('approve')
-
-const useStep = (lesson, onDone) => useAction(body => api.post(`/lessons/${lesson.id}/steps`, { revision: lesson.revision, ...body }), { onDone, onError: refreshServerData })
-
-/** The head's decision, with a note. */
-export function VerdictSheet ({ lesson, step, onClose }) {
-  const { t } = useTranslation()
-  const [note, setNote] = useKeptValue(`draft:verdict:${lesson.id}`)
-  const send = useStep(lesson, () => {
-    setNote(null)
-    onClose()
-  })
-  const noteError = send.error?.field === 'note' && send.error.message
-  return (
-    <Sheet title={t(`lesson.steps.${step}`)} onClose={onClose} footer={<Button title={t(`lesson.confirm.${step}`)} busy={send.isBusy} onPress={() => send.run({ step, note: note ?? '' })} />}>
-      <Field multiline label={t(`lesson.notes.${step}`)} value={note ?? ''} onChangeText={setNote} error={noteError} />
-      {!noteError && <ErrorNotice error={send.error} />}
-    </Sheet>
-  )
-}
 
 /** Who can see a lesson, the head's last word on it, and the steps that this user may take. */
 export function Sharing ({ lesson, onVerdict }) {

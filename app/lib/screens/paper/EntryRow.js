@@ -6,6 +6,7 @@ import { Column, Row } from '../../components/layout'
 import { ErrorNotice } from '../../components/Notice'
 import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
+import { registerName } from '../../i18n/format'
 import { colors, radius, space, useIsWide } from '../../theme'
 import { AnswersField } from './AnswersField'
 import { ticksOf, useEntering } from './useEntering'
@@ -35,7 +36,7 @@ export function EntryRow ({ grid, row, printed, ...field }) {
   const [isCurrent, setIsCurrent] = useState(false)
   const { paper } = grid
   const bookTitle = paper.books.length > 1 && paper.books.find(({ id }) => id === row.bookId).title
-  const who = [row.number, row.displayName, bookTitle].filter(Boolean).join(' ')
+  const who = [registerName(row), bookTitle].filter(Boolean).join(' ')
   const shown = { ...row.entry, ...(ticking.isPending && ticking.variables[0]) }
   const ticks = [...ticksOf(paper), ...row.entry && grid.now > row.dueAt ? ['isLate'] : []]
   const Frame = isWide ? Row : Column

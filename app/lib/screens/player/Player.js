@@ -1,6 +1,6 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
+import { useKeepAwake } from 'expo-keep-awake'
 import { StatusBar } from 'expo-status-bar'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
@@ -22,15 +22,6 @@ import { Toolbar } from './Toolbar'
 const PANELS = { overview: Overview, timer: TimerChoice, names: NamePicker, leaving: Leaving }
 
 const keysFor = (keys, handler) => Object.fromEntries(keys.map(key => [key, handler]))
-
-// Some browsers have no wake lock, and the lesson goes on without one.
-function useAwake () {
-  useEffect(() => {
-    const awake = activateKeepAwakeAsync('player')
-    awake.catch(() => {})
-    return () => { awake.then(() => deactivateKeepAwake('player')).catch(() => {}) }
-  }, [])
-}
 
 /** The class's screen. `onChange` takes the next sitting; see sitting.js. */
 export function Player ({ material, sitting, onChange }) {
@@ -55,7 +46,7 @@ export function Player ({ material, sitting, onChange }) {
     else if (direction > 0) setPanel('leaving')
   }
 
-  useAwake()
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
   useFullScreen()
   useKeys({
     ...keysFor(['PageDown', 'ArrowRight', 'ArrowDown', ' ', 'Enter'], step(1)),

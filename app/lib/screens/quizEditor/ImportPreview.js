@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { Checkbox } from '../../components/Choices'
+import { FirstFew } from '../../components/FirstFew'
 import { Column, Row, Section } from '../../components/layout'
 import { Notice } from '../../components/Notice'
 import { Sheet } from '../../components/Sheet'
@@ -15,16 +16,7 @@ import { colors, radius, space } from '../../theme'
 const contentOf = ({ text, options }) => JSON.stringify([text, options])
 
 /** A question bank can hold hundreds. */
-function Paged ({ items, children }) {
-  const { t } = useTranslation()
-  const [shown, setShown] = useState(PAGE_SIZE)
-  return (
-    <>
-      {items.slice(0, shown).map(children)}
-      {shown < items.length && <Button small kind='plain' title={t('common.showMore')} onPress={() => setShown(shown + PAGE_SIZE)} />}
-    </>
-  )
-}
+const Paged = ({ items, children }) => <FirstFew items={items} count={PAGE_SIZE}>{shown => shown.map(children)}</FirstFew>
 
 /** What was read and what was not. The teacher ticks the questions to add. */
 export function ImportPreview ({ questions, skipped, existing, onAdd, onBack, onClose }) {

@@ -1,3 +1,4 @@
+import { withMoved } from '@reading/rules/lessons/editing'
 import { faultOfQuestion, isBlankQuestion, isQuizLength, MAX_QUESTIONS, MIN_QUESTIONS, QUIZ_AUTHORS } from '@reading/rules/quizWriting'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -14,7 +15,7 @@ import { Text } from '../../components/Text'
 import { newId } from '../../device/ids'
 import { space, useIsWide } from '../../theme'
 import { BookPages } from './BookPages'
-import { blankQuestion, movedUp, writtenOf } from './drafts'
+import { blankQuestion, writtenOf } from './drafts'
 import { ImportSheet } from './ImportSheet'
 import { QuestionCard } from './QuestionCard'
 import { useQuizSaving } from './useQuizSaving'
@@ -96,7 +97,7 @@ export function QuizEditor ({ title, book, homes, saved, draft, isChanged, onCha
               isNew={question.id === addedId}
               showsFault={hasTried}
               onChange={changed => setQuestions(questions.map(each => each === question ? changed : each))}
-              onMoveUp={index > 0 ? () => setQuestions(movedUp(questions, index)) : undefined}
+              onMoveUp={index > 0 ? () => setQuestions(withMoved(questions, index, index - 1)) : undefined}
               onRemove={() => removeQuestion(question)}
             />
           ))}

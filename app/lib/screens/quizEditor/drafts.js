@@ -5,6 +5,3 @@ export const blankQuestion = (optionCount = 3) => ({ id: newId(), text: '', opti
 
 /** The questions that have something in them. Only these are checked and saved. */
 export const writtenOf = questions => questions.filter(question => !isBlankQuestion(question))
-
-/** The questions with the one at `index` and the one before it changed places. */
-export const movedUp = (questions, index) => [...questions.slice(0, index - 1), questions[index], questions[index - 1], ...questions.slice(index + 1)]

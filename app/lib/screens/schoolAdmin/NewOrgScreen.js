@@ -4,6 +4,7 @@ import { Button } from '../../components/Button'
 import { Choices } from '../../components/Choices'
 import { Field } from '../../components/Field'
 import { Card } from '../../components/layout'
+import { useTaughtSchools } from '../../components/lessons/useTaughtSchools'
 import { ErrorNotice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { Select } from '../../components/Select'
@@ -19,7 +20,7 @@ export function NewOrgScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const user = useUser()
   const orgs = useWholeList('/orgs')
-  const schools = (orgs.data ?? []).filter(org => org.type === 'school' && org.isStaff)
+  const { schools } = useTaughtSchools()
   const [name, keepName] = useKeptValue('draft:newOrgName')
   const [chosen, setChosen] = useState({ parentId: route.params?.parentId })
   const choose = key => value => setChosen({ ...chosen, [key]: value })

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import { quickDueTimes } from '@reading/rules/assignments'
 import { withoutPrompts } from '@reading/rules/lessons/prompts'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,18 +9,16 @@ import { Card, Row } from '../../components/layout'
 import { ErrorNotice, Notice } from '../../components/Notice'
 import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
-import { now } from '../../data/clock'
-import { deployment } from '../../data/deployment'
 import { setHomework } from '../../data/taughtLessons'
 import { useAction } from '../../data/useAction'
 import { formatDayAndTime } from '../../i18n/format'
+import { defaultDeadline, usualDeadlines } from '../assignments/deadlines'
 
 function SetInOneTap ({ taught }) {
   const { t } = useTranslation()
-  const [times] = useState(() => quickDueTimes(now().toISOString(), deployment.get().timeZone))
-  const [dueAt, setDueAt] = useState(times.find(({ name }) => name === 'tomorrow').time)
+  const [options] = useState(usualDeadlines)
+  const [dueAt, setDueAt] = useState(defaultDeadline)
   const setting = useAction(() => setHomework(taught, { dueAt }))
-  const options = times.map(({ name, time }) => ({ value: time, label: t(`assignments.editor.quick.${name}`) }))
   return (
     <>
       <Choices label={t('taught.dueAt', { time: formatDayAndTime(dueAt) })} options={options} value={dueAt} onChange={setDueAt} />

@@ -1,4 +1,5 @@
 import { ASSIGNMENT_LIMITS } from '@reading/rules/assignments'
+import { withToggled } from '@reading/rules/lessons/editing'
 import { pageText } from '@reading/rules/pages'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -9,7 +10,6 @@ import { Select } from '../../../components/Select'
 import { Sheet } from '../../../components/Sheet'
 import { Text } from '../../../components/Text'
 import { useServerData } from '../../../data/useServerData'
-import { toggled } from './form'
 
 const PAGES_AT_ONCE = 20
 const PREVIEW_LENGTH = 110
@@ -31,7 +31,7 @@ function PageSheet ({ book, pages, onChange, onClose }) {
     const pageIndex = from + offset
     const isOn = pages.includes(pageIndex)
     const label = t('assignments.editor.page', { page: pageIndex + 1, text: previewOf(page) })
-    return <Checkbox key={pageIndex} label={label} value={isOn} disabled={!isOn && (isFull || !page.wordCount)} onChange={() => onChange(toggled(pages, pageIndex).sort((a, b) => a - b))} />
+    return <Checkbox key={pageIndex} label={label} value={isOn} disabled={!isOn && (isFull || !page.wordCount)} onChange={() => onChange(withToggled(pages, pageIndex).sort((a, b) => a - b))} />
   }
 
   return (

@@ -1,12 +1,10 @@
-import { ASSIGNMENT_LIMITS, hasRequirement, quickDueTimes } from '@reading/rules/assignments'
+import { ASSIGNMENT_LIMITS, hasRequirement } from '@reading/rules/assignments'
 import { PASS_SCORE } from '@reading/rules/quiz'
 import { t } from 'i18next'
 import { bookOf } from '../../../components/homework/wording'
 import { now } from '../../../data/clock'
-import { deployment } from '../../../data/deployment'
 import { formatDay } from '../../../i18n/format'
-
-export const usualDeadlines = (from = now().toISOString()) => quickDueTimes(from, deployment.get().timeZone)
+import { defaultDeadline } from '../deadlines'
 
 /** A new assignment: at each pupil's level, or on `book` if there is one. */
 export const blankForm = ({ orgIds, book }) => ({
@@ -23,7 +21,7 @@ export const blankForm = ({ orgIds, book }) => ({
   needsRecording: false,
   recordPages: {},
   startsAt: null,
-  dueAt: usualDeadlines().find(({ name }) => name === 'tomorrow').time
+  dueAt: defaultDeadline()
 })
 
 /** An assignment as a form. */
@@ -91,6 +89,3 @@ export function bodyFor (orgId, { orgIds, books, ownBooks, saveKey, ...form }, r
       : { bookIds: idsOf(books) }
   }
 }
-
-/** The list with `item` added, or without it if it was there. */
-export const toggled = (list, item) => list.includes(item) ? list.filter(each => each !== item) : [...list, item]

@@ -1,5 +1,6 @@
 import { ASSIGNMENT_LIMITS } from '@reading/rules/assignments'
 import { addDays, dayOf, timeAt } from '@reading/rules/calendar'
+import { withToggled } from '@reading/rules/lessons/editing'
 import { PASS_SCORE } from '@reading/rules/quiz'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
@@ -12,8 +13,9 @@ import { Text } from '../../../components/Text'
 import { now } from '../../../data/clock'
 import { deployment } from '../../../data/deployment'
 import { registerName } from '../../../i18n/format'
+import { usualDeadlines } from '../deadlines'
 import { TimeField } from '../TimeField'
-import { defaultTitle, toggled, usualDeadlines } from './form'
+import { defaultTitle } from './form'
 
 const USUAL_SCORES = [0, 60, 70, 80, 90]
 const END_OF_SCHOOL = '16:00'
@@ -28,7 +30,7 @@ export function WhoPart ({ form: { orgIds, pupilIds }, classes, editing, proposa
   const navigation = useNavigation()
   const scopes = [{ value: false, label: t('assignments.editor.wholeClass') }, { value: true, label: t('assignments.editor.somePupils') }]
   const pupilChip = pupil => (
-    <Chip key={pupil.id} label={registerName(pupil)} isOn={pupilIds.includes(pupil.id)} onPress={() => onChange({ pupilIds: toggled(pupilIds, pupil.id) })} />
+    <Chip key={pupil.id} label={registerName(pupil)} isOn={pupilIds.includes(pupil.id)} onPress={() => onChange({ pupilIds: withToggled(pupilIds, pupil.id) })} />
   )
   return (
     <Part title={t('assignments.editor.who')}>
@@ -37,7 +39,7 @@ export function WhoPart ({ form: { orgIds, pupilIds }, classes, editing, proposa
         ? <Text variant='strong'>{editing.orgName}</Text>
         : (
           <Chips error={problems.orgIds}>
-            {classes.map(({ id, name }) => <Chip key={id} icon='users' label={name} isOn={orgIds.includes(id)} onPress={() => onChange({ orgIds: toggled(orgIds, id), pupilIds: null })} />)}
+            {classes.map(({ id, name }) => <Chip key={id} icon='users' label={name} isOn={orgIds.includes(id)} onPress={() => onChange({ orgIds: withToggled(orgIds, id), pupilIds: null })} />)}
           </Chips>
           )}
       {proposal.data?.pupils.length === 0 && <Notice text={t('assignments.editor.noPupilsYet')} />}

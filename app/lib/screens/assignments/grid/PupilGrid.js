@@ -1,11 +1,11 @@
-import { isBehind, STATUSES } from '@reading/rules/submissions'
+import { STATUSES } from '@reading/rules/submissions'
 import { t } from 'i18next'
 import { StyleSheet } from 'react-native'
 import { IconButton } from '../../../components/Button'
 import { copyText } from '../../../components/copyText'
 import { Emblem } from '../../../components/EmptyState'
 import { STATUS_LOOKS, StatusTag } from '../../../components/homework/StatusTag'
-import { bookOf, formatDue } from '../../../components/homework/wording'
+import { bookOf } from '../../../components/homework/wording'
 import { Column, Row } from '../../../components/layout'
 import { List, ListRow } from '../../../components/List'
 import { Table } from '../../../components/Table'
@@ -14,22 +14,11 @@ import { Text } from '../../../components/Text'
 import { registerName } from '../../../i18n/format'
 import { colors, space, TOUCH, useIsWide } from '../../../theme'
 import { noteForParent } from './parentNotes'
-import { RetakeButtons, TaskTags } from './TaskTags'
-
-const say = (name, values) => t(`assignments.grid.${name}`, values)
+import { RetakeButtons } from './RetakeButtons'
+import { TaskTags } from './TaskTags'
+import { say, timesOf } from './wording'
 
 const titlesOf = (assignment, { bookIds }) => bookIds.map(bookId => bookOf(assignment, bookId).title).join(t('common.comma'))
-
-/** The times worth a glance: an extension, a reminder, and work done in time that arrived after the deadline. */
-export function timesOf (submission) {
-  const { state, dueAt, extendedTo, metAt, receivedAt, remindedAt } = submission
-  return [
-    extendedTo === dueAt && say('extendedTo', { time: formatDue(dueAt) }),
-    remindedAt && isBehind(submission) && say('remindedAt', { time: formatDue(remindedAt) }),
-    state === 'late' && say('doneAt', { time: formatDue(metAt) }),
-    state === 'done' && receivedAt > dueAt && say('arrivedAt', { time: formatDue(receivedAt) })
-  ].filter(Boolean).join(' · ')
-}
 
 const NoteButton = ({ assignment, submission }) => (
   <IconButton

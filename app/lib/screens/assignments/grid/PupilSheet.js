@@ -6,11 +6,11 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../../components/Button'
 import { copyText } from '../../../components/copyText'
+import { ask, toast } from '../../../components/dialogs'
 import { Field } from '../../../components/Field'
 import { StatusTag } from '../../../components/homework/StatusTag'
 import { bookOf, formatDue, taskTitle } from '../../../components/homework/wording'
 import { Column, Row } from '../../../components/layout'
-import { Notice } from '../../../components/Notice'
 import { Sheet } from '../../../components/Sheet'
 import { Text } from '../../../components/Text'
 import { api } from '../../../data/api'
@@ -18,11 +18,13 @@ import { now } from '../../../data/clock'
 import { useAction } from '../../../data/useAction'
 import { useKeptValue } from '../../../data/useKeptValue'
 import { registerName } from '../../../i18n/format'
-import { usualDeadlines } from '../editor/form'
+import { usualDeadlines } from '../deadlines'
 import { TimeField } from '../TimeField'
 import { noteForParent } from './parentNotes'
-import { timesOf } from './PupilGrid'
-import { changeSubmission, RetakeButtons, TaskTags } from './TaskTags'
+import { RetakeButtons } from './RetakeButtons'
+import { TaskTags } from './TaskTags'
+import { useSubmissionChange } from './useSubmissionChange'
+import { timesOf } from './wording'
 
 function TaskLine ({ assignment, task }) {
   const { t } = useTranslation()
@@ -41,8 +43,8 @@ function TaskLine ({ assignment, task }) {
 
 function Extension ({ assignment, submission, onSave }) {
   const { t } = useTranslation()
-  const quickTimes = usualDeadlines().filter(({ time }) => time > assignment.dueAt)
-  const [time, setTime] = useState(() => submission.extendedTo ?? quickTimes[0]?.time ?? addMs(later(assignment.dueAt, now().toISOString()), DAY_MS))
+  const quickTimes = usualDeadlines().filter(({ value }) => value > assignment.dueAt)
+  const [time, setTime] = useState(() => submission.extendedTo ?? quickTimes[0]?.value ?? addMs(later(assignment.dueAt, now().toISOString()), DAY_MS))
   return (
     <>
       <TimeField label={t('assignments.grid.newDeadline')} quickTimes={quickTimes} value={time} onChange={setTime} />
@@ -58,25 +60,19 @@ function Extension ({ assignment, submission, onSave }) {
 export function PupilSheet ({ assignment, submission, onClose }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [outcome, setOutcome] = useState()
   const [isExtending, setIsExtending] = useState(false)
   const [draft, keepDraft] = useKeptValue(`submissionComment/${submission.id}`)
   const { userId, status, excused, bookIds, tasks, teacherComment } = submission
   const comment = draft ?? teacherComment ?? ''
 
-  // A toast would be hidden behind the sheet.
-  const succeed = text => setOutcome({ tone: 'good', icon: 'check', text })
-  const onError = error => setOutcome({ tone: 'bad', text: error.message })
   const remind = useAction(() => api.post(`/assignments/${assignment.id}/reminders`, { userIds: [userId] }), {
-    onDone: ({ reminded }) => succeed(t('assignments.remindedCount', { count: reminded })), onError
+    onDone: ({ reminded }) => toast(t('assignments.remindedCount', { count: reminded })),
+    onError: error => ask({ title: t('assignments.notReminded'), text: error.message })
   })
-  const change = useAction(changes => changeSubmission(submission, changes), {
-    onDone (saved, changes) {
-      succeed(t('common.saved'))
-      setIsExtending(false)
-      if ('teacherComment' in changes) keepDraft(null)
-    },
-    onError
+  const change = useSubmissionChange(submission, (saved, changes) => {
+    toast(t('common.saved'))
+    setIsExtending(false)
+    if ('teacherComment' in changes) keepDraft(null)
   })
 
   const leaveFor = (screen, params) => () => {
@@ -86,13 +82,13 @@ export function PupilSheet ({ assignment, submission, onClose }) {
 
   const action = (icon, name, onPress) => <Button small kind='plain' icon={icon} title={t(name)} onPress={onPress} />
   return (
-    <Sheet title={registerName(submission)} onClose={onClose} footer={outcome && <Notice {...outcome} />}>
+    <Sheet title={registerName(submission)} onClose={onClose}>
       <Row wrap><StatusTag status={status} /><Text variant='small'>{timesOf(submission)}</Text></Row>
       {bookIds.map(bookId => (
         <Column key={bookId} gap='s'>
           <Text variant='strong'>{bookOf(assignment, bookId).title}</Text>
           {tasks.filter(task => task.bookId === bookId).map((task, index) => <TaskLine key={index} assignment={assignment} task={task} />)}
-          <RetakeButtons submission={submission} tasks={tasks.filter(task => task.bookId === bookId)} onError={onError} />
+          <RetakeButtons submission={submission} tasks={tasks.filter(task => task.bookId === bookId)} />
         </Column>
       ))}
       <Row wrap>
@@ -100,7 +96,7 @@ export function PupilSheet ({ assignment, submission, onClose }) {
         {isBehind(submission) && isSent(assignment, now().toISOString()) && action('bell', 'assignments.grid.remind', remind.run)}
         {action('calendar-plus', 'assignments.grid.extend', () => setIsExtending(!isExtending))}
         {action('ban', excused ? 'assignments.grid.unexcuse' : 'assignments.grid.excuse', () => change.run({ excused: !excused }))}
-        {action('copy', 'assignments.note.copy', () => copyText(noteForParent(assignment, submission), succeed))}
+        {action('copy', 'assignments.note.copy', () => copyText(noteForParent(assignment, submission)))}
         {action('chart-line', 'assignments.grid.pupilPage', leaveFor('Pupil', { orgId: assignment.orgId }))}
       </Row>
       {isExtending && <Extension assignment={assignment} submission={submission} onSave={change.run} />}

@@ -1,15 +1,8 @@
 import { t } from 'i18next'
-import { Button } from '../../../components/Button'
-import { ask } from '../../../components/dialogs'
 import { StatusTag } from '../../../components/homework/StatusTag'
 import { bookOf } from '../../../components/homework/wording'
 import { Row } from '../../../components/layout'
-import { api } from '../../../data/api'
-import { useAction } from '../../../data/useAction'
-
-const say = (name, values) => t(`assignments.grid.${name}`, values)
-
-export const changeSubmission = ({ assignmentId, userId }, changes) => api.patch(`/assignments/${assignmentId}/submissions/${userId}`, changes)
+import { say } from './wording'
 
 /** What says more than the status's name: a score, a page, or that it waits to be marked. */
 function factOf (task, book) {
@@ -17,14 +10,6 @@ function factOf (task, book) {
   if (task.kind === 'read' && !task.metAt && task.pageIndex !== null) return say('atPage', { page: task.pageIndex + 1, total: book.pageCount })
   return task.awaitsMark ? say('toMark') : t(`homework.statuses.${task.status}`)
 }
-
-function AcceptRetake ({ submission, bookId, onError = error => ask({ title: say('notSaved'), text: error.message }) }) {
-  const accept = useAction(() => changeSubmission(submission, { acceptRetakeOf: bookId }), { onError })
-  return <Button small kind='plain' icon='check' title={say('acceptRetake')} busy={accept.isBusy} onPress={accept.run} />
-}
-
-/** The buttons that accept a pupil's retakes among these tasks. */
-export const RetakeButtons = ({ tasks, ...props }) => tasks.filter(task => task.canAcceptRetake).map(({ bookId }) => <AcceptRetake key={bookId} bookId={bookId} {...props} />)
 
 /** A tag for each task. With `isNamed` each begins with its kind, for where no column head says it. */
 export function TaskTags ({ assignment, tasks, isNamed }) {

@@ -1,3 +1,4 @@
+import { withToggled } from '@reading/rules/lessons/editing'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../../components/Button'
@@ -21,13 +22,12 @@ const TONES = { none: 'plain', made: 'accent', printed: 'info', used: 'good', re
 
 function Holders ({ holders, selected, onSelect }) {
   const { t } = useTranslation()
-  const toggle = id => isOn => onSelect(isOn ? [...selected, id] : selected.filter(other => other !== id))
   return (
     <List>
       <Checkbox label={t('cards.selectAll')} value={holders.every(({ id }) => selected.includes(id))} onChange={isOn => onSelect(isOn ? holders.map(({ id }) => id) : [])} />
       {holders.map(({ id, number, displayName, cardState }) => (
         <Row key={id}>
-          <Column grow><Checkbox label={registerName({ number, displayName })} value={selected.includes(id)} onChange={toggle(id)} /></Column>
+          <Column grow><Checkbox label={registerName({ number, displayName })} value={selected.includes(id)} onChange={() => onSelect(withToggled(selected, id))} /></Column>
           <Tag tone={TONES[cardState]} text={t(`cards.states.${cardState}`)} />
         </Row>
       ))}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next'
+import { Button } from '../../components/Button'
+import { Field } from '../../components/Field'
+import { ErrorNotice } from '../../components/Notice'
+import { Sheet } from '../../components/Sheet'
+import { useKeptValue } from '../../data/useKeptValue'
+import { useStep } from './useStep'
+
+/** The head's decision, with a note. */
+export function VerdictSheet ({ lesson, step, onClose }) {
+  const { t } = useTranslation()
+  const [note, setNote] = useKeptValue(`draft:verdict:${lesson.id}`)
+  const send = useStep(lesson, () => {
+    setNote(null)
+    onClose()
+  })
+  const noteError = send.error?.field === 'note' && send.error.message
+  return (
+    <Sheet title={t(`lesson.steps.${step}`)} onClose={onClose} footer={<Button title={t(`lesson.confirm.${step}`)} busy={send.isBusy} onPress={() => send.run({ step, note: note ?? '' })} />}>
+      <Field multiline label={t(`lesson.notes.${step}`)} value={note ?? ''} onChangeText={setNote} error={noteError} />
+      {!noteError && <ErrorNotice error={send.error} />}
+    </Sheet>
+  )
+}
