@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { AbilityCard } from '../../components/AbilityCard'
-import { Column, Row } from '../../components/layout'
+import { Row } from '../../components/layout'
 import { ProgressCharts, useProgress } from '../../components/progress/ProgressCharts'
 import { Screen } from '../../components/Screen'
+import { SideBySide } from '../../components/SideBySide'
 import { useServerData } from '../../data/useServerData'
 import { DASH, formatCount, formatDay, registerName } from '../../i18n/format'
 import { useIsWide } from '../../theme'
@@ -22,27 +23,27 @@ function PupilPage ({ orgId, path, pupil }) {
     { label: t('dashboard.columns.lastActiveAt'), value: formatDay(pupil.lastActiveAt) }
   ]
   const books = <PupilBooks path={`${path}/books`} />
-  const Columns = isWide ? Row : Column
-  return (
-    <Columns top={isWide || undefined} gap='l'>
-      <Column gap='l' style={isWide && { flex: 2 }}>
-        <AbilityCard ability={pupil.ability} facts={facts} />
-        <Row>
-          <CorrectionButton small grow path={path} current={pupil.ability} />
-          <ReportButton small grow orgId={orgId} userId={pupil.id} />
-        </Row>
-        {pupil.concerns.length > 0 && <ConcernAdvice concerns={pupil.concerns} />}
-        <ProgressCharts {...progress} />
-        {isWide && books}
-      </Column>
-      <Column gap='l' grow={isWide}>
-        <PupilComments path={`${path}/comments`} />
-        <PupilRecordings userId={pupil.id} />
-        {!isWide && books}
-        {pupil.corrections.length > 0 && <Corrections corrections={pupil.corrections} />}
-      </Column>
-    </Columns>
+  const figures = (
+    <>
+      <AbilityCard ability={pupil.ability} facts={facts} />
+      <Row>
+        <CorrectionButton small grow path={path} current={pupil.ability} />
+        <ReportButton small grow orgId={orgId} userId={pupil.id} />
+      </Row>
+      {pupil.concerns.length > 0 && <ConcernAdvice concerns={pupil.concerns} />}
+      <ProgressCharts {...progress} />
+      {isWide && books}
+    </>
   )
+  const feedback = (
+    <>
+      <PupilComments path={`${path}/comments`} />
+      <PupilRecordings userId={pupil.id} />
+      {!isWide && books}
+      {pupil.corrections.length > 0 && <Corrections corrections={pupil.corrections} />}
+    </>
+  )
+  return <SideBySide leftShare={2} left={figures} right={feedback} />
 }
 
 export function PupilScreen ({ route: { params: { orgId, userId } } }) {

@@ -39,10 +39,9 @@ export function EntryRow ({ grid, row, printed, ...field }) {
   const who = [registerName(row), bookTitle].filter(Boolean).join(' ')
   const shown = { ...row.entry, ...(ticking.isPending && ticking.variables[0]) }
   const ticks = [...ticksOf(paper), ...row.entry && grid.now > row.dueAt ? ['isLate'] : []]
-  const Frame = isWide ? Row : Column
   return (
     <Column gap='xs' role='group' aria-label={who} style={[styles.row, isCurrent && styles.current]}>
-      <Frame gap='s'>
+      <Column gap='s' style={isWide && styles.wide}>
         <Column grow={isWide}><Pupil row={row} bookTitle={bookTitle} /></Column>
         {printed && <Column grow={isWide}><AnswersField grid={grid} row={row} who={who} printed={printed} onFocusChange={setIsCurrent} {...field} /></Column>}
         {(isWide || ticks.length > 0) && (
@@ -56,7 +55,7 @@ export function EntryRow ({ grid, row, printed, ...field }) {
             ))}
           </Row>
         )}
-      </Frame>
+      </Column>
       <ErrorNotice error={ticking.error} onRetry={() => ticking.mutate(ticking.variables)} />
     </Column>
   )
@@ -65,6 +64,7 @@ export function EntryRow ({ grid, row, printed, ...field }) {
 const styles = StyleSheet.create({
   row: { padding: space.s, marginHorizontal: -space.s, borderRadius: radius.s },
   current: { backgroundColor: colors.ground },
+  wide: { flexDirection: 'row', alignItems: 'center' },
   wideTicks: { width: 3 * TICK_WIDTH + 2 * space.xs },
   tick: { width: TICK_WIDTH },
   pupil: { gap: 0 },

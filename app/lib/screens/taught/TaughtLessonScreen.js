@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { Column, Row } from '../../components/layout'
 import { Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
+import { SideBySide } from '../../components/SideBySide'
 import { useTaughtLesson } from '../../data/taughtLessons'
 import { formatDayAndTime } from '../../i18n/format'
-import { useIsWide } from '../../theme'
 import { AsTaught } from './AsTaught'
 import { LessonHomework } from './LessonHomework'
 import { Reflection } from './Reflection'
@@ -12,9 +11,7 @@ import { Reflection } from './Reflection'
 /** What follows a lesson: its homework, its reflection and the slides as they were taught. */
 export function TaughtLessonScreen ({ route: { params: { taughtId } } }) {
   const { t } = useTranslation()
-  const isWide = useIsWide()
   const { unsent, ...source } = useTaughtLesson(taughtId)
-  const Columns = isWide ? Row : Column
   return (
     <Screen title={source.data?.title} width='wide' source={source}>
       {taught => (
@@ -22,13 +19,10 @@ export function TaughtLessonScreen ({ route: { params: { taughtId } } }) {
           {unsent.record?.refusal
             ? <Notice tone='bad' text={unsent.record.refusal.message} />
             : <Notice tone='good' icon='check-circle' text={[t('taught.recorded', { name: taught.className }), formatDayAndTime(taught.taughtAt), taught.teacherName].filter(Boolean).join(' · ')} />}
-          <Columns gap='l' {...(isWide && { top: true })}>
-            <Column gap='l' grow={isWide}>
-              <LessonHomework taught={taught} write={unsent.homework} />
-              <Reflection taught={taught} write={unsent.reflection} />
-            </Column>
-            {taught.courseware && <Column grow={isWide}><AsTaught taught={taught} isSent={!unsent.record} /></Column>}
-          </Columns>
+          <SideBySide
+            left={<><LessonHomework taught={taught} write={unsent.homework} /><Reflection taught={taught} write={unsent.reflection} /></>}
+            right={taught.courseware && <AsTaught taught={taught} isSent={!unsent.record} />}
+          />
         </>
       )}
     </Screen>

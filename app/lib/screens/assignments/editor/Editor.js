@@ -2,10 +2,11 @@ import { isSent } from '@reading/rules/assignments'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, IconButton } from '../../../components/Button'
-import { Column, Row } from '../../../components/layout'
+import { Row } from '../../../components/layout'
 import { Loaded } from '../../../components/Loaded'
 import { ErrorNotice, Notice } from '../../../components/Notice'
 import { Screen } from '../../../components/Screen'
+import { SideBySide } from '../../../components/SideBySide'
 import { now } from '../../../data/clock'
 import { useServerData } from '../../../data/useServerData'
 import { useIsWide } from '../../../theme'
@@ -15,12 +16,6 @@ import { problemsOf, recipientsOf } from './form'
 import { LevelReview } from './LevelReview'
 import { TasksPart, WhenPart, WhoPart, WordingPart } from './parts'
 import { useSaveAssignment } from './useSaveAssignment'
-
-/** Side by side on a desktop. */
-function Halves ({ left, right }) {
-  if (!useIsWide()) return <>{left}{right}</>
-  return <Row top gap='l'><Column grow gap='l'>{left}</Column><Column grow gap='l'>{right}</Column></Row>
-}
 
 /** The form, and for levelled homework a second step that shows each pupil's book. */
 export function Editor ({ title, form, classes, editing, onChange, onSaved, onStartOver }) {
@@ -72,7 +67,7 @@ export function Editor ({ title, form, classes, editing, onChange, onSaved, onSt
   return (
     <Screen width='wide' title={title} actions={deleteDraft} footer={footer}>
       {onStartOver && <Notice icon='history' text={t('assignments.editor.restored')} action={{ title: t('assignments.editor.startOver'), onPress: onStartOver }} />}
-      <Halves
+      <SideBySide
         left={<><WhoPart {...part} classes={classes} editing={editing} proposal={proposal} /><BooksPart {...part} recipients={recipients} /><TasksPart {...part} /></>}
         right={<><WhenPart {...part} isOut={isOut} /><WordingPart {...part} /></>}
       />
