@@ -24,7 +24,8 @@ export function useQuizSaving ({ draft, saved, onChange }) {
   async function leave (text) {
     await onChange(null)
     toast(text)
-    navigation.popTo('Book', { bookId: draft.bookId })
+    if (navigation.getState().routes.at(-2)?.name === 'AssignmentEditor') navigation.goBack()
+    else navigation.popTo('Book', { bookId: draft.bookId })
   }
 
   const save = useAction(() => put(draft.version), { onDone: () => leave(t(saved.data ? 'common.saved' : 'quizEditor.savedNew')) })

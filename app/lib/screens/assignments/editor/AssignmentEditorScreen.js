@@ -6,13 +6,14 @@ import { useKeptValue } from '../../../data/useKeptValue'
 import { useServerData } from '../../../data/useServerData'
 import { newId } from '../../../device/ids'
 import { Editor } from './Editor'
-import { blankForm, copyOf, formOf } from './form'
+import { blankForm, copyOf, formOf, withinClasses } from './form'
 
 /** The form is kept on the device as it is typed, so leaving the screen loses nothing. */
 function KeptEditor ({ initial, kept, keep, ...editor }) {
   const [isRestored, setIsRestored] = useState(Boolean(kept))
   const [saveKey] = useState(newId)
-  const form = kept ?? { ...initial, saveKey }
+  const begun = kept ?? { ...initial, saveKey }
+  const form = editor.editing ? begun : withinClasses(begun, editor.classes)
 
   function startOver () {
     setIsRestored(false)

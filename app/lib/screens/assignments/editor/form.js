@@ -89,3 +89,9 @@ export function bodyFor (orgId, { orgIds, books, ownBooks, saveKey, ...form }, r
       : { bookIds: idsOf(books) }
   }
 }
+
+/** The form without classes that can no longer be chosen, as in a copy of an archived class's homework. */
+export function withinClasses (form, classes) {
+  const orgIds = form.orgIds.filter(orgId => classes.some(({ id }) => id === orgId))
+  return orgIds.length === form.orgIds.length ? form : { ...form, orgIds, pupilIds: null }
+}
