@@ -30,7 +30,7 @@ export function PupilComments ({ path }) {
   return (
     <Section title={t('stats.comments')}>
       <Card>
-        <Field multiline label={t('dashboard.comment')} hint={t('dashboard.commentHint', { length, max: COMMENT_LENGTH })} error={sending.error?.message} value={body} onChangeText={keepDraft} />
+        <Field multiline readOnly={sending.isBusy} label={t('dashboard.comment')} hint={t('dashboard.commentHint', { length, max: COMMENT_LENGTH })} error={sending.error?.message} value={body} onChangeText={keepDraft} />
         <Button small kind='plain' icon='paper-plane' title={t('dashboard.send')} disabled={!length} busy={sending.isBusy} onPress={sending.run} />
       </Card>
       <ErrorNotice error={removing.error} />

@@ -4,14 +4,13 @@ import { memo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
-import { EmptyState } from '../../components/EmptyState'
 import { Row, Section } from '../../components/layout'
+import { LessonToEdit } from '../../components/lessons/LessonToEdit'
 import { SaveBar } from '../../components/lessons/SaveBar'
 import { useAutosavedDocument } from '../../components/lessons/useAutosavedDocument'
 import { Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { Sheet } from '../../components/Sheet'
-import { useServerData } from '../../data/useServerData'
 import { selectText } from '../../device/textInput'
 import { space, useIsWide } from '../../theme'
 import { EditingContext, useNewEditing } from './editing'
@@ -98,11 +97,7 @@ function PlanEditor ({ lesson }) {
 
 export function PlanEditorScreen ({ route }) {
   const { t } = useTranslation()
-  // Reloading could take the editor away while it holds unsaved text. The autosave learns of changes by itself.
-  const source = useServerData(`/lessons/${route.params.lessonId}`, { refetchOnReconnect: false, refetchOnWindowFocus: false })
-  const lesson = source.data
-  if (lesson?.plan && lesson.canEdit) return <PlanEditor lesson={lesson} />
-  return <Screen title={t('lesson.editPlan')} source={source}>{() => <EmptyState icon='lock' text={t('plan.readOnly')} />}</Screen>
+  return <LessonToEdit lessonId={route.params.lessonId} part='plan' Editor={PlanEditor} title={t('lesson.editPlan')} readOnlyText={t('plan.readOnly')} />
 }
 
 const styles = StyleSheet.create({

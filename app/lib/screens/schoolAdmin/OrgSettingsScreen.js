@@ -18,7 +18,7 @@ function SettingsForm ({ org }) {
   const name = typedName ?? org.name
   const change = useAction(changes => api.patch(`/orgs/${org.id}`, changes), {
     onDone (saved, changes) {
-      if ('name' in changes) keepName(null)
+      if (changes.name === name) keepName(null)
       toast(t('common.saved'))
     }
   })

@@ -72,7 +72,7 @@ export function PupilSheet ({ assignment, submission, onClose }) {
   const change = useSubmissionChange(submission, (saved, changes) => {
     toast(t('common.saved'))
     setIsExtending(false)
-    if ('teacherComment' in changes) keepDraft(null)
+    if (changes.teacherComment === comment) keepDraft(null)
   })
 
   const leaveFor = (screen, params) => () => {

@@ -22,7 +22,7 @@ export function RosterScreen ({ navigation, route: { params: { orgId } } }) {
   const [pasted, keepPasted] = useKeptValue(`draft:roster:${orgId}`)
   const [previewed, setPreviewed] = useState()
   const preview = useAction(list => api.post(`/orgs/${orgId}/roster/preview`, list), { onDone: (result, list) => setPreviewed(list) })
-  const confirm = useAction(body => api.post(`/orgs/${orgId}/roster`, body), { onDone: () => keepPasted(null) })
+  const confirm = useAction(body => api.post(`/orgs/${orgId}/roster`, body), { onDone: () => previewed.text && keepPasted(null) })
   const title = [t('roster.title'), org.data?.name].filter(Boolean).join(' · ')
 
   async function chooseFile () {
