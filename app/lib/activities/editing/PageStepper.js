@@ -9,7 +9,8 @@ export function PageStepper ({ label, hideLabel, pageIndex, pageCount, onChange 
   const { t } = useTranslation()
   const [typed, setTyped] = useState(null)
   const isPage = text => /^\d+$/.test(text) && text >= 1 && text <= pageCount
-  function type (text) {
+  function type (keys) {
+    const text = keys.normalize('NFKC')
     setTyped(text)
     if (isPage(text)) onChange(text - 1)
   }

@@ -12,7 +12,7 @@ import { Tag } from '../../../components/Tag'
 import { Text } from '../../../components/Text'
 import { api } from '../../../data/api'
 import { useAction } from '../../../data/useAction'
-import { useServerData, useServerList } from '../../../data/useServerData'
+import { useServerData, useWholeList } from '../../../data/useServerData'
 import { printDocument } from '../../../device/print'
 import { registerName } from '../../../i18n/format'
 import { cardsDocument } from './cardsDocument'
@@ -39,7 +39,7 @@ export function CardsScreen ({ navigation, route: { params: { orgId, userId } } 
   const { t } = useTranslation()
   const path = `/orgs/${orgId}/cards`
   const org = useServerData(`/orgs/${orgId}`).data
-  const holders = useServerList(path)
+  const holders = useWholeList(path)
   const { withoutCard = 0, unprinted = 0 } = useServerData(`${path}/waiting`).data ?? {}
   const [selected, setSelected] = useState(userId ? [userId] : [])
 
