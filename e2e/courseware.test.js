@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { isDeepStrictEqual } from 'node:util'
 import { addLesson } from '@reading/backend/features/classroom/testing'
+import { addSchool } from '@reading/backend/testing/school'
 import { pdfOf } from '@reading/teaching/uploads/testFiles'
 import { png } from '@reading/library/testing/fixtures'
 import { blankSlide, slideProblems } from '@reading/rules/activities/index'
@@ -23,7 +24,7 @@ async function editorOn (site, slides, size) {
 
 const TYPED = {
   'Title and objectives': { Heading: 'The river' },
-  'Book page': { Page: '3' },
+  'Book page': { Page: '３' },
   'Word card': { Word: 'river', Meaning: '河' },
   Question: { Question: 'Who waits?' },
   'Multiple choice': { Question: 'Which one?', 'Options 1': 'Red', 'Options 2': 'Green', 'Options 3': 'Blue' },
@@ -57,7 +58,7 @@ browserTest('a slide of every kind is added and filled in, and the preview follo
   await untilSaved(slides => [slides[4].options, slides[4].correctIndex], [['Green', 'Red', 'Blue'], 0])
   await device.press('Remove Options 1')
   await device.press('Delete')
-  await device.sees('An answer is not chosen.')
+  await device.sees('No right answer is chosen.')
 })
 
 browserTest('on a phone, slides are finished, copied, moved, deleted and brought back, and pictures and a PDF are added', async site => {
@@ -65,7 +66,7 @@ browserTest('on a phone, slides are finished, copied, moved, deleted and brought
   const { device, untilSaved, previewShows } = await editorOn(site, slides, 'phone')
   const order = slides => slides.map(slide => slide.title || slide.question)
   await device.sees('1 to finish')
-  await device.press('Go to')
+  await device.press('Show me')
   await previewShows('Ask about the ending')
   await device.field('Question').fill('Why?')
   await device.press('Duplicate the slide')
@@ -89,4 +90,20 @@ browserTest('on a phone, slides are finished, copied, moved, deleted and brought
   await device.press('Play')
   await device.button('Slide 3 of 5').waitFor()
   await device.testId('slide-picture').waitFor()
+})
+
+browserTest('slides typed offline can be rescued when their lesson went to the head meanwhile', async site => {
+  const { head, teacher, school } = await addSchool(site)
+  const lessonId = await addLesson(site.context, head, { slides: [blankSlide('text', 'a', { title: 'First' })] })
+  const take = async step => head.post(`/lessons/${lessonId}/steps`, { step, orgId: school.id, revision: (await head.get(`/lessons/${lessonId}`)).body.revision })
+  await take('share')
+  const device = await site.open({ as: teacher, size: 'desktop', path: `lessons/${lessonId}/courseware` })
+  await device.field('Text').waitFor()
+  await device.goOffline()
+  await device.field('Text').fill('Typed on the train')
+  await device.sees('Kept on this device')
+  await take('submit')
+  await device.goOnline()
+  await device.press('Save in my own copy')
+  await device.sees('Typed on the train')
 })

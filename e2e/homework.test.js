@@ -187,3 +187,60 @@ browserTest('a first-time teacher is led to create a class', async site => {
   await phone.press('Create a class')
   await phone.button('Create class').waitFor()
 })
+
+browserTest('homework of an archived class is copied to a new one', WEDNESDAY, async site => {
+  const book = await site.addBook()
+  const { teacher, org, set } = await classOn(site, { Mia: 5 })
+  const { id } = await set({ bookIds: [book.id], needsRead: true })
+  await teacher.put(`/orgs/${org.id}/archived`, { archived: true })
+  const next = await site.addOrg({ type: 'class', name: 'Class Two', owner: teacher })
+  const phone = await site.open({ as: teacher, path: `assignments/${id}` })
+  await phone.press('Set a copy')
+  await phone.role('checkbox', 'Class Two').click()
+  await phone.press('Send')
+  await phone.sees('The homework is set.')
+  assert.equal((await teacher.get(`/orgs/${next.id}/assignments`)).body.items[0].title, 'Week one')
+})
+
+browserTest('turning a tablet keeps the book search open', WEDNESDAY, async site => {
+  await site.addBook({ title: 'Owls' })
+  const { teacher } = await classOn(site, { Mia: 5 })
+  const tablet = await site.open({ as: teacher, path: 'set-homework' })
+  await tablet.role('radio', 'The same for everyone').click()
+  await tablet.press('Add a book')
+  await tablet.page.setViewportSize(SIZES.desktop)
+  await until(async () => (await tablet.text('When').boundingBox()).x > SIZES.phone.width)
+  await pickBook(tablet, 'Owls')
+  await tablet.button('Remove Owls').waitFor()
+})
+
+browserTest('what a teacher types while a comment or a name is on its way is not wiped', WEDNESDAY, async site => {
+  const book = await site.addBook()
+  const { teacher, org, pupils: { Mia }, set } = await classOn(site, { Mia: 5 })
+  const { id } = await set({ bookIds: [book.id], needsRead: true })
+  const desk = await site.open({ as: teacher, size: 'desktop', path: `assignments/${id}`, serviceWorkers: 'block' })
+  let meanwhile
+  await desk.page.route(/\/(submissions|orgs)\//, async route => {
+    if (route.request().method() !== 'GET') await meanwhile()
+    await route.continue()
+  })
+  async function typesOn (label, button) {
+    meanwhile = () => desk.field(label).fill('First and second')
+    await desk.field(label).fill('First')
+    await desk.press(button)
+    await desk.sees('Saved')
+    assert.equal(await desk.field(label).inputValue(), 'First and second')
+  }
+  await desk.press('Mia')
+  await typesOn('Comment for the pupil', 'Send comment')
+  await desk.goTo(`groups/${org.id}/settings`)
+  await typesOn('Name', 'Save')
+
+  let wasEditable
+  meanwhile = async () => { wasEditable = await desk.page.waitForSelector('textarea[readonly]', { timeout: 2000 }).then(() => false, () => true) }
+  await desk.goTo(`groups/${org.id}/pupils/${Mia.user.id}`)
+  await desk.field('Write a comment').fill('Well read!')
+  await desk.press('Send comment')
+  await desk.button('Delete this comment').waitFor()
+  assert.equal(wasEditable, false)
+})

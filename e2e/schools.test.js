@@ -202,3 +202,20 @@ browserTest('an owner adds a teacher, renumbers a list, moves a pupil and archiv
   await desk.page.getByRole('dialog').getByRole('button', { name: 'Archive' }).click()
   await desk.button('Restore').waitFor()
 })
+
+browserTest('a list typed by hand outlives the import of a file, and Select all takes in every card of a large class', async site => {
+  const { teacher, klass } = await addSchool(site)
+  const desk = await site.open({ as: teacher, size: 'desktop', path: `groups/${klass.id}/roster` })
+  await desk.field('Or paste from Excel, or type').fill('999 Newcomer')
+  const rows = Array.from({ length: 101 }, (_, index) => `${3001 + index},Pupil ${index}`)
+  await chooseFile(desk, 'Choose an Excel or CSV file', { name: 'class.csv', mimeType: 'text/csv', buffer: Buffer.from(['Number,Name', ...rows].join('\n')) })
+  await desk.role('checkbox', CONSENT).click()
+  await desk.press('Import 101 pupils')
+  await desk.press('Next: sign-in cards')
+  await desk.sees('3101 Pupil 100')
+  await desk.role('checkbox', 'Select all').click()
+  await desk.button('Replace 101').waitFor()
+
+  await desk.goTo(`groups/${klass.id}/roster`)
+  await until(async () => await desk.field('Or paste from Excel, or type').inputValue() === '999 Newcomer')
+})

@@ -141,3 +141,30 @@ browserTest("each pupil's sheet has their own quiz and no key, and names stay te
   assert.deepEqual((await key.locator('.key').allTextContents()).sort(), ['ABCAB', 'ABCAB CA'])
   assert.equal(await key.getByText('<b>Bo', { exact: true }).count(), 1)
 })
+
+browserTest('a quiz written from the homework editor leads back to that homework', { now: NOW }, async site => {
+  const { teacher } = await classOn(site)
+  const book = await site.addBook({ title: 'Owls', quiz: null })
+  const device = await site.open({ as: teacher, path: `books/${book.id}` })
+  await device.press('Set as homework')
+  await device.role('checkbox', /quiz/i).click()
+  await device.press('Write one')
+  await device.press('Paste or import questions')
+  await device.field('Paste from Word or Excel').fill([1, 2, 3, 4, 5].map(page => `What is on page ${page}?\nA. An owl\nB. A hen\nANSWER: A\n`).join('\n'))
+  await device.press('Preview')
+  await device.press('Add 5 questions')
+  await device.press('Save quiz')
+  await device.press('Send')
+  await device.sees('0 of 1 finished')
+})
+
+browserTest('in Chinese, the questions to check are listed with 、', { now: NOW }, async site => {
+  const { teacher, book } = await classOn(site)
+  teacher.user = (await teacher.patch('/me', { locale: 'zh-Hans' })).body
+  const device = await site.open({ as: teacher, path: `books/${book.id}/write-quiz` })
+  await device.field('第 1 题').fill('Who?')
+  await device.press('添加一题')
+  await device.field('第 2 题').fill('Where?')
+  await device.press('保存测验')
+  await device.sees('请检查第 1、2 题。')
+})

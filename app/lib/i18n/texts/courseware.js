@@ -19,7 +19,7 @@ export const courseware = {
   undo: { en: 'Undo', zh: '撤销' },
   incomplete: { en: 'incomplete', zh: '待完善' },
   incompleteCount: { en: '{{count}} to finish', zh: '{{count}} 页待完善' },
-  nextIncomplete: { en: 'Go to', zh: '去看看' },
+  nextIncomplete: { en: 'Show me', zh: '去看看' },
   complete: { en: 'Ready to teach', zh: '课件已完整' },
   fromBook: { en: 'From the book', zh: '从书里选' },
   cover: { en: 'Cover', zh: '封面' },

@@ -35,7 +35,7 @@ export const lesson = {
   },
   stateTexts: {
     private: { en: 'Only you can see it. Submitting it also shares it.', zh: '目前仅自己可见。提交审核的同时会共享给本校。' },
-    shared: { en: "The school's teachers can edit it together, or copy it.", zh: '本校老师可以一起编辑，也可以复制改编。' },
+    shared: { en: 'The school’s teachers can edit it together, or copy it.', zh: '本校老师可以一起编辑，也可以复制改编。' },
     submitted: { en: 'It is with the head. Colleagues can read and copy it.', zh: '等待学校负责人审核，同事可以查看和复制。' },
     yourTurn: { en: 'It is waiting for you. Read the plan and slides below, then approve or return it.', zh: '等你审核。看完下方的教案和课件后，选择通过或退回。' },
     approved: { en: 'The head has approved it. Copy it to adapt it for a class.', zh: '已通过审核。二次备课请复制一份再改。' },
@@ -57,9 +57,9 @@ export const lesson = {
     prepare: { en: 'Draft', zh: '生成初稿' },
     teach: { en: 'Teach now', zh: '直接上课' },
     existing: { en: 'Lessons on this book', zh: '这本书已有的课' },
-    tooHard: { en: 'This book is level {{level}}, far above grade {{grade}}. Plan to read it to the class, or choose an easier one.', zh: '这本书为 {{level}} 级，对 {{grade}} 年级明显偏难。建议由老师带读，或换一本更容易的书。' },
+    tooHard: { en: 'This book is level {{level}}, far above {{grade}}. Plan to read it to the class, or choose an easier one.', zh: '这本书为 {{level}} 级，对{{grade}}学生明显偏难。建议由老师带读，或换一本更容易的书。' },
     help: {
-      en: "The plan and slides use this book's own words, sentences and pictures, and your class's figures. What only you can write is highlighted.",
+      en: 'The plan and slides use this book’s own words, sentences and pictures, and your class’s figures. What only you can write is highlighted.',
       zh: '教案和课件取材于这本书的词句、插图和班级的阅读数据。需要你来写的地方会高亮标出。'
     },
     options: {

@@ -14,12 +14,12 @@ export const plan = {
   author: { en: 'Written by', zh: '设计者' },
   book: {
     title: { en: 'Book', zh: '教学材料' },
-    author: { en: "The book's author", zh: '原书作者' },
+    author: { en: 'The book’s author', zh: '原书作者' },
     chapter: { en: 'Chapter', zh: '章节' }
   },
   pages: { en: 'p. {{pages}}', zh: '第 {{pages}} 页' },
   length: { en: 'Minutes', zh: '时长（分钟）' },
-  minutes: { en: ['{{count}} min', '{{count}} min'], zh: '{{count}} 分钟' },
+  minutes: { en: '{{count}} min', zh: '{{count}} 分钟' },
   minutesUsed: { en: '{{total}} of {{expected}} min', zh: '已安排 {{total}} / {{expected}} 分钟' },
   period: { en: 'Period', zh: '课时' },
   periodOf: { en: 'Period {{number}} of {{of}}', zh: '第 {{number}} 课时，共 {{of}} 课时' },
@@ -62,8 +62,8 @@ export const plan = {
   useTemplateText: { en: 'It replaces every stage. The plan as it is now stays under Versions.', zh: '现有的环节会全部被替换，当前教案会保留在历史版本中。' },
   replace: { en: 'Replace', zh: '替换' },
   reflectionNote: { en: 'You write the reflection when you end the lesson, for each class. It is printed with the plan.', zh: '教学反思在下课时按班级填写，导出教案时会一并附上。' },
-  toWrite: { en: ['{{count}} to write', '{{count}} to write'], zh: '{{count}} 处待补充' },
-  nextPrompt: { en: ['Fill in ({{count}})', 'Fill in ({{count}})'], zh: '去补充（{{count}}）' },
+  toWrite: { en: '{{count}} to write', zh: '{{count}} 处待补充' },
+  nextPrompt: { en: 'Fill in ({{count}})', zh: '去补充（{{count}}）' },
   faults: { en: ['{{count}} warning', '{{count}} warnings'], zh: '{{count}} 条提醒' },
   warnings: {
     minutes: { en: 'The stages take {{total}} minutes, and the period has {{expected}}.', zh: '各环节共 {{total}} 分钟，而本课时为 {{expected}} 分钟。' },
@@ -72,6 +72,6 @@ export const plan = {
   },
   fixes: { minutes: { en: 'Fit', zh: '调整' }, missingSlide: { en: 'Unlink', zh: '清除' } },
   atLimit: { en: 'This holds at most {{limit}} characters.', zh: '这里最多 {{limit}} 个字。' },
-  approvedNote: { en: "This lesson is approved. After anyone's changes but the head's, it needs approving again.", zh: '这节课已通过审核。负责人以外的老师修改后，需要重新提交审核。' },
+  approvedNote: { en: 'This lesson is approved. After anyone’s changes but the head’s, it needs approving again.', zh: '这节课已通过审核。负责人以外的老师修改后，需要重新提交审核。' },
   readOnly: { en: 'There is no plan here that you can change. Go back and make a copy to adapt.', zh: '这里没有你可以修改的教案，请返回并复制一份再改。' }
 }

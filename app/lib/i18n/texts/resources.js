@@ -42,7 +42,7 @@ export const resources = {
     states: { new: { en: 'Waiting', zh: '待联系' }, contacted: { en: 'Contacted', zh: '已联系' }, closed: { en: 'Closed', zh: '已结束' } }
   },
   books: {
-    title: { en: "The school's own books", zh: '校本图书' },
+    title: { en: 'The school’s own books', zh: '校本图书' },
     add: { en: 'Upload a book', zh: '上传校本图书' },
     empty: { en: 'Upload an English book of your own. It is levelled, and only this school can find, read and teach it.', zh: '上传学校自己的英文读物，系统会自动定级。只有本校师生能搜索、阅读和用它备课。' },
     hint: { en: '.epub, .txt or .md, up to {{megabytes}} MB. Upload only what your school has the right to use.', zh: '支持 .epub、.txt 和 .md，不超过 {{megabytes}} MB。请只上传学校有权使用的内容。' },
@@ -52,7 +52,7 @@ export const resources = {
   },
   teaching: {
     title: { en: 'Teaching overview', zh: '教学概览' },
-    waiting: { en: ['{{count}} to review', '{{count}} to review'], zh: '{{count}} 节待审核' },
+    waiting: { en: '{{count}} to review', zh: '{{count}} 节待审核' },
     lists: { review: { en: 'To review', zh: '待审核' }, taught: { en: 'Taught', zh: '已上课' }, unmarked: { en: 'Unmarked', zh: '待批改' } },
     empty: {
       review: { en: 'Nothing awaits review. Lessons that teachers submit come here.', zh: '没有待审核的课。老师提交后会显示在这里。' },

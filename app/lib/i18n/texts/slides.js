@@ -72,7 +72,7 @@ export const slides = {
     noWord: { en: 'It has no word.', zh: '还没有单词。' },
     noMeaning: { en: 'It has no meaning.', zh: '还没有释义。' },
     noQuestion: { en: 'It has no question.', zh: '还没有问题。' },
-    noAnswer: { en: 'An answer is not chosen.', zh: '还没有选定答案。' },
+    noAnswer: { en: 'No right answer is chosen.', zh: '还没有选定答案。' },
     tooFewItems: { en: 'It needs more rows.', zh: '条目太少。' },
     emptyItem: { en: 'A row is empty.', zh: '有条目没填。' },
     repeatedItem: { en: 'Two rows are the same.', zh: '有重复的条目。' },

@@ -21,7 +21,7 @@ function ReportSheet ({ orgId, userId, count, title, onClose }) {
     <Sheet title={title} onClose={onClose} footer={print}>
       <Text>{t('dashboard.reportHint')}</Text>
       <Choices label={t('stats.range')} options={REPORT_RANGES.map(value => ({ value, label: t(`stats.ranges.${value}`) }))} value={range} onChange={setRange} />
-      {withheld.length > 0 && <Notice tone='accent' text={t('dashboard.withheld', { names: withheld.map(report => report.displayName).join(', ') })} />}
+      {withheld.length > 0 && <Notice tone='accent' text={t('dashboard.withheld', { names: withheld.map(report => report.displayName).join(t('common.comma')) })} />}
       <ErrorNotice error={error} onRetry={reload} />
     </Sheet>
   )

@@ -6,7 +6,7 @@ import { optionsOf, useLessonTerms } from '../../components/lessons/useLessonTer
 import { Notice } from '../../components/Notice'
 import { Select } from '../../components/Select'
 import { Text } from '../../components/Text'
-import { formatLevel } from '../../i18n/format'
+import { formatGrade, formatLevel } from '../../i18n/format'
 
 const PERIOD_LENGTHS = [40, 45, 60, 90]
 const FAR_ABOVE_GRADE = 3
@@ -31,7 +31,7 @@ export function DraftOptions ({ book, classes, range, options, onChange }) {
         {periods.length > 1 && <Select label={t('plan.period')} options={periods} value={options.period ?? 1} onChange={period => onChange({ period })} />}
         {select('method', optionsOf(terms.methods))}
       </Grid>
-      {book.level >= grade + FAR_ABOVE_GRADE && <Notice text={t('lesson.draft.tooHard', { level: formatLevel(book.level), grade })} />}
+      {book.level >= grade + FAR_ABOVE_GRADE && <Notice text={t('lesson.draft.tooHard', { level: formatLevel(book.level), grade: formatGrade(grade) })} />}
       <Text variant='small'>{t('lesson.draft.help')}</Text>
     </Card>
   )

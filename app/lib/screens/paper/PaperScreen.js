@@ -24,7 +24,7 @@ function Printing ({ paper }) {
         <Button small icon='print' title={t('paper.printSheets')} onPress={() => setIsChoosing(true)} />
         {locked.length < paper.quizzes.length && <Button small kind='plain' icon='key' title={t('paper.printKey')} onPress={() => printDocument(keySheet(paper))} />}
       </Row>
-      {locked.length > 0 && <Notice tone='accent' icon='lock' text={t('paper.locked', { titles: locked.map(quiz => quiz.bookTitle).join(', ') })} />}
+      {locked.length > 0 && <Notice tone='accent' icon='lock' text={t('paper.locked', { titles: locked.map(quiz => quiz.bookTitle).join(t('common.comma')) })} />}
       {isChoosing && <PrintSheet paper={paper} onClose={() => setIsChoosing(false)} />}
     </Card>
   )

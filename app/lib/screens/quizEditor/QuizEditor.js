@@ -23,7 +23,7 @@ import { useQuizSaving } from './useQuizSaving'
 /** What stops the draft from being saved, in words, or null. */
 function problemOf (questions, t) {
   const faulty = questions.flatMap((question, index) => !isBlankQuestion(question) && faultOfQuestion(question) ? [index + 1] : [])
-  if (faulty.length) return t('quizEditor.checkQuestions', { count: faulty.length, numbers: faulty.join(', ') })
+  if (faulty.length) return t('quizEditor.checkQuestions', { count: faulty.length, numbers: faulty.join(t('common.comma')) })
   const { length } = writtenOf(questions)
   return isQuizLength(length) ? null : t('quizEditor.wrongLength', { min: MIN_QUESTIONS, max: MAX_QUESTIONS, length })
 }
