@@ -14,7 +14,7 @@ export const marking = {
   tooShort: { en: 'This is too short to hold the whole page, so it gets no pace.', zh: '录音很短，可能没有读完这一页，因此不计算语速。' },
   misread: { en: 'Misread', zh: '读错' },
   accuracy: { en: 'Correct', zh: '正确率' },
-  wcpm: { en: 'Words right a minute', zh: '每分钟读对词数' },
+  wcpm: { en: 'Words correct a minute', zh: '每分钟读对' },
   fit: {
     alone: { en: 'Can read this alone', zh: '能独立阅读' },
     withHelp: { en: 'Can read this with help', zh: '需要指导' },
