@@ -208,7 +208,7 @@ browserTest('a list typed by hand outlives the import of a file, and Select all 
   const desk = await site.open({ as: teacher, size: 'desktop', path: `groups/${klass.id}/roster` })
   await desk.field('Or paste from Excel, or type').fill('999 Newcomer')
   const rows = Array.from({ length: 101 }, (_, index) => `${3001 + index},Pupil ${index}`)
-  await chooseFile(desk, 'Choose an Excel or CSV file', { name: 'class.csv', mimeType: 'text/csv', buffer: Buffer.from(['Number,Name', ...rows].join('\n')) })
+  await chooseFile(desk, 'Choose an Excel or CSV file', 'class.csv', ['Number,Name', ...rows].join('\n'))
   await desk.role('checkbox', CONSENT).click()
   await desk.press('Import 101 pupils')
   await desk.press('Next: sign-in cards')

@@ -3,8 +3,8 @@ import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { isUnwritten } from '@reading/rules/lessons/prompts'
 import { textsIn } from '@reading/rules/lessons/texts'
 import { useTranslation } from 'react-i18next'
+import { askToDelete } from '../../components/askToDelete'
 import { Button, IconButton } from '../../components/Button'
-import { ask } from '../../components/dialogs'
 import { Labelled } from '../../components/Field'
 import { Column, Row } from '../../components/layout'
 import { PromptField } from '../../components/lessons/PromptField'
@@ -22,7 +22,7 @@ export function Rows ({ name, hint, rows, blank, most = LESSON_LIMITS.cards, onC
   const arrange = order => onChange(order.map(index => rows[index] ?? blank), order)
   async function remove (index) {
     const text = textsIn(rows[index]).filter(part => !isUnwritten(part)).join(' ')
-    if (text && !await ask({ title: t('slides.removeRow', { name: `${label} ${index + 1}` }), text, action: t('common.delete'), danger: true })) return
+    if (text && !await askToDelete(t('slides.removeRow', { name: `${label} ${index + 1}` }), text)) return
     arrange(indexes.filter(other => other !== index))
   }
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { askToDelete } from '../../components/askToDelete'
 import { ask } from '../../components/dialogs'
 import { api } from '../../data/api'
 import { useAction } from '../../data/useAction'
@@ -14,6 +15,6 @@ export function useWithdraw (assignment) {
   })
   return async () => {
     const text = assignment.startsAt ? t('assignments.grid.withdrawText') : assignment.title
-    if (await ask({ title: t('assignments.grid.withdraw'), text, action: t('common.delete'), danger: true })) withdraw.run()
+    if (await askToDelete(t('assignments.grid.withdraw'), text)) withdraw.run()
   }
 }

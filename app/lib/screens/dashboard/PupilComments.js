@@ -1,8 +1,8 @@
 import { COMMENT_LENGTH } from '@reading/rules/progress'
 import { textLength } from '@reading/rules/text'
 import { useTranslation } from 'react-i18next'
+import { askToDelete } from '../../components/askToDelete'
 import { Button, IconButton } from '../../components/Button'
-import { ask } from '../../components/dialogs'
 import { Field } from '../../components/Field'
 import { Card, Section } from '../../components/layout'
 import { Loaded } from '../../components/Loaded'
@@ -24,7 +24,7 @@ export function PupilComments ({ path }) {
   const sending = useAction(() => api.post(path, { body }), { onDone: () => keepDraft(null) })
   const removing = useAction(({ id }) => api.delete(`${path}/${id}`))
   async function remove (comment) {
-    if (await ask({ title: t('dashboard.removeComment'), text: comment.body, action: t('common.delete'), danger: true })) removing.run(comment)
+    if (await askToDelete(t('dashboard.removeComment'), comment.body)) removing.run(comment)
   }
   const removeButton = comment => <IconButton icon='trash-alt' color={colors.softInk} label={t('dashboard.removeComment')} onPress={() => remove(comment)} />
   return (

@@ -1,11 +1,9 @@
 import { urgencyOf } from '@reading/rules/progress'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { NameCell } from '../../components/NameCell'
 import { Table } from '../../components/Table'
-import { Tap } from '../../components/Tap'
-import { Text } from '../../components/Text'
 import { DASH, formatAbility, formatCount, formatDay, formatPercent } from '../../i18n/format'
-import { TOUCH, useIsWide } from '../../theme'
+import { useIsWide } from '../../theme'
 import { ConcernTags } from './Concerns'
 
 const ROWS_AT_ONCE = 60
@@ -22,7 +20,7 @@ export function PupilTable ({ students, onOpen }) {
     key: 'name',
     width: isWide ? 150 : hasLongNames(students) ? 132 : 80,
     sortBy: student => student.displayName,
-    render: student => <Tap onPress={() => onOpen(student)} style={styles.name}><Text variant='strong' tone='accent'>{student.displayName}</Text></Tap>
+    render: student => <NameCell name={student.displayName} onPress={() => onOpen(student)} />
   }
   const number = field('number', value => value ?? DASH, 88)
   const concerns = { key: 'concerns', width: 270, render: student => <ConcernTags concerns={student.concerns} />, sortBy: student => -urgencyOf(student.concerns) }
@@ -39,7 +37,3 @@ export function PupilTable ({ students, onOpen }) {
     .map(column => ({ ...column, title: t(`dashboard.columns.${column.key}`) }))
   return <Table label={t('dashboard.everyone', { count: students.length })} columns={columns} rows={students} pageSize={ROWS_AT_ONCE} />
 }
-
-const styles = StyleSheet.create({
-  name: { minHeight: TOUCH, alignSelf: 'stretch', justifyContent: 'center' }
-})

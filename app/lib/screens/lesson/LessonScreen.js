@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { askToDelete } from '../../components/askToDelete'
 import { Button, IconButton } from '../../components/Button'
-import { ask, toast } from '../../components/dialogs'
+import { toast } from '../../components/dialogs'
 import { Column, Grid, Row } from '../../components/layout'
 import { LessonCover, LessonTags } from '../../components/lessons/LessonRow'
 import { ErrorNotice } from '../../components/Notice'
@@ -79,7 +80,7 @@ export function LessonScreen ({ route: { params: { lessonId } }, navigation }) {
   const remove = useAction(() => api.delete(path), { onDone: () => navigation.goBack() })
 
   async function confirmRemoval () {
-    if (await ask({ title: t('lesson.delete'), text: t('lesson.deleteText'), action: t('common.delete'), danger: true })) remove.run()
+    if (await askToDelete(t('lesson.delete'), t('lesson.deleteText'))) remove.run()
   }
 
   const footer = source.data && (

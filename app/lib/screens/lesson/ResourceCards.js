@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { countPrompts } from '@reading/rules/lessons/prompts'
 import { coursewareWarnings } from '@reading/rules/lessons/warnings'
 import { useTranslation } from 'react-i18next'
+import { askToDelete } from '../../components/askToDelete'
 import { Button, IconButton } from '../../components/Button'
 import { ask } from '../../components/dialogs'
 import { Row } from '../../components/layout'
@@ -85,7 +86,7 @@ export function FilesCard ({ lesson }) {
   const act = useAction(perform => perform())
 
   async function confirmRemoval ({ id, fileName }) {
-    if (await ask({ title: t('lesson.removeNamed', { name: fileName }), action: t('common.delete'), danger: true })) act.run(() => api.delete(`/resources/${id}`))
+    if (await askToDelete(t('lesson.removeNamed', { name: fileName }))) act.run(() => api.delete(`/resources/${id}`))
   }
 
   const actionsFor = file => (

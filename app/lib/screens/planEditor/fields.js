@@ -2,8 +2,8 @@ import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { askToDelete } from '../../components/askToDelete'
 import { Button, IconButton } from '../../components/Button'
-import { ask } from '../../components/dialogs'
 import { Field } from '../../components/Field'
 import { Row } from '../../components/layout'
 import { PromptField } from '../../components/lessons/PromptField'
@@ -52,7 +52,7 @@ export function RemoveButton ({ name, isWritten, onRemove }) {
   const { t } = useTranslation()
   const label = t('lesson.removeNamed', { name })
   async function remove () {
-    if (!isWritten || await ask({ title: label, action: t('common.delete'), danger: true })) onRemove()
+    if (!isWritten || await askToDelete(label)) onRemove()
   }
   return <IconButton icon='trash-alt' label={label} onPress={remove} />
 }

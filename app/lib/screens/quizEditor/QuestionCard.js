@@ -3,8 +3,8 @@ import { faultOfQuestion, isBlankQuestion, MAX_OPTIONS, MIN_OPTIONS, withoutOpti
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { askToDelete } from '../../components/askToDelete'
 import { Button, IconButton } from '../../components/Button'
-import { ask } from '../../components/dialogs'
 import { Field } from '../../components/Field'
 import { Card, Row } from '../../components/layout'
 import { Notice } from '../../components/Notice'
@@ -22,7 +22,7 @@ export function QuestionCard ({ number, question, isNew, showsFault, onChange, o
   const setOptions = options => onChange({ ...question, options })
 
   async function removeOption (index) {
-    const isSure = !options[index].trim() || await ask({ title: t('quizEditor.removeOptionAsk'), text: options[index], action: t('common.delete'), danger: true })
+    const isSure = !options[index].trim() || await askToDelete(t('quizEditor.removeOptionAsk'), options[index])
     if (isSure) onChange(withoutOption(question, index))
   }
 

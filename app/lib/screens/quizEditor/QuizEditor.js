@@ -3,9 +3,9 @@ import { faultOfQuestion, isBlankQuestion, isQuizLength, MAX_QUESTIONS, MIN_QUES
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
+import { askToDelete } from '../../components/askToDelete'
 import { Button, IconButton } from '../../components/Button'
 import { Choices } from '../../components/Choices'
-import { ask } from '../../components/dialogs'
 import { Card, Row } from '../../components/layout'
 import { ErrorNotice, Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
@@ -63,7 +63,7 @@ export function QuizEditor ({ title, book, homes, saved, draft, isChanged, onCha
     setQuestions([...questions, question])
   }
   async function removeQuestion (question) {
-    const isSure = isBlankQuestion(question) || await ask({ title: t('quizEditor.removeQuestionAsk'), text: question.text, action: t('common.delete'), danger: true })
+    const isSure = isBlankQuestion(question) || await askToDelete(t('quizEditor.removeQuestionAsk'), question.text)
     if (isSure) setQuestions(questions.filter(({ id }) => id !== question.id))
   }
   function trySaving () {

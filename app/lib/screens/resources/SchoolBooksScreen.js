@@ -1,5 +1,6 @@
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { useTranslation } from 'react-i18next'
+import { askToDelete } from '../../components/askToDelete'
 import { BookRow } from '../../components/books/BookRow'
 import { Button, IconButton } from '../../components/Button'
 import { ask, toast } from '../../components/dialogs'
@@ -19,7 +20,7 @@ export function SchoolBooksScreen ({ route, navigation }) {
   const remove = useAction(book => api.delete(`${path}/${book.id}`), { onError: error => ask({ title: t('resources.books.kept'), text: error.message }) })
 
   async function confirmRemoval (book) {
-    if (await ask({ title: t('lesson.removeNamed', { name: book.title }), action: t('common.delete'), danger: true })) remove.run(book)
+    if (await askToDelete(t('lesson.removeNamed', { name: book.title }))) remove.run(book)
   }
 
   const footer = (

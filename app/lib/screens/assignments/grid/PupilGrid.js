@@ -8,11 +8,11 @@ import { STATUS_LOOKS, StatusTag } from '../../../components/homework/StatusTag'
 import { bookOf } from '../../../components/homework/wording'
 import { Column, Row } from '../../../components/layout'
 import { List, ListRow } from '../../../components/List'
+import { NameCell } from '../../../components/NameCell'
 import { Table } from '../../../components/Table'
-import { Tap } from '../../../components/Tap'
 import { Text } from '../../../components/Text'
 import { registerName } from '../../../i18n/format'
-import { colors, space, TOUCH, useIsWide } from '../../../theme'
+import { colors, space, useIsWide } from '../../../theme'
 import { noteForParent } from './parentNotes'
 import { RetakeButtons } from './RetakeButtons'
 import { TaskTags } from './TaskTags'
@@ -46,7 +46,7 @@ function taskColumns (assignment) {
 }
 
 const columnsOf = (assignment, onOpen) => [
-  { key: 'pupil', title: say('pupil'), width: 200, sortBy: registerName, render: row => <Tap onPress={() => onOpen(row)} style={styles.name}><Text variant='strong' tone='accent'>{registerName(row)}</Text></Tap> },
+  { key: 'pupil', title: say('pupil'), width: 200, sortBy: registerName, render: row => <NameCell name={registerName(row)} onPress={() => onOpen(row)} /> },
   {
     key: 'status',
     title: say('status'),
@@ -84,6 +84,5 @@ export function PupilGrid ({ assignment, submissions, onOpen }) {
 
 const styles = StyleSheet.create({
   cell: { maxWidth: '100%', paddingVertical: space.xs },
-  name: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
   retakes: { paddingBottom: space.s }
 })
