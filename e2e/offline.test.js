@@ -54,6 +54,7 @@ browserTest('a refused write is listed, blocks nothing and can be sent again', a
   const device = await site.open({ as: pupil, path: `books/${book.id}` })
   await device.press('Add to shelf')
   await device.sees('1 item was not sent.')
+  assert.equal(await device.text('On your shelf').count(), 0)
   await device.press('Read')
   await device.press('Next page')
   await until(async () => await savedPage(pupil, book) === 1)

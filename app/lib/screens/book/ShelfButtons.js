@@ -9,7 +9,7 @@ import { useUnsentWrites } from '../../data/queue'
 /** Where the book stands with this reader. */
 export function ShelfButtons ({ book }) {
   const { t } = useTranslation()
-  const isQueued = useUnsentWrites().some(write => write.path === `/shelf/${book.id}`)
+  const isQueued = useUnsentWrites().some(write => write.path === `/shelf/${book.id}` && !write.refusal)
   const status = book.shelf?.status ?? (isQueued && 'want')
   const firstScore = book.quiz?.firstScore
   return (
