@@ -22,8 +22,11 @@ export function OnboardingScreen () {
   const [role, setRole] = useState()
   const [displayName, setDisplayName] = useState('')
   const [grade, setGrade] = useState()
-  const [hasConsent, setHasConsent] = useState(false)
+  const [agreedTo, setAgreedTo] = useState()
   const isStudent = role === 'student'
+  // An adult and a guardian agree to different words, so a tick under one does not carry over to the other.
+  const consent = grade === null ? 'onboarding.adultConsent' : 'onboarding.consent'
+  const hasConsent = agreedTo === consent
   const save = useAction(
     () => api.patch('/me', { role, displayName, locale: i18n.language, grade: isStudent ? grade : null, ...(isStudent && { guardianConsent: hasConsent }) }),
     { onDone: user => isStudent || updateUser(user) }
@@ -57,7 +60,7 @@ export function OnboardingScreen () {
         <Field label={t('onboarding.name')} hint={t('onboarding.nameHint')} error={nameError} value={displayName} onChangeText={setDisplayName} autoComplete='nickname' />
         {isStudent && <Choices label={t('common.grade')} options={[...gradeOptions(), { value: null, label: formatGrade(null) }]} value={grade} onChange={setGrade} />}
       </Card>
-      {isStudent && <Checkbox label={t(grade === null ? 'onboarding.adultConsent' : 'onboarding.consent')} value={hasConsent} onChange={setHasConsent} />}
+      {isStudent && <Checkbox label={t(consent)} value={hasConsent} onChange={isTicked => setAgreedTo(isTicked && consent)} />}
     </Screen>
   )
 }
