@@ -51,7 +51,7 @@ browserTest('a wrong code shows beside its field, and an unreachable server offe
   await device.field('验证码').fill(DEMO_CODE)
   await device.press('登录')
   await device.press('重试')
-  await device.sees('欢迎！你是哪一位？')
+  await device.sees('欢迎！请选择你的身份')
 })
 
 browserTest('Acceptance check 11: a nonsense keyword shows the empty message', async site => {
@@ -118,4 +118,29 @@ browserTest('a print-only book offers Buy and Quiz, and goes on the shelf', asyn
   await device.sees('On your shelf')
   await device.untilSent()
   assert.equal((await pupil.get('/shelf?status=want')).body.total, 1)
+})
+
+browserTest('a corrected address gets its code without waiting for the mistyped one', async site => {
+  const device = await site.open()
+  await device.field('Phone number or e-mail').fill('mai@example.test')
+  await device.press('Send code')
+  await device.sees(/^The code is on its way/)
+  await device.field('Phone number or e-mail').fill('mia@example.test')
+  await device.text(/^The code is on its way/).waitFor({ state: 'hidden' })
+  assert.ok(await device.button('Send code').isEnabled())
+})
+
+browserTest('an adult’s consent does not stand in for a guardian’s', async site => {
+  const device = await site.open({ as: await site.signIn('mia@example.test') })
+  await device.press(/^Student/)
+  await device.field('Your name').fill('Mia')
+  await device.role('radio', 'Adult').click()
+  await device.role('checkbox', /^I am an adult/).click()
+  await device.role('radio', 'Grade 3').click()
+  const guardian = device.role('checkbox', /parent or guardian/)
+  assert.deepEqual([await guardian.isChecked(), await device.button('Continue').isEnabled()], [false, false])
+  await guardian.click()
+  await device.role('radio', 'Grade 4').click()
+  await device.press('Continue')
+  await device.sees('Find your level')
 })

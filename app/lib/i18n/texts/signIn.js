@@ -4,7 +4,7 @@ export const signIn = {
   code: { en: 'Code', zh: '验证码' },
   password: { en: 'Password', zh: '密码' },
   sendCode: { en: 'Send code', zh: '获取验证码' },
-  resendIn: { en: 'Again in {{seconds}} s', zh: '{{seconds}} 秒后重发' },
+  resendIn: { en: 'Resend in {{seconds}} s', zh: '{{seconds}} 秒后重发' },
   codeSent: { en: 'The code is on its way. It lasts five minutes.', zh: '验证码已发送，5 分钟内有效。' },
   submit: { en: 'Sign in', zh: '登录' },
   usePassword: { en: 'Use a password', zh: '用密码登录' },

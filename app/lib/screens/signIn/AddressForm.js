@@ -26,9 +26,9 @@ export function AddressForm () {
   const [byPassword, setByPassword] = useState(false)
   const [address, setAddress] = useState('')
   const [secret, setSecret] = useState('')
-  const [secondsLeft, startCountdown] = useCountdown()
+  const [secondsLeft, setSecondsLeft] = useCountdown()
 
-  const sendCode = useAction(() => request('POST', '/auth/request-code', { body: { address } }), { onDone: () => startCountdown(RESEND_AFTER_SEC) })
+  const sendCode = useAction(() => request('POST', '/auth/request-code', { body: { address } }), { onDone: () => setSecondsLeft(RESEND_AFTER_SEC) })
   const signIn = useAction(
     () => byPassword
       ? request('POST', '/auth/password', { body: { address, password: secret } })
@@ -38,14 +38,25 @@ export function AddressForm () {
   const failed = signIn.error ? signIn : sendCode
   const errorIn = field => failed.error?.field === field ? failed.error.message : undefined
 
-  function run (action) {
+  function forgetAnswers () {
     signIn.reset()
     sendCode.reset()
-    action?.run()
+  }
+
+  function run (action) {
+    forgetAnswers()
+    action.run()
+  }
+
+  // The last code, its wait and any error belong to the address as it was.
+  function changeAddress (text) {
+    forgetAnswers()
+    setSecondsLeft(0)
+    setAddress(text)
   }
 
   function changeMethod () {
-    run()
+    forgetAnswers()
     setSecret('')
     setByPassword(!byPassword)
   }
@@ -63,7 +74,7 @@ export function AddressForm () {
   )
   return (
     <Card>
-      <Field label={t('signIn.address')} value={address} onChangeText={setAddress} error={errorIn('address')} inputMode='email' autoCapitalize='none' autoCorrect={false} autoComplete='username' />
+      <Field label={t('signIn.address')} value={address} onChangeText={changeAddress} error={errorIn('address')} inputMode='email' autoCapitalize='none' autoCorrect={false} autoComplete='username' />
       {byPassword
         ? <Field key='password' label={t('signIn.password')} {...secretField} error={errorIn('password')} secureTextEntry autoCapitalize='none' autoComplete='current-password' />
         : <Field key='code' label={t('signIn.code')} {...secretField} error={errorIn('code')} hint={sendCode.result && t('signIn.codeSent')} inputMode='numeric' autoComplete='one-time-code' beside={codeButton} />}
