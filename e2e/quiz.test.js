@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { answersTo } from '@reading/backend/testing/fixtures'
+import { answersTo, sampleQuiz, takeQuiz } from '@reading/backend/testing/fixtures'
 import { browserTest } from './support/browserTest.js'
 import { answerQuiz } from './support/reading.js'
 
@@ -42,4 +42,18 @@ browserTest('a quiz survives a closed app, and a pass at 60 says why ability dip
   await device.sees(/^You passed! Ability grows above 70/)
   assert.deepEqual(await abilityChange(device), ['5.00', '4.97', '−0.03'])
   await device.sees('Question 4: not quite')
+})
+
+browserTest('the change shown is the difference between the two figures shown', async site => {
+  const pupil = await site.addUser()
+  await takeQuiz(pupil, await site.addBook(), { right: 4 })
+  const [fitting, easy] = [await site.addBook(), await site.addBook({ level: 1, quiz: sampleQuiz(7) })]
+  const device = await site.open({ as: pupil, path: `books/${fitting.id}/quiz` })
+  await answerQuiz(device, answersTo(fitting.quiz, 4))
+  assert.deepEqual(await abilityChange(device), ['5.03', '5.07', '+0.04'])
+
+  await device.goTo(`books/${easy.id}/quiz`)
+  await answerQuiz(device, answersTo(easy.quiz, 5))
+  assert.deepEqual(await abilityChange(device), ['5.07'])
+  await device.sees(/^Your ability moved by less than 0.01/)
 })

@@ -6,7 +6,7 @@ export const quiz = {
   firstNotice: { en: 'Only your first try moves your reading ability, so read the book first.', zh: '首次测验会改变能力值，请先读完书。' },
   retakeNotice: { en: 'This is a practice run. Your reading ability will not change.', zh: '这次是练习，不会改变能力值。' },
   waitingTitle: { en: 'Your answers are saved', zh: '答案已保存' },
-  waitingText: { en: 'Your score will show here as soon as they reach the server.', zh: '联网送达后，就能在这里看到分数。' },
+  waitingText: { en: 'Your score will show here as soon as they reach the server.', zh: '联网后就能在这里看到分数。' },
   notSent: { en: 'This quiz was not accepted', zh: '这次测验没有提交成功' },
   backToBook: { en: 'Back to the book', zh: '回到这本书' },
   rightCount: { en: '{{right}} of {{total}} right', zh: '{{total}} 道题答对 {{right}} 道' },
@@ -24,13 +24,14 @@ export const quiz = {
     down: { en: 'This book was a bit hard, so your next books will be a little easier.', zh: '这本书有点难，接下来会给你推荐稍简单的书。' },
     retake: { en: 'Only the first quiz on a book moves your ability.', zh: '每本书只有第一次测验会改变能力值。' }
   },
+  tinyChange: { en: 'Your ability moved by less than 0.01, so the number looks the same.', zh: '这次变化不到 0.01，所以数字看起来没变。' },
   nextBook: { en: 'Read next', zh: '下一本读什么' },
   answers: { en: 'The answers', zh: '答案回顾' },
   wasRight: { en: 'Question {{number}}: right', zh: '第 {{number}} 题 答对了' },
   wasWrong: { en: 'Question {{number}}: not quite', zh: '第 {{number}} 题 答错了' },
-  wasCredited: { en: 'Question {{number}}: everyone gets this mark', zh: '第 {{number}} 题 老师给大家都加分了' },
+  wasCredited: { en: 'Question {{number}}: everyone gets this mark', zh: '第 {{number}} 题 全班都得分' },
   authors: {
-    model: { en: 'The quiz is model-written.', zh: '测验由 AI 模型编写。' },
+    model: { en: 'The quiz was written by an AI model.', zh: '测验由 AI 模型编写。' },
     teacher: { en: 'The quiz was written by a teacher.', zh: '测验由老师编写。' },
     publisher: { en: 'The quiz comes from the publisher.', zh: '测验由出版方提供。' }
   }

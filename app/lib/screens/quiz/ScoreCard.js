@@ -19,16 +19,19 @@ function reasonOf ({ movedAbility, abilityDelta, passed, score }) {
 
 function AbilityChange ({ result }) {
   const { t } = useTranslation()
-  const { ability, abilityDelta } = result
+  const [before, after] = [result.ability - result.abilityDelta, result.ability].map(formatAbility)
+  // Taken from the rounded figures, so that the three add up.
+  const change = Number(after) - Number(before)
   return (
     <Column center gap='s' style={styles.ability}>
       <Text variant='small'>{t('common.ability')}</Text>
       <Row gap='m' testID='abilityChange'>
-        {abilityDelta !== 0 && <Text variant='heading' tone='plain'>{formatAbility(ability - abilityDelta)}</Text>}
-        {abilityDelta !== 0 && <Icon name='arrow-right' size={14} color={colors.softInk} />}
-        <Text variant='figure'>{formatAbility(ability)}</Text>
-        {abilityDelta !== 0 && <Tag tone={abilityDelta > 0 ? 'good' : 'bad'} text={`${abilityDelta > 0 ? '+' : '−'}${formatAbility(Math.abs(abilityDelta))}`} />}
+        {change !== 0 && <Text variant='heading' tone='plain'>{before}</Text>}
+        {change !== 0 && <Icon name='arrow-right' size={14} color={colors.softInk} />}
+        <Text variant='figure'>{after}</Text>
+        {change !== 0 && <Tag tone={change > 0 ? 'good' : 'bad'} text={`${change > 0 ? '+' : '−'}${formatAbility(Math.abs(change))}`} />}
       </Row>
+      {change === 0 && result.abilityDelta !== 0 && <Text variant='small' center>{t('quiz.tinyChange')}</Text>}
       <Text variant='small' center>{t(`quiz.reasons.${reasonOf(result)}`, { score: NEUTRAL_SCORE })}</Text>
     </Column>
   )
