@@ -52,3 +52,18 @@ browserTest('a device without an English voice gets guidance', async site => {
   const device = await site.open({ as: await site.addUser(), path: `books/${book.id}/listen`, initScript: () => { window.speechSynthesis.getVoices = () => [{ lang: 'zh-CN' }] } })
   await device.sees(/This device has no English voice/)
 })
+
+browserTest('a book once heard to its end goes on from the page that was turned to since', async site => {
+  const [pupil, book] = [await site.addUser(), await site.addBook({ pageCount: 4 })]
+  const path = `books/${book.id}/listen`
+  const device = await site.open({ as: pupil, path, initScript: pretendVoice })
+  await device.press('Play')
+  await device.sees('You finished the book!')
+  await device.untilSent()
+  await device.restart(path)
+  await device.sees('1 / 4')
+
+  await pupil.put(`/shelf/${book.id}`, { pageIndex: 2 })
+  await device.restart(path)
+  await device.sees('3 / 4')
+})

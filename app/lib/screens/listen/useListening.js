@@ -8,10 +8,11 @@ const SAVE_EVERY_SEC = 10
 
 /** Listening goes on where it stopped, unless the reader has since turned to another page. */
 function resumePoint (timeline, { pageIndex, audioPositionSec }, lastPageIndex) {
-  if (audioPositionSec >= Math.floor(timeline.durationSec)) return 0
+  if (audioPositionSec >= Math.floor(timeline.durationSec)) return pageIndex === lastPageIndex ? 0 : timeline.startOf(pageIndex)
   const heardPage = timeline.pageAt(audioPositionSec)
-  const isUnturned = heardPage === pageIndex || (heardPage === lastPageIndex && pageIndex < lastPageIndex && pageIndex >= timeline.pageAt(timeline.startOf(heardPage) - 0.01))
-  return isUnturned ? audioPositionSec : timeline.startOf(pageIndex)
+  // Listening into the last page leaves the page before it saved.
+  const savedPage = heardPage === lastPageIndex ? timeline.pageAt(timeline.startOf(heardPage) - 0.01) : heardPage
+  return pageIndex >= savedPage && pageIndex <= heardPage ? audioPositionSec : timeline.startOf(pageIndex)
 }
 
 /** The state of the Listen screen, saved as it goes. Only hearing the end writes the last page. */
