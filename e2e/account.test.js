@@ -39,6 +39,18 @@ browserTest('Restore delivers a pack whose purchase did not arrive, and the lock
   await device.testId('page').waitFor()
 })
 
+browserTest('a purchase clears the error of a failed Restore', async site => {
+  const device = await site.open({ as: await site.addUser(), path: 'membership' })
+  await device.button('Buy 30 days of membership').waitFor()
+  site.faults.add({ status: 503 })
+  await device.press('Restore purchases')
+  await device.role('alert').waitFor()
+  site.faults.clear()
+  await buy(device, '30 days of membership')
+  await device.sees('You are a member')
+  assert.equal(await device.role('alert').count(), 0)
+})
+
 browserTest('a real deployment says that it has no store', { kind: 'real' }, async site => {
   await site.addBook({ memberOnly: true, pack: 'sea-life' })
   const device = await site.open({ as: await site.addUser(), path: 'membership' })
@@ -123,7 +135,7 @@ browserTest('the shelf has wanted, open and finished books, and the seller’s l
   await device.role('radio', 'To read').click()
   await device.button('Buy print copy').waitFor()
   await device.press('Take Wanted off the shelf')
-  await device.press('Take off')
+  await device.press('Remove')
   await device.button('Find a book').waitFor()
 })
 
@@ -135,7 +147,11 @@ browserTest('Settings change the name, grade, password and language', async site
   await device.sees('Saved')
   await device.field('Grade').selectOption({ label: 'Grade 8' })
   await device.text('Set a password').click()
-  for (const label of ['New password', 'New password again']) await device.field(label).fill('my long secret')
+  await device.field('New password').fill('my long secret')
+  await device.field('New password again').fill('my long secre')
+  await device.press('Save')
+  await device.sees('The two passwords do not match.')
+  await device.field('New password again').fill('my long secret')
   await device.press('Save')
   await device.sees('Change password')
   await device.role('radio', '简体中文').click()

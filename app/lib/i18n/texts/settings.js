@@ -9,7 +9,7 @@ export const settings = {
   newPassword: { en: 'New password', zh: '新密码' },
   passwordHint: { en: 'At least {{min}} characters.', zh: '至少 {{min}} 位。' },
   repeatPassword: { en: 'New password again', zh: '再输一次新密码' },
-  passwordsDiffer: { en: 'The two passwords differ.', zh: '两次输入的密码不一样。' },
+  passwordsDiffer: { en: 'The two passwords do not match.', zh: '两次输入的密码不一样。' },
   schoolDeletes: { en: 'Your school made this account. Ask your teacher to delete it.', zh: '这个账号由学校创建，如需注销请找老师。' },
   delete: { en: 'Delete account', zh: '注销账号' },
   deleteText: {
@@ -18,7 +18,7 @@ export const settings = {
   },
   deleteTextForStaff: {
     en: 'Each school or class that you own passes to its longest-serving teacher, or is archived. Pupils keep their work, and what you made for a school stays there without your name.',
-    zh: '你创建的学校和班级会移交给任教最久的老师，没有其他老师的会被归档。学生的记录不受影响，你留给学校的内容会保留，但不再署名。'
+    zh: '你负责的学校和班级会移交给任教最久的老师，没有其他老师的会被归档。学生的记录不受影响，你留给学校的内容会保留，但不再署名。'
   },
   deleteSure: { en: 'I am {{name}}, and I know that this cannot be undone.', zh: '我是{{name}}，我知道注销后无法恢复。' },
   deleteForGood: { en: 'Delete for good', zh: '永久注销' },

@@ -12,5 +12,5 @@ export const shelf = {
   },
   findBook: { en: 'Find a book', zh: '去找书' },
   remove: { en: 'Take {{title}} off the shelf', zh: '把《{{title}}》移出书架' },
-  confirmRemove: { en: 'Take off', zh: '移出' }
+  confirmRemove: { en: 'Remove', zh: '移出' }
 }

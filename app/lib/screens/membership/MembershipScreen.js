@@ -41,7 +41,11 @@ export function MembershipScreen () {
 
   function renderBuyButton (plan, name) {
     const label = t('membership.buyNamed', { name })
-    const buy = async () => await ask({ title: label, text: isSandbox ? t('membership.sandbox') : undefined, action: t('membership.confirm') }) && purchase.run(plan.id)
+    async function buy () {
+      if (!await ask({ title: label, text: isSandbox ? t('membership.sandbox') : undefined, action: t('membership.confirm') })) return
+      restore.reset()
+      purchase.run(plan.id)
+    }
     return <Button small title={t('membership.buy')} label={label} disabled={purchase.isBusy} onPress={buy} />
   }
 

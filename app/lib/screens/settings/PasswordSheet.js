@@ -17,6 +17,7 @@ export function PasswordSheet ({ user, title, onClose }) {
   const [currentPassword, setCurrentPassword] = useState('')
   const [password, setPassword] = useState('')
   const [repeated, setRepeated] = useState('')
+  const [hasPressedSave, setHasPressedSave] = useState(false)
   const save = useAction(() => api.put('/me/password', { password, currentPassword }), {
     onDone () {
       updateUser({ ...user, hasPassword: true })
@@ -25,8 +26,10 @@ export function PasswordSheet ({ user, title, onClose }) {
     }
   })
   const errorOf = field => save.error?.field === field ? save.error.message : undefined
-  const differs = repeated.length >= password.length && repeated !== password
-  const footer = <Button title={t('common.save')} disabled={!password || repeated !== password} busy={save.isBusy} onPress={save.run} />
+  // The start of the password is no mistake while it is still being typed.
+  const differs = hasPressedSave ? repeated !== password : !password.startsWith(repeated)
+  const submit = () => repeated === password ? save.run() : setHasPressedSave(true)
+  const footer = <Button title={t('common.save')} disabled={!password || !repeated} busy={save.isBusy} onPress={submit} />
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
       {user.hasPassword && (
