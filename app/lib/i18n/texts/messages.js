@@ -1,7 +1,7 @@
 export const messages = {
   title: { en: 'Messages', zh: '私信' },
   unread: { en: 'Messages, {{count}} unread', zh: '私信，{{count}} 条未读' },
-  empty: { en: 'No messages yet. To write to a teacher or classmate, open their name among your class’s members.', zh: '还没有私信。在班级成员里点老师或同学的名字，就能发私信。' },
+  empty: { en: 'No messages yet. To write to a teacher or classmate, find them under People in your class.', zh: '还没有私信。在班级成员里点老师或同学的名字，就能发私信。' },
   toClasses: { en: 'My classes', zh: '我的班级' },
   sayHello: { en: 'No messages yet. Say hello!', zh: '还没有消息，打个招呼吧！' },
   earlier: { en: 'Earlier messages', zh: '更早的消息' },

@@ -13,7 +13,7 @@ export const readAloud = {
   nextPage: { en: 'Next page to record', zh: '录下一页' },
   sendWhere: { en: 'Where should it go?', zh: '把录音交到哪里？' },
   spaceHint: { en: 'People in your classes and groups can hear it.', zh: '同班、同小组的老师和同学可以听到。' },
-  keepPrivate: { en: 'Keep it for me', zh: '只留给自己' },
+  keepPrivate: { en: 'Keep it private', zh: '只留给自己' },
   privateHint: { en: 'Only you can hear it, in My recordings.', zh: '保存在“我的录音”里，只有你能听到。' },
   sending: { en: 'Sending. You can go on.', zh: '正在发送，你可以继续。' },
   waiting: { en: 'Saved. It will be sent when you are online.', zh: '已保存，联网后会自动发送。' },

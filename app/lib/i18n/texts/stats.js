@@ -22,6 +22,6 @@ export const stats = {
   hideTable: { en: 'Hide the table', zh: '收起每周数据' },
   byWeek: { en: 'Week by week', zh: '每周数据' },
   chartsMissing: { en: 'The chart could not be loaded. The table below has the same figures.', zh: '图表加载失败，可以在下方查看每周数据。' },
-  comments: { en: "Teachers' comments", zh: '老师评语' },
+  comments: { en: 'Teachers’ comments', zh: '老师评语' },
   formerTeacher: { en: 'A former teacher', zh: '以前的老师' }
 }

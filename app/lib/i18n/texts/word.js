@@ -26,6 +26,6 @@ export const word = {
     determiner: { en: 'determiner', zh: '限定词' },
     number: { en: 'number', zh: '数词' },
     interjection: { en: 'interjection', zh: '感叹词' },
-    name: { en: 'name', zh: '名称' }
+    name: { en: 'name', zh: '专有名词' }
   }
 }
