@@ -109,6 +109,21 @@ browserTest('leaving in the middle keeps the take, which can then go to homework
   assert.equal((await pupil.get('/recordings?visibility=space')).body.total, 1)
 })
 
+browserTest('a recording that was refused and then discarded is not shown as handed in', async site => {
+  const { pupils: [pupil], book, assignment } = await homeworkFor(site)
+  site.faults.add({ match: /POST \/recordings/, status: 403 })
+  const phone = await site.open({ as: pupil, path: `books/${book.id}/aloud?assignmentId=${assignment.id}`, ...WITH_MICROPHONE })
+  await recordPage(phone)
+  await phone.press('Submit for marking')
+  await phone.press('See')
+  await phone.press('Discard')
+  await phone.role('dialog').getByRole('button', { name: 'Discard' }).click()
+  await phone.sees('Everything has been sent.')
+  await phone.press('Back')
+  await phone.sees(FIRST_PAGE)
+  assert.deepEqual([await phone.text(/^Your teacher has it/).count(), await phone.button('Record').count()], [0, 1])
+})
+
 browserTest('recording stops by itself at five minutes', async site => {
   const [pupil, book] = [await site.addUser(), await site.addBook()]
   const phone = await site.open({ as: pupil, path: `books/${book.id}/aloud`, ...WITH_MICROPHONE })

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { ContentsSheet } from '../../components/books/ContentsSheet'
 import { FinishedSheet } from '../../components/books/FinishedSheet'
+import { AwaitedText } from '../../components/books/OpenBook'
 import { PageView } from '../../components/books/PageView'
 import { IconButton } from '../../components/Button'
 import { Card } from '../../components/layout'
-import { Spinner } from '../../components/Loaded'
-import { ErrorNotice, Notice } from '../../components/Notice'
+import { Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { findEnglishVoice } from '../../device/speech'
 import { space } from '../../theme'
@@ -45,7 +45,7 @@ export function Listener ({ book, position, pages, pageAt, textError, reloadText
       <Card style={styles.leaf}>
         <ScrollView key={pageIndex} tabIndex={0} contentContainerStyle={styles.page}>
           {page && <PageView bookId={book.id} page={page} />}
-          {!page && (textError ? <ErrorNotice error={textError} onRetry={reloadText} /> : <Spinner />)}
+          {!page && <AwaitedText textError={textError} reloadText={reloadText} />}
         </ScrollView>
       </Card>
       {panel === 'contents' && <ContentsSheet chapters={book.chapters} pageIndex={pageIndex} onPick={index => listening.seek(listening.timeline.startOf(index))} onClose={closePanel} />}

@@ -27,11 +27,12 @@ export function useTake (book, pageIndex) {
       await replaceWith({ id, file, isQuiet, durationSec: Math.round(seconds), createdAt: now().toISOString() })
     },
 
-    /** The write has the take's id, so pressing twice sends it once. */
-    async send ({ assignmentId, visibility = 'assignment' }) {
+    /** The write has the take's id, so pressing twice sends it once. It resolves to what was queued. */
+    async send ({ assignmentId, visibility }) {
       const body = { bookId: book.id, pageIndex, assignmentId, visibility, createdAt: take.createdAt }
       await queueWrite({ id: take.id, method: 'POST', path: '/recordings', body, file: take.file, label: { key: 'readAloud.unsent', name: book.title } })
       await setTake(null)
+      return { id: take.id, ...body }
     }
   }
 }

@@ -5,6 +5,7 @@ import { Choices } from '../../components/Choices'
 import { toast } from '../../components/dialogs'
 import { DEFAULT_WORD_BOOK } from '../../data/wordChanges'
 import { saveWord, useWordBooks } from '../../data/words'
+import { wordBookTitle } from '../wordBooks/useWordBook'
 
 /** Adds a word, with the meaning that it has here, to a word book; a reader with several picks one. */
 export function AddWord ({ word, meaning, onAdded }) {
@@ -18,7 +19,7 @@ export function AddWord ({ word, meaning, onAdded }) {
     onAdded()
   }
 
-  const options = wordBooks.map(({ id, name }) => ({ value: id, label: name ?? t('word.defaultBook') }))
+  const options = wordBooks.map(wordBook => ({ value: wordBook.id, label: wordBookTitle(wordBook) }))
   return (
     <>
       {options.length > 1 && <Choices hideLabel label={t('word.whichBook')} options={options} value={wordBookId} onChange={setWordBookId} />}

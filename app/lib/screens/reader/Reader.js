@@ -6,10 +6,9 @@ import { useWindowDimensions } from 'react-native'
 import { ContentsSheet } from '../../components/books/ContentsSheet'
 import { FinishedSheet } from '../../components/books/FinishedSheet'
 import { HearPageButton } from '../../components/books/HearPageButton'
+import { AwaitedText } from '../../components/books/OpenBook'
 import { Button, IconButton } from '../../components/Button'
 import { Row } from '../../components/layout'
-import { Spinner } from '../../components/Loaded'
-import { ErrorNotice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { saveProgress } from '../../data/progress'
 import { useUser } from '../../data/session'
@@ -79,7 +78,7 @@ export function Reader ({ book, position, pageAt, textError, reloadText }) {
   return (
     <Screen scroll={false} hideSync title={chapterAt(book.chapters, pageIndex)?.title ?? book.title} progress={{ done: pageIndex + 1, total: book.pageCount }} actions={actions} footer={footer}>
       {page && <Leaf key={pageIndex} bookId={book.id} page={page} fontSize={fontSize} markedWord={tapped} onWordPress={tapWord} onBack={back} onForward={forward} />}
-      {!page && (textError ? <ErrorNotice error={textError} onRetry={reloadText} /> : <Spinner />)}
+      {!page && <AwaitedText textError={textError} reloadText={reloadText} />}
       {tapped && <WordSheet book={book} tapped={tapped} onClose={() => setTapped()} />}
       {panel === 'contents' && <ContentsSheet chapters={book.chapters} pageIndex={pageIndex} onPick={turnTo} onClose={closePanel} />}
       {panel === 'finished' && <FinishedSheet book={book} onClose={closePanel} />}

@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { useWordBooks } from '../../data/words'
 import { NameSheet } from './NameSheet'
+import { wordBookTitle } from './useWordBook'
 
 export function WordBooksScreen ({ navigation }) {
   const { t } = useTranslation()
@@ -17,7 +18,7 @@ export function WordBooksScreen ({ navigation }) {
     <ListRow
       key={id}
       icon='spell-check'
-      title={name ?? t('word.defaultBook')}
+      title={wordBookTitle({ name })}
       subtitle={t('wordBooks.tally', { count: entries.length, known: entries.filter(entry => entry.known).length })}
       onPress={() => navigation.navigate('WordBook', { wordBookId: id })}
     />
