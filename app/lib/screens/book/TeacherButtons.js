@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { SchoolQuizzesButton } from '../../components/quizzes/SchoolQuizzesButton'
 import { Tile, Tiles } from '../../components/Tile'
 import { isStaff, useUser } from '../../data/session'
-import { DraftButton } from './DraftButton'
 
 /** What a teacher can do with a book. */
 export function TeacherButtons ({ book }) {
@@ -11,10 +10,11 @@ export function TeacherButtons ({ book }) {
   const navigation = useNavigation()
   const user = useUser()
   if (!user || !isStaff(user)) return null
+  const open = screen => () => navigation.navigate(screen, { bookId: book.id })
   return (
     <Tiles>
-      <DraftButton book={book} />
-      <Tile tone='accent' icon='clipboard-list' title={t('assignments.setThisBook')} onPress={() => navigation.navigate('AssignmentEditor', { bookId: book.id })} />
+      {book.pageCount > 0 && !book.locked && <Tile tone='info' icon='chalkboard-teacher' title={t('lesson.draft.title')} onPress={open('Draft')} />}
+      <Tile tone='accent' icon='clipboard-list' title={t('assignments.setThisBook')} onPress={open('AssignmentEditor')} />
       <SchoolQuizzesButton book={book} />
     </Tiles>
   )

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next'
-import { AbilityCard } from '../../components/AbilityCard'
 import { Section } from '../../components/layout'
 import { Loaded } from '../../components/Loaded'
+import { OwnAbilityCard } from '../../components/OwnAbilityCard'
 import { CommentList } from '../../components/progress/CommentList'
 import { ProgressCharts, useProgress } from '../../components/progress/ProgressCharts'
 import { Screen } from '../../components/Screen'
 import { useUser } from '../../data/session'
 import { useServerList } from '../../data/useServerData'
-import { DASH, formatCount } from '../../i18n/format'
 
 export function StatsScreen () {
   const { t } = useTranslation()
@@ -16,10 +15,9 @@ export function StatsScreen () {
   const comments = useServerList('/me/comments')
   const stats = progress.source.data
   const ability = stats?.abilityHistory.at(-1)?.ability ?? user.ability
-  const facts = ['weeklyWords', 'booksFinished', 'streak'].map(name => ({ label: t(`home.${name}`), value: stats ? formatCount(stats[name]) : DASH }))
   return (
     <Screen title={t('stats.title')}>
-      <AbilityCard ability={ability} facts={facts} />
+      <OwnAbilityCard ability={ability} stats={stats} />
       <ProgressCharts {...progress} />
       {comments.total > 0 && (
         <Section title={t('stats.comments')}>
