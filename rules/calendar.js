@@ -36,7 +36,14 @@ export function timeAt ({ day, clock = '00:00' }, timeZone) {
   return new Date(correct(correct(wanted))).toISOString()
 }
 
-export const dayOf = (time, timeZone) => wallClock(time, timeZone).day
+let lastAsked = {}
+
+/** `Intl` is slow, and a server asks about the present minute again and again. */
+export function dayOf (time, timeZone) {
+  const minute = Math.floor(new Date(time) / MINUTE_MS)
+  if (lastAsked.minute !== minute || lastAsked.timeZone !== timeZone) lastAsked = { minute, timeZone, day: wallClock(time, timeZone).day }
+  return lastAsked.day
+}
 
 export const addDays = (day, count) => addMs(day, count * DAY_MS).slice(0, 10)
 

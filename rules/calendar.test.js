@@ -1,10 +1,20 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { streakOf, timeAt, wallClock, weekOf } from './calendar.js'
+import { dayOf, streakOf, timeAt, wallClock, weekOf } from './calendar.js'
 
 test('a week turns at midnight on Sunday in the zone', () => {
   assert.deepEqual(['2027-01-10T15:59Z', '2027-01-10T16:30Z'].map(time => weekOf(time, 'Asia/Shanghai')), ['2027-01-04', '2027-01-11'])
+})
+
+test('the day is right whatever was asked just before', () => {
+  const Asked = fc.tuple(fc.integer({ min: -90, max: 90 }), fc.constantFrom('Asia/Shanghai', 'UTC'))
+  fc.assert(fc.property(fc.array(Asked), questions => {
+    for (const [seconds, zone] of questions) {
+      const time = new Date(Date.parse('2027-01-10T16:00Z') + seconds * 1000).toISOString()
+      assert.equal(dayOf(time, zone), zone === 'UTC' || seconds < 0 ? '2027-01-10' : '2027-01-11')
+    }
+  }), { seed: 1 })
 })
 
 test('20:00 in Shanghai is noon in UTC', () => {

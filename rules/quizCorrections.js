@@ -17,5 +17,5 @@ export const correctedQuestions = ({ version, questions }, corrections) => quest
 export function gradeWithCorrections (quiz, answers, corrections) {
   const questions = correctedQuestions(quiz, corrections)
   const isCorrected = questions.some((question, index) => question.correctIndex !== quiz.questions[index].correctIndex)
-  return { ...gradeAnswers(questions, answers), correctedKey: isCorrected ? questions.map(question => question.correctIndex) : null }
+  return { correctedKey: isCorrected ? questions.map(question => question.correctIndex) : null, ...gradeAnswers(questions, answers) }
 }

@@ -26,7 +26,7 @@ export async function openContext (settings = loadSettings(), { kind, clock = sy
   const files = createFileStore(join(settings.dataDir, 'files'))
   mkdirSync(files.root, { recursive: true, mode: 0o700 })
   const { db, dialect } = openDatabase(settings, { inMemory, onQuery })
-  const context = { db, dialect, files, settings, clock, codeSenders, usedTokens: new Set(), isDemo: kind === 'demo', close: () => db.destroy() }
+  const context = { db, dialect, connection: undefined, heldLocks: undefined, files, settings, clock, codeSenders, usedTokens: new Set(), isDemo: kind === 'demo', close: () => db.destroy() }
   try {
     await migrate(context)
     if (kind) await claimDatabase(context, kind)

@@ -1,9 +1,11 @@
 import { addMs, DAY_MS } from '@reading/rules/calendar'
 import { preparedInsert, preparedQuery } from './database/preparedQuery.js'
-import { lockUser, transact } from './database/transact.js'
+import { transactAsUser } from './database/transact.js'
 import { commonErrors } from './errors.js'
 
 const REMEMBERED_MS = 90 * DAY_MS
+// A school turns millions of pages in a term. This covers a weekend without a network, and a later repeat changes nothing.
+const BRIEFLY_REMEMBERED_MS = 3 * DAY_MS
 
 const selectApplied = preparedQuery((db, { userId, key }) => db.selectFrom('applied_writes').select(['action', 'answer'])
   .where('userId', '=', userId).where('key', '=', key))
@@ -13,8 +15,7 @@ const insertApplied = preparedInsert('applied_writes')
  * Runs a user's write in one transaction, after that user's other writes. With a `key` it is applied
  * once: its answer is stored in the same transaction and given again to any repeat of the `action`.
  */
-export const writeOnce = (context, { userId, key, action }, write) => transact(context, async context => {
-  await lockUser(context, userId)
+export const writeOnce = (context, { userId, key, action, isFrequent, isBrief = false }, write) => transactAsUser(context, { userId, isFrequent }, async context => {
   if (!key) return write(context)
 
   const [applied] = await selectApplied(context, { userId, key })
@@ -22,8 +23,12 @@ export const writeOnce = (context, { userId, key, action }, write) => transact(c
   if (applied) return applied.answer
 
   const answer = await write(context)
-  await insertApplied(context, { userId, key, action, answer, createdAt: context.clock.now() })
+  await insertApplied(context, { userId, key, action, answer, isBrief, createdAt: context.clock.now() })
   return answer
 })
 
-export const forgetOldWrites = ({ db, clock }) => db.deleteFrom('applied_writes').where('createdAt', '<', addMs(clock.now(), -REMEMBERED_MS)).execute()
+export async function forgetOldWrites ({ db, clock }) {
+  const forget = (isBrief, ms) => db.deleteFrom('applied_writes').where('isBrief', '=', isBrief).where('createdAt', '<', addMs(clock.now(), -ms)).execute()
+  await forget(true, BRIEFLY_REMEMBERED_MS)
+  await forget(false, REMEMBERED_MS)
+}

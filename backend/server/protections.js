@@ -1,7 +1,8 @@
+import { OutgoingMessage } from 'node:http'
 import cors from '@fastify/cors'
-import helmet from '@fastify/helmet'
 import rateLimit from '@fastify/rate-limit'
 import { MINUTE_MS } from '@reading/rules/calendar'
+import helmet from 'helmet'
 import { commonErrors } from '../infrastructure/errors.js'
 
 const SELF = "'self'"
@@ -11,30 +12,42 @@ const LOCAL_ORIGIN = /^http:\/\/(localhost|(127\.\d+|10\.\d+|192\.168|172\.(1[6-
 // A whole school loads the app and signs in from behind one address.
 const ADDRESS_ALLOWANCE = 10
 
+/** They are the same for every answer, so helmet works them out once. */
+function headersFrom (options) {
+  const response = new OutgoingMessage()
+  helmet(options)({}, response, () => {})
+  return response.getHeaders()
+}
+
+// Nothing here insists on HTTPS, which is the proxy's job, so the app also works on a plain local network.
+const SECURITY_HEADERS = headersFrom({
+  strictTransportSecurity: false,
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: [SELF],
+      scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+      styleSrc: [SELF, "'unsafe-inline'"],
+      imgSrc: OWN_DATA,
+      mediaSrc: OWN_DATA,
+      fontSrc: OWN_DATA,
+      connectSrc: OWN_DATA,
+      workerSrc: [SELF, 'blob:'],
+      objectSrc: ["'none'"],
+      baseUri: [SELF],
+      formAction: [SELF],
+      frameAncestors: [SELF]
+    }
+  }
+})
+
 /** Security headers, request limits and, in the demo, CORS for Expo's development server. */
 export async function addProtections (app, { isDemo, settings }) {
-  // Nothing here insists on HTTPS, which is the proxy's job, so the app also works on a plain local network.
-  await app.register(helmet, {
-    strictTransportSecurity: false,
-    crossOriginOpenerPolicy: false,
-    originAgentCluster: false,
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: [SELF],
-        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
-        styleSrc: [SELF, "'unsafe-inline'"],
-        imgSrc: OWN_DATA,
-        mediaSrc: OWN_DATA,
-        fontSrc: OWN_DATA,
-        connectSrc: OWN_DATA,
-        workerSrc: [SELF, 'blob:'],
-        objectSrc: ["'none'"],
-        baseUri: [SELF],
-        formAction: [SELF],
-        frameAncestors: [SELF]
-      }
-    }
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers(SECURITY_HEADERS)
+    done()
   })
 
   if (isDemo) {

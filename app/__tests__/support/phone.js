@@ -18,7 +18,7 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePick
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}))
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }))
 jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [], stop: async () => {} }))
 jest.mock('expo-audio', () => ({ RecordingPresets: {}, setAudioModeAsync: async () => {} }))
 jest.mock('expo-secure-store', () => {

@@ -4,8 +4,8 @@ import { forgetAuthor } from '../lessons/forgetAuthor.js'
 import { handOnOrgsOf } from '../orgs/staff.js'
 import { recordingsFolder } from '../recordings/recordings.js'
 
-/** The stored answers to other users' writes may name the user. */
-const forgetAnswersAbout = ({ db }, userId) => db.deleteFrom('applied_writes')
+/** The stored answers to other users' writes may name the user. Those kept briefly name only their writer. */
+const forgetAnswersAbout = ({ db }, userId) => db.deleteFrom('applied_writes').where('isBrief', '=', false)
   .where(sql`${sql.ref('action')} || cast(${sql.ref('answer')} as text)`, 'like', `%${userId}%`).execute()
 
 /**

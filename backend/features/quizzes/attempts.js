@@ -10,19 +10,19 @@ import { correctionsFor } from './corrections.js'
 import { errors } from './errors.js'
 import { attemptsWithQuestions } from './regrade.js'
 
-const selectTaken = preparedQuery((db, { userId, bookId }) => db.selectFrom('attempts').select('quizId').distinct()
-  .where('userId', '=', userId).where('bookId', '=', bookId))
+const selectTaken = preparedQuery((db, { userId, bookId }) => db.selectFrom('attempts').select('quizId')
+  .where('userId', '=', userId).where('bookId', '=', bookId).where('isFirst', '=', true))
 const insertAttempt = preparedInsert('attempts')
 
 /** `step` is the attempt's place in the ability history, if it has one. */
 const toResult = async (context, attempt, questions, step) => ({
-  ...attempt,
   correctIndexes: questions.map((question, index) => attempt.correctedKey?.[index] ?? question.correctIndex),
   credited: questions.map((_, index) => attempt.correctedKey?.[index] === null),
   passed: isPass(attempt.score),
   movedAbility: Boolean(step),
   abilityDelta: step?.delta ?? 0,
-  ability: step?.ability ?? await currentAbility(context, attempt.userId)
+  ability: step?.ability ?? await currentAbility(context, attempt.userId),
+  ...attempt
 })
 
 /**

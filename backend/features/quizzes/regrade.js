@@ -6,6 +6,9 @@ import { replayAbility } from '../ability/history.js'
 import { finishBook } from '../shelf/shelf.js'
 import { correctionsFor } from './corrections.js'
 
+/** The condition that an attempt is on a quiz. Attempts are indexed by book. */
+export const isOnQuiz = quizId => eb => eb('attempts.quizId', '=', quizId).and('attempts.bookId', '=', eb.selectFrom('quizzes').select('bookId').where('id', '=', quizId))
+
 /** A query of attempts, each with the `questions` of the version that it was taken on. */
 export const attemptsWithQuestions = db => db.selectFrom('attempts')
   .innerJoin('quiz_versions', join => join.onRef('quiz_versions.quizId', '=', 'attempts.quizId').onRef('quiz_versions.version', '=', 'attempts.version'))
@@ -30,7 +33,7 @@ export async function storeGrades (context, userId, book, regraded) {
 export async function outdatedGrades (context, quizId, userIds, pending = []) {
   if (!userIds.length) return []
   const outdated = []
-  for (const attempt of await attemptsWithQuestions(context.db).where('attempts.quizId', '=', quizId).where('attempts.userId', 'in', userIds).execute()) {
+  for (const attempt of await attemptsWithQuestions(context.db).where(isOnQuiz(quizId)).where('attempts.userId', 'in', userIds).execute()) {
     const grade = gradeWithCorrections(attempt, attempt.answers, [...await correctionsFor(context, attempt), ...pending])
     if (!isDeepStrictEqual(grade.correctedKey, attempt.correctedKey)) outdated.push({ attempt, grade })
   }

@@ -47,8 +47,9 @@ export const routes = [{
   params,
   body: z.object({ id: ClientId, answers: z.array(z.int32().nullable()).max(200), finishedAt: Time.optional(), version: z.int32().optional() }),
   response: AttemptResult,
+  frequent: true,
   onceKey: ({ body }) => body.id,
-  handler: (context, { user, quiz, book, body }) => recordAttempt(context, { ...body, userId: user.id, quiz, book })
+  handler: (context, { user, quiz, book, body }) => recordAttempt(context, { userId: user.id, quiz, book, ...body })
 }, {
   method: 'GET',
   url: '/attempts/:id',

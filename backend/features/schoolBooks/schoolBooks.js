@@ -4,7 +4,6 @@ import { spendOnGrowth } from '../../infrastructure/uploadAllowance.js'
 import { errors as bookErrors } from '../books/errors.js'
 import { bookFolder, saveBook, savePagesAhead } from '../books/saveBook.js'
 import { TEACHING_ROLES } from '../orgs/pupils.js'
-import { catalogQuizId } from '../quizzes/saveQuiz.js'
 import { errors } from './errors.js'
 
 /** Reads a book with the importer and stores it for one school. It is keyed by its content, so it never replaces another of the same title. */
@@ -20,11 +19,10 @@ export async function addSchoolBook (context, user, school, { name, data }) {
 /** Deleting a book would take pupils' records and teachers' quizzes with it, so only one that nothing uses can go. */
 async function isInUse ({ db }, orgId, bookId) {
   const rowsOf = table => db.selectFrom(table).select('bookId').where('bookId', '=', bookId)
-  // These tables are indexed by user or by quiz, and not by book.
+  // These tables are indexed by user, and not by book.
   const pupilsRowsOf = table => rowsOf(table).where('userId', 'in', db.selectFrom('users').select('id').where('role', 'not in', TEACHING_ROLES))
-  const attempts = db.selectFrom('attempts').select('id').where('quizId', '=', catalogQuizId(bookId))
   const writtenQuizzes = rowsOf('quizzes').where('orgId', 'is not', null)
-  const uses = [writtenQuizzes, attempts, ...['shelf_items', 'reading_sessions'].map(pupilsRowsOf), ...['lessons', 'taught_lessons', 'recordings', 'submission_books'].map(rowsOf)]
+  const uses = [writtenQuizzes, ...['shelf_items', 'reading_sessions'].map(pupilsRowsOf), ...['attempts', 'lessons', 'taught_lessons', 'recordings', 'submission_books'].map(rowsOf)]
   for (const use of uses) {
     if (await use.limit(1).executeTakeFirst()) return true
   }

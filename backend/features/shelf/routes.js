@@ -42,8 +42,10 @@ export const routes = [{
     updatedAt: Time
   }).partial(),
   response: ShelfItem,
+  frequent: true,
+  harmlessTwice: true,
   handler: (context, { user, book, body, at }) => isProgress(body)
-    ? saveProgress(context, user.id, book, { ...body, at })
+    ? saveProgress(context, user.id, book, { at, ...body })
     : addToShelf(context, user.id, book, at)
 }, {
   method: 'DELETE',

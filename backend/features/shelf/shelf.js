@@ -11,13 +11,12 @@ const selectItem = preparedQuery((db, { userId, bookId }) => db.selectFrom('shel
 const upsertItem = preparedInsert('shelf_items', ['userId', 'bookId'])
 
 // A book imported again may have fewer pages than the saved place.
-const present = (row, { pageCount }) => ({ ...row, pageCount, pageIndex: Math.max(0, Math.min(row.pageIndex, pageCount - 1)) })
+const present = (row, { pageCount }) => ({ pageCount, ...row, pageIndex: Math.max(0, Math.min(row.pageIndex, pageCount - 1)) })
 
 const changeItem = (context, userId, book, at, change) => transact(context, async context => {
   await lockUser(context, userId)
-  const key = { userId, bookId: book.id }
-  const [saved] = await selectItem(context, key)
-  const item = change(saved ?? { ...key, ...newShelfItem(at) })
+  const [saved] = await selectItem(context, { userId, bookId: book.id })
+  const item = change(saved ?? { userId, bookId: book.id, ...newShelfItem(at) })
   await upsertItem(context, item)
   return present(item, book)
 })

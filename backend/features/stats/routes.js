@@ -33,5 +33,6 @@ export const routes = [{
   permission: canSeeBook('body.bookId'),
   body: z.object({ id: ClientId, bookId: Id, seconds: z.number().min(0).max(1e9), wordsRead: z.int32().min(0).optional(), startedAt: Time }),
   response: ReadingSession,
+  harmlessTwice: true,
   handler: (context, { user, body }) => recordSession(context, { ...body, userId: user.id, startedAt: actedAt(context, body.startedAt) })
 }, ...teacherRoutes]

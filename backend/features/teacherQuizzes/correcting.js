@@ -2,7 +2,7 @@ import { wordingOf } from '@reading/rules/quizCorrections'
 import { lock } from '../../infrastructure/database/transact.js'
 import { errors as membershipErrors } from '../membership/errors.js'
 import { errors as quizErrors } from '../quizzes/errors.js'
-import { outdatedGrades, regrade } from '../quizzes/regrade.js'
+import { isOnQuiz, outdatedGrades, regrade } from '../quizzes/regrade.js'
 import { saveQuiz } from '../quizzes/saveQuiz.js'
 import { sittingsOf } from './analysis.js'
 import { errors } from './errors.js'
@@ -33,7 +33,7 @@ async function reachedUserIds ({ db }, { quizId, assignmentId }) {
     .select('submissions.userId').where('submission_books.quizId', '=', quizId)
   const reached = assignmentId
     ? setFor.where('submissions.assignmentId', '=', assignmentId)
-    : setFor.union(db.selectFrom('attempts').select('attempts.userId').where('attempts.quizId', '=', quizId))
+    : setFor.union(db.selectFrom('attempts').select('attempts.userId').where(isOnQuiz(quizId)))
   return (await reached.execute()).map(({ userId }) => userId)
 }
 

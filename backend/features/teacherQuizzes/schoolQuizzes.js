@@ -4,6 +4,7 @@ import { pageOf } from '../../infrastructure/http/schemas.js'
 import { taughtOrgIds } from '../orgs/permissions.js'
 import { homesOf } from '../orgs/pupils.js'
 import { errors as quizErrors } from '../quizzes/errors.js'
+import { isOnQuiz } from '../quizzes/regrade.js'
 import { saveQuiz } from '../quizzes/saveQuiz.js'
 import { errors } from './errors.js'
 
@@ -31,7 +32,7 @@ export async function listQuizzes ({ db }, user, book, { org, page }) {
   return { ...list, items: list.items.map(quiz => ({ ...quiz, questionCount: quiz.questions.length })) }
 }
 
-const isTaken = async ({ db }, quizId) => Boolean(await db.selectFrom('attempts').select('id').where('quizId', '=', quizId).limit(1).executeTakeFirst())
+const isTaken = async ({ db }, quizId) => Boolean(await db.selectFrom('attempts').select('id').where(isOnQuiz(quizId)).limit(1).executeTakeFirst())
 
 /** A school's quiz with its key, for that school's teachers. Anyone else is refused as if it did not exist. */
 export async function getSchoolQuiz (context, user, id) {

@@ -1,5 +1,7 @@
 import { PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
+import { inTransaction } from './connection.js'
+import { inSharedTransaction, lockKey, onSharedConnection } from './postgresGroups.js'
 import { preparedQuery, statementNames } from './preparedQuery.js'
 import { toStored } from './values.js'
 
@@ -13,7 +15,13 @@ const ABANDONED_TRANSACTION_MS = 120_000
 /** Unlike pg's own `query_timeout`, it drops a connection that has gone silent, so the pool makes a new one. */
 const clientWithin = seconds => class extends pg.Client {
   query (text, values) {
-    const timer = setTimeout(() => this.connection.stream.destroy(), seconds * 1000)
+    const { stream } = this.connection
+    // The queries of one turn of the event loop leave in one packet.
+    if (!stream.writableCorked) {
+      stream.cork()
+      setImmediate(() => stream.uncork())
+    }
+    const timer = setTimeout(() => stream.destroy(), seconds * 1000)
     return super.query({ text, name: statementNames.get(text), values: values?.map(toStored) }).finally(() => clearTimeout(timer))
   }
 }
@@ -23,6 +31,7 @@ function createPool (connectionString, timeoutSeconds) {
     Client: clientWithin(timeoutSeconds),
     idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
     connectionString,
+    pipeline: true,
     connectionTimeoutMillis: 15_000,
     types: { getTypeParser: (id, format) => READERS[id] ?? pg.types.getTypeParser(id, format) }
   })
@@ -56,6 +65,7 @@ export const postgres = (url, timeoutSeconds) => ({
   types: { sortedText: sql`text collate "C"`, serial: 'bigserial' },
   beginSnapshot: sql`begin isolation level repeatable read read only; set local idle_in_transaction_session_timeout = 0`,
   loadInBulk,
-  lock: preparedQuery((db, { name }) => sql`select pg_advisory_xact_lock(hashtextextended(current_schema() || ${name}, 0))`),
-  transaction: (db, work) => db.transaction().execute(work)
+  lock: preparedQuery((db, { name }) => sql`select pg_advisory_xact_lock(${lockKey(name)})`),
+  execute: (db, query) => onSharedConnection(db, { query }),
+  transaction: (db, job) => job.lockName ? inSharedTransaction(db, job) : inTransaction(db, job.work)
 })

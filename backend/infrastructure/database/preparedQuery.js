@@ -23,10 +23,10 @@ function compile (builder, db) {
  */
 export function preparedQuery (build) {
   const compiled = {}
-  return async ({ db, dialect }, values) => {
-    const query = compiled[dialect.name] ??= compile(build(db, slots), db)
-    const parameters = query.parameters.map(parameter => parameter instanceof Slot ? values[parameter.name] : parameter)
-    return (await db.executeQuery({ ...query, parameters })).rows
+  return async ({ db, dialect, connection }, values) => {
+    const { sql, query, queryId, parameters } = compiled[dialect.name] ??= compile(build(db, slots), db)
+    const filled = { sql, query, queryId, parameters: parameters.map(parameter => parameter instanceof Slot ? values[parameter.name] : parameter) }
+    return (await (connection ? connection.executeQuery(filled) : dialect.execute(db, filled))).rows
   }
 }
 

@@ -1,8 +1,18 @@
 import Database from 'better-sqlite3'
 import { CompiledQuery, sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely'
-import { inSharedCommit } from './groupCommit.js'
+import { inSharedCommit } from './sqliteGroups.js'
 import { toStored } from './values.js'
 
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'cache_size = -65536',
+  // A savepoint's copies of pages would otherwise go to a file.
+  'temp_store = MEMORY',
+  // A page that changes again and again is then copied from the log less often.
+  'wal_autocheckpoint = 8000'
+]
 const CACHED_STATEMENTS = 500
 const READERS = { boolean: Boolean, json: JSON.parse }
 
@@ -12,14 +22,15 @@ function prepare (database, sql) {
   const statement = database.prepare(sql)
   if (!statement.reader) return values => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) })
 
-  const typed = statement.columns().map(({ name, type }) => [name, READERS[type]]).filter(([, read]) => read)
-  return values => {
-    const rows = statement.all(values)
-    for (const [name, read] of typed) {
-      for (const row of rows) if (row[name] !== null) row[name] = read(row[name])
-    }
-    return { rows }
+  const columns = statement.raw().columns().map(({ name, type }) => ({ name, read: READERS[type] }))
+  const blank = Object.fromEntries(columns.map(({ name }) => [name, null]))
+  // Rows that start as copies of one object are made and read faster than the driver's own.
+  function toRow (cells) {
+    const row = { ...blank }
+    columns.forEach(({ name, read }, index) => { row[name] = read && cells[index] !== null ? read(cells[index]) : cells[index] })
+    return row
   }
+  return values => ({ rows: statement.all(values).map(toRow) })
 }
 
 /**
@@ -28,7 +39,7 @@ function prepare (database, sql) {
  */
 function createDriver (path) {
   const database = new Database(path, { timeout: 15_000 })
-  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'cache_size = -65536']) database.pragma(pragma)
+  for (const pragma of PRAGMAS) database.pragma(pragma)
 
   const statements = new Map()
   const connection = {
@@ -67,9 +78,9 @@ export const sqlite = path => ({
     createQueryCompiler: () => new SqliteQueryCompiler()
   },
   types: { sortedText: 'text', serial: 'integer' },
-  beginSnapshot: sql`begin deferred`,
   loadInBulk: (db, load) => sql`pragma defer_foreign_keys = on`.execute(db).then(load),
   // A transaction already has the whole database to itself.
   lock: async () => {},
+  execute: (db, query) => db.executeQuery(query),
   transaction: inSharedCommit
 })

@@ -61,7 +61,7 @@ async function answer (context, route, request, reply, sendKept) {
   if (route.method === 'GET' || route.readOnly) return handle(context)
   if (!user) return transact(context, handle)
   const key = route.onceKey?.(input) ?? idempotencyKeyOf(request)
-  return writeOnce(context, { userId: user.id, key, action: `${route.method} ${request.url}` }, handle)
+  return writeOnce(context, { userId: user.id, key, action: `${route.method} ${request.url}`, isFrequent: route.frequent, isBrief: route.harmlessTwice }, handle)
 }
 
 /** Serves one route of a feature; docs/backend.md lists what a route declares. */

@@ -5,8 +5,8 @@ import { join } from 'node:path'
 import test from 'node:test'
 import Database from 'better-sqlite3'
 import { sql } from 'kysely'
-import { inSharedCommit } from './groupCommit.js'
 import { openDatabase } from './open.js'
+import { inSharedCommit } from './sqliteGroups.js'
 
 async function openNotes (t) {
   const dataDir = mkdtempSync(join(tmpdir(), 'group-commit-'))
@@ -21,7 +21,7 @@ async function openNotes (t) {
   return {
     db,
     committed: () => outsider.prepare('select id from notes order by id').pluck().all(),
-    write: (note, after) => inSharedCommit(db, db => db.insertInto('notes').values(note).execute().then(after))
+    write: (note, after) => inSharedCommit(db, { work: ({ db }) => db.insertInto('notes').values(note).execute().then(after) })
   }
 }
 
