@@ -72,7 +72,7 @@ function collectFiles () {
   }
 }
 
-/** Turns a format's draft, and the files beside it, into the record of docs/book-format.md (less its fingerprint). */
+/** Turns a format's draft, and the files beside it, into the record of docs/book-format.md (less its hashes). */
 export async function makeRecord (draft, { details, cover: chosenCover, quiz, timings }) {
   if (!isEnglish(textOf(sampleOf(draft.blocks)), draft.language)) throw new BookError('notEnglish')
   const files = collectFiles()

@@ -30,6 +30,9 @@ export const bookIdOf = (key, orgId = null) => shortDigest([orgId, key])
 
 const findSaved = ({ db }, id) => db.selectFrom('books').select(['fingerprint', 'version', 'createdAt']).where('id', '=', id).executeTakeFirst()
 
+/** Whether a book is there with all its pages. */
+export const isStored = async (context, id) => ((await findSaved(context, id))?.fingerprint ?? UNFINISHED) !== UNFINISHED
+
 const bookRow = (record, placing) => ({
   ...pick(record, BOOK_FIELDS),
   ...placing,
@@ -82,7 +85,7 @@ const saveRows = (context, record, { id, orgId }) => transact(context, async con
 export async function savePagesAhead (context, record, { orgId }) {
   const id = bookIdOf(record.key, orgId)
   await insertAll(context, 'books', [bookRow(record, { id, orgId, fingerprint: UNFINISHED, createdAt: context.clock.now() })], { skipExisting: true })
-  if ((await findSaved(context, id)).fingerprint !== UNFINISHED) return
+  if (await isStored(context, id)) return
   const rows = pageRows(id, record.pages)
   for (let start = 0; start < rows.length; start += PAGES_PER_TURN) {
     await setImmediate()

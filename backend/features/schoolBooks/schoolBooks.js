@@ -1,16 +1,25 @@
+import { hashOf } from '@reading/library/record/hash'
 import { pageText } from '@reading/rules/pages'
 import { runOffThread } from '../../infrastructure/offThread.js'
 import { spendOnGrowth } from '../../infrastructure/uploadAllowance.js'
 import { errors as bookErrors } from '../books/errors.js'
-import { bookFolder, saveBook, savePagesAhead } from '../books/saveBook.js'
+import { bookFolder, bookIdOf, isStored, saveBook, savePagesAhead } from '../books/saveBook.js'
 import { TEACHING_ROLES } from '../orgs/pupils.js'
 import { errors } from './errors.js'
 
-/** Reads a book with the importer and stores it for one school. It is keyed by its content, so it never replaces another of the same title. */
+// The importer's `rulesStamp` in 0.1.0, which is part of the key of every book uploaded since. Never change it.
+const FIRST_RULES_STAMP = 'fa132ecd246c99b9b5c2433cfbbcf2f7'
+
+/** An upload is keyed by its content, so it never replaces another of the same title. */
+export const keyOfUpload = ({ contentHash }) => hashOf(contentHash, FIRST_RULES_STAMP)
+
+/** Reads a book with the importer and stores it for one school. One that the school has stays as it is, since newer rules could move pupils' pages. */
 export async function addSchoolBook (context, user, school, { name, data }) {
   if (school.type !== 'school') throw errors.notASchool()
   const read = await runOffThread('@reading/library/readBook', 'readBook', name, { upload: data })
-  const record = { ...read, key: read.fingerprint, memberOnly: false, pack: null, buyUrl: null }
+  const record = { ...read, key: keyOfUpload(read), memberOnly: false, pack: null, buyUrl: null }
+  const id = bookIdOf(record.key, school.id)
+  if (await isStored(context, id)) return { status: 'unchanged', id }
   await spendOnGrowth(context, user.id, data, [...record.files.values(), ...record.pages.map(pageText)])
   await savePagesAhead(context, record, { orgId: school.id })
   return saveBook(context, record, { orgId: school.id })
