@@ -9,8 +9,19 @@ export const BARE_NUMBER = /^(?:\d{1,3}|[IVXLC]{1,8})(?:[.:]|$)/
 /** Lists of what a book holds. The reader has a contents list of its own. */
 export const LISTING = /^(?:(?:table of )?contents|(?:list of )?illustrations|目录)[.:]?$/i
 
-/** Sections that speak about the book. They are kept, but neither levelled nor made into tales. */
-export const ABOUT_THE_BOOK = /^(?:(?:\S+ )?(?:preface|introduction|foreword|afterword)|dedication|epigraph|frontispiece|acknowledge?ments?|appendix|glossary|about the \w+|(?:\S+ )?notes?$|\w+ (?:to|for) (?:the )?(?:teachers?|parents?))\b/i
+const MAKER = '(?:author|writer|editor|translator|illustrator|artist|publisher|compiler|transcriber|teacher|parent)'
+const WHOSE = `(?:${MAKER}s?['’]?s?|general|introductory|prefatory|explanatory|editorial|historical|critical|textual|bi(?:bli)?ographical|teaching|study|end)`
+const GUIDANCE = '(?:note|word|message|suggestion|hint|tip|advice|guide|guidance|direction|instruction|information)s?'
+
+/** Sections that speak about the book, unlike "The Note" or "About the Fox". They are kept, but neither levelled nor made into tales. */
+export const ABOUT_THE_BOOK = new RegExp(String.raw`^(?:${[
+  String.raw`(?:\S+ )?(?:preface|foreword|afterword)`,
+  `(?:the |an |${WHOSE} )?introduction`,
+  `(?:${WHOSE} )?notes?$`,
+  'dedication(?! (?!to ))|epigraph|frontispiece|acknowledge?ments?|appendix|glossary',
+  `about the (?:${MAKER}|book|story|stories|series|text|edition|translation|pictures|illustrations)s?`,
+  `${GUIDANCE} (?:to|for) (?:the )?(?:teachers?|parents?)`
+].join('|')})\b`, 'i')
 
 /** The blocks, in runs that each begin at a chapter no deeper than `depth`. */
 export function sectionsOf (blocks, depth = Infinity) {
