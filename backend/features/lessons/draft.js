@@ -1,7 +1,9 @@
 import { blankSlide } from '@reading/rules/activities/index'
 import { planTemplate } from '@reading/rules/lessons/templates/index'
+import { pageText } from '@reading/rules/pages'
 import { sumOf } from '@reading/rules/sum'
 import { draftLesson, draftRange } from '@reading/teaching/drafts/index'
+import { runOffThread } from '../../infrastructure/offThread.js'
 import { detailsOf, pagesOf } from '../books/books.js'
 import { errors as bookErrors } from '../books/errors.js'
 import { assertStaffOf } from '../orgs/permissions.js'
@@ -11,6 +13,9 @@ import { summariesOf } from '../stats/summaries.js'
 import { errors } from './errors.js'
 import { createLesson } from './lessons.js'
 import { listingOf } from './resources.js'
+
+// A usual period is drafted in moments, and should not wait behind uploads. But one page can hold a whole book.
+const MOST_CHARACTERS_ON_THREAD = 20_000
 
 const meanOf = values => values.length ? Math.round(sumOf(values) / values.length) : null
 
@@ -38,14 +43,16 @@ export async function rangeIn (context, row, options) {
  */
 export async function draftFromBook (context, user, row, options) {
   const { book, range } = await rangeIn(context, row, options)
-  return draftLesson({
+  const request = {
     ...options,
     ...(options.orgId && await classFacts(context, user, options.orgId)),
     book,
     author: user.displayName,
     quiz: await findOfferedQuiz(context, user.id, row),
     pages: await pagesOf(context, book, range)
-  })
+  }
+  const isLong = sumOf(request.pages.map(pageText), 'length') > MOST_CHARACTERS_ON_THREAD
+  return isLong ? runOffThread('@reading/teaching/drafts/index', 'draftLesson', request) : draftLesson(request)
 }
 
 /** A method's template with a title slide, for a lesson that the teacher writes from the start. */

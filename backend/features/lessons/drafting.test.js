@@ -6,6 +6,7 @@ import { stageMinutes } from '@reading/rules/lessons/minutes'
 import { shownPages } from '@reading/rules/lessons/references'
 import { METHODS } from '@reading/rules/lessons/terms'
 import { ROOT } from '../../infrastructure/settings.js'
+import { textPage } from '../../testing/fixtures.js'
 import { backendFor } from '../../testing/startBackend.js'
 import { importBooks } from '../books/importBooks.js'
 import { addReadyLessons } from './ready.js'
@@ -75,4 +76,13 @@ test('a real deployment has the eight ready lessons, labelled, read-only and add
   assert.deepEqual([lesson.plan.version, lesson.courseware.version, lesson.canEdit, lesson.canDelete, lesson.steps], [1, 1, false, false, []])
   assert.equal((await save(teacher, lesson.plan, { board: 'Mine' })).status, 403)
   assert.ok(Object.keys(unzipWithinLimits((await teacher.get(lesson.courseware.fileUrl)).body)).some(name => name.startsWith('ppt/media/')))
+})
+
+test('a page of great length is drafted without holding up other requests', async t => {
+  const { teacher, addBook } = await schoolFor(t)
+  const book = await addBook({ pages: [textPage('the small fox ran to the river and saw Mia '.repeat(2000))] })
+  const before = performance.eventLoopUtilization()
+  const { plan } = await draft(teacher, book)
+  assert.ok(performance.eventLoopUtilization(before).utilization < 0.5)
+  assert.equal(plan.document.book.title, book.title)
 })
