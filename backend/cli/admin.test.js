@@ -26,6 +26,13 @@ test('the operator makes the first account, a moderator and a new password', asy
   assert.deepEqual([(await head.get('/me')).status, (await signIn('a new secret')).body.user.role], [401, 'moderator'])
 })
 
+test('a child is not made a moderator', async t => {
+  const { admin, addUser } = await deployment(t)
+  const child = await addUser({ grade: 5 })
+  await assert.rejects(admin('make-moderator', child.user.id), { code: 1, stderr: /is a child's account/ })
+  assert.equal((await child.get('/me')).body.role, 'student')
+})
+
 test('the operator grants and revokes, for a user and for a school', async t => {
   const { admin, addUser, addOrg } = await deployment(t)
   const pupil = await addUser()

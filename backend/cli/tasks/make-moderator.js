@@ -1,12 +1,16 @@
+import { isChild } from '../../features/accounts/profile.js'
 import { updateUser } from '../../features/accounts/users.js'
+import { findIssuedAccount } from '../../features/orgs/pupils.js'
+import { OperatorError } from '../../infrastructure/errors.js'
 import { getUser, USER_HELP } from '../taskInput.js'
 
 export const task = {
-  description: 'Make an account a forum moderator',
+  description: "Make an adult's account a forum moderator",
   arguments: { '<user>': USER_HELP },
   async run (context, { user }) {
-    const { id, displayName } = await getUser(context, user)
-    await updateUser(context, id, { role: 'moderator', displayName: displayName || 'Moderator' })
+    const account = await getUser(context, user)
+    if (isChild(account) || await findIssuedAccount(context, account.id)) throw new OperatorError(`${user} is a child's account. Choose an adult's, or make one with create-account.`)
+    await updateUser(context, account.id, { role: 'moderator', displayName: account.displayName || 'Moderator' })
     return `${user} is a moderator.`
   }
 }

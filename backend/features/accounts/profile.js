@@ -6,7 +6,7 @@ import { findUser, updateUser } from './users.js'
 
 const UNNAMED = { 'zh-Hans': '读者', en: 'Reader' }
 
-const isChild = ({ role, grade }) => role === 'student' && grade !== null
+export const isChild = ({ role, grade }) => role === 'student' && grade !== null
 
 /** Resolves to the user's ability, which starts at their grade unless a placement test came first. */
 async function startAbility (context, { id, grade, ability }) {
