@@ -1,8 +1,10 @@
 import { sql } from 'kysely'
-import { transact } from '../../infrastructure/database/transact.js'
+import { lockUser, transact } from '../../infrastructure/database/transact.js'
+import { commonErrors } from '../../infrastructure/errors.js'
 import { forgetAuthor } from '../lessons/forgetAuthor.js'
 import { handOnOrgsOf } from '../orgs/staff.js'
 import { recordingsFolder } from '../recordings/recordings.js'
+import { findUser } from './users.js'
 
 /** The stored answers to other users' writes may name the user. Those kept briefly name only their writer. */
 const forgetAnswersAbout = ({ db }, userId) => db.deleteFrom('applied_writes').where('isBrief', '=', false)
@@ -13,9 +15,17 @@ const forgetAnswersAbout = ({ db }, userId) => db.deleteFrom('applied_writes').w
  * their posts and what they made for a school without an author.
  */
 export const deleteAccount = (context, user) => transact(context, async context => {
+  await lockUser(context, user.id)
   await forgetAuthor(context, user)
   await handOnOrgsOf(context, user.id)
   await forgetAnswersAbout(context, user.id)
   await context.db.deleteFrom('users').where('id', '=', user.id).execute()
   await context.files.remove(recordingsFolder(user.id))
 })
+
+/** For a write whose `prepare` stored files in `folder`. An account that was deleted meanwhile must not leave them behind. */
+export async function assertNotDeleted (context, user, folder) {
+  if (await findUser(context, user.id)) return
+  await context.files.remove(folder)
+  throw commonErrors.unauthorized()
+}

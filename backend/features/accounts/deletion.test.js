@@ -3,11 +3,14 @@ import { randomUUID } from 'node:crypto'
 import { readdir, readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { test } from 'node:test'
+import { png } from '@reading/library/testing/fixtures'
 import { sql } from 'kysely'
 import { task as publishLesson } from '../../cli/tasks/publish-lesson.js'
 import { addSchool } from '../../testing/school.js'
 import { backendFor } from '../../testing/startBackend.js'
 import { NOW } from '../assignments/testing.js'
+import { draft, schoolFor, step, upload } from '../lessons/testing.js'
+import { sendRecording } from '../recordings/testing/sounds.js'
 import { enrolByCard, ok, planAndTeach, PRIVATE, setAndMarkHomework, useEverything } from './testing.js'
 
 // Kysely's own introspection reads every PostgreSQL schema, while other tests are dropping theirs.
@@ -112,4 +115,26 @@ test('a deleted owner’s school passes on with their work unnamed, and pupils k
   const { plan } = await ok(colleague.post('/lessons/draft', { bookId: book.id }))
   await ok(namesake.delete('/me'))
   assert.equal((await ok(colleague.get(`/lessons/${plan.lessonId}`))).plan.document.author, colleague.user.displayName)
+})
+
+test('an upload or a copy that was under way when its account was deleted leaves no file', async t => {
+  const { context, book, pupil, teacher, colleague, outsider, head, school } = await schoolFor(t)
+  const sendPicture = async (client, url) => upload(client, url, 'river.png', await png(), { kind: 'courseware', level: 3 })
+  const shared = await ok(step(head, await ok(sendPicture(head, '/resources')), 'share', { orgId: school.id }))
+  const own = await draft(outsider, book)
+  const { write } = context.files
+  const statuses = []
+  for (const [client, send] of [
+    [pupil, () => sendRecording(pupil, { bookId: book.id })],
+    [teacher, () => sendPicture(teacher, '/resources')],
+    [colleague, () => colleague.post(`/lessons/${shared.id}/copy`, {})],
+    [outsider, () => sendPicture(outsider, `/lessons/${own.id}/pictures`)]
+  ]) {
+    t.mock.method(context.files, 'write', async (...args) => {
+      await ok(client.delete('/me'))
+      return write(...args)
+    }, { times: 1 })
+    statuses.push((await send()).status)
+  }
+  assert.deepEqual([await context.files.list('recordings'), await context.files.list('lessons'), statuses], [[], [shared.id], [401, 401, 401, 404]])
 })

@@ -79,7 +79,8 @@ export async function deleteHolders (context, user, org, userIds) {
   if (holders.some(holder => holder.cardState !== 'revoked')) throw errors.notRevoked()
   const otherClass = await findInColleaguesClass(context, user, org, userIds)
   if (otherClass) throw errors.inAnotherClass(otherClass.name)
-  for (const { id } of holders) await deleteAccount(context, await findUser(context, id))
+  // Users are locked in the order of their ids everywhere, so that two writes never wait for each other.
+  for (const id of holders.map(holder => holder.id).sort()) await deleteAccount(context, await findUser(context, id))
 }
 
 /** The hash of a typed or scanned code that is some pupil's. Wrong guesses are throttled, so call it from `prepare`. */

@@ -7,13 +7,14 @@ import { z } from 'zod'
 import { commonErrors } from '../../infrastructure/errors.js'
 import { Empty, FileResponse } from '../../infrastructure/http/schemas.js'
 import { sendStoredFile } from '../../infrastructure/http/sendFile.js'
+import { assertNotDeleted } from '../accounts/deletion.js'
 import { canOpenBook } from '../books/permissions.js'
 import { exportCourseware, exportPlan, exportWorksheet, OFFICE_TYPES } from './exports.js'
 import { lessonFolder, readLesson } from './lessons.js'
 import { canEditLesson, canEditResource, canOpenLesson, canOpenResource, isEducator } from './permissions.js'
 import { documentsOf, presentResource } from './resources.js'
 import { IdParams, Kind, Lesson } from './schemas.js'
-import { attachFile, detachFile, lessonFromUpload, storeUpload } from './uploads.js'
+import { assertLessonRemains, attachFile, detachFile, lessonFromUpload, storeUpload } from './uploads.js'
 
 const upload = { maxMegabytes: LESSON_LIMITS.uploadMegabytes }
 
@@ -80,7 +81,10 @@ export const fileRoutes = [{
     const id = randomUUID()
     return { id, stored: await storeUpload(context, id, input, { original: true, pictures: body.kind === 'courseware' }) }
   },
-  handler: async (context, { user, body, id, stored }) => readLesson(context, user, await lessonFromUpload(context, user, { ...body, id }, stored))
+  async handler (context, { user, body, id, stored }) {
+    await assertNotDeleted(context, user, lessonFolder(id))
+    return readLesson(context, user, await lessonFromUpload(context, user, { ...body, id }, stored))
+  }
 }, {
   method: 'POST',
   url: '/lessons/:id/files',
@@ -113,7 +117,10 @@ export const fileRoutes = [{
   body: z.object({}),
   response: z.object({ pictures: z.array(z.object({ source: z.literal('upload'), file: z.string(), alt: z.string() })) }),
   prepare: (context, input) => storeUpload(context, input.lesson.id, input, { original: false, pictures: true }),
-  handler: (context, { pictures }) => ({ pictures })
+  async handler (context, { lesson, pictures }) {
+    await assertLessonRemains(context, lesson.id)
+    return { pictures }
+  }
 }, {
   method: 'GET',
   url: '/lessons/:id/pictures/:file',

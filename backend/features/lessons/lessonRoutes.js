@@ -7,9 +7,10 @@ import { commonErrors } from '../../infrastructure/errors.js'
 import { Empty, listOf } from '../../infrastructure/http/schemas.js'
 import { spendTry } from '../../infrastructure/throttle.js'
 import { spendAllowance } from '../../infrastructure/uploadAllowance.js'
+import { assertNotDeleted } from '../accounts/deletion.js'
 import { browseLessons, BrowseQuery } from './browse.js'
 import { bytesToCopy, copyFiles, copyLesson } from './copy.js'
-import { deleteLesson, readLesson } from './lessons.js'
+import { deleteLesson, lessonFolder, readLesson } from './lessons.js'
 import { canOpenLesson, canSeeLesson, isEducator, seeLesson } from './permissions.js'
 import { takeStep } from './review.js'
 import { IdParams, Lesson, LessonSummary } from './schemas.js'
@@ -53,7 +54,10 @@ export const lessonRoutes = [{
     await spendAllowance(context, user.id, await bytesToCopy(context, lesson))
     return { id: await copyFiles(context, lesson) }
   },
-  handler: async (context, { user, lesson, id }) => readLesson(context, user, await copyLesson(context, user, await seeLesson(context, user, lesson.id), { id }))
+  async handler (context, { user, lesson, id }) {
+    await assertNotDeleted(context, user, lessonFolder(id))
+    return readLesson(context, user, await copyLesson(context, user, await seeLesson(context, user, lesson.id), { id }))
+  }
 }, {
   method: 'POST',
   url: '/lessons/:id/steps',

@@ -3,7 +3,7 @@ import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { runOffThread } from '../../infrastructure/offThread.js'
 import { spendOnGrowth } from '../../infrastructure/uploadAllowance.js'
 import { errors } from './errors.js'
-import { createLesson, lessonFolder, noteEdit } from './lessons.js'
+import { createLesson, lessonFolder, lockLesson, noteEdit } from './lessons.js'
 import { editLesson } from './permissions.js'
 import { addResource, summariesIn } from './resources.js'
 
@@ -31,6 +31,14 @@ export function lessonFromUpload (context, user, { kind, ...fields }, { file, fi
   const slides = pictures.map((picture, index) => blankSlide('text', `page-${index + 1}`, { picture }))
   const courseware = slides.length ? [{ kind: 'courseware', document: { title, locale: user.locale, slides } }] : []
   return createLesson(context, user, { ...fields, title }, [{ kind, file, fileName }, ...courseware])
+}
+
+/** A lesson that was deleted while pictures were stored for it, alone or with its owner's account, must not leave them behind. */
+export async function assertLessonRemains (context, lessonId) {
+  await lockLesson(context, lessonId)
+  if (await context.db.selectFrom('lessons').select('id').where('id', '=', lessonId).executeTakeFirst()) return
+  await context.files.remove(lessonFolder(lessonId))
+  throw errors.lessonNotFound()
 }
 
 /** Lists a stored upload in its lesson. The lesson may have filled up or closed since the upload began, and then the file goes. */

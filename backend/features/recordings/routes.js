@@ -4,12 +4,13 @@ import { signedIn } from '../../infrastructure/http/permissions.js'
 import { Empty, FileResponse, listOf, PageQuery } from '../../infrastructure/http/schemas.js'
 import { sendStoredFile } from '../../infrastructure/http/sendFile.js'
 import { runOffThread } from '../../infrastructure/offThread.js'
+import { assertNotDeleted } from '../accounts/deletion.js'
 import { isAssignmentStaff } from '../assignments/permissions.js'
 import { Pages } from '../books/schemas.js'
 import { errors } from './errors.js'
 import { markingQueue, markRecording, pageToMark } from './marking.js'
 import { canChangeRecording, canHearRecording, canMarkRecording, canSendRecording } from './permissions.js'
-import { addRecording, audioNameOf, deleteRecording, listRecordings, shareRecording, storeAudio } from './recordings.js'
+import { addRecording, audioNameOf, deleteRecording, listRecordings, recordingsFolder, shareRecording, storeAudio } from './recordings.js'
 import { saveComments, savedCommentsOf } from './savedComments.js'
 import { MarkBody, Recording, RecordingForm, RecordingParams, RecordingQuery, SavedComments, SharingBody } from './schemas.js'
 
@@ -28,7 +29,10 @@ export const routes = [{
     const audio = await runOffThread('@reading/backend/features/recordings/audio', 'playableAudio', file.data)
     return { audio: await storeAudio(context, user.id, audio, file.data) }
   },
-  handler: (context, { user, body, audio }) => addRecording(context, user.id, { ...body, ...audio })
+  async handler (context, { user, body, audio }) {
+    await assertNotDeleted(context, user, recordingsFolder(user.id))
+    return addRecording(context, user.id, { ...body, ...audio })
+  }
 }, {
   method: 'GET',
   url: '/recordings',
