@@ -33,7 +33,7 @@ export const abilityHistory = ({ db }, userId) => db.selectFrom('ability_events'
   .selectAll('ability_events').select(['attempts.score', 'attempts.bookLevel'])
   .where('ability_events.userId', '=', userId).orderBy('ability_events.id').execute()
 
-/** Works a user's whole history out again, after an attempt's score has changed. */
+/** Works a user's whole history out again, after an attempt's score has changed or it was withdrawn. With none left, placement opens again. */
 export const replayAbility = (context, userId) => transact(context, async context => {
   await lockUser(context, userId)
   const events = await abilityHistory(context, userId)
@@ -42,5 +42,6 @@ export const replayAbility = (context, userId) => transact(context, async contex
     const { id, ability, delta } = events[index]
     if (step.ability !== ability || step.delta !== delta) await context.db.updateTable('ability_events').set(step).where('id', '=', id).execute()
   }
-  if (steps.length) await updateAbility(context, { userId, ability: steps.at(-1).ability })
+  const placementOpen = events.every(({ kind }) => kind !== 'attempt')
+  if (steps.length) await context.db.updateTable('users').set({ ability: steps.at(-1).ability, placementOpen }).where('id', '=', userId).execute()
 })

@@ -35,8 +35,12 @@ async function withdrawAttempt (context, { id, userId, bookId, quizId, isFirst }
   await replayAbility(context, userId)
 }
 
-/** Adds, mends or withdraws a row's attempt, and resolves to its id or null. */
-async function enterAnswers (context, teacher, { userId, book, quizId, attempt, doneAt }, { answers = attempt?.answers, version = attempt?.version }) {
+/** Adds, mends or withdraws a row's attempt, and resolves to its id or null. One on a quiz that is no longer set stays until the row's answers change. */
+async function enterAnswers (context, teacher, { userId, book, quizId, attempt, outdatedAttempt, doneAt }, { answers = attempt?.answers, version = attempt?.version }) {
+  if (outdatedAttempt) {
+    if (answers === undefined) return outdatedAttempt.id
+    await withdrawAttempt(context, outdatedAttempt)
+  }
   if (!answers) {
     if (attempt) await withdrawAttempt(context, attempt)
     return null
@@ -67,7 +71,8 @@ async function enterRow (context, teacher, { submission, setBook: { bookId, quiz
   const book = await db.selectFrom('books').selectAll().where('id', '=', bookId).executeTakeFirst()
   const doneAt = doneAtOf(context, submission, saved, change.isLate)
   const { isRead = saved?.isRead ?? false, isHeard = saved?.isHeard ?? false } = change
-  const attemptId = await enterAnswers(context, teacher, { userId, book, quizId, attempt: saved?.attempt, doneAt }, change)
+  const { attempt, outdatedAttempt } = saved ?? {}
+  const attemptId = await enterAnswers(context, teacher, { userId, book, quizId, attempt, outdatedAttempt, doneAt }, change)
 
   const key = { submissionId: submission.id, bookId }
   await db.deleteFrom('paper_entries').where(eb => eb.and(key)).execute()
@@ -76,7 +81,7 @@ async function enterRow (context, teacher, { submission, setBook: { bookId, quiz
     await markActive(context, userId, doneAt)
   }
   if (isRead) await finishBook(context, userId, book, doneAt)
-  else if (saved?.isRead || saved?.attempt?.score >= PASS_SCORE) await takeBackUnearnedFinish(context, userId, bookId)
+  else if (saved?.isRead || (attempt ?? outdatedAttempt)?.score >= PASS_SCORE) await takeBackUnearnedFinish(context, userId, bookId)
 }
 
 /** Stores what a teacher enters from paper. Entering a row again corrects it, and never makes a second attempt. */

@@ -6,14 +6,16 @@ import { booksWithIds } from '../books/books.js'
 import { pupilsOf } from '../orgs/pupils.js'
 import { quizzesSetIn } from '../teacherQuizzes/setQuizzes.js'
 
-/** A function from a submission's id and a book's to what was entered there, with its `attempt` if that is on the quiz now set. */
+/** A function from a submission's id and its set book to what was entered there. Its `attempt` is on the quiz now set, and an `outdatedAttempt` on one that was set before. */
 export async function entriesOf ({ db }, assignmentId) {
   const entries = db.selectFrom('paper_entries').innerJoin('submissions', 'submissions.id', 'paper_entries.submissionId').where('submissions.assignmentId', '=', assignmentId)
   const entryOf = groupedBy(await entries.selectAll('paper_entries').execute(), 'submissionId', 'bookId')
-  const attemptOf = groupedBy(await entries.innerJoin('attempts', 'attempts.id', 'paper_entries.attemptId').selectAll('attempts').execute(), 'id', 'quizId')
+  const attemptOf = groupedBy(await entries.innerJoin('attempts', 'attempts.id', 'paper_entries.attemptId').selectAll('attempts').execute(), 'id')
   return (submissionId, { bookId, quizId }) => {
     const [entry] = entryOf(submissionId, bookId)
-    return entry ? { ...entry, attempt: attemptOf(entry.attemptId, quizId)[0] ?? null } : null
+    if (!entry) return null
+    const [attempt = null] = attemptOf(entry.attemptId)
+    return attempt?.quizId === quizId ? { ...entry, attempt } : { ...entry, attempt: null, outdatedAttempt: attempt }
   }
 }
 

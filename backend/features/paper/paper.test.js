@@ -71,6 +71,31 @@ test("withdrawing a row typed for the wrong child makes the child's own attempt 
   assert.deepEqual([await state(), await abilityOf(pupil), await words()], ['done', 5.1, 100])
 })
 
+test("withdrawing a pupil's only attempt opens placement again", async t => {
+  const { pupil, addBook, enter, right } = await paperFor(t)
+  const isOpenAfter = answers => enter({ answers }).then(() => pupil.get('/me')).then(({ body }) => body.placementOpen)
+  assert.deepEqual([await isOpenAfter(right()), await isOpenAfter(right(2)), await isOpenAfter(null)], [false, false, true])
+  await takeQuiz(pupil, await addBook())
+  assert.deepEqual([await isOpenAfter(right()), await isOpenAfter(null)], [false, false])
+})
+
+test('when another quiz is set, a row keeps its attempt through a tick and new answers replace it', async t => {
+  const { teacher, pupil, book, assignment, write, enter, right, attempts, paper, abilityOf, words } = await paperFor(t)
+  const own = (await write()).body
+  const pin = quizId => teacher.patch(`/assignments/${assignment.id}`, { quizIds: { [book.id]: quizId } })
+  await enter({ answers: right() })
+  await pin(own.id)
+  await enter({ isHeard: true })
+  assert.equal((await paper()).rows[0].entry.attempt, null)
+  await pin(book.quizId)
+  assert.equal((await paper()).rows[0].entry.attempt?.score, 100)
+
+  await pin(own.id)
+  await enter({ answers: answersTo(own, 2) })
+  assert.deepEqual((await attempts()).map(({ quizId, score, isFirst }) => [quizId, score, isFirst]), [[own.id, 40, true]])
+  assert.deepEqual([await abilityOf(pupil), await words()], [4.9, 0])
+})
+
 test('after an attempt in the app, paper is a retake and leaves that attempt alone', async t => {
   const { pupil, book, enter, right, state, abilityOf, paper } = await paperFor(t)
   await takeQuiz(pupil, book, { right: 3 })
