@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { hasRequirement, isSent } from '@reading/rules/assignments'
 import { later } from '@reading/rules/calendar'
 import { transact } from '../../infrastructure/database/transact.js'
+import { ApiError } from '../../infrastructure/errors.js'
 import { assertActive, assertStaffOf } from '../orgs/permissions.js'
 import { pupilsOf } from '../orgs/pupils.js'
 import { settleBooks } from './classBooks.js'
@@ -40,12 +41,25 @@ async function ownBooksOf (context, org, recipients, { pupilBooks, kept, needsAl
   return new Map(recipients.filter(pupil => !without.includes(pupil)).map(({ id }) => [id, chosenFor(id) ?? [proposed.get(id)]]))
 }
 
-/** Those who have left are kept in step, as far as the class still has their books, in case they come back. */
-function booksOfLeavers (assignment, { pupils, given }) {
+/**
+ * Those who have left are kept in step in case they come back, so the quizzes and pages of books that only they have
+ * are added to `settled`. One whose book cannot be used for what is now asked is passed over, and holds up no edit.
+ */
+async function booksOfLeavers (context, org, next, { pupils, given, settled }) {
   const present = new Set(pupils.map(({ id }) => id))
-  return [...given].filter(([id]) => !present.has(id))
-    .map(([id, own]) => [id, assignment.byLevel ? own : assignment.bookIds])
-    .filter(([, bookIds]) => bookIds.every(bookId => assignment.bookIds.includes(bookId)))
+  const leavers = new Map([...given].filter(([id]) => !present.has(id)).map(([id, own]) => [id, next.byLevel ? own : next.bookIds]))
+  for (const [id, bookIds] of leavers) {
+    if (bookIds.every(bookId => next.bookIds.includes(bookId))) continue
+    try {
+      const { quizIds, recordPages } = await settleBooks(context, org, { ...next, bookIds })
+      Object.assign(settled.quizIds, quizIds)
+      Object.assign(settled.recordPages, recordPages)
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error
+      leavers.delete(id)
+    }
+  }
+  return leavers
 }
 
 /** Changes the fields that are given, under `lockAssignmentsOf`. Pupils keep their work, since it is theirs and not the assignment's. */
@@ -63,12 +77,14 @@ export async function saveAssignment (context, org, before, { isDraft, startsAt,
     ? await ownBooksOf(context, org, recipients, { pupilBooks, kept: before.byLevel ? given : new Map(), needsAll: !before.byLevel || Boolean(pupilIds) })
     : new Map(recipients.map(({ id }) => [id, next.bookIds]))
   if (next.byLevel) next.bookIds = [...new Set([...booksByPupil.values()].flat())]
-  const assignment = { ...next, ...await settleBooks(context, org, next) }
+  const settled = await settleBooks(context, org, next)
+  const leavers = await booksOfLeavers(context, org, next, { pupils, given, settled })
+  const assignment = { ...next, ...settled }
 
   await db.insertInto('assignments').values(assignment).onConflict(conflict => conflict.column('id').doUpdateSet(assignment)).execute()
   const droppedIds = pupils.map(({ id }) => id).filter(id => given.has(id) && !booksByPupil.has(id))
   if (droppedIds.length) await db.deleteFrom('submissions').where('assignmentId', '=', assignment.id).where('userId', 'in', droppedIds).execute()
-  await handOut(context, assignment, new Map([...booksByPupil, ...booksOfLeavers(assignment, { pupils, given })]))
+  await handOut(context, assignment, new Map([...booksByPupil, ...leavers]))
   return assignment
 }
 

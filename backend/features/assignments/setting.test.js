@@ -193,6 +193,26 @@ test('a pupil who comes back finds the homework as it now stands', async t => {
   assert.deepEqual([bookIds, state], [[other.id], 'done'])
 })
 
+test('a pupil who comes back to a book that nobody else has can do what is now asked', async t => {
+  const { teacher, pupils: [, leaver], org, addBook, set, submissionOf } = await classFor(t, [5, 2])
+  const easy = await addBook({ level: 2 })
+  const assignment = await set({ byLevel: true, bookIds: undefined, needsRead: true })
+  await leaver.delete(`/orgs/${org.id}/members/${leaver.user.id}`)
+  await teacher.patch(`/assignments/${assignment.id}`, { needsRead: false, minScore: 60 })
+  await leaver.post('/orgs/join', { code: org.joinCode })
+  await takeQuiz(leaver, easy)
+  const { bookIds, state } = await submissionOf(assignment, leaver)
+  assert.deepEqual([bookIds, state], [[easy.id], 'done'])
+})
+
+test('the book of a pupil who has left stands in the way of no edit', async t => {
+  const { teacher, pupils: [, leaver], org, addBook, set } = await classFor(t, [5, 2])
+  const quizless = await addBook({ level: 2, quiz: null })
+  const assignment = await set({ byLevel: true, bookIds: undefined, needsRead: true, pupilBooks: { [leaver.user.id]: [quizless.id] } })
+  await leaver.delete(`/orgs/${org.id}/members/${leaver.user.id}`)
+  assert.equal((await teacher.patch(`/assignments/${assignment.id}`, { minScore: 60 })).body.minScore, 60)
+})
+
 test('old homework stays in hand only for a recording that can be marked', async t => {
   const { teacher, pupils: [stayer, leaver], org, clock, set, addRecording } = await classFor(t, [5, 5])
   const [waiting, left, unasked] = [await set({ needsRecording: true }), await set({ needsRecording: true }), await set({ needsRead: true })]
