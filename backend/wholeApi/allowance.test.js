@@ -2,9 +2,10 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import test from 'node:test'
 import { setTimeout } from 'node:timers/promises'
-import { collectionOf } from '@reading/library/testing/fixtures'
+import { collectionOf, png } from '@reading/library/testing/fixtures'
 import { task as renewUploads } from '../cli/tasks/renew-uploads.js'
 import { findUser, updateUser } from '../features/accounts/users.js'
+import { classroomFor } from '../features/classroom/testing.js'
 import { schoolFor, upload } from '../features/lessons/testing.js'
 import { sendRecording } from '../features/recordings/testing/sounds.js'
 import { ALLOWANCE_BYTES } from '../infrastructure/uploadAllowance.js'
@@ -50,6 +51,20 @@ test('a small file counts for all that is made from it', async t => {
     assert.equal((await upload(teacher, url, name, bytes, { kind: 'courseware', level: 3 })).body.code, 'allowanceUsedUp', name)
   }
   assert.deepEqual([await context.files.list('lessons'), (await teacher.get(`/orgs/${school.id}/books`)).body.total], [[], 0])
+})
+
+test("a class's copy of a lesson's pictures is counted, once", async t => {
+  const { context, teacher, lessonWith, materialOf, recordOf } = await classroomFor(t)
+  const lessonId = await lessonWith()
+  const { pictures: [picture] } = (await upload(teacher, `/lessons/${lessonId}/pictures`, 'river.png', await png())).body
+  const material = await materialOf(lessonId)
+  material.courseware.slides[0].picture = picture
+  const teach = async () => (await teacher.post('/taught-lessons', recordOf(material))).status
+  const bytes = await context.files.sizeOf(`lessons/${lessonId}/${picture.file}`)
+  await leaveRoom(context, teacher, bytes - 1)
+  assert.deepEqual([await teach(), await context.files.list('taught')], [413, []])
+  await leaveRoom(context, teacher, bytes)
+  assert.deepEqual([await teach(), await teach()], [200, 200])
 })
 
 test('an upload that the server fails on is not counted', { timeout: 60_000 }, async t => {

@@ -43,7 +43,7 @@ export const routes = [{
   body: NewTaughtLesson,
   bodyLimit: BOTH_DOCUMENTS_BYTES,
   response: TaughtLesson,
-  prepare: async (context, { user, body }) => { await keepPictures(context, { ...body, ...await sourcesOf(context, user, body) }) },
+  prepare: async (context, { user, body }) => { await keepPictures(context, user, { ...body, ...await sourcesOf(context, user, body) }) },
   async handler (context, { user, body }) {
     await recordTaught(context, user, { ...body, ...await sourcesOf(context, user, body) })
     return getTaught(context, user, body.id)

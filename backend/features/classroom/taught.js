@@ -4,6 +4,7 @@ import { homeworkOf, slidePictures } from '@reading/rules/lessons/references'
 import { warmUpIn } from '@reading/teaching/drafts/warmUp'
 import { actedAt } from '../../infrastructure/clock.js'
 import { pageOf } from '../../infrastructure/http/schemas.js'
+import { spendAllowance } from '../../infrastructure/uploadAllowance.js'
 import { visibleTo } from '../books/visibility.js'
 import { lessonFolder } from '../lessons/lessons.js'
 import { locksOf, visibleLessons } from '../lessons/visibility.js'
@@ -49,11 +50,15 @@ export async function sourcesOf ({ db }, user, { lessonId, bookId }) {
   return { lessonId: lesson?.id ?? null, bookId: book?.id ?? null }
 }
 
-/** Gives a class its own copy of the pictures that were uploaded to a lesson's slides. */
-export async function keepPictures ({ files }, { orgId, lessonId, courseware }) {
+/** Gives a class its own copy of the pictures that were uploaded to a lesson's slides, out of the user's allowance. */
+export async function keepPictures (context, user, { orgId, lessonId, courseware }) {
+  const { files } = context
   for (const { source, file } of lessonId ? slidePictures(courseware) : []) {
     const [from, to] = [`${lessonFolder(lessonId)}/${file}`, `${taughtFolder(orgId)}/${file}`]
-    if (source === 'upload' && files.has(from) && !files.has(to)) await files.write(to, await files.read(from))
+    if (source !== 'upload' || !files.has(from) || files.has(to)) continue
+    const data = await files.read(from)
+    await spendAllowance(context, user.id, data.length)
+    await files.write(to, data)
   }
 }
 
