@@ -42,7 +42,7 @@ export const groups = {
   deleteAnnouncement: { en: 'Delete this announcement?', zh: '删除这条公告？' },
   formerTeacher: { en: 'Deleted user', zh: '已注销用户' },
   wholeSchool: { en: 'School', zh: '全校' },
-  rankingRule: { en: 'Words in books finished since Monday', zh: '本周读完的词数，每周一重新算' },
+  rankingRule: { en: 'Words finished since Monday', zh: '本周读完的词数，每周一重新算' },
   nearMyLevel: { en: 'Near my level', zh: '和我水平相近' },
   noRanking: { en: 'Pupils appear here once they join.', zh: '学生加入后会出现在这里。' },
   words: { en: ['{{words}} word', '{{words}} words'], zh: '{{words}} 词' },

@@ -11,7 +11,7 @@ function whyThisLevel (t, { level, levelSource, levelReason }) {
     sentence: Math.round(levelReason.wordsPerSentence),
     hard: Math.round(levelReason.hardWordPercent)
   })
-  return [t(`book.levelSources.${levelSource}`, { level: formatLevel(level) }), figures].filter(Boolean).join(' ')
+  return [t(`book.levelSources.${levelSource}`, { level: formatLevel(level) }), figures].filter(Boolean).join('\n')
 }
 
 /** The blurb, why the book has its level, and its credits. */

@@ -31,8 +31,8 @@ function AbilityChange ({ result }) {
         <Text variant='figure'>{after}</Text>
         {change !== 0 && <Tag tone={change > 0 ? 'good' : 'bad'} text={`${change > 0 ? '+' : '−'}${formatAbility(Math.abs(change))}`} />}
       </Row>
-      {change === 0 && result.abilityDelta !== 0 && <Text variant='small' center>{t('quiz.tinyChange')}</Text>}
       <Text variant='small' center>{t(`quiz.reasons.${reasonOf(result)}`, { score: NEUTRAL_SCORE })}</Text>
+      {change === 0 && result.abilityDelta !== 0 && <Text variant='small' center>{t('quiz.tinyChange')}</Text>}
     </Column>
   )
 }
