@@ -1,16 +1,26 @@
 import * as Speech from 'expo-speech'
 import { Platform } from 'react-native'
-import { speak, stopSpeaking } from '../../lib/device/speech'
+import { findEnglishVoice, speak, stopSpeaking } from '../../lib/device/speech'
 
 jest.mock('expo-speech', () => ({
-  getAvailableVoicesAsync: async () => [
+  getAvailableVoicesAsync: jest.fn(async () => [
     { identifier: 'online', name: 'Online', language: 'en-US', localService: false },
     { identifier: 'albert', name: 'Albert', language: 'en-US' },
     { identifier: 'samantha', name: 'Samantha', language: 'en-US' }
-  ],
+  ]),
   stop: async () => {},
   speak: jest.fn((text, { onDone }) => onDone())
 }))
+
+test('a speech engine that is slow to start is waited for', async () => {
+  jest.useFakeTimers()
+  const voices = await Speech.getAvailableVoicesAsync()
+  Speech.getAvailableVoicesAsync.mockReturnValueOnce(new Promise(resolve => setTimeout(resolve, 4000, voices)))
+  const finding = findEnglishVoice()
+  await jest.advanceTimersByTimeAsync(4000)
+  jest.useRealTimers()
+  expect(await finding).toMatchObject({ voice: 'samantha' })
+})
 
 test('a text that is stopped before the voice is ready stays unsaid', async () => {
   const speaking = speak('Too late')

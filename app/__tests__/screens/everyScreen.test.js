@@ -7,6 +7,7 @@ import { queryClient } from '../../lib/data/queryClient'
 import { startSession } from '../../lib/data/session'
 import * as areas from '../../lib/navigation/areas'
 import { App } from '../../lib/startup/App'
+import { fonts } from '../../lib/theme'
 import { signIn } from '../support/pupils'
 
 jest.mock('expo-audio', () => ({
@@ -14,7 +15,7 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},
   requestRecordingPermissionsAsync: async () => ({ granted: true }),
   useAudioRecorder: () => ({}),
-  createAudioPlayer: () => ({ isLoaded: true, addListener () {}, setPlaybackRate () {}, seekTo () {}, play () {}, pause () {}, remove () {}, release () {} })
+  createAudioPlayer: () => ({ isLoaded: true, addListener: () => ({ remove () {} }), setPlaybackRate () {}, seekTo () {}, play () {}, pause () {}, remove () {}, release () {} })
 }))
 
 // A screen that loads on demand is first compiled during the wait.
@@ -61,14 +62,18 @@ beforeAll(async () => {
 })
 
 /** What would crash a phone or be dropped by it, though a browser draws it. */
-function faultsIn (node) {
-  const styles = Object.entries(StyleSheet.flatten(node.props.style) ?? {})
+function faultsIn (node, outerStyle) {
+  const style = StyleSheet.flatten(node.props.style) ?? {}
+  const textStyle = node.type === 'Text' ? { ...outerStyle, ...style } : style
+  // The app's fonts have no bold, so Android would take the system's.
+  const losesFont = Object.values(fonts).includes(textStyle.fontFamily) && (textStyle.fontWeight === 'bold' || textStyle.fontWeight >= 700)
   const [texts, elements] = [true, false].map(isText => (node.children ?? []).filter(child => (typeof child === 'string') === isText))
   return [
     ...(/^[a-z]/.test(node.type) ? [`the HTML element ${node.type}`] : []),
-    ...styles.filter(([, value]) => CSS_ONLY.test(value)).map(style => `the style ${style.join(': ')}`),
+    ...Object.entries(style).filter(([, value]) => CSS_ONLY.test(value)).map(entry => `the style ${entry.join(': ')}`),
+    ...(losesFont ? [`bold ${textStyle.fontFamily}`] : []),
     ...(TEXT_HOSTS.includes(node.type) ? [] : texts.map(text => `"${text}" outside Text`)),
-    ...elements.flatMap(faultsIn)
+    ...elements.flatMap(element => faultsIn(element, node.type === 'Text' && textStyle))
   ]
 }
 
@@ -97,7 +102,7 @@ describe.each(Object.keys(ROLES))('as the demo’s %s', account => {
     }, WAIT)
     expect(screen.queryAllByText(i18next.t('common.crashed')).length).toBe(0)
     expect(queryClient.getQueryCache().findAll({ queryKey: ['server'] }).filter(query => query.state.error).map(query => query.queryKey[2])).toEqual([])
-    expect([screen.toJSON()].flat().flatMap(faultsIn)).toEqual([])
+    expect([screen.toJSON()].flat().flatMap(node => faultsIn(node))).toEqual([])
     expect(errors.mock.calls).toEqual([])
   })
 })

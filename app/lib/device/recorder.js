@@ -1,6 +1,7 @@
 import { getRecordingPermissionsAsync, RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState } from 'react-native'
+import { prepareSound } from './audio'
 import { recordingObstacle } from './microphone'
 import { warnBeforeClosing } from './shell'
 
@@ -47,16 +48,24 @@ export function useRecorder ({ maxSeconds, onTake, onError }) {
     recorder.record()
   }
 
+  // Android prepares no new recording until one that failed to start has been stopped.
+  async function abandon () {
+    try {
+      await recorder.stop()
+    } catch {}
+  }
+
   async function end (take) {
     try {
       await take.begun
       const seconds = Math.max(take.seconds, recorder.getStatus().durationMillis / 1000)
       await recorder.stop()
       await onTake({ uri: recorder.uri, seconds, isQuiet: take.isQuiet })
-      await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false })
     } catch (error) {
       onError(error)
+      await abandon()
     }
+    prepareSound()
     current.current = undefined
     setProgress()
   }

@@ -1,7 +1,8 @@
 import * as Speech from 'expo-speech'
 import { Platform } from 'react-native'
 
-const VOICE_LIST_TIMEOUT_MS = 1500
+// Android answers only once its speech engine has started, which can take seconds.
+const VOICE_LIST_TIMEOUT_MS = Platform.OS === 'web' ? 1500 : 10_000
 // Apple's list starts with novelty voices.
 const PLAIN_APPLE_VOICES = /^(Samantha|Daniel)/
 
@@ -11,7 +12,7 @@ let turn = 0
 /** The `language` and `voice` to speak English with, or undefined. A browser's remote voices would send the text to an outside host. */
 export async function findEnglishVoice () {
   if (englishVoice) return englishVoice
-  // Listing voices never answers on a device that has none.
+  // Listing voices never answers in a browser that has none.
   const voices = await Promise.race([
     Speech.getAvailableVoicesAsync().catch(() => []),
     new Promise(resolve => setTimeout(resolve, VOICE_LIST_TIMEOUT_MS, []))

@@ -18,6 +18,13 @@ export function createRecordedNarrator ({ tracks, findUri, onPosition, onEnd, on
         isAudible = false
         if (trackIndex + 1 < tracks.length) play(startOf(trackIndex + 1))
         else onEnd()
+      },
+      onInterrupted () {
+        if (!isAudible) return
+        isAudible = false
+        // A phone cannot start a closed sound again by itself.
+        close()
+        onError('stopped')
       }
     }
     loaded = { trackIndex, sound: findUri(tracks[trackIndex]).then(uri => openSound(uri, listeners)) }

@@ -10,7 +10,7 @@ function createPlayback (findUri, report) {
     findUri,
     onPosition: seconds => report({ seconds }),
     onEnd: () => report({ isPlaying: false, seconds: 0 }),
-    onError: () => report({ isPlaying: false, hasFailed: true })
+    onError: trouble => report({ isPlaying: false, hasFailed: trouble === 'noAudio' })
   })
 
   function pause () {
