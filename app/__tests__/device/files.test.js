@@ -1,7 +1,7 @@
-import { Directory, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import { withQuery } from '../../lib/data/http'
 import { trimCopies } from '../../lib/data/storage'
-import { readJson, writeJson } from '../../lib/device/files'
+import { download, hasFile, keepFile, readJson, writeJson } from '../../lib/device/files'
 
 const fileNames = () => new Directory(Paths.document, 'users', 'mia').list().map(file => file.name)
 
@@ -12,4 +12,22 @@ test('long searches are kept apart under names that a phone accepts, and can be 
   expect(fileNames().filter(name => name.length <= 255)).toHaveLength(2)
   await trimCopies({ bytes: 0, files: 0 })
   expect(fileNames()).toEqual([])
+})
+
+test('a download can be cancelled, which keeps it off Android’s shared thread, and one cut short leaves nothing', async () => {
+  const fetchFile = jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (url, part) => {
+    part.write('half')
+    throw new Error('Connection reset')
+  })
+  await expect(download('mia', '/sound.mp3', { url: 'https://reading.test/sound.mp3' })).rejects.toThrow('Connection reset')
+  const [, part, { signal }] = fetchFile.mock.lastCall
+  expect(signal.aborted).toBe(false)
+  expect([part.exists, await hasFile('mia', '/sound.mp3')]).toEqual([false, false])
+})
+
+test('a kept recording leaves no copy in the cache', async () => {
+  const made = new File(Paths.cache, 'recording.m4a')
+  made.write('voice')
+  await keepFile('mia', 'takes/one.m4a', made.uri)
+  expect([made.exists, await hasFile('mia', 'takes/one.m4a')]).toEqual([false, true])
 })

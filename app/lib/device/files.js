@@ -25,8 +25,13 @@ let partCount = 0
 // writes could overtake each other, and a read could fall between the old file and the new.
 async function replace (userId, key, fill) {
   const part = new File(Paths.cache, `${Date.now()}-${partCount++}.part`)
-  await fill(part)
-  part.moveSync(fileOf(userId, key), { overwrite: true })
+  try {
+    await fill(part)
+    part.moveSync(fileOf(userId, key), { overwrite: true })
+  } catch (error) {
+    if (part.exists) part.delete()
+    throw error
+  }
 }
 
 /** A kept value, or null if there is none that can be read. */
@@ -41,10 +46,14 @@ export async function readJson (userId, key) {
 export const writeJson = (userId, key, value) => replace(userId, key, part => part.write(JSON.stringify(value)))
 
 /** Downloads `url` into the user's files. */
-export const download = (userId, key, { url, headers }) => replace(userId, key, part => File.downloadFileAsync(url, part, { headers }))
+export function download (userId, key, { url, headers }) {
+  // Without a signal, Android reads the body on the one thread that all of Expo's modules share, and every API call waits.
+  const { signal } = new AbortController()
+  return replace(userId, key, part => File.downloadFileAsync(url, part, { headers, signal }))
+}
 
-/** Copies what a recorder or picker made into the user's files. */
-export const keepFile = (userId, key, uri) => replace(userId, key, part => new File(uri).copy(part))
+/** Moves what the recorder made into the user's files, so that no copy outlives its deletion. */
+export const keepFile = (userId, key, uri) => replace(userId, key, part => new File(uri).move(part))
 
 export const hasFile = async (userId, key) => fileOf(userId, key).exists
 
