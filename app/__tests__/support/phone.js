@@ -18,12 +18,20 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePick
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}))
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { default: SilentModal } = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal')
+  class Modal extends SilentModal {
+    componentDidMount () { this.props.onShow?.() }
+  }
+  return { __esModule: true, default: Modal }
+})
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }))
 jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [], stop: async () => {} }))
 jest.mock('expo-audio', () => ({ RecordingPresets: {}, setAudioModeAsync: async () => {} }))
 jest.mock('expo-secure-store', () => {
   const items = new Map()
   return {
+    __esModule: true,
     getItemAsync: async key => items.get(key) ?? null,
     setItemAsync: async (key, value) => items.set(key, value),
     deleteItemAsync: async key => items.delete(key)

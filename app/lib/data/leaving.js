@@ -11,7 +11,7 @@ import { createKeptStore } from './store'
 const departedUserIds = createKeptStore('departedUsers', [])
 
 async function revoke (userId) {
-  const token = await tokenOf(userId)
+  const token = await tokenOf(userId).catch(() => null)
   await endSession(userId)
   // Offline, the token is gone from the device all the same.
   if (token) request('POST', '/auth/sign-out', { token }).catch(() => {})

@@ -1,4 +1,6 @@
+import i18next from 'i18next'
 import { readToken, removeToken, writeToken } from '../device/tokens'
+import { ApiError } from './http'
 import { createKeptStore, noteStorageFault, useStore } from './store'
 
 /** The signed-in User, or null. */
@@ -12,10 +14,13 @@ export const isStaff = user => user.role === 'teacher' || user.role === 'institu
 
 export const isModerator = user => user.role === 'moderator'
 
-/** A user's token. A child who has handed the tablet on keeps one until their queue is sent. */
+/**
+ * A user's token. A child who has handed the tablet on keeps one until their queue is sent.
+ * A keychain that cannot be read, as on a locked phone, throws a passing ApiError and is asked again next time.
+ */
 export async function tokenOf (userId) {
   if (!tokens.has(userId)) {
-    const token = await readToken(userId).catch(() => null)
+    const token = await readToken(userId).catch(() => { throw new ApiError(0, { message: i18next.t('sync.tokenUnread') }) })
     if (!tokens.has(userId)) tokens.set(userId, token)
   }
   return tokens.get(userId)

@@ -4,6 +4,7 @@ export const sync = {
   offlineSignedOut: { en: 'You are offline. Signing in needs the network.', zh: '当前离线，登录需要联网。' },
   refused: { en: ['{{count}} item was not sent.', '{{count}} items were not sent.'], zh: '有 {{count}} 条记录未能发送。' },
   storageFull: { en: 'This device could not save, and may be full. Stay online so that your work is sent, and free some space.', zh: '这台设备保存失败，可能是存储空间已满。请保持联网，让记录及时发送，并清理一些空间。' },
+  tokenUnread: { en: 'This device could not read your sign-in. Try again, or sign out and back in.', zh: '这台设备读取登录信息失败。请重试，或退出后重新登录。' },
   fileGone: { en: 'Its file is no longer on this device. Please make it again.', zh: '这台设备上已经找不到它的文件，请重新录制。' },
   see: { en: 'See', zh: '查看' },
   waiting: { en: 'Waiting for the network', zh: '等待联网' },
