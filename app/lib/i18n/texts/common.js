@@ -18,6 +18,7 @@ export const common = {
   comma: { en: ', ', zh: '、' },
   copied: { en: 'Copied. You can paste it into WeChat.', zh: '已复制，可以粘贴到微信。' },
   notCopied: { en: 'This could not be copied', zh: '无法自动复制' },
+  fileUnread: { en: 'That file could not be read. Save it on this device and try again.', zh: '读不了这个文件，请先把它保存到本机再试。' },
   hear: { en: 'Hear it', zh: '听一听' },
   signOut: { en: 'Sign out', zh: '退出登录' },
   language: { en: 'Language', zh: '语言' },

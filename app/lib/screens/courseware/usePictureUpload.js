@@ -1,6 +1,6 @@
+import { askForFile } from '../../components/askForFile'
 import { uploadFile } from '../../components/lessons/upload'
 import { useAction } from '../../data/useAction'
-import { pickDocument } from '../../device/documents'
 
 /**
  * Asks for a picture or a PDF and adds it to a lesson's uploads.
@@ -9,7 +9,7 @@ import { pickDocument } from '../../device/documents'
 export function usePictureUpload (lessonId, onUploaded) {
   const uploading = useAction(async file => onUploaded((await uploadFile(`/lessons/${lessonId}/pictures`, file)).pictures))
   async function pick () {
-    const file = await pickDocument()
+    const file = await askForFile()
     if (file) uploading.run(file)
   }
   return { ...uploading, pick }

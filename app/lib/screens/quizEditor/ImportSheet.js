@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { askForFile } from '../../components/askForFile'
 import { Button } from '../../components/Button'
 import { Field } from '../../components/Field'
 import { Row } from '../../components/layout'
@@ -10,7 +11,6 @@ import { Text } from '../../components/Text'
 import { api } from '../../data/api'
 import { formOf } from '../../data/http'
 import { useKeptValue } from '../../data/useKeptValue'
-import { pickDocument } from '../../device/documents'
 import { ImportPreview } from './ImportPreview'
 
 /** Pasted text stays until all of it is in the quiz, so skipped questions can be mended and read again. */
@@ -20,7 +20,7 @@ export function ImportSheet ({ bookId, existing, onAdd, onClose }) {
   const reading = useMutation({ mutationFn: ({ file }) => api.post('/quizzes/import', file ? formOf({}, file) : { text }) })
 
   async function chooseFile () {
-    const file = await pickDocument()
+    const file = await askForFile()
     if (file) reading.mutate({ file })
   }
   function add (questions) {

@@ -1,6 +1,7 @@
 import { LESSON_LIMITS } from '@reading/rules/lessons/limits'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { askForFile } from '../../components/askForFile'
 import { Button } from '../../components/Button'
 import { Choices } from '../../components/Choices'
 import { Labelled } from '../../components/Field'
@@ -8,7 +9,6 @@ import { uploadFile } from '../../components/lessons/upload'
 import { ErrorNotice } from '../../components/Notice'
 import { Sheet } from '../../components/Sheet'
 import { useAction } from '../../data/useAction'
-import { pickDocument } from '../../device/documents'
 import { LevelSelect, USUAL_LEVEL } from './LevelSelect'
 
 export function UploadSheet ({ onDone, onClose }) {
@@ -20,7 +20,7 @@ export function UploadSheet ({ onDone, onClose }) {
   const kinds = ['courseware', 'lessonPlan'].map(value => ({ value, label: t(`lesson.kinds.${value}`) }))
 
   async function choose () {
-    const chosen = await pickDocument()
+    const chosen = await askForFile()
     if (!chosen) return
     send.reset()
     setFile(chosen)

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { askForFile } from '../../../components/askForFile'
 import { Button } from '../../../components/Button'
 import { EmptyState } from '../../../components/EmptyState'
 import { Field } from '../../../components/Field'
@@ -12,7 +13,6 @@ import { formOf } from '../../../data/http'
 import { useAction } from '../../../data/useAction'
 import { useKeptValue } from '../../../data/useKeptValue'
 import { useServerData } from '../../../data/useServerData'
-import { pickDocument } from '../../../device/documents'
 import { RosterPreview } from './RosterPreview'
 
 /** Choose or paste a class list, check it, confirm. Nothing is saved before the last step. */
@@ -26,7 +26,7 @@ export function RosterScreen ({ navigation, route: { params: { orgId } } }) {
   const title = [t('roster.title'), org.data?.name].filter(Boolean).join(' · ')
 
   async function chooseFile () {
-    const file = await pickDocument()
+    const file = await askForFile()
     if (file) preview.run(formOf({}, file))
   }
 
