@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import i18next from 'i18next'
-import { Linking, StyleSheet } from 'react-native'
+import { Linking } from 'react-native'
 import { request } from '../../lib/data/http'
 import { queryClient } from '../../lib/data/queryClient'
 import { startSession } from '../../lib/data/session'
 import * as areas from '../../lib/navigation/areas'
 import { App } from '../../lib/startup/App'
-import { fonts } from '../../lib/theme'
+import { phoneFaults } from '../support/phoneFaults'
 import { signIn } from '../support/pupils'
 
 jest.mock('expo-audio', () => ({
@@ -22,8 +22,6 @@ jest.mock('expo-audio', () => ({
 const WAIT = { interval: 100, timeout: 100_000 }
 const SCREENS = Object.values(areas).flat().filter(({ signedOut }) => !signedOut)
 const ROLES = { student: 'student', head: 'institution', moderator: 'moderator' }
-const TEXT_HOSTS = ['Text', 'TextInput', 'RNSVGText', 'RNSVGTSpan']
-const CSS_ONLY = /^-?[\d.]+(px|r?em|v[hw])$|calc\(|^(fixed|sticky|grid|block|inline.*)$/
 
 // Anyone may open these, and staff see something else there, or are the only ones that the server answers.
 const ALSO_AS_HEAD = ['Home', 'Book', 'Groups', 'Group']
@@ -61,22 +59,6 @@ beforeAll(async () => {
   }
 })
 
-/** What would crash a phone or be dropped by it, though a browser draws it. */
-function faultsIn (node, outerStyle) {
-  const style = StyleSheet.flatten(node.props.style) ?? {}
-  const textStyle = node.type === 'Text' ? { ...outerStyle, ...style } : style
-  // The app's fonts have no bold, so Android would take the system's.
-  const losesFont = Object.values(fonts).includes(textStyle.fontFamily) && (textStyle.fontWeight === 'bold' || textStyle.fontWeight >= 700)
-  const [texts, elements] = [true, false].map(isText => (node.children ?? []).filter(child => (typeof child === 'string') === isText))
-  return [
-    ...(/^[a-z]/.test(node.type) ? [`the HTML element ${node.type}`] : []),
-    ...Object.entries(style).filter(([, value]) => CSS_ONLY.test(value)).map(entry => `the style ${entry.join(': ')}`),
-    ...(losesFont ? [`bold ${textStyle.fontFamily}`] : []),
-    ...(TEXT_HOSTS.includes(node.type) ? [] : texts.map(text => `"${text}" outside Text`)),
-    ...elements.flatMap(element => faultsIn(element, node.type === 'Text' && textStyle))
-  ]
-}
-
 // A screen that lies beneath another is hidden, and does not load until it comes to the front.
 const isSpinning = node => node.type === 'ActivityIndicator' || (!node.props?.['aria-hidden'] && Boolean(node.children?.some(isSpinning)))
 
@@ -102,7 +84,7 @@ describe.each(Object.keys(ROLES))('as the demo’s %s', account => {
     }, WAIT)
     expect(screen.queryAllByText(i18next.t('common.crashed')).length).toBe(0)
     expect(queryClient.getQueryCache().findAll({ queryKey: ['server'] }).filter(query => query.state.error).map(query => query.queryKey[2])).toEqual([])
-    expect([screen.toJSON()].flat().flatMap(node => faultsIn(node))).toEqual([])
+    expect(phoneFaults()).toEqual([])
     expect(errors.mock.calls).toEqual([])
   })
 })

@@ -8,6 +8,7 @@ import { queryClient } from '../../lib/data/queryClient'
 import { chooseLanguage, startTranslations } from '../../lib/i18n'
 import { Player } from '../../lib/screens/player/Player'
 import { NEW_SITTING } from '../../lib/screens/player/sitting'
+import { phoneFaults } from '../support/phoneFaults'
 
 const FIELDS = { title: { title: 'The river' }, word: { word: 'fox', meaning: '狐狸' }, order: { items: ['One', 'Two'] }, echo: { lines: ['Row, row.'] } }
 const PAGE = { wordCount: 3, blocks: [{ kind: 'paragraph', text: 'The fox waits.' }] }
@@ -28,6 +29,7 @@ test('a tablet steps through every kind of slide, also those left blank', async 
   const seen = new Set()
   while (!screen.queryByText('End the rehearsal')) {
     seen.add(screen.getByTestId(/^slide-/).props.testID)
+    expect(phoneFaults()).toEqual([])
     fireEvent.press(screen.getAllByLabelText('Next')[0])
   }
   expect([...seen]).toEqual(SLIDE_KINDS.map(kind => `slide-${kind}`))
