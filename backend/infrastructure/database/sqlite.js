@@ -7,11 +7,13 @@ const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'foreign_keys = ON',
-  'cache_size = -65536',
+  // Pages are read in place, from the system's cache. SQLite's own stays small, since a commit may walk all of it.
+  `mmap_size = ${2 ** 31}`,
+  'cache_size = -4096',
   // A savepoint's copies of pages would otherwise go to a file.
   'temp_store = MEMORY',
   // A page that changes again and again is then copied from the log less often.
-  'wal_autocheckpoint = 8000'
+  'wal_autocheckpoint = 4000'
 ]
 const CACHED_STATEMENTS = 500
 const READERS = { boolean: Boolean, json: JSON.parse }
