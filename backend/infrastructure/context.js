@@ -26,6 +26,7 @@ export async function openContext (settings = loadSettings(), { kind, clock = sy
   const files = createFileStore(join(settings.dataDir, 'files'))
   mkdirSync(files.root, { recursive: true, mode: 0o700 })
   const { db, dialect } = openDatabase(settings, { inMemory, onQuery })
+  // A transaction's copy of the context sets `connection` and `heldLocks`.
   const context = { db, dialect, connection: undefined, heldLocks: undefined, files, settings, clock, codeSenders, usedTokens: new Set(), isDemo: kind === 'demo', close: () => db.destroy() }
   try {
     await migrate(context)

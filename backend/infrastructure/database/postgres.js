@@ -12,7 +12,7 @@ const READERS = { [INT8]: Number, [NUMERIC]: Number, [TIMESTAMPTZ]: text => pars
 // A machine that vanishes in a transaction would otherwise hold its locks for hours.
 const ABANDONED_TRANSACTION_MS = 120_000
 
-/** Unlike pg's own `query_timeout`, it drops a connection that has gone silent, so the pool makes a new one. */
+/** It names prepared queries. Unlike pg's own `query_timeout`, it drops a connection that has gone silent, so the pool makes a new one. */
 const clientWithin = seconds => class extends pg.Client {
   query (text, values) {
     const { stream } = this.connection
@@ -22,7 +22,15 @@ const clientWithin = seconds => class extends pg.Client {
       setImmediate(() => stream.uncork())
     }
     const timer = setTimeout(() => stream.destroy(), seconds * 1000)
-    return super.query({ text, name: statementNames.get(text), values: values?.map(toStored) }).finally(() => clearTimeout(timer))
+    return new Promise((resolve, reject) => {
+      // pg would copy a plain object of options, at a twentieth of a write's whole cost.
+      const query = new pg.Query(text, values?.map(toStored), (error, result) => {
+        clearTimeout(timer)
+        if (error) reject(error)
+        else resolve(result)
+      })
+      super.query(Object.assign(query, { name: statementNames.get(text) }))
+    })
   }
 }
 
