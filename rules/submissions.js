@@ -64,11 +64,12 @@ function withPaperTick (task, paper) {
   return { ...task, metAt: paper.doneAt, receivedAt: paper.receivedAt, isStarted: true, isReturned: false, onPaper: true }
 }
 
+// The spread comes last here and in `deriveSubmission`: adding keys after one is slow in V8, and a list has thousands of tasks.
 const tasksOf = ({ needsRead, minScore, needsRecording }, book) => [
   ...needsRead ? [readTask(book)] : [],
   ...minScore === null ? [] : [quizTask(book, minScore)],
   ...needsRecording ? (book.recordPages.length ? book.recordPages : [null]).map(pageIndex => recordTask(book, pageIndex)) : []
-].map(task => withPaperTick(task, book.paper)).map(task => ({ ...task, bookId: book.bookId, isLocked: !task.metAt && book.isLocked }))
+].map(task => withPaperTick(task, book.paper)).map(task => ({ bookId: book.bookId, isLocked: !task.metAt && book.isLocked, ...task }))
 
 function statusOf ({ metAt, isLocked, isReturned, isStarted }, { dueAt, excused, now }) {
   if (metAt && metAt <= dueAt) return 'done'
@@ -90,7 +91,7 @@ export function deriveSubmission (assignment, { extendedTo, excused, books }, no
   const dueAt = later(extendedTo, assignment.dueAt)
   const terms = { dueAt, excused, now }
   const tasks = books.flatMap(book => tasksOf(assignment, book))
-    .map(task => ({ ...task, status: statusOf(task, terms), isEarlier: Boolean(task.metAt) && task.metAt < (assignment.startsAt ?? now) }))
+    .map(task => ({ status: statusOf(task, terms), isEarlier: Boolean(task.metAt) && task.metAt < (assignment.startsAt ?? now), ...task }))
   const any = name => tasks.some(task => task[name])
   const metAt = tasks.every(task => task.metAt) ? latestOf(tasks.map(task => task.metAt)) : null
   return {

@@ -4,11 +4,11 @@ const fileUrl = (book, name) => name && `/books/${book.id}/files/${name}`
 
 /** Rows of `books` as the API's Book, for this user. */
 export const presentBooks = (context, userId, rows) => withLocks(context, userId, rows.map(book => ({
-  ...book,
   hasAudio: book.audio !== null,
   coverUrl: fileUrl(book, book.cover),
   audioUrl: fileUrl(book, book.audio),
-  textUrl: book.pageCount ? `/books/${book.id}/text` : null
+  textUrl: book.pageCount ? `/books/${book.id}/text` : null,
+  ...book
 })))
 
 /** The Books with these ids, in their order. The ids come from a query that has applied `visibleTo`. */

@@ -27,5 +27,5 @@ export async function assertUnlocked (context, userId, item, at) {
 /** Gives each book or resource its `locked`. */
 export async function withLocks (context, userId, items) {
   const entitlement = items.some(item => item.memberOnly) && await entitlementOf(context, userId)
-  return items.map(item => ({ ...item, locked: item.memberOnly && isLocked(item, entitlement) }))
+  return items.map(item => ({ locked: item.memberOnly && isLocked(item, entitlement), ...item }))
 }
