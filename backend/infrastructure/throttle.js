@@ -5,16 +5,16 @@ import { digest } from './secrets.js'
 const keyOf = ({ name, subject }) => digest(`${name}:${subject}`)
 
 /**
- * Counts a try against `{ name, subject, limit, windowMs }`, in the database so that it holds across
+ * Counts a try, or `count` of them, against `{ name, subject, limit, windowMs }`, in the database so that it holds across
  * processes, and refuses one past the limit. Call it from `prepare`: a handler's refusal would roll the count back.
  */
-export async function spendTry ({ db, clock }, throttle) {
+export async function spendTry ({ db, clock }, throttle, count = 1) {
   const now = clock.now()
-  const fresh = { tries: 1, resetAt: addMs(now, throttle.windowMs) }
+  const fresh = { tries: count, resetAt: addMs(now, throttle.windowMs) }
   const unlessLapsed = (eb, value, column) => eb.case().when('throttles.resetAt', '>', now).then(value).else(eb.ref(`excluded.${column}`)).end()
   const { tries, resetAt } = await db.insertInto('throttles').values({ key: keyOf(throttle), ...fresh })
     .onConflict(conflict => conflict.column('key').doUpdateSet(eb => ({
-      tries: unlessLapsed(eb, eb('throttles.tries', '+', 1), 'tries'),
+      tries: unlessLapsed(eb, eb.case().when('throttles.tries', '>', throttle.limit).then(eb.ref('throttles.tries')).else(eb('throttles.tries', '+', count)).end(), 'tries'),
       resetAt: unlessLapsed(eb, eb.ref('throttles.resetAt'), 'resetAt')
     })))
     .returning(['tries', 'resetAt']).executeTakeFirst()

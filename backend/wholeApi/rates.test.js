@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict'
 import test from 'node:test'
+import { DAY_MS } from '@reading/rules/calendar'
+import { DOCUMENT_KILOBYTES } from '../infrastructure/http/documentRate.js'
+import { spendTry } from '../infrastructure/throttle.js'
 import { casesIn } from './cases.js'
 import { nameOf, send } from './send.js'
 import { worldFor } from './world.js'
@@ -24,5 +27,21 @@ test('an hourly limit stops its user at the stated number, and nobody else', asy
       assert.deepEqual([status, headers['retry-after']], [429, '3600'])
       assert.notEqual((await sendAs('teacher')).status, 429)
     }))
+  }
+})
+
+test("a user's large documents stop at 2 GB a day", async t => {
+  const world = await worldFor(t)
+  const cases = (await casesIn(world)).filter(({ route, allowed }) => route.bodyLimit && allowed.length)
+  assert.ok(cases.length)
+  for (const { route, input, allowed: [person] } of cases) {
+    await world.undoing(async () => {
+      const kilobytes = Math.ceil(Buffer.byteLength(JSON.stringify(route.body.parse(input.body))) / 1024)
+      await spendTry(world.backend.context, { subject: world.people[person].user.id, ...DOCUMENT_KILOBYTES }, 2 * 2 ** 20 - kilobytes)
+      const statusNow = async () => (await send(world.people[person], route, input)).status
+      assert.deepEqual([await statusNow(), await statusNow()], [200, 429], nameOf(route))
+      world.backend.clock.advance(DAY_MS)
+      assert.notEqual(await statusNow(), 429)
+    })
   }
 })

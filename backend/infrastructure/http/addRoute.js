@@ -5,6 +5,7 @@ import { commonErrors } from '../errors.js'
 import { digest } from '../secrets.js'
 import { findTokenOwner } from '../tokens.js'
 import { writeOnce } from '../writeOnce.js'
+import { countDocument } from './documentRate.js'
 import { holdBody } from './heldBytes.js'
 import { keepAnswers } from './keptAnswers.js'
 import { FileResponse } from './schemas.js'
@@ -88,6 +89,7 @@ export function addRoute (app, context, route) {
     onRequest: permission.needsUser ? [authenticate(context)] : [],
     preParsing: route.bodyLimit ? [holdBody(route.bodyLimit)] : [],
     preValidation: upload ? [readUpload(context, upload)] : [],
+    preHandler: route.bodyLimit ? [countDocument(context)] : [],
     handler: (request, reply) => answer(context, route, request, reply, sendKept)
   })
 }
