@@ -13,6 +13,10 @@ const filesIn = folder => createFileStore(join(folder, 'files'))
 
 const isEmpty = rows => Object.values(rows).every(count => count === 0)
 
+async function assertEmpty (context, tables) {
+  if (!isEmpty(await countRows(context, tables))) throw new OperatorError('This database is not empty, and it was left as it is. Set DATA_DIR to a new folder, or DATABASE_URL to a new database.')
+}
+
 async function inScratchFolder (parent, work) {
   await mkdir(parent, { recursive: true })
   const scratch = await mkdtemp(join(parent, '.unfinished-'))
@@ -52,11 +56,13 @@ export async function restore (context, folder) {
     // It is the copy that gets migrated, so the backup stays as it was.
     await copyFile(join(folder, SQLITE_FILE), join(scratch, SQLITE_FILE))
     return inDataFolder(scratch, async (backup, tables) => {
-      if (!isEmpty(await countRows(context, tables))) throw new OperatorError('This database is not empty. Nothing was changed. Set DATA_DIR to a new folder, or DATABASE_URL to a new database.')
+      await assertEmpty(context, tables)
       const keys = Object.keys(files)
       await copyFiles(filesIn(folder), context.files, keys)
+      // The files take long, and a server may have been started meanwhile.
+      await assertEmpty(context, tables)
       await loadDatabase(context, backup, tables)
-      return { madeAt, rows: await countRows(backup, tables), fileCount: keys.length }
+      return { madeAt, rows: await countRows(context, tables), fileCount: keys.length }
     })
   })
 }

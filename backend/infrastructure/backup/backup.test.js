@@ -3,6 +3,7 @@ import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, w
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { test } from 'node:test'
+import Database from 'better-sqlite3'
 import { sql } from 'kysely'
 import { importBooks } from '../../features/books/importBooks.js'
 import { addReadyLessons } from '../../features/lessons/ready.js'
@@ -124,6 +125,21 @@ test('nothing is overwritten, and an empty database is not taken for a backup', 
   assert.deepEqual(await contentsOf(context), before)
   await assert.rejects(target.open(empty => backUp(empty, `${folder}-2`)), /is empty/)
   assert.deepEqual(readdirSync(join(folder, '..')), ['backup'])
+})
+
+test('a restore leaves alone a database that something else starts to use', async t => {
+  const { folder } = await smallBackup(t)
+  await (await deploymentFor(t, 'sqlite')).open(async target => {
+    const other = new Database(join(target.settings.dataDir, 'reading.sqlite'))
+    other.exec('begin immediate')
+    await assert.rejects(restore(target, folder), /Another program/)
+    other.exec('rollback')
+
+    target.files.write = async () => other.exec("insert into deployment values ('kind', 'real')")
+    await assert.rejects(restore(target, folder), /not empty/)
+    assert.deepEqual(other.prepare('select value from deployment').pluck().all(), ['real'])
+    other.close()
+  })
 })
 
 test('a damaged backup is refused before anything is written', async t => {

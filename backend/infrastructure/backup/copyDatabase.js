@@ -4,6 +4,7 @@ import Database from 'better-sqlite3'
 import { sql } from 'kysely'
 import { openContext } from '../context.js'
 import { SQLITE_FILE } from '../database/open.js'
+import { OperatorError } from '../errors.js'
 import { copyTables, describeTables } from './tables.js'
 
 const isSqlite = ({ dialect }) => dialect.name === 'sqlite'
@@ -38,5 +39,7 @@ export const saveDatabase = (context, folder) => isSqlite(context)
 export async function loadDatabase (context, backup, tables) {
   if (!isSqlite(context)) return copyTables(backup, context, tables)
   const source = new Database(fileOf(backup))
-  await source.backup(fileOf(context)).finally(() => source.close())
+  const { totalPages } = await source.backup(fileOf(context)).finally(() => source.close())
+  // The library takes a database that is locked at the start for one that is done.
+  if (!totalPages) throw new OperatorError('Another program is writing to this database, so it was not restored. Stop the server and try again.')
 }
