@@ -19,13 +19,13 @@ const SOUND = { key: ROWS.recordings[0].file, text: 'the sound' }
 const SECRETS = { pupilToken: 'USREin5f0AscckuTA2tIr8Uh-Axwc51PvxbQHFfFNxQ', card: '04651815163407508259', password: 'a long password' }
 
 /** The settings of a deployment as 0.1.0 left it. */
-async function firstRelease (t, database) {
+async function firstRelease (t, database, tables = ROWS) {
   const { env } = await deploymentFor(t, database)
   const { db, dialect } = openDatabase(loadSettings(env))
   await db.transaction().execute(async db => {
     await db.schema.createTable('migrations').addColumn('name', 'text', column => column.primaryKey()).addColumn('appliedAt', 'timestamptz', column => column.notNull()).execute()
     for (const { name } of MIGRATIONS) await (await import(`../infrastructure/database/migrations/${name}.js`)).up(db, dialect.types)
-    for (const [table, rows] of Object.entries(ROWS)) await db.insertInto(table).values(rows).execute()
+    for (const [table, rows] of Object.entries(tables)) await db.insertInto(table).values(rows).execute()
   }).finally(() => db.destroy())
   await createFileStore(join(env.DATA_DIR, 'files')).write(SOUND.key, SOUND.text)
   return env
@@ -66,6 +66,14 @@ async function assertOpensWhole (t, env) {
 
 test('the data of the first release opens whole', async t => {
   await assertOpensWhole(t, await firstRelease(t))
+})
+
+test("the first release's stored answers are kept, apart from those of page turns and reading times that have lapsed", async t => {
+  const [turn] = ROWS.applied_writes
+  const old = ['PUT /shelf/fox', 'POST /sessions', 'POST /posts'].map(action => ({ ...turn, key: action, action, createdAt: '2027-03-01T08:00:00.000Z' }))
+  const env = await firstRelease(t, undefined, { ...ROWS, applied_writes: [turn, ...old] })
+  const { context } = await backendFor(t, { kind: 'real', onDisk: true, env })
+  assert.deepEqual(await context.db.selectFrom('applied_writes').select(['key', 'isBrief']).orderBy('createdAt').execute(), [{ key: 'POST /posts', isBrief: false }, { key: turn.key, isBrief: true }])
 })
 
 test('a backup made by the first release is restored whole', async t => {

@@ -21,7 +21,6 @@ const clientWithin = seconds => class extends pg.Client {
       stream.cork()
       setImmediate(() => stream.uncork())
     }
-    const timer = setTimeout(() => stream.destroy(), seconds * 1000)
     return new Promise((resolve, reject) => {
       // pg would copy a plain object of options, at a twentieth of a write's whole cost.
       const query = new pg.Query(text, values?.map(toStored), (error, result) => {
@@ -29,6 +28,7 @@ const clientWithin = seconds => class extends pg.Client {
         if (error) reject(error)
         else resolve(result)
       })
+      const timer = setTimeout(() => stream.destroy(), seconds * 1000)
       super.query(Object.assign(query, { name: statementNames.get(text) }))
     })
   }
