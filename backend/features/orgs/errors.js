@@ -12,6 +12,7 @@ export const errors = defineErrors({
   wrongJoinCode: { status: 400, field: 'code', en: 'No class has this code. Check it with your teacher.', zh: '加入码不正确，请向老师确认。' },
   removed: { status: 403, field: 'code', en: 'You were removed, so this code no longer works for you. Please ask the teacher.', zh: '你已被移出，不能再用这个加入码加入，请联系老师。' },
   outsideSchool: { status: 403, field: 'code', en: 'An account from your school can join only its teachers’ classes and groups.', zh: '学校发的账号只能加入本校老师的班级或小组。' },
+  outsideTeacher: { status: 409, en: 'Some pupils here sign in with their school’s cards, so only that school’s teachers can teach here.', zh: '这里有学生使用学校发的登录卡，只有该校的老师才能在这里任教。' },
   orgFull: limit => ({ status: 409, en: `This is full: it holds ${limit} members besides its teachers.`, zh: `人数已满：除老师外最多 ${limit} 人。` }),
   notOnboarded: { status: 403, en: 'Finish setting up your account first.', zh: '请先完成账号设置。' },
   memberNotFound: { status: 404, en: 'This person is not a member.', zh: '没有找到这位成员。' },

@@ -1,5 +1,5 @@
 import { lock, transact } from '../../infrastructure/database/transact.js'
-import { isEnrolled, takeBackIssuedAccounts } from './custody.js'
+import { assertNoOutsideTeacher, isEnrolled, takeBackIssuedAccounts } from './custody.js'
 import { errors } from './errors.js'
 import { addMember, dropMember, expelMember, findMember, getMember } from './members.js'
 import { updateOrg } from './orgs.js'
@@ -28,6 +28,7 @@ export async function addStaff (context, user, org, userId) {
     await setStaff(context, org.parentId, userId)
   }
   await setStaff(context, org.id, userId)
+  await assertNoOutsideTeacher(context, org.id)
 }
 
 async function setOwner (context, orgId, ownerId) {
