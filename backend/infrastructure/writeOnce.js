@@ -11,6 +11,13 @@ const selectApplied = preparedQuery((db, { userId, key }) => db.selectFrom('appl
   .where('userId', '=', userId).where('key', '=', key))
 const insertApplied = preparedInsert('applied_writes')
 
+/** The `{ answer }` that a write with this key was given, if it has been applied. */
+export async function findApplied (context, { userId, key, action }) {
+  const [applied] = key ? await selectApplied(context, { userId, key }) : []
+  if (applied && applied.action !== action) throw commonErrors.conflict()
+  return applied
+}
+
 /**
  * Runs a user's write in one transaction, after that user's other writes. With a `key` it is applied
  * once: its answer is stored in the same transaction and given again to any repeat of the `action`.
@@ -18,8 +25,7 @@ const insertApplied = preparedInsert('applied_writes')
 export const writeOnce = (context, { userId, key, action, isFrequent, isBrief = false }, write) => transactAsUser(context, { userId, isFrequent }, async context => {
   if (!key) return write(context)
 
-  const [applied] = await selectApplied(context, { userId, key })
-  if (applied && applied.action !== action) throw commonErrors.conflict()
+  const applied = await findApplied(context, { userId, key, action })
   if (applied) return applied.answer
 
   const answer = await write(context)

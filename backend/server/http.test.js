@@ -81,7 +81,7 @@ test('an upload gives its fields and file, within its limit and its permission',
   const upload = {
     ...addRow,
     permission: hasRole('teacher'),
-    upload: { maxMegabytes: 1 },
+    upload: { maxMegabytes: 1, isOnlyRead: true },
     body: z.object({ note: z.string() }),
     handler: (context, { body, file }) => ({ name: `${body.note} ${file.name} ${file.data.length}` })
   }

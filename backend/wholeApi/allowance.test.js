@@ -19,8 +19,8 @@ const leaveRoom = (context, { user }, bytes) => updateUser(context, user.id, { u
 
 test('an account with no allowance left can neither upload nor copy a file, and is told so in its language', async t => {
   const world = await worldFor(t)
-  const storing = (await casesIn(world)).filter(({ route, input, allowed }) => allowed.length && (input.file || nameOf(route) === 'POST /lessons/:id/copy'))
-  assert.deepEqual(world.routes.filter(route => route.upload && !storing.some(each => each.route === route)), [])
+  const storing = (await casesIn(world)).filter(({ route, input, allowed }) => allowed.length && !route.upload?.isOnlyRead && (input.file || nameOf(route) === 'POST /lessons/:id/copy'))
+  assert.deepEqual(world.routes.filter(route => route.upload && !route.upload.isOnlyRead && !storing.some(each => each.route === route)), [])
   for (const { route, input, allowed: [name] } of storing) {
     await leaveRoom(world.backend.context, world.people[name], 0)
     for (const [language, wording] of [['en', /used its 10 GB/], ['zh', /10 GB 上传额度/]]) {
@@ -41,6 +41,23 @@ test('uploads sent at once stop at the allowance, and a refused one goes through
 
   await renewUploads.run(context, { user: pupil.user.address })
   assert.deepEqual([await sendAll(), (await pupil.get('/recordings')).body.total], [[200, 200, 200, 200], 4])
+})
+
+test('a repeated upload is neither counted nor stored again, and a roster needs no allowance', async t => {
+  const world = await worldFor(t)
+  const { context } = world.backend
+  const uploads = (await casesIn(world)).filter(({ input, allowed }) => allowed.length && input.file)
+  for (const { route, input, allowed: [name] } of uploads) {
+    await world.undoing(async () => {
+      const sendIt = headers => send(world.people[name], route, { ...input, headers })
+      const key = { 'idempotency-key': randomUUID() }
+      const first = await sendIt(key)
+      const folders = await context.files.list('lessons')
+      await leaveRoom(context, world.people[name], 0)
+      assert.deepEqual([first.status, (await sendIt(key)).body, await context.files.list('lessons')], [200, first.body, folders], nameOf(route))
+      assert.equal((await sendIt()).status, /roster|quizzes/.test(route.url) ? 200 : 413, nameOf(route))
+    })
+  }
 })
 
 test('a small file counts for all that is made from it', async t => {

@@ -12,7 +12,7 @@ import { errors } from './errors.js'
 import { importRoster, previewRoster } from './roster.js'
 
 const MOST_PUPILS = 1000
-const upload = { maxMegabytes: MAX_FILE_BYTES / MEGABYTE, optional: true }
+const upload = { maxMegabytes: MAX_FILE_BYTES / MEGABYTE, optional: true, isOnlyRead: true }
 
 const PastedText = z.string().max(MAX_TEXT_LENGTH)
 const Cell = z.string().max(200)

@@ -30,7 +30,7 @@ export const routes = [{
   params,
   upload: { maxMegabytes: LESSON_LIMITS.uploadMegabytes },
   body: z.object({}),
-  response: z.object({ id: z.string(), status: z.enum(['added', 'updated', 'unchanged']) }),
+  response: z.object({ id: z.string(), status: z.enum(['added', 'unchanged']) }),
   prepare: async (context, { user, org, file }) => ({ saved: await addSchoolBook(context, user, org, file) }),
   handler: (context, { saved }) => saved
 }, {

@@ -82,7 +82,7 @@ export const routes = [{
   summary: 'Read questions from pasted text or a file, naming those that cannot be taken. Nothing is saved',
   permission: isTeacher,
   readOnly: true,
-  upload: { maxMegabytes: MAX_FILE_BYTES / MEGABYTE, optional: true },
+  upload: { maxMegabytes: MAX_FILE_BYTES / MEGABYTE, optional: true, isOnlyRead: true },
   body: z.object({ text: z.string().max(MAX_TEXT_LENGTH).default('') }),
   response: ImportedQuiz,
   async handler (context, { file, body, locale }) {

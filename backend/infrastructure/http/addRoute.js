@@ -4,23 +4,24 @@ import { transact } from '../database/transact.js'
 import { commonErrors } from '../errors.js'
 import { digest } from '../secrets.js'
 import { findTokenOwner } from '../tokens.js'
-import { writeOnce } from '../writeOnce.js'
+import { findApplied, writeOnce } from '../writeOnce.js'
 import { countDocument } from './documentRate.js'
 import { holdBody } from './heldBytes.js'
 import { keepAnswers } from './keptAnswers.js'
 import { FileResponse } from './schemas.js'
 import { localeOf } from './sendError.js'
-import { readUpload } from './uploads.js'
+import { countUpload, readUpload } from './uploads.js'
 
 const ErrorResponse = z.object({ code: z.string(), message: z.string(), field: z.string().optional() })
 
-function assertComplete ({ method, url, summary, permission, params, body, response, handler }) {
+function assertComplete ({ method, url, summary, permission, params, body, response, upload, prepare, handler }) {
   const missing = Object.entries({
     summary,
     permission: permission?.check,
     'params schema': !url.includes(':') || params,
     'body schema': ['GET', 'DELETE'].includes(method) || body,
     'response schema': response,
+    '`prepare` for its upload': !upload || upload.isOnlyRead || prepare,
     handler
   }).find(([, declared]) => !declared)
   if (missing) throw new Error(`The route ${method} ${url} declares no ${missing[0]}.`)
@@ -42,9 +43,21 @@ async function answer (context, route, request, reply, sendKept) {
   const { user, params, query, body, upload: file } = request
   const input = { user, params, query, body, file, locale: localeOf(request), request, reply }
   const authorize = async context => Object.assign(input, await route.permission.check(context, input))
+  const isWrite = route.method !== 'GET' && !route.readOnly
+  const write = isWrite && user && {
+    userId: user.id,
+    key: route.onceKey?.(input) ?? idempotencyKeyOf(request),
+    action: `${route.method} ${request.url}`,
+    isFrequent: route.frequent,
+    isBrief: route.harmlessTwice
+  }
 
   if (route.prepare) {
     await authorize(context)
+    // A repeat must not store its files, or be counted, again.
+    const applied = write && await findApplied(context, write)
+    if (applied) return applied.answer
+    if (file && !route.upload.isOnlyRead) await countUpload(context, request, reply)
     Object.assign(input, await route.prepare(context, input))
   }
 
@@ -59,10 +72,8 @@ async function answer (context, route, request, reply, sendKept) {
     return route.keptAs ? sendKept(reply, digest(JSON.stringify(route.keptAs(input))), () => respond(context)) : respond(context)
   }
 
-  if (route.method === 'GET' || route.readOnly) return handle(context)
-  if (!user) return transact(context, handle)
-  const key = route.onceKey?.(input) ?? idempotencyKeyOf(request)
-  return writeOnce(context, { userId: user.id, key, action: `${route.method} ${request.url}`, isFrequent: route.frequent, isBrief: route.harmlessTwice }, handle)
+  if (!isWrite) return handle(context)
+  return write ? writeOnce(context, write, handle) : transact(context, handle)
 }
 
 /** Serves one route of a feature; docs/backend.md lists what a route declares. */

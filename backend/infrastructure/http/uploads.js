@@ -40,7 +40,7 @@ async function readForm (request, maxMegabytes, hold) {
 }
 
 /** A device sends its upload again for as long as the server fails, and those tries must not use up its user's allowance. */
-async function countUpload (context, { user, upload, log }, reply) {
+export async function countUpload (context, { user, upload, log }, reply) {
   const bytes = upload.data.length
   await spendAllowance(context, user.id, bytes)
   finished(reply.raw, () => {
@@ -62,6 +62,5 @@ export const readUpload = (context, { maxMegabytes, optional }) => async (reques
       throw error.statusCode === 413 ? commonErrors.tooLarge() : commonErrors.unreadable()
     })
   }
-  if (request.upload) await countUpload(context, request, reply)
-  else if (!optional) throw commonErrors.fileMissing()
+  if (!request.upload && !optional) throw commonErrors.fileMissing()
 }
