@@ -1,3 +1,5 @@
+import { takeQuiz } from '@reading/backend/testing/fixtures'
+import { addMs, DAY_MS } from '@reading/rules/calendar'
 import { PAGE_SIZE } from '@reading/rules/limits'
 import { browserTest } from './support/browserTest.js'
 
@@ -25,4 +27,17 @@ browserTest('a word book, a board and a thread show what is past their first pag
     await device.press(more)
     await device.sees('aardvark')
   }
+})
+
+browserTest('a retake waits on a teacher’s Home though its homework is past the first page', async site => {
+  const [teacher, pupil, book, otherBook] = [await site.addUser({ role: 'teacher' }), await site.addUser(), await site.addBook(), await site.addBook()]
+  const org = await site.addOrg({ type: 'class', name: '5A', owner: teacher, members: [pupil] })
+  const set = (title, days, { id }) => teacher.post('/assignments', { orgId: org.id, title, bookIds: [id], minScore: 80, dueAt: addMs(site.context.clock.now(), days * DAY_MS) })
+  for (let count = 0; count < PAGE_SIZE; count++) await set('Soon', 1, otherBook)
+  await set('Later', 2, book)
+  await takeQuiz(pupil, book, { right: 1 })
+  await takeQuiz(pupil, book)
+  const device = await site.open({ as: teacher })
+  await device.sees('Waiting for you')
+  await device.sees('5A · Later')
 })

@@ -5,7 +5,7 @@ import { MessagesButton } from '../../components/MessagesButton'
 import { Screen } from '../../components/Screen'
 import { useUser } from '../../data/session'
 import { useTaughtClasses } from '../../data/taughtClasses'
-import { useServerList } from '../../data/useServerData'
+import { useWholeList } from '../../data/useServerData'
 import { useIsWide } from '../../theme'
 import { ContinueReading } from './ContinueReading'
 import { InHand, ToMark } from './StaffHomework'
@@ -16,7 +16,7 @@ export function StaffHome ({ navigation }) {
   const user = useUser()
   const isWide = useIsWide()
   const classes = useTaughtClasses()
-  const assignments = useServerList('/assignments')
+  const assignments = useWholeList('/assignments')
   const setHomework = classes.data?.length > 0 && <Button small={isWide} icon='plus' title={t('assignments.set')} onPress={() => navigation.navigate('AssignmentEditor')} />
   const createClass = { icon: 'plus', title: t('home.createClass'), onPress: () => navigation.navigate('NewOrg') }
   return (
