@@ -1,5 +1,5 @@
 import * as Speech from 'expo-speech'
-import { Platform } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import { findEnglishVoice, speak, stopSpeaking } from '../../lib/device/speech'
 
 jest.mock('expo-speech', () => ({
@@ -8,7 +8,7 @@ jest.mock('expo-speech', () => ({
     { identifier: 'albert', name: 'Albert', language: 'en-US' },
     { identifier: 'samantha', name: 'Samantha', language: 'en-US' }
   ]),
-  stop: async () => {},
+  stop: jest.fn(async () => {}),
   speak: jest.fn((text, { onDone }) => onDone())
 }))
 
@@ -32,4 +32,21 @@ test('a text that is stopped before the voice is ready stays unsaid', async () =
 test('English is spoken by a plain voice on the device itself', async () => {
   expect(await speak('Hello')).toBe('done')
   expect(Speech.speak.mock.lastCall[1]).toMatchObject({ voice: 'samantha', language: Platform.OS === 'android' ? 'en' : 'en-US' })
+})
+
+test('the voice stops when the app is left, and starts nothing until it is back', async () => {
+  const turnTo = state => {
+    AppState.currentState = state
+    AppState.addEventListener.mock.lastCall?.[1](state)
+  }
+  Speech.speak.mockImplementationOnce((text, { onDone }) => {
+    Speech.stop.mockClear()
+    turnTo('background')
+    onDone()
+  })
+  expect(await speak('A long sentence')).toBe('stopped')
+  expect(Speech.stop).toHaveBeenCalled()
+  expect(await speak('The next one')).toBe('stopped')
+  turnTo('active')
+  expect(await speak('The next one')).toBe('done')
 })

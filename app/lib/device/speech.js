@@ -1,5 +1,5 @@
 import * as Speech from 'expo-speech'
-import { Platform } from 'react-native'
+import { AppState, Platform } from 'react-native'
 
 // Android answers only once its speech engine has started, which can take seconds.
 const VOICE_LIST_TIMEOUT_MS = Platform.OS === 'web' ? 1500 : 10_000
@@ -36,8 +36,11 @@ export function stopSpeaking () {
   return Speech.stop().catch(() => {})
 }
 
+// As with a recorded narration, a browser goes on in a hidden tab.
+const isAppLeft = () => Platform.OS !== 'web' && AppState.currentState === 'background'
+
 /**
- * Says an English text in place of whatever is being said.
+ * Says an English text in place of whatever is being said. It stops when a phone's user leaves the app.
  * @returns {Promise<'done'|'stopped'|'noVoice'>}
  */
 export async function speak (text, { rate = 1 } = {}) {
@@ -45,12 +48,13 @@ export async function speak (text, { rate = 1 } = {}) {
   const myTurn = turn
   const [voice] = await Promise.all([findEnglishVoice(), silence])
   if (!voice) return 'noVoice'
-  if (myTurn !== turn) return 'stopped'
+  if (myTurn !== turn || isAppLeft()) return 'stopped'
+  const leaving = AppState.addEventListener('change', () => isAppLeft() && stopSpeaking())
   return new Promise(resolve => Speech.speak(text, {
     ...voice,
     rate: rate * 0.9,
-    onDone: () => resolve('done'),
+    onDone: () => resolve(isAppLeft() ? 'stopped' : 'done'),
     onStopped: () => resolve('stopped'),
     onError: () => resolve('stopped')
-  }))
+  })).finally(() => leaving.remove())
 }
