@@ -84,3 +84,18 @@ browserTest('a kept member-only book and its quiz close offline after 72 hours',
     await device.sees('For members')
   }
 })
+
+browserTest('a Wi-Fi login page is not kept as a book’s audio', { starter: ['the-coin-in-the-dumpling'] }, async site => {
+  const pupil = await site.addUser()
+  const [book] = (await pupil.get('/books')).body.items
+  const device = await site.open({ as: pupil, serviceWorkers: 'block' })
+  await device.context.route(/\.mp3/, route => route.fulfill({ contentType: 'text/html', body: '<h1>Log in</h1>' }))
+  await device.goTo(`books/${book.id}/listen`)
+  await device.press('Play')
+  await device.sees('The sound could not be loaded. Check the network and press play again.')
+  assert.deepEqual((await device.keptFiles()).filter(key => key.endsWith('.mp3')), [])
+
+  await device.context.unrouteAll()
+  await device.press('Play')
+  await device.sees('0:01')
+})

@@ -31,3 +31,14 @@ test('a kept recording leaves no copy in the cache', async () => {
   await keepFile('mia', 'takes/one.m4a', made.uri)
   expect([made.exists, await hasFile('mia', 'takes/one.m4a')]).toEqual([false, true])
 })
+
+test.each([
+  ['a Wi-Fi login page', '<!DOCTYPE html><title>Log in</title>', false],
+  ['a login page after blank lines', '\uFEFF\r\n  <html>', false],
+  ['an empty answer', '', false],
+  ['a sound', 'ID3<sound>', true]
+])('whether %s is kept as a download', async (name, content, isKept) => {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (url, part) => part.write(content))
+  const isDone = await download('mia', `/${name}`, { url: 'http://reading.test/sound.mp3' }).then(() => true, () => false)
+  expect([isDone, await hasFile('mia', `/${name}`)]).toEqual([isKept, isKept])
+})

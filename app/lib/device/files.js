@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { v5 as hashOf } from 'uuid'
 
 const LONGEST_NAME = 255
+const SNIFFED_BYTES = 64
 
 const folderOf = (...names) => new Directory(Paths.document, 'users', ...names)
 
@@ -45,11 +46,24 @@ export async function readJson (userId, key) {
 
 export const writeJson = (userId, key, value) => replace(userId, key, part => part.write(JSON.stringify(value)))
 
-/** Downloads `url` into the user's files. */
+// A phone's downloader shows no headers, so a Wi-Fi login page is known by its start, which no picture or sound shares.
+function isWebPage (file) {
+  const handle = file.open()
+  try {
+    return /^[\s\xEF\xBB\xBF]*(<|$)/.test(String.fromCharCode(...handle.readBytes(Math.min(file.size, SNIFFED_BYTES))))
+  } finally {
+    handle.close()
+  }
+}
+
+/** Downloads the picture or sound at `url` into the user's files. */
 export function download (userId, key, { url, headers }) {
   // Without a signal, Android reads the body on the one thread that all of Expo's modules share, and every API call waits.
   const { signal } = new AbortController()
-  return replace(userId, key, part => File.downloadFileAsync(url, part, { headers, signal }))
+  return replace(userId, key, async part => {
+    await File.downloadFileAsync(url, part, { headers, signal })
+    if (isWebPage(part)) throw new Error('The download did not come from the server')
+  })
 }
 
 /** Moves what the recorder made into the user's files, so that no copy outlives its deletion. */

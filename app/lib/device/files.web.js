@@ -12,15 +12,20 @@ export const readJson = async (userId, key) => await get(nameOf(userId, key)).ca
 
 export const writeJson = (userId, key, value) => save(userId, key, value, JSON.stringify(value)?.length ?? 0)
 
-export async function download (userId, key, { url, headers }) {
-  // The browser's own cache is shared by every child who uses the device.
-  const response = await fetch(url, { headers, cache: 'no-store' })
-  if (!response.ok) throw new Error(`The download failed with status ${response.status}`)
+async function saveBody (userId, key, response) {
   const blob = await response.blob()
   await save(userId, key, blob, blob.size)
 }
 
-export const keepFile = (userId, key, uri) => download(userId, key, { url: uri })
+export async function download (userId, key, { url, headers }) {
+  // The browser's own cache is shared by every child who uses the device.
+  const response = await fetch(url, { headers, cache: 'no-store' })
+  if (!response.ok) throw new Error(`The download failed with status ${response.status}`)
+  if (!response.headers.has('x-server-time')) throw new Error('The download did not come from the server')
+  await saveBody(userId, key, response)
+}
+
+export const keepFile = async (userId, key, uri) => saveBody(userId, key, await fetch(uri))
 
 export const hasFile = async (userId, key) => await get(nameOf(userId, key)) !== undefined
 
