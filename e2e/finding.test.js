@@ -144,3 +144,14 @@ browserTest('an adult’s consent does not stand in for a guardian’s', async s
   await device.press('Continue')
   await device.sees('Find your level')
 })
+
+browserTest('a starter book says in Chinese that a model wrote it', { starter: ['the-coin-in-the-dumpling'] }, async site => {
+  const pupil = await site.addUser({ locale: 'zh-Hans' })
+  const [book] = (await pupil.get('/books')).body.items
+  await pupil.put(`/shelf/${book.id}`, { pageIndex: 1, updatedAt: site.context.clock.now() })
+  const device = await site.open({ as: pupil, locale: 'zh-CN' })
+  for (const path of [`books/${book.id}`, 'shelf']) {
+    await device.goTo(path)
+    await device.sees('AI 编写')
+  }
+})

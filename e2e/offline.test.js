@@ -86,3 +86,34 @@ browserTest('a device whose clock is a day slow still has the last word', async 
   await device.press('Previous page')
   await until(async () => await savedPage(pupil, book) === 5)
 })
+
+browserTest('Home, the shelf and the book show the page that is still queued', async site => {
+  const [pupil, begun, fresh] = [await site.addUser(), await site.addBook({ title: 'Begun' }), await site.addBook({ title: 'Fresh' })]
+  await pupil.put(`/shelf/${begun.id}`, { pageIndex: 1, updatedAt: '2020-01-01T00:00:00.000Z' })
+  const device = await site.open({ as: pupil })
+  await device.untilKept('/shelf?status=reading')
+  for (const { id } of [begun, fresh]) {
+    await device.goTo(`books/${id}/read`)
+    await device.untilKept(`/books/${id}/glossary`)
+  }
+  await device.untilInstalled()
+
+  await device.goOffline()
+  for (const [{ id }, turns, place] of [[begun, 2, 'Page 4 of 10'], [fresh, 2, 'Page 3 of 10']]) {
+    await device.restart(`books/${id}`)
+    await device.press('Read')
+    for (let turn = 0; turn < turns; turn++) await device.press('Next page')
+    await device.press('Back')
+    await device.sees(place)
+  }
+  for (const path of ['', 'shelf']) {
+    await device.restart(path)
+    await device.sees('Page 4 of 10')
+    await device.sees('Page 3 of 10')
+  }
+  await device.restart(`books/${begun.id}/read`)
+  await readToTheEnd(device)
+  await device.restart('shelf')
+  await device.sees(fresh.title)
+  assert.equal(await device.text(begun.title).count(), 0)
+})

@@ -28,6 +28,9 @@ export const formatCount = count => COUNTS.format(count)
 export const formatPercent = percent => percent === null ? DASH : `${Math.round(percent)}%`
 export const formatGrade = grade => i18next.t(grade === null ? 'common.adult' : `common.grades.${grade}`)
 
+/** A book's author line. The starter books have a note in place of a name, and that is translated. */
+export const authorOf = ({ author }) => author === 'Model-written' ? i18next.t('lesson.modelWritten') : author
+
 /** A pupil as the register names them, since two may share a name. */
 export const registerName = ({ number, displayName }) => [number, displayName].filter(Boolean).join(' ')
 

@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen'
 import { LevelTag, Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
 import { useServerData } from '../../data/useServerData'
-import { DASH, formatCount } from '../../i18n/format'
+import { authorOf, DASH, formatCount } from '../../i18n/format'
 import { useIsWide } from '../../theme'
 import { AboutBook } from './AboutBook'
 import { BookButtons } from './BookButtons'
@@ -39,7 +39,7 @@ export function BookScreen ({ route }) {
             <Cover book={book} width={coverWidth} />
             <Column grow gap='s'>
               <Text variant='title' lang='en' style={styles.title}>{book.title}</Text>
-              {book.author && <Text variant='small'>{book.author}</Text>}
+              {book.author && <Text variant='small'>{authorOf(book)}</Text>}
               <Availability book={book} />
             </Column>
           </Row>

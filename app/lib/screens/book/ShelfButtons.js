@@ -4,19 +4,18 @@ import { Button } from '../../components/Button'
 import { Row } from '../../components/layout'
 import { Tag } from '../../components/Tag'
 import { addToShelf } from '../../data/progress'
-import { useUnsentWrites } from '../../data/queue'
+import { useShelfItem } from '../../data/shelf'
 
 /** Where the book stands with this reader. */
 export function ShelfButtons ({ book }) {
   const { t } = useTranslation()
-  const isQueued = useUnsentWrites().some(write => write.path === `/shelf/${book.id}` && !write.refusal)
-  const status = book.shelf?.status ?? (isQueued && 'want')
+  const { status, pageIndex } = useShelfItem(book) ?? {}
   const firstScore = book.quiz?.firstScore
   return (
     <Row wrap>
       {!status && <Button small kind='plain' icon='bookmark' title={t('book.addToShelf')} onPress={() => addToShelf(book)} />}
       {status === 'want' && <Tag tone='good' icon='bookmark' text={t('book.onShelf')} />}
-      {status === 'reading' && <Tag tone='accent' icon='bookmark' text={t('book.pageOf', { page: book.shelf.pageIndex + 1, total: book.pageCount })} />}
+      {status === 'reading' && <Tag tone='accent' icon='bookmark' text={t('book.pageOf', { page: pageIndex + 1, total: book.pageCount })} />}
       {status === 'finished' && <Tag tone='good' icon='check' text={t('book.finished')} />}
       {typeof firstScore === 'number' && <Tag tone='good' icon='star' text={t('book.firstScore', { score: firstScore })} />}
       <BuyButton book={book} />

@@ -6,7 +6,7 @@ import { Card, Column, Grid, Row, Section } from '../../components/layout'
 import { ProgressBar } from '../../components/ProgressBar'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
-import { useServerList } from '../../data/useServerData'
+import { useShelf } from '../../data/shelf'
 
 const MOST_SHOWN = 3
 
@@ -35,7 +35,7 @@ function BookInHand ({ item: { book, pageIndex, pageCount } }) {
 
 export function ContinueReading () {
   const { t } = useTranslation()
-  const items = useServerList('/shelf?status=reading').data
+  const items = useShelf('reading').data
   if (!items?.length) return null
   return (
     <Section title={t('home.continueReading')}>

@@ -12,9 +12,9 @@ import { ErrorNotice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
 import { Tag } from '../../components/Tag'
 import { api } from '../../data/api'
+import { useShelf } from '../../data/shelf'
 import { useAction } from '../../data/useAction'
-import { useServerList } from '../../data/useServerData'
-import { formatDate } from '../../i18n/format'
+import { authorOf, formatDate } from '../../i18n/format'
 import { colors, space } from '../../theme'
 
 const STATUSES = ['want', 'reading', 'finished']
@@ -31,7 +31,7 @@ function ShelfRow ({ item: { book, status, pageIndex, pageCount, finishedAt }, o
   const actions = status === 'want' && <IconButton icon='times' color={colors.softInk} label={removal} onPress={askToRemove} />
   return (
     <>
-      <BookRow book={book} subtitle={book.author} tags={tags[status]} actions={actions} onPress={onOpen} />
+      <BookRow book={book} subtitle={authorOf(book)} tags={tags[status]} actions={actions} onPress={onOpen} />
       {Boolean(book.buyUrl || remove.error) && (
         <Column gap='s' style={{ paddingBottom: space.m }}>
           <BuyButton book={book} />
@@ -45,7 +45,7 @@ function ShelfRow ({ item: { book, status, pageIndex, pageCount, finishedAt }, o
 export function ShelfScreen ({ navigation }) {
   const { t } = useTranslation()
   const [status, setStatus] = useState('reading')
-  const shelf = useServerList(`/shelf?status=${status}`)
+  const shelf = useShelf(status)
   const empty = { text: t(`shelf.empty.${status}`), action: { title: t('shelf.findBook'), onPress: () => navigation.popTo('Tabs', { screen: 'Library' }) } }
   return (
     <Screen title={t('shelf.title')}>
