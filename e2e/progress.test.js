@@ -48,7 +48,7 @@ browserTest('a teacher sorts the class, corrects and comments, and the pupil see
   await desk.sees('5.19 → 6.50')
 
   await desk.field('Write a comment').fill('Well read, Mia!')
-  await desk.untilKept(`draft:/orgs/${org.id}/students/${mia.user.id}/comments`)
+  await desk.untilKept(`draft/orgs/${org.id}/students/${mia.user.id}/comments/`)
   await desk.page.reload()
   await until(async () => await desk.field('Write a comment').inputValue() === 'Well read, Mia!')
   await desk.press('Send comment')
@@ -99,4 +99,30 @@ browserTest('each family report fits one page at its fullest, keeps names as tex
   await desk.press('Family report')
   const single = await printedSheets(desk, 'Print 1 report')
   assert.deepEqual([single.pageCount, names.filter(name => single.sheets.join().includes(name))], [1, [names[1]]])
+})
+
+browserTest('a comment drafted in an earlier release opens, and is posted once though its answer is lost', async site => {
+  const { teacher, org, pupils: [mia] } = await addClass(site, ['Mia'])
+  const path = `/orgs/${org.id}/students/${mia.user.id}/comments`
+  const desk = await site.open({ as: teacher, size: 'desktop', path: `groups/${org.id}/dashboard` })
+  await desk.button('Mia').waitFor()
+  await desk.page.evaluate(key => new Promise(resolve => {
+    window.indexedDB.open('keyval-store').onsuccess = ({ target }) => { target.result.transaction('keyval', 'readwrite').objectStore('keyval').put('Well read!', key).onsuccess = () => resolve() }
+  }), `${teacher.user.id}:draft:${path}`)
+  await desk.press('Mia')
+  const showsDraft = text => until(async () => await desk.field('Write a comment').inputValue() === text)
+  await showsDraft('Well read!')
+
+  site.faults.add({ match: /POST .*comments/, loseReply: true })
+  await desk.press('Send comment')
+  await desk.page.getByRole('alert').waitFor()
+  site.faults.clear()
+  await desk.page.reload()
+  await showsDraft('Well read!')
+  await desk.press('Send comment')
+  await showsDraft('')
+  assert.deepEqual((await teacher.get(path)).body.items.map(({ body }) => body), ['Well read!'])
+  await desk.page.reload()
+  await desk.button('Delete this comment').waitFor()
+  assert.equal(await desk.field('Write a comment').inputValue(), '')
 })

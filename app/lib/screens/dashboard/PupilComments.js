@@ -1,5 +1,6 @@
 import { COMMENT_LENGTH } from '@reading/rules/progress'
 import { textLength } from '@reading/rules/text'
+import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { askToDelete } from '../../components/askToDelete'
 import { Button, IconButton } from '../../components/Button'
@@ -10,18 +11,26 @@ import { ErrorNotice } from '../../components/Notice'
 import { CommentList } from '../../components/progress/CommentList'
 import { api } from '../../data/api'
 import { useAction } from '../../data/useAction'
+import { useDraft } from '../../data/useDraft'
 import { useKeptValue } from '../../data/useKeptValue'
 import { useServerList } from '../../data/useServerData'
 import { colors } from '../../theme'
+
+/** An earlier release kept the bare text under another key. It moves into the draft. */
+function useCommentDraft (path) {
+  const draft = useDraft(path, {})
+  const [earlier, keepEarlier] = useKeptValue(`draft:${path}`)
+  const takeOver = useEffectEvent(body => draft.change({ body }).then(() => keepEarlier(null)))
+  useEffect(() => { if (earlier) takeOver(earlier) }, [earlier])
+  return draft
+}
 
 /** The comments at `path`, and the form for another. What was typed is kept until it is sent. */
 export function PupilComments ({ path }) {
   const { t } = useTranslation()
   const comments = useServerList(path)
-  const [draft, keepDraft] = useKeptValue(`draft:${path}`)
-  const body = draft ?? ''
+  const { fields: { body = '' }, change, send } = useCommentDraft(path)
   const length = textLength(body)
-  const sending = useAction(() => api.post(path, { body }), { onDone: () => keepDraft(null) })
   const removing = useAction(({ id }) => api.delete(`${path}/${id}`))
   async function remove (comment) {
     if (await askToDelete(t('dashboard.removeComment'), comment.body)) removing.run(comment)
@@ -30,8 +39,8 @@ export function PupilComments ({ path }) {
   return (
     <Section title={t('stats.comments')}>
       <Card>
-        <Field multiline readOnly={sending.isBusy} label={t('dashboard.comment')} hint={t('dashboard.commentHint', { length, max: COMMENT_LENGTH })} error={sending.error?.message} value={body} onChangeText={keepDraft} />
-        <Button small kind='plain' icon='paper-plane' title={t('dashboard.send')} disabled={!length} busy={sending.isBusy} onPress={sending.run} />
+        <Field multiline readOnly={send.isBusy} label={t('dashboard.comment')} hint={t('dashboard.commentHint', { length, max: COMMENT_LENGTH })} error={send.error?.message} value={body} onChangeText={text => change({ body: text })} />
+        <Button small kind='plain' icon='paper-plane' title={t('dashboard.send')} disabled={!length} busy={send.isBusy} onPress={send.run} />
       </Card>
       <ErrorNotice error={removing.error} />
       <Loaded source={comments}>{items => <CommentList comments={items} actionsFor={removeButton} />}</Loaded>
