@@ -244,3 +244,22 @@ browserTest('what a teacher types while a comment or a name is on its way is not
   await desk.button('Delete this comment').waitFor()
   assert.equal(wasEditable, false)
 })
+
+browserTest('an archived class’s homework can be read and copied, and offers no change', WEDNESDAY, async site => {
+  const book = await site.addBook()
+  const { teacher, pupils, org, set } = await classOn(site, { Mia: 5, Ben: 5 })
+  const { id } = await set({ bookIds: [book.id], minScore: 80 })
+  await takeQuiz(pupils.Mia, book, { right: 1 })
+  await takeQuiz(pupils.Mia, book)
+  const desk = await site.open({ as: teacher, size: 'desktop' })
+  async function offered () {
+    await desk.goTo(`assignments/${id}`)
+    await desk.press('Mia')
+    await desk.page.getByRole('dialog').waitFor()
+    return desk.page.getByRole('button', { name: /^(Edit|Delete|Remind|Accept|Extend|Excuse|Send)/, includeHidden: true }).count()
+  }
+  assert.equal(await offered(), 8)
+  await teacher.put(`/orgs/${org.id}/archived`, { archived: true })
+  await until(async () => await offered() === 0)
+  await desk.sees(/^This is archived/)
+})

@@ -94,6 +94,7 @@ export const AssignmentSummary = Assignment.extend({ orgName: z.string(), tally:
 
 export const AssignmentDetail = Assignment.extend({
   orgName: z.string(),
+  isArchived: z.boolean().describe('Its class is archived, so it cannot be changed'),
   books: z.array(Book),
   namesWithoutBook: z.array(z.string()).describe('Pupils who joined later, and whom no book suited'),
   submissions: z.array(Submission.extend({ number: Text }))

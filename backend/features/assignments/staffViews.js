@@ -46,7 +46,7 @@ export async function detailOf (context, user, org, assignment) {
   const leftOut = pupils.filter(({ id, joinedAt }) => assignment.wholeClass && assignment.byLevel && joinedAt < assignment.dueAt && !submissionOf(id).length)
   const submissions = pupils.flatMap(({ id, number }) => submissionOf(id).map(submission => ({ ...submission, number })))
   const bookIds = [...new Set([...assignment.bookIds, ...submissions.flatMap(submission => submission.bookIds)])]
-  return { ...assignment, orgName: org.name, submissions, namesWithoutBook: leftOut.map(pupil => pupil.displayName), books: await booksWithIds(context, user.id, bookIds) }
+  return { ...assignment, orgName: org.name, isArchived: Boolean(org.archivedAt), submissions, namesWithoutBook: leftOut.map(pupil => pupil.displayName), books: await booksWithIds(context, user.id, bookIds) }
 }
 
 /** What the editor needs to know of these classes' pupils: ability, what they may open and have read, and a book at their level. */

@@ -32,7 +32,7 @@ export function ClassProgress ({ tally: { finished, total } }) {
   )
 }
 
-/** An assignment in a teacher's list, with who is behind. A draft opens in the editor, and the rest in the grid. */
+/** An assignment in a teacher's list, with who is behind. A draft that can be changed opens in the editor, and the rest in the grid. */
 export function AssignmentCard ({ assignment, isReadOnly }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -41,7 +41,7 @@ export function AssignmentCard ({ assignment, isReadOnly }) {
   const names = behindNames.join(t('common.comma'))
   return (
     <Card style={styles.card}>
-      <Tap onPress={() => navigation.navigate(startsAt ? 'Assignment' : 'AssignmentEditor', { assignmentId })} style={styles.body}>
+      <Tap onPress={() => navigation.navigate(startsAt || isReadOnly ? 'Assignment' : 'AssignmentEditor', { assignmentId })} style={styles.body}>
         <Text variant='heading' numberOfLines={2}>{title}</Text>
         <Row wrap gap='xs'>
           <Text variant='small'>{orgName} · {t('homework.due', { time: formatDue(dueAt) })}</Text>

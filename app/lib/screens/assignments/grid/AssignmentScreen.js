@@ -49,13 +49,14 @@ export function AssignmentScreen ({ route, navigation }) {
   const source = useServerData(`/assignments/${assignmentId}`)
   const withdraw = useWithdraw(source.data)
   const tally = source.data && tallyOf(source.data.submissions)
-  const remind = tally?.behind > 0 && isSent(source.data, now().toISOString()) && <RemindButton small={isWide} assignmentId={assignmentId} count={tally.behind} />
+  const mayChange = !source.data?.isArchived
+  const remind = mayChange && tally?.behind > 0 && isSent(source.data, now().toISOString()) && <RemindButton small={isWide} assignmentId={assignmentId} count={tally.behind} />
   const edit = () => navigation.navigate('AssignmentEditor', { assignmentId })
   const actions = source.data && (
     <>
-      <IconButton icon='pen' label={t('common.edit')} onPress={edit} />
+      {mayChange && <IconButton icon='pen' label={t('common.edit')} onPress={edit} />}
       <IconButton icon='clone' label={t('assignments.grid.copy')} onPress={() => navigation.navigate('AssignmentEditor', { copyOf: assignmentId })} />
-      <IconButton icon='trash' label={t('assignments.grid.withdraw')} onPress={withdraw} />
+      {mayChange && <IconButton icon='trash' label={t('assignments.grid.withdraw')} onPress={withdraw} />}
       {isWide && remind}
     </>
   )
@@ -63,8 +64,9 @@ export function AssignmentScreen ({ route, navigation }) {
     <Screen width='wide' title={t('assignments.grid.title')} source={source} actions={actions} footer={!isWide && remind}>
       {assignment => (
         <>
+          {!mayChange && <Notice icon='archive' text={t('groups.isArchived')} />}
           <Overview assignment={assignment} tally={tally} />
-          {assignment.namesWithoutBook.length > 0 && (
+          {mayChange && assignment.namesWithoutBook.length > 0 && (
             <Notice tone='accent' text={t('assignments.grid.withoutBook', { names: assignment.namesWithoutBook.join(t('common.comma')) })} action={{ title: t('common.edit'), onPress: edit }} />
           )}
           <Pupils assignment={assignment} />

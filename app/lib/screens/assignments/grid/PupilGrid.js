@@ -40,7 +40,7 @@ function taskColumns (assignment) {
       title: [bookId && bookOf(assignment, bookId).title, say(`kinds.${kind}`)].filter(Boolean).join('\n'),
       width: 160,
       sortBy: row => kind === 'quiz' ? tasksOf(row)[0].score : STATUSES.indexOf(tasksOf(row)[0].status),
-      render: row => <Row wrap style={styles.cell}><TaskTags assignment={assignment} tasks={tasksOf(row)} /><RetakeButtons submission={row} tasks={tasksOf(row)} /></Row>
+      render: row => <Row wrap style={styles.cell}><TaskTags assignment={assignment} tasks={tasksOf(row)} /><RetakeButtons assignment={assignment} submission={row} tasks={tasksOf(row)} /></Row>
     }
   }))
 }
@@ -75,7 +75,7 @@ export function PupilGrid ({ assignment, submissions, onOpen }) {
           >
             {row.status !== 'notStarted' && <TaskTags isNamed assignment={assignment} tasks={row.tasks} />}
           </ListRow>
-          {row.tasks.some(task => task.canAcceptRetake) && <Row wrap style={styles.retakes}><RetakeButtons submission={row} tasks={row.tasks} /></Row>}
+          {row.tasks.some(task => task.canAcceptRetake) && <Row wrap style={styles.retakes}><RetakeButtons assignment={assignment} submission={row} tasks={row.tasks} /></Row>}
         </Column>
       ))}
     </List>

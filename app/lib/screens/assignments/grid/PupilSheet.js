@@ -63,6 +63,7 @@ export function PupilSheet ({ assignment, submission, onClose }) {
   const [isExtending, setIsExtending] = useState(false)
   const [draft, keepDraft] = useKeptValue(`submissionComment/${submission.id}`)
   const { userId, status, excused, bookIds, tasks, teacherComment } = submission
+  const mayChange = !assignment.isArchived
   const comment = draft ?? teacherComment ?? ''
 
   const remind = useAction(() => api.post(`/assignments/${assignment.id}/reminders`, { userIds: [userId] }), {
@@ -88,20 +89,20 @@ export function PupilSheet ({ assignment, submission, onClose }) {
         <Column key={bookId} gap='s'>
           <Text variant='strong'>{bookOf(assignment, bookId).title}</Text>
           {tasks.filter(task => task.bookId === bookId).map((task, index) => <TaskLine key={index} assignment={assignment} task={task} />)}
-          <RetakeButtons submission={submission} tasks={tasks.filter(task => task.bookId === bookId)} />
+          <RetakeButtons assignment={assignment} submission={submission} tasks={tasks.filter(task => task.bookId === bookId)} />
         </Column>
       ))}
       <Row wrap>
         {tasks.some(task => task.recordingId || task.isReturned) && action('headphones', 'marking.title', leaveFor('Marking', { assignmentId: assignment.id }))}
-        {isBehind(submission) && isSent(assignment, now().toISOString()) && action('bell', 'assignments.grid.remind', remind.run)}
-        {action('calendar-plus', 'assignments.grid.extend', () => setIsExtending(!isExtending))}
-        {action('ban', excused ? 'assignments.grid.unexcuse' : 'assignments.grid.excuse', () => change.run({ excused: !excused }))}
+        {mayChange && isBehind(submission) && isSent(assignment, now().toISOString()) && action('bell', 'assignments.grid.remind', remind.run)}
+        {mayChange && action('calendar-plus', 'assignments.grid.extend', () => setIsExtending(!isExtending))}
+        {mayChange && action('ban', excused ? 'assignments.grid.unexcuse' : 'assignments.grid.excuse', () => change.run({ excused: !excused }))}
         {action('copy', 'assignments.note.copy', () => copyText(noteForParent(assignment, submission)))}
         {action('chart-line', 'assignments.grid.pupilPage', leaveFor('Pupil', { orgId: assignment.orgId }))}
       </Row>
       {isExtending && <Extension assignment={assignment} submission={submission} onSave={change.run} />}
-      <Field multiline label={t('assignments.grid.comment')} maxLength={ASSIGNMENT_LIMITS.comment} value={comment} onChangeText={keepDraft} />
-      <Button title={t('assignments.grid.saveComment')} disabled={comment.trim() === (teacherComment ?? '')} busy={change.isBusy} onPress={() => change.run({ teacherComment: comment })} />
+      {(mayChange || Boolean(comment)) && <Field multiline readOnly={!mayChange} label={t('assignments.grid.comment')} maxLength={ASSIGNMENT_LIMITS.comment} value={comment} onChangeText={keepDraft} />}
+      {mayChange && <Button title={t('assignments.grid.saveComment')} disabled={comment.trim() === (teacherComment ?? '')} busy={change.isBusy} onPress={() => change.run({ teacherComment: comment })} />}
     </Sheet>
   )
 }

@@ -8,4 +8,4 @@ function AcceptRetake ({ submission, bookId }) {
 }
 
 /** The buttons that accept a pupil's retakes among these tasks. */
-export const RetakeButtons = ({ submission, tasks }) => tasks.filter(task => task.canAcceptRetake).map(({ bookId }) => <AcceptRetake key={bookId} submission={submission} bookId={bookId} />)
+export const RetakeButtons = ({ assignment, submission, tasks }) => !assignment.isArchived && tasks.filter(task => task.canAcceptRetake).map(({ bookId }) => <AcceptRetake key={bookId} submission={submission} bookId={bookId} />)
