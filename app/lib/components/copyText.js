@@ -2,5 +2,5 @@ import { setStringAsync } from 'expo-clipboard'
 import { t } from 'i18next'
 import { ask, toast } from './dialogs'
 
-/** Puts a text on the clipboard and says so through `tell`, or shows the text where a browser refuses that. */
-export const copyText = async (text, tell = toast) => await setStringAsync(text) ? tell(t('common.copied')) : ask({ title: t('common.notCopied'), text })
+/** Puts a text on the clipboard and says so, or shows the text where a browser refuses that. */
+export const copyText = async text => await setStringAsync(text) ? toast(t('common.copied')) : ask({ title: t('common.notCopied'), text })

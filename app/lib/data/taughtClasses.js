@@ -1,7 +1,10 @@
 import { useWholeList } from './useServerData'
 
-/** The orgs that the user can set homework for, as a source. A school counts only if it has pupils of its own. */
+/** A school has pupils of its own only if some entered its code. */
+export const holdsPupils = org => org.type !== 'school' || org.pupilCount > 0
+
+/** The orgs that the user can set homework for, as a source. */
 export function useTaughtClasses () {
   const orgs = useWholeList('/orgs')
-  return { ...orgs, data: orgs.data?.filter(org => org.isStaff && (org.type !== 'school' || org.pupilCount > 0)) }
+  return { ...orgs, data: orgs.data?.filter(org => org.isStaff && holdsPupils(org)) }
 }

@@ -2,9 +2,10 @@ import { useMutation } from '@tanstack/react-query'
 import { refreshServerData } from './queryClient'
 
 /**
- * Runs a write that needs the network, then reloads the data in view. Show `error` with `ErrorNotice`.
+ * Runs a write that needs the network, then reloads the data in view.
+ * `errorIn(field)` is the message to show beside a field, if the error is about it. Show any other `error` with `ErrorNotice`.
  * @param {function(*): Promise} perform
- * @returns {{ run: function(*), isBusy: boolean, error: ?ApiError, result: *, reset: function }}
+ * @returns {{ run: function(*), isBusy: boolean, error: ?ApiError, errorIn: function(string): ?string, result: *, reset: function }}
  */
 export function useAction (perform, { onDone, onError } = {}) {
   const mutation = useMutation({
@@ -15,5 +16,7 @@ export function useAction (perform, { onDone, onError } = {}) {
     },
     onError
   })
-  return { run: mutation.mutate, isBusy: mutation.isPending, error: mutation.error, result: mutation.data, reset: mutation.reset }
+  const { error } = mutation
+  const errorIn = field => error?.field === field ? error.message : undefined
+  return { run: mutation.mutate, isBusy: mutation.isPending, error, errorIn, result: mutation.data, reset: mutation.reset }
 }

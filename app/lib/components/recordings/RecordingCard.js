@@ -3,8 +3,8 @@ import { api } from '../../data/api'
 import { useUser } from '../../data/session'
 import { useAction } from '../../data/useAction'
 import { formatDayAndTime } from '../../i18n/format'
+import { askToDelete } from '../askToDelete'
 import { Button } from '../Button'
-import { ask } from '../dialogs'
 import { Card, Column, Row } from '../layout'
 import { ErrorNotice } from '../Notice'
 import { Tag } from '../Tag'
@@ -32,7 +32,7 @@ function AuthorButtons ({ recording }) {
   const isShared = recording.visibility === 'space'
   const share = useAction(() => api.patch(path, { visibility: isShared ? 'private' : 'space' }))
   const remove = useAction(() => api.delete(path))
-  const askToRemove = async () => await ask({ title: t('recordings.deleteTitle'), action: t('common.delete'), danger: true }) && remove.run()
+  const askToRemove = async () => await askToDelete(t('recordings.deleteTitle')) && remove.run()
   return (
     <>
       <Row wrap>

@@ -36,7 +36,7 @@ function CorrectionSheet ({ path, current, onClose }) {
     setWasTried(true)
     if (ability !== null) saving.run()
   }
-  const reasonError = saving.error?.field === 'reason' && saving.error.message
+  const reasonError = saving.errorIn('reason')
   return (
     <Sheet title={t('dashboard.correct')} onClose={onClose} footer={<Button title={t('common.save')} busy={saving.isBusy} onPress={save} />}>
       <Field

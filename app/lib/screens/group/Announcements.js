@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
+import { askToDelete } from '../../components/askToDelete'
 import { IconButton } from '../../components/Button'
 import { Composer } from '../../components/Composer'
-import { ask } from '../../components/dialogs'
 import { Card, Column, Row } from '../../components/layout'
 import { Loaded } from '../../components/Loaded'
 import { ErrorNotice } from '../../components/Notice'
@@ -21,7 +21,7 @@ function Announcement ({ announcement: { id, orgId, authorId, authorName, body, 
   const remove = useAction(() => api.delete(`/orgs/${orgId}/announcements/${id}`))
   const isOwn = orgId === org.id
   const mayRemove = isOwn && !org.archivedAt && (org.isOwner || (org.isStaff && authorId === user.id))
-  const confirm = async () => await ask({ title: t('groups.deleteAnnouncement'), action: t('common.delete'), danger: true }) && remove.run()
+  const confirm = async () => await askToDelete(t('groups.deleteAnnouncement')) && remove.run()
   return (
     <Card>
       <Row>

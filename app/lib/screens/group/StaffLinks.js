@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../components/Notice'
 import { Tile, Tiles } from '../../components/Tile'
-import { holdsPupils } from '../groups/OrgRow'
+import { holdsPupils } from '../../data/taughtClasses'
 
 const LINKS = [
   { screen: 'Dashboard', icon: 'chart-line', tone: 'info', when: holdsPupils },

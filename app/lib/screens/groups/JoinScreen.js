@@ -18,7 +18,7 @@ export function JoinScreen ({ navigation, route }) {
   const { t } = useTranslation()
   const [code, setCode] = useState(route.params?.code ?? '')
   const join = useAction(text => api.post('/orgs/join', { code: codeIn(text) }), { onDone: org => navigation.replace('Group', { orgId: org.id }) })
-  const isAboutCode = join.error?.field === 'code'
+  const codeError = join.errorIn('code')
   return (
     <Screen width='narrow' title={t('groups.join')} footer={<Button title={t('groups.joinNow')} disabled={!code.trim()} busy={join.isBusy} onPress={() => join.run(code)} />}>
       <Card>
@@ -26,7 +26,7 @@ export function JoinScreen ({ navigation, route }) {
         <Field
           label={t('groups.joinCode')}
           hint={t('groups.joinHint')}
-          error={isAboutCode && join.error.message}
+          error={codeError}
           value={code}
           onChangeText={setCode}
           onSubmitEditing={() => join.run(code)}
@@ -36,7 +36,7 @@ export function JoinScreen ({ navigation, route }) {
           returnKeyType='go'
           style={styles.code}
         />
-        <ErrorNotice error={!isAboutCode && join.error} />
+        <ErrorNotice error={!codeError && join.error} />
       </Card>
     </Screen>
   )

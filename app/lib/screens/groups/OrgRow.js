@@ -9,9 +9,6 @@ export const ORG_LOOKS = {
   school: { icon: 'school', tone: 'info' }
 }
 
-/** A school has pupils of its own only if some entered its code. */
-export const holdsPupils = org => org.type !== 'school' || org.pupilCount > 0
-
 /** An org's school, grade and size, in one line. A school's pupils are counted in its classes. */
 export const describeOrg = org => [
   org.schoolName ?? i18next.t(`groups.types.${org.type}`),

@@ -14,7 +14,7 @@ export function VerdictSheet ({ lesson, step, onClose }) {
     setNote(null)
     onClose()
   })
-  const noteError = send.error?.field === 'note' && send.error.message
+  const noteError = send.errorIn('note')
   return (
     <Sheet title={t(`lesson.steps.${step}`)} onClose={onClose} footer={<Button title={t(`lesson.confirm.${step}`)} busy={send.isBusy} onPress={() => send.run({ step, note: note ?? '' })} />}>
       <Field multiline label={t(`lesson.notes.${step}`)} value={note ?? ''} onChangeText={setNote} error={noteError} />

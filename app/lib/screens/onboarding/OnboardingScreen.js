@@ -46,7 +46,7 @@ export function OnboardingScreen () {
   }
 
   const isComplete = displayName.trim() && (!isStudent || (grade !== undefined && hasConsent))
-  const nameError = save.error?.field === 'displayName' ? save.error.message : undefined
+  const nameError = save.errorIn('displayName')
   const footer = (
     <>
       <ErrorNotice error={!nameError && save.error} />

@@ -1,7 +1,7 @@
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
+import { askToDelete } from '../../components/askToDelete'
 import { IconButton } from '../../components/Button'
-import { ask } from '../../components/dialogs'
 import { Notice } from '../../components/Notice'
 import { SoundBar } from '../../components/recordings/SoundBar'
 import { useSound } from '../../components/recordings/useSound'
@@ -13,7 +13,7 @@ export function TakeBar ({ take, onDiscard }) {
   const { t } = useTranslation()
   const userId = useUser()?.id
   const sound = useSound(useCallback(() => fileUri(userId, take.file), [userId, take.file]), { durationSec: take.durationSec })
-  const discard = async () => await ask({ title: t('recordings.deleteTitle'), action: t('common.delete'), danger: true }) && onDiscard()
+  const discard = async () => await askToDelete(t('recordings.deleteTitle')) && onDiscard()
   return (
     <>
       {take.isQuiet && <Notice tone='accent' icon='volume-mute' text={t('readAloud.quiet')} />}

@@ -25,7 +25,7 @@ export function TemplateSheet ({ onDone, onClose }) {
       onDone(lesson)
     }
   })
-  const titleError = create.error?.field === 'title' && create.error.message
+  const titleError = create.errorIn('title')
   return (
     <Sheet title={t('resources.ways.template.title')} onClose={onClose} footer={<Button title={t('resources.create')} busy={create.isBusy} onPress={create.run} />}>
       <Field label={t('plan.title')} value={title ?? ''} onChangeText={setTitle} maxLength={LESSON_LIMITS.line / 2} error={titleError} />

@@ -33,7 +33,7 @@ export function NewOrgScreen ({ navigation, route }) {
       navigation.replace('Group', { orgId: org.id })
     }
   })
-  const isAboutName = create.error?.field === 'name'
+  const nameError = create.errorIn('name')
   const types = Object.entries(ORG_LOOKS).map(([value, { icon }]) => ({ value, icon, label: t(`groups.types.${value}`) }))
   const parents = [...schools.map(school => ({ value: school.id, label: school.name })), { value: null, label: t('schoolAdmin.noSchool') }]
   return (
@@ -41,10 +41,10 @@ export function NewOrgScreen ({ navigation, route }) {
       {() => (
         <Card>
           <Choices label={t('schoolAdmin.type')} hint={t(`schoolAdmin.typeHints.${type}`)} options={types} value={type} onChange={choose('type')} />
-          <Field label={t('schoolAdmin.name')} placeholder={t(`schoolAdmin.nameExamples.${type}`)} value={name ?? ''} onChangeText={keepName} error={isAboutName && create.error.message} />
+          <Field label={t('schoolAdmin.name')} placeholder={t(`schoolAdmin.nameExamples.${type}`)} value={name ?? ''} onChangeText={keepName} error={nameError} />
           {!isSchool && schools.length > 0 && <Select label={t('groups.types.school')} options={parents} value={parentId} onChange={choose('parentId')} />}
           {!isSchool && <GradeSelect value={grade} onChange={choose('grade')} />}
-          <ErrorNotice error={!isAboutName && create.error} />
+          <ErrorNotice error={!nameError && create.error} />
         </Card>
       )}
     </Screen>

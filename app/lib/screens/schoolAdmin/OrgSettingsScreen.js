@@ -22,12 +22,12 @@ function SettingsForm ({ org }) {
       toast(t('common.saved'))
     }
   })
-  const isAboutName = change.error?.field === 'name'
+  const nameError = change.errorIn('name')
   const issuesAccounts = org.type !== 'group' && !org.parentId
   const saveName = name !== org.name && <Button small title={t('common.save')} busy={change.isBusy} onPress={() => change.run({ name })} />
   return (
     <Card>
-      <Field label={t('schoolAdmin.name')} value={name} onChangeText={keepName} error={isAboutName && change.error.message} beside={saveName} />
+      <Field label={t('schoolAdmin.name')} value={name} onChangeText={keepName} error={nameError} beside={saveName} />
       {org.type !== 'school' && <GradeSelect value={org.grade} onChange={grade => change.run({ grade })} />}
       <Labelled hint={t('schoolAdmin.rankingHint')}>
         <Checkbox label={t('schoolAdmin.showsRanking')} value={org.showsRanking} onChange={showsRanking => change.run({ showsRanking })} />
@@ -37,7 +37,7 @@ function SettingsForm ({ org }) {
           <Checkbox label={t('schoolAdmin.forumOpen')} disabled={!org.isOwner} value={org.forumOpen} onChange={forumOpen => change.run({ forumOpen })} />
         </Labelled>
       )}
-      <ErrorNotice error={!isAboutName && change.error} />
+      <ErrorNotice error={!nameError && change.error} />
     </Card>
   )
 }

@@ -25,7 +25,6 @@ export function PasswordSheet ({ user, title, onClose }) {
       onClose()
     }
   })
-  const errorOf = field => save.error?.field === field ? save.error.message : undefined
   // The start of the password is no mistake while it is still being typed.
   const differs = hasPressedSave ? repeated !== password : !password.startsWith(repeated)
   const submit = () => repeated === password ? save.run() : setHasPressedSave(true)
@@ -33,11 +32,11 @@ export function PasswordSheet ({ user, title, onClose }) {
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
       {user.hasPassword && (
-        <Field {...SECRET} autoComplete='current-password' label={t('settings.currentPassword')} hint={t('settings.forgotten')} error={errorOf('currentPassword')} value={currentPassword} onChangeText={setCurrentPassword} />
+        <Field {...SECRET} autoComplete='current-password' label={t('settings.currentPassword')} hint={t('settings.forgotten')} error={save.errorIn('currentPassword')} value={currentPassword} onChangeText={setCurrentPassword} />
       )}
-      <Field {...SECRET} autoComplete='new-password' label={t('settings.newPassword')} hint={t('settings.passwordHint', { min: LIMITS.passwordMinLength })} error={errorOf('password')} value={password} onChangeText={setPassword} />
+      <Field {...SECRET} autoComplete='new-password' label={t('settings.newPassword')} hint={t('settings.passwordHint', { min: LIMITS.passwordMinLength })} error={save.errorIn('password')} value={password} onChangeText={setPassword} />
       <Field {...SECRET} autoComplete='new-password' label={t('settings.repeatPassword')} error={differs ? t('settings.passwordsDiffer') : undefined} value={repeated} onChangeText={setRepeated} />
-      <ErrorNotice error={!errorOf('password') && !(user.hasPassword && errorOf('currentPassword')) && save.error} />
+      <ErrorNotice error={!save.errorIn('password') && !(user.hasPassword && save.errorIn('currentPassword')) && save.error} />
     </Sheet>
   )
 }

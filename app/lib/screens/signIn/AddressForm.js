@@ -36,7 +36,6 @@ export function AddressForm () {
     { onDone: startSession }
   )
   const failed = signIn.error ? signIn : sendCode
-  const errorIn = field => failed.error?.field === field ? failed.error.message : undefined
 
   function forgetAnswers () {
     signIn.reset()
@@ -74,10 +73,10 @@ export function AddressForm () {
   )
   return (
     <Card>
-      <Field label={t('signIn.address')} value={address} onChangeText={changeAddress} error={errorIn('address')} inputMode='email' autoCapitalize='none' autoCorrect={false} autoComplete='username' />
+      <Field label={t('signIn.address')} value={address} onChangeText={changeAddress} error={failed.errorIn('address')} inputMode='email' autoCapitalize='none' autoCorrect={false} autoComplete='username' />
       {byPassword
-        ? <Field key='password' label={t('signIn.password')} {...secretField} error={errorIn('password')} secureTextEntry autoCapitalize='none' autoComplete='current-password' />
-        : <Field key='code' label={t('signIn.code')} {...secretField} error={errorIn('code')} hint={sendCode.result && t('signIn.codeSent')} inputMode='numeric' autoComplete='one-time-code' beside={codeButton} />}
+        ? <Field key='password' label={t('signIn.password')} {...secretField} error={failed.errorIn('password')} secureTextEntry autoCapitalize='none' autoComplete='current-password' />
+        : <Field key='code' label={t('signIn.code')} {...secretField} error={failed.errorIn('code')} hint={sendCode.result && t('signIn.codeSent')} inputMode='numeric' autoComplete='one-time-code' beside={codeButton} />}
       <ErrorNotice error={!failed.error?.field && failed.error} onRetry={() => run(failed)} />
       <Button title={t('signIn.submit')} busy={signIn.isBusy} onPress={() => run(signIn)} />
       <Button small kind='quiet' title={t(byPassword ? 'signIn.useCode' : 'signIn.usePassword')} onPress={changeMethod} />

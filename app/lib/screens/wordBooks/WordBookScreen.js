@@ -1,9 +1,9 @@
 import { PAGE_SIZE } from '@reading/rules/limits'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { askToDelete } from '../../components/askToDelete'
 import { Button, IconButton } from '../../components/Button'
 import { Checkbox } from '../../components/Choices'
-import { ask } from '../../components/dialogs'
 import { EmptyState } from '../../components/EmptyState'
 import { List, ListRow } from '../../components/List'
 import { Screen } from '../../components/Screen'
@@ -15,7 +15,7 @@ import { useWordBook } from './useWordBook'
 function EntryRow ({ wordBookId, entry: { word, definition, known } }) {
   const { t } = useTranslation()
   const removal = t('wordBooks.removeWord', { word })
-  const remove = async () => await ask({ title: removal, action: t('common.delete'), danger: true }) && removeWord(wordBookId, word)
+  const remove = async () => await askToDelete(removal) && removeWord(wordBookId, word)
   const actions = (
     <>
       <Checkbox label={t('wordBooks.known')} value={known} onChange={value => saveWord(wordBookId, word, { known: value })} />
@@ -34,7 +34,7 @@ export function WordBookScreen ({ navigation, route: { params: { wordBookId } } 
   const count = wordBook?.entries.length
 
   async function remove () {
-    if (!await ask({ title: t('wordBooks.deleteTitle', { name: title }), text: t('wordBooks.deleteText'), action: t('common.delete'), danger: true })) return
+    if (!await askToDelete(t('wordBooks.deleteTitle', { name: title }), t('wordBooks.deleteText'))) return
     navigation.goBack()
     await deleteWordBook(wordBookId, title)
   }
