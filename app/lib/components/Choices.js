@@ -24,7 +24,7 @@ export function Chip ({ label, icon, isOn, role = 'checkbox', onPress }) {
 export const Choices = ({ label, hideLabel, options, value, onChange, ...labelled }) => (
   <Labelled label={!hideLabel && label} {...labelled}>
     <Row wrap role='radiogroup' aria-label={label}>
-      {options.map((option, index) => <Chip key={index} role='radio' {...option} isOn={option.value === value} onPress={() => onChange(option.value)} />)}
+      {options.map(option => <Chip key={`${option.value}:${option.label}`} role='radio' {...option} isOn={option.value === value} onPress={() => onChange(option.value)} />)}
     </Row>
   </Labelled>
 )
