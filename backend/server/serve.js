@@ -38,11 +38,13 @@ export async function serve (context) {
   await tidy()
   await app.listen({ port: context.settings.port, host: context.settings.host, backlog: WAITING_CONNECTIONS })
   const timer = setInterval(tidy, HOUR_MS)
+  const stopUpkeep = context.dialect.startUpkeep?.(logFailure)
 
   async function shutDown () {
     clearInterval(timer)
     await drain(app)
     await saveTokenUse(context).catch(logFailure)
+    await stopUpkeep?.()
     await context.close()
   }
   // Under npm one Ctrl-C can arrive twice: from the terminal, and passed on.

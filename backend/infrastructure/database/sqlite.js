@@ -1,3 +1,4 @@
+import { Worker } from 'node:worker_threads'
 import Database from 'better-sqlite3'
 import { CompiledQuery, sql, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely'
 import { inSharedCommit } from './sqliteGroups.js'
@@ -12,8 +13,8 @@ const PRAGMAS = [
   'cache_size = -4096',
   // A savepoint's copies of pages would otherwise go to a file.
   'temp_store = MEMORY',
-  // A page that changes again and again is then copied from the log less often.
-  'wal_autocheckpoint = 4000'
+  // A server's log is copied in the background. Only under unbroken writes does it get this long, and a commit copy its tail.
+  'wal_autocheckpoint = 20000'
 ]
 const CACHED_STATEMENTS = 500
 const READERS = { boolean: Boolean, json: JSON.parse }
@@ -71,6 +72,16 @@ function createDriver (path) {
   }
 }
 
+/** Gives the function that stops it. */
+function checkpointInBackground (path, onError) {
+  const worker = new Worker(new URL('./checkpointWorker.js', import.meta.url), { workerData: { path }, execArgv: [] }).on('error', onError)
+  const ended = new Promise(resolve => worker.on('exit', resolve))
+  return () => {
+    worker.postMessage('stop')
+    return ended
+  }
+}
+
 export const sqlite = path => ({
   name: 'sqlite',
   kysely: {
@@ -83,6 +94,7 @@ export const sqlite = path => ({
   loadInBulk: (db, load) => sql`pragma defer_foreign_keys = on`.execute(db).then(load),
   // A transaction already has the whole database to itself.
   lock: async () => {},
+  startUpkeep: onError => checkpointInBackground(path, onError),
   execute: (db, query) => db.executeQuery(query),
   transaction: inSharedCommit
 })
