@@ -14,6 +14,7 @@ export async function spendTry ({ db, clock }, throttle, count = 1) {
   const unlessLapsed = (eb, value, column) => eb.case().when('throttles.resetAt', '>', now).then(value).else(eb.ref(`excluded.${column}`)).end()
   const { tries, resetAt } = await db.insertInto('throttles').values({ key: keyOf(throttle), ...fresh })
     .onConflict(conflict => conflict.column('key').doUpdateSet(eb => ({
+      // Past the limit the count stands still, so that it cannot overflow.
       tries: unlessLapsed(eb, eb.case().when('throttles.tries', '>', throttle.limit).then(eb.ref('throttles.tries')).else(eb('throttles.tries', '+', count)).end(), 'tries'),
       resetAt: unlessLapsed(eb, eb.ref('throttles.resetAt'), 'resetAt')
     })))

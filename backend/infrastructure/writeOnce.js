@@ -13,7 +13,7 @@ const insertApplied = preparedInsert('applied_writes')
 
 /** The `{ answer }` that a write with this key was given, if it has been applied. */
 export async function findApplied (context, { userId, key, action }) {
-  const [applied] = key ? await selectApplied(context, { userId, key }) : []
+  const [applied] = await selectApplied(context, { userId, key })
   if (applied && applied.action !== action) throw commonErrors.conflict()
   return applied
 }

@@ -9,12 +9,12 @@ import { Tap } from './Tap'
 import { Text } from './Text'
 
 const DEFAULT_WIDTH = 96
+const COLLATOR = new Intl.Collator('zh-Hans', { numeric: true })
 
 const cellStyle = ({ width = DEFAULT_WIDTH }) => [styles.cell, { flexBasis: width, minWidth: width, flexGrow: width }]
 
 function sorted (rows, { column, isDescending }) {
-  const collator = new Intl.Collator('zh-Hans', { numeric: true })
-  const compare = (a, b) => typeof a === 'string' ? collator.compare(a, b) : a - b
+  const compare = (a, b) => typeof a === 'string' ? COLLATOR.compare(a, b) : a - b
   // Rows without a value come last either way.
   return [...rows].sort((rowA, rowB) => {
     const [a, b] = [column.sortBy(rowA), column.sortBy(rowB)]

@@ -1,3 +1,4 @@
+import { sumOf } from '@reading/rules/sum'
 import { listFiles, removeFile, writeJson } from '../device/files'
 import { noteStorageFault } from './store'
 
@@ -21,7 +22,7 @@ export async function trimCopies (room = ROOM_FOR_COPIES) {
   }
   const used = { bytes: 0, files: 0 }
   for (const files of groups.values()) {
-    const bytes = used.bytes + files.reduce((sum, file) => sum + file.size, 0)
+    const bytes = used.bytes + sumOf(files, 'size')
     if (bytes <= room.bytes && used.files + files.length <= room.files) Object.assign(used, { bytes, files: used.files + files.length })
     else await Promise.all(files.map(({ userId, key }) => removeFile(userId, key)))
   }

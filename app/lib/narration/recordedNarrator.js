@@ -1,8 +1,9 @@
+import { sumOf } from '@reading/rules/sum'
 import { openSound } from '../device/audio'
 
 /** Plays sound files as one timeline. `findUri(track)` gives a track's local address. See useNarrator for the interface. */
 export function createRecordedNarrator ({ tracks, findUri, onPosition, onEnd, onError }) {
-  const startOf = trackIndex => tracks.slice(0, trackIndex).reduce((sum, track) => sum + track.durationSec, 0)
+  const startOf = trackIndex => sumOf(tracks.slice(0, trackIndex), 'durationSec')
   let loaded
   let rate = 1
   let turn = 0

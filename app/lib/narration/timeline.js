@@ -1,3 +1,5 @@
+import { sumOf } from '@reading/rules/sum'
+
 /** A steady pace for the device's voice, which cannot say how long it will take. */
 export const WORDS_PER_SECOND = 2.3
 
@@ -17,7 +19,7 @@ function timelineOf (cues, durationSec) {
 
 /** Where each page starts in a recording. */
 export function recordedTimeline ({ tracks, cues }) {
-  const durationSec = tracks.reduce((sum, track) => sum + track.durationSec, 0)
+  const durationSec = sumOf(tracks, 'durationSec')
   return timelineOf(cues.length ? cues : [{ pageIndex: 0, startSec: 0 }], durationSec)
 }
 

@@ -1,6 +1,7 @@
 import { dayOf } from '@reading/rules/calendar'
 import { LIMITS } from '@reading/rules/limits'
 import { preparedQuery } from '../../infrastructure/database/preparedQuery.js'
+import { toMinutes } from './summaries.js'
 
 const insertDay = preparedQuery((db, { userId, day }) => db.insertInto('active_days').values({ userId, day }).onConflict(conflict => conflict.doNothing()))
 
@@ -15,5 +16,5 @@ export async function recordSession (context, { id, userId, bookId, seconds, wor
   const session = { id, userId, bookId, seconds: Math.round(Math.min(seconds, LIMITS.sessionSeconds)), wordsRead, startedAt }
   await context.db.insertInto('reading_sessions').values(session).onConflict(conflict => conflict.doNothing()).execute()
   await markActive(context, userId, startedAt)
-  return { ...session, minutes: Math.round(session.seconds / 60), date: dayOf(startedAt, context.settings.timeZone) }
+  return { ...session, minutes: toMinutes(session.seconds), date: dayOf(startedAt, context.settings.timeZone) }
 }

@@ -10,8 +10,8 @@ import { summariesOf } from './summaries.js'
 
 const judgeQuizzes = (attempts, ability) => ({
   count: attempts.length,
-  accuracy: percentOf(sumOf(attempts, attempt => attempt.correctCount), sumOf(attempts, attempt => attempt.questionCount)),
-  booksTooHard: roundAbility(sumOf(attempts, attempt => attempt.bookLevel) / attempts.length) > levelBand(ability).levelMax
+  accuracy: percentOf(sumOf(attempts, 'correctCount'), sumOf(attempts, 'questionCount')),
+  booksTooHard: roundAbility(sumOf(attempts, 'bookLevel') / attempts.length) > levelBand(ability).levelMax
 })
 
 /**

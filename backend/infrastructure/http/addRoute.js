@@ -55,7 +55,7 @@ async function answer (context, route, request, reply, sendKept) {
   if (route.prepare) {
     await authorize(context)
     // A repeat must not store its files, or be counted, again.
-    const applied = write && await findApplied(context, write)
+    const applied = write?.key && await findApplied(context, write)
     if (applied) return applied.answer
     if (file && !route.upload.isOnlyRead) await countUpload(context, request, reply)
     Object.assign(input, await route.prepare(context, input))

@@ -1,4 +1,5 @@
 import { sentencesOf } from '@reading/rules/sentences'
+import { sumOf } from '@reading/rules/sum'
 import { countWords } from '@reading/rules/words'
 
 const MOST_WORDS = { alone: 70, besidePicture: 45 }
@@ -24,7 +25,7 @@ function blocksFrom (pieces) {
 /** A page's text in screenfuls of about equal length that the back row can read, cut only between sentences. Each is a list of blocks. */
 export function partsOf (page) {
   const pieces = textBlocksOf(page).flatMap(piecesOf)
-  const total = pieces.reduce((sum, piece) => sum + piece.room, 0)
+  const total = sumOf(pieces, 'room')
   const roomPerPart = total / Math.ceil(total / (picturesOf(page).length ? MOST_WORDS.besidePicture : MOST_WORDS.alone))
   const parts = []
   let used = 0

@@ -1,4 +1,5 @@
 import { dayOf, weekOf } from '@reading/rules/calendar'
+import { sumOf } from '@reading/rules/sum'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
@@ -25,7 +26,7 @@ function ClassFigures ({ students }) {
   const { t } = useTranslation()
   const { timeZone } = deployment.get()
   const active = students.filter(({ lastActiveAt }) => lastActiveAt && weekOf(lastActiveAt, timeZone) === weekOf(now(), timeZone))
-  const mean = name => students.reduce((sum, student) => sum + student[name], 0) / students.length
+  const mean = name => sumOf(students, name) / students.length
   return (
     <Card>
       <Row top gap='xs'>

@@ -5,8 +5,8 @@ import { useState } from 'react'
 import { forClass } from '../../activities'
 import { picturePathIn } from '../../activities/material'
 import { loadPhoneticFont } from '../../components/Phonetic'
-import { mayOpenOffline } from '../../data/entitlement'
-import { ApiError, withQuery } from '../../data/http'
+import { lockedError, mayOpenOffline } from '../../data/entitlement'
+import { withQuery } from '../../data/http'
 import { bookFilePath, keepMedia } from '../../data/media'
 import { useUser } from '../../data/session'
 import { fetchAndKeep } from '../../data/useServerData'
@@ -22,7 +22,7 @@ async function fetchLesson (userId, path) {
     return await fetchAndKeep(userId, path, { timeoutMs: copy ? PATIENCE_WITH_A_COPY_MS : undefined })
   } catch (error) {
     if (!error.isPassing || !copy) throw error
-    for (const lock of copy.locks) if (!await mayOpenOffline(userId, lock)) throw new ApiError(403, { code: 'locked' })
+    for (const lock of copy.locks) if (!await mayOpenOffline(userId, lock)) throw lockedError()
     return copy
   }
 }
